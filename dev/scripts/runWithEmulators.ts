@@ -1,0 +1,28 @@
+// Runs the command given as arguments while fresh emulators and the mail server are up.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { startMailServer } from '../mail/server';
+import { EMULATOR_ARGUMENTS, OFFLINE_ENVIRONMENT, prepareFunctions } from './emulators';
+
+async function main(): Promise<void> {
+  prepareFunctions();
+  const stopMailServer = await startMailServer();
+  const command = process.argv
+    .slice(2)
+    .map((argument) => JSON.stringify(argument))
+    .join(' ');
+  const firebase = spawn(
+    'firebase',
+    ['emulators:exec', ...EMULATOR_ARGUMENTS, '--log-verbosity', 'QUIET', command],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+    },
+  );
+  const [exitCode] = await once(firebase, 'exit');
+  stopMailServer();
+  process.exit(exitCode ?? 1);
+}
+
+void main();

@@ -1,0 +1,58 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+
+const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+const SHIPPED_DIRECTORIES = ['./index.ts', './app', './src', './functions/src'];
+const UI_DIRECTORIES = ['./src/features', './src/components', './src/theme', './src/i18n'];
+
+const importZones = [
+  { target: SHIPPED_DIRECTORIES, from: ['./dev', './test', './bench'] },
+  { target: ['./src/!(device)/**', './src/*.tsx', './app', './dev', './functions'], from: './src/device/**' },
+  { target: './src', from: ['./app', './functions'] },
+  { target: './functions', from: './src', except: ['./domain'] },
+  { target: './src/domain', from: './src', except: ['./domain'] },
+  { target: './src/database', from: './src', except: ['./database', './domain'] },
+  { target: './src/sync', from: UI_DIRECTORIES },
+  { target: './src/components', from: ['./src/features', './src/sync', './src/database'] },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'functions/lib', 'android', 'ios', '**/expo-env.d.ts']),
+  expoConfig,
+  prettierConfig,
+  {
+    rules: {
+      // tsc checks imported names, and these rules parse every dependency to do the same.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [{ name: 'lodash', message: 'Import lodash/<function>.' }] },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'firebase*', '@react*', '@expo*'] }],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

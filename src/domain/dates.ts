@@ -1,0 +1,65 @@
+import moment from 'moment';
+
+/** A calendar date in India Standard Time, as "YYYY-MM-DD". Such dates sort as text. */
+export type CalendarDate = string;
+
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+export const DAY_MS = 86_400_000;
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const INDIA_UTC_OFFSET_MINUTES = 330;
+
+// The locale is fixed because other moment locales format with non-ASCII digits.
+const parseDate = (date: CalendarDate) => moment.utc(date, DATE_FORMAT, 'en', true);
+
+export function getIndiaDate(timestampMs: number): CalendarDate {
+  return new Date(timestampMs + INDIA_UTC_OFFSET_MINUTES * 60_000).toISOString().slice(0, 10);
+}
+
+export function isCalendarDate(text: string): boolean {
+  return parseDate(text).isValid();
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return parseDate(date).add(monthCount, 'months').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
+}
+
+export function getMonthRange(date: CalendarDate): DateRange {
+  return { from: `${date.slice(0, 7)}-01`, to: parseDate(date).endOf('month').format(DATE_FORMAT) };
+}
+
+/** Returns the financial year that contains `date`. `startMonth` is 1 for January. */
+export function getFinancialYear(date: CalendarDate, startMonth: number): DateRange {
+  const year = Number(date.slice(0, 4));
+  const startYear = Number(date.slice(5, 7)) >= startMonth ? year : year - 1;
+  const from = `${startYear}-${String(startMonth).padStart(2, '0')}-01`;
+  return { from, to: parseDate(from).add(1, 'year').subtract(1, 'day').format(DATE_FORMAT) };
+}
+
+/** "2026-27", or "2027" for a year that starts in January. */
+export function formatFinancialYear({ from, to }: DateRange): string {
+  const startYear = from.slice(0, 4);
+  return to.startsWith(startYear) ? startYear : `${startYear}-${to.slice(2, 4)}`;
+}
+
+/** Formats `date` in English with a moment `pattern`. The default gives "10 Jan 2027". */
+export function formatDate(date: CalendarDate, pattern = 'D MMM YYYY'): string {
+  return parseDate(date).format(pattern);
+}
+
+/** "6:45 PM", in India Standard Time. */
+export function formatTime(timestampMs: number): string {
+  return moment(timestampMs).locale('en').utcOffset(INDIA_UTC_OFFSET_MINUTES).format('h:mm A');
+}
