@@ -1,0 +1,47 @@
+import { execSync } from 'node:child_process';
+
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+
+import { getSignInCode } from '../mail/inbox';
+import { PORTS } from '../ports';
+
+export const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  narrow: { width: 320, height: 640 },
+  tablet: { width: 1180, height: 820 },
+};
+
+/** Launches the Chromium on PATH, or the one that CHROMIUM_PATH names. */
+export function launchBrowser(): Promise<Browser> {
+  const executablePath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
+  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+}
+
+/** Opens the preview with empty storage, as a fresh install. */
+export async function openPreview(browser: Browser, options: BrowserContextOptions = {}): Promise<Page> {
+  const context = await browser.newContext({
+    baseURL: PREVIEW_URL,
+    viewport: VIEWPORTS.phone,
+    locale: 'en-IN',
+    ...options,
+  });
+  const page = await context.newPage();
+  await page.goto('/', { timeout: 300_000 });
+  return page;
+}
+
+/** Signs in through the English screens, with the code that the local mail server receives. */
+export async function signInThroughScreens(page: Page, email: string): Promise<void> {
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByText('Enter your code').waitFor();
+  await page.getByLabel('6-digit code').fill(await getSignInCode(email));
+  await page.getByText('Enter your code').waitFor({ state: 'detached' });
+}
+
+/** Opens `path` without a reload, which would rebuild the preview's in-memory database. */
+export async function openPath(page: Page, path: string): Promise<void> {
+  await page.evaluate((href) => window.openRoute(href), path);
+}

@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+import { createElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { App } from '../../src/App';
+import { createPreviewServices } from './services';
+
+// The bottom sheet's text input calls this React Native function, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+declare global {
+  interface Window {
+    /** Lets browser scripts navigate without a reload. */
+    openRoute(href: string): void;
+  }
+}
+
+window.openRoute = (href) => router.navigate(href);
+
+const services = createPreviewServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,3 @@
+import type { DocumentServices } from '../../../src/services/documents';
+
+export const documentServices: DocumentServices = {};

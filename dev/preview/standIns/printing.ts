@@ -1,0 +1,3 @@
+import type { PrintingServices } from '../../../src/services/printing';
+
+export const printingServices: PrintingServices = {};

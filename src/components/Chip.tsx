@@ -1,0 +1,95 @@
+import { ScrollView } from 'react-native';
+
+import { createStylesHook, radius, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+interface ChipProps {
+  label: string;
+  isSelected?: boolean;
+  icon?: IconName;
+  role?: 'button' | 'radio' | 'checkbox';
+  onPress: () => void;
+}
+
+export function Chip({ label, isSelected = false, icon, role = 'button', onPress }: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'primaryText' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      hitSlop={4}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      <Text variant="labelStrong" color={color}>
+        {label}
+      </Text>
+      {icon && <Icon name={icon} size={16} color={color} />}
+    </Touchable>
+  );
+}
+
+/** One choice among chips. They wrap, or with `scrolls` they stay on one line from edge to edge. */
+export function ChipGroup<Value>({
+  options,
+  value,
+  onChange,
+  scrolls,
+}: ChoiceProps<Value> & { scrolls?: boolean }) {
+  const styles = useStyles();
+  const chips = options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      role="radio"
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+  if (!scrolls) return <Row wraps>{chips}</Row>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    minHeight: 40,
+    minWidth: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md + 2,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,43 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, TONES, useTheme, type ColorName, type Tone } from '../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}
+
+/** An icon on a tinted square. */
+export function IconTile({
+  name,
+  tone = 'primary',
+  size = 40,
+}: {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[styles.tile, { width: size, height: size, backgroundColor: colors[TONES[tone].background] }]}
+    >
+      <Icon name={name} size={size / 2} color={TONES[tone].foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
+});

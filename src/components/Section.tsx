@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { Column } from './layout';
+import { Text } from './Text';
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Column gap="sm">
+      <Text variant="labelStrong" color="textSecondary" role="heading">
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,96 @@
+import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '../i18n';
+import { spacing } from '../theme';
+import { Divider } from './Card';
+import { IconButton } from './IconButton';
+import { Row } from './layout';
+import { SheetFrame } from './SheetFrame';
+import { Text } from './Text';
+
+interface SheetTitleProps {
+  title: string;
+  /** Replaces the close button. */
+  trailing?: ReactNode;
+  onClose: () => void;
+}
+
+function SheetTitle({ title, trailing, onClose }: SheetTitleProps) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Text variant="heading" role="heading" style={styles.fills}>
+        {title}
+      </Text>
+      {trailing ?? (
+        <IconButton icon="close" label={t('common.close')} background="surfaceMuted" onPress={onClose} />
+      )}
+    </Row>
+  );
+}
+
+/** A bottom sheet that is open while mounted, and as tall as its content. */
+export function Sheet({ children, ...titleProps }: SheetTitleProps & { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <SheetFrame onClose={titleProps.onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <SheetTitle {...titleProps} />
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+interface ListSheetProps<Item> extends SheetTitleProps {
+  /** Stays above the list, typically a `SearchField`. */
+  header?: ReactNode;
+  rows: readonly Item[];
+  getKey: (row: Item) => string;
+  renderRow: (row: Item) => ReactElement;
+  onEndReached?: () => void;
+  empty?: ReactElement;
+}
+
+/** A tall sheet with a virtualised list, for pickers. */
+export function ListSheet<Item>({
+  header,
+  rows,
+  getKey,
+  renderRow,
+  onEndReached,
+  empty,
+  ...titleProps
+}: ListSheetProps<Item>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <SheetFrame isTall onClose={titleProps.onClose}>
+      <View style={[styles.content, styles.listHeader]}>
+        <SheetTitle {...titleProps} />
+        {header}
+      </View>
+      <BottomSheetFlatList
+        data={rows}
+        keyExtractor={getKey}
+        renderItem={({ item }: { item: Item }) => renderRow(item)}
+        initialNumToRender={14}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={empty}
+        onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.xs, paddingBottom: insets.bottom + spacing.lg }}
+      />
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  listHeader: { paddingBottom: spacing.sm },
+  fills: { flex: 1 },
+});

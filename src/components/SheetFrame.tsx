@@ -1,0 +1,79 @@
+import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '../i18n';
+import { createStylesHook, radius, sizes, spacing } from '../theme';
+
+/** True inside a sheet, where text inputs must report their focus to it. */
+export const IsInSheetContext = createContext(false);
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      accessibilityLabel={t('common.close')}
+    />
+  );
+}
+
+interface SheetFrameProps {
+  children: ReactNode;
+  onClose: () => void;
+  /** A tall sheet has a fixed height. Otherwise the content sets it. */
+  isTall?: boolean;
+}
+
+/** A modal bottom sheet that is open while mounted. `onClose` must unmount it. */
+export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    return () => {
+      isMountedRef.current = false;
+      subscription.remove();
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The modal also reports a dismissal after it unmounts, when another sheet may be open.
+      onDismiss={() => isMountedRef.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? ['90%'] : undefined}
+      topInset={insets.top + spacing.lg}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      style={{ marginHorizontal: Math.max(0, (width - sizes.maxFormWidth) / 2) }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: { backgroundColor: colors.surface, borderRadius: radius.sheet },
+  handle: { width: 40, backgroundColor: colors.borderStrong },
+}));

@@ -1,0 +1,53 @@
+import chunk from 'lodash/chunk';
+import times from 'lodash/times';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing, type Tone } from '../theme';
+import { Card } from './Card';
+import { IconTile, type IconName } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+/** Lays out a few children in rows of `columnCount` equal cells. */
+export function Grid({ columnCount, children }: { columnCount: number; children: ReactNode }) {
+  return (
+    <Column gap="sm">
+      {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
+        <Row key={rowIndex} align="stretch">
+          {times(columnCount, (columnIndex) => (
+            <Column key={columnIndex} fills>
+              {cells[columnIndex]}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** A shortcut in a `Grid`: an icon above a label. */
+export function Tile({
+  label,
+  icon,
+  tone,
+  onPress,
+}: {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+  onPress: () => void;
+}) {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <IconTile name={icon} tone={tone} />
+      <Text variant="captionStrong" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+});

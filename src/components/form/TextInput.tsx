@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { spacing } from '../../theme';
+import { Text } from '../Text';
+import { BareInput, type BareInputProps } from './BareInput';
+import { FieldFrame, useFieldBoxStyle, type FieldFrameProps } from './FieldFrame';
+
+const KEYBOARDS = {
+  text: {},
+  name: { autoCapitalize: 'words' },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  amount: { inputMode: 'decimal', selectTextOnFocus: true },
+  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  digits: { inputMode: 'numeric' },
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+} as const satisfies Record<string, NativeTextInputProps>;
+
+export interface TextInputProps extends FieldFrameProps, BareInputProps {
+  /** Selects the keyboard. 'amount' also shows a rupee sign. */
+  kind?: keyof typeof KEYBOARDS;
+  /** A unit, or an element such as a button, after the text. */
+  suffix?: ReactNode;
+}
+
+/** A labelled text input. Unless `onSubmitEditing` is given, the return key moves to the next input. */
+export function TextInput({
+  label,
+  isOptional,
+  hint,
+  error,
+  fills,
+  kind = 'text',
+  suffix,
+  onFocus,
+  onBlur,
+  ...props
+}: TextInputProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({ hasError: Boolean(error), isFocused });
+  const movesToNextInput = !props.multiline && !props.onSubmitEditing;
+  return (
+    <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error} fills={fills}>
+      <View style={boxStyle}>
+        {kind === 'amount' && <Text color="textSecondary">₹</Text>}
+        <BareInput
+          aria-label={label}
+          {...KEYBOARDS[kind]}
+          {...(movesToNextInput && NEXT_INPUT_PROPS)}
+          style={props.multiline && styles.multiline}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {typeof suffix === 'string' ? <Text color="textSecondary">{suffix}</Text> : suffix}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const NEXT_INPUT_PROPS: NativeTextInputProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 76, paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,4 @@
+export * from './DateRangeControls';
+export * from './DateRangeSheet';
+export * from './presets';
+export * from './useDateRange';

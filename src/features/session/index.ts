@@ -1,0 +1,4 @@
+export * from './access';
+export * from './contexts';
+export * from './queries';
+export * from './saving';

@@ -1,0 +1,45 @@
+import { confirmAction } from '../../components';
+import { formatDate, VoucherError, type Voucher, type VoucherDraft } from '../../domain';
+import { i18n } from '../../i18n';
+import { useServices } from '../../services';
+import type { Books } from '../../sync/types';
+import { useBooks } from './contexts';
+
+export function getSaveErrorMessage(error: unknown): string {
+  return error instanceof VoucherError ? i18n.t(`voucherErrors.${error.code}`) : i18n.t('common.saveFailed');
+}
+
+/** Asks the user about a device date that looks wrong. Resolves with true when saving may go on. */
+export async function confirmDeviceDate(books: Books): Promise<boolean> {
+  if (!books.needsDateConfirmation()) return true;
+  const isConfirmed = await confirmAction({
+    title: i18n.t('common.confirmDate.title', { date: formatDate(books.getToday()) }),
+    message: i18n.t('common.confirmDate.message'),
+    confirmLabel: i18n.t('common.confirmDate.confirm'),
+    cancelLabel: i18n.t('common.confirmDate.cancel'),
+  });
+  if (isConfirmed) books.confirmDate();
+  return isConfirmed;
+}
+
+/**
+ * Returns a function that saves the voucher built by `createDraft`. That function resolves with
+ * null when nothing was saved, after passing the translated cause to `onError`.
+ */
+export function useSaveVoucher(onError: (message: string) => void) {
+  const books = useBooks();
+  const { feedback } = useServices();
+
+  return async function saveVoucher(createDraft: () => VoucherDraft): Promise<Voucher | null> {
+    if (!(await confirmDeviceDate(books))) return null;
+    try {
+      const voucher = await books.saveVoucher(createDraft());
+      feedback.vibrate('success');
+      return voucher;
+    } catch (error) {
+      feedback.vibrate('error');
+      onError(getSaveErrorMessage(error));
+      return null;
+    }
+  };
+}

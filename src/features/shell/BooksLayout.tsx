@@ -1,0 +1,52 @@
+import { Stack } from 'expo-router';
+
+import { renderWithErrorBoundary } from '../../components';
+import { useTranslation } from '../../i18n';
+import { BooksContext, useBooks, useBooksState, useSessionState } from '../session';
+import { RetryActions } from './RetryActions';
+import { SheetHost } from './SheetHost';
+import { StartupScreen } from './StartupScreen';
+import { SyncBanner } from './SyncBanner';
+import { useStackOptions } from './useStackOptions';
+import { useSyncEvents } from './useSyncEvents';
+
+function RestoringScreen() {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const isOnline = useBooksState((state) => state.status.isOnline);
+  if (isOnline) return <StartupScreen message={t('common.sync.restoring')} />;
+  return (
+    <StartupScreen
+      message={t('common.sync.restoringOffline')}
+      actions={<RetryActions onRetry={() => books.syncNow()} />}
+    />
+  );
+}
+
+function BooksNavigator() {
+  const stackOptions = useStackOptions();
+  useSyncEvents();
+  return (
+    <SheetHost>
+      <SyncBanner>
+        <Stack screenOptions={stackOptions} screenLayout={renderWithErrorBoundary} />
+      </SyncBanner>
+    </SheetHost>
+  );
+}
+
+function RestoredBooksNavigator() {
+  return useBooksState((state) => state.status.hasRecords) ? <BooksNavigator /> : <RestoringScreen />;
+}
+
+/** The layout of every screen that needs an open business. */
+export function BooksLayout() {
+  const state = useSessionState();
+  if (state.phase !== 'ready') return null;
+  const { business, member } = state.books.store.getState();
+  return (
+    <BooksContext key={`${business.id}/${member.role}`} value={state.books}>
+      <RestoredBooksNavigator />
+    </BooksContext>
+  );
+}

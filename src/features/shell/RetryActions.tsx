@@ -1,0 +1,19 @@
+import { Button } from '../../components';
+import { useTranslation } from '../../i18n';
+import { useSession } from '../session';
+
+export function RetryActions({ onRetry }: { onRetry: () => Promise<void> }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  return (
+    <>
+      <Button variant="header" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      <Button
+        variant="header"
+        icon="log-out-outline"
+        label={t('common.signOut')}
+        onPress={() => session.signOut()}
+      />
+    </>
+  );
+}

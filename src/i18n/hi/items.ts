@@ -1,0 +1,3 @@
+import type { items as english } from '../en/items';
+
+export const items: typeof english = {};

@@ -1,0 +1,3 @@
+import type { parties as english } from '../en/parties';
+
+export const parties: typeof english = {};

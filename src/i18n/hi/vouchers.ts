@@ -1,0 +1,3 @@
+import type { vouchers as english } from '../en/vouchers';
+
+export const vouchers: typeof english = {};

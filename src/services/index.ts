@@ -1,0 +1,44 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { Contacts } from './contacts';
+import type { DatabaseProvider } from './databases';
+import type { DatePickerProps } from './datePicker';
+import type { DocumentServices } from './documents';
+import type { Feedback } from './feedback';
+import type { FileStore } from './files';
+import type { FirebaseClient } from './firebase';
+import type { Links } from './links';
+import type { NetworkMonitor } from './network';
+import type { Notifications } from './notifications';
+import type { PrintingServices } from './printing';
+import type { Scanner } from './scanner';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that the app needs from its platform. The entry point passes it to `<App>`. */
+export interface Services extends DocumentServices, PrintingServices {
+  appVersion: string;
+  contacts: Contacts;
+  databases: DatabaseProvider;
+  /** The system's date picker. It is open while mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  feedback: Feedback;
+  files: FileStore;
+  firebase: FirebaseClient;
+  links: Links;
+  network: NetworkMonitor;
+  notifications: Notifications;
+  scanner: Scanner;
+  storage: KeyValueStorage;
+  /** The device's language, such as "en" or "hi". */
+  systemLanguage: string;
+  /** Returns a random UUID. */
+  createId(): string;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}
