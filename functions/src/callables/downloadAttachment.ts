@@ -1,0 +1,25 @@
+import { HttpsError } from 'firebase-functions/https';
+
+import { hasPermission } from '../../../src/domain';
+import { isId } from '../../../src/domain/shape';
+import { getAttachmentCollection, readChunks, type StoredAttachment } from '../attachments/storage';
+import { requireMember } from '../members/memberships';
+import { defineCallable, parseRequest, requireUserId } from '../shared/callable';
+import { readData } from '../shared/firestore';
+
+export const downloadAttachment = defineCallable<'downloadAttachment'>(
+  { memory: '512MiB', concurrency: 8 },
+  async (request) => {
+    const userId = requireUserId(request);
+    const { businessId, attachmentId } = parseRequest(request, { businessId: isId, attachmentId: isId });
+    const { role } = await requireMember(businessId, userId);
+
+    const reference = getAttachmentCollection(businessId).doc(attachmentId);
+    const attachment = readData<StoredAttachment>(await reference.get());
+    if (!attachment) throw new HttpsError('not-found', `attachmentId "${attachmentId}" does not exist`);
+    if (!attachment.isVisibleToStaff && !hasPermission(role, 'viewBooks')) {
+      throw new HttpsError('permission-denied', `Role "${role}" cannot read attachmentId "${attachmentId}"`);
+    }
+    return { mimeType: attachment.mimeType, base64: (await readChunks(reference)).toString('base64') };
+  },
+);

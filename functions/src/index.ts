@@ -1,0 +1,12 @@
+export { createBusiness } from './callables/createBusiness';
+export { deleteAccount } from './callables/deleteAccount';
+export { downloadAttachment } from './callables/downloadAttachment';
+export { finalizeInvoiceNumber } from './callables/finalizeInvoiceNumber';
+export { inviteStaff } from './callables/inviteStaff';
+export { listInvitations } from './callables/listInvitations';
+export { requestCode } from './callables/requestCode';
+export { resolveRejectedVoucher } from './callables/resolveRejectedVoucher';
+export { updateMember } from './callables/updateMember';
+export { uploadAttachment } from './callables/uploadAttachment';
+export { verifyCode } from './callables/verifyCode';
+export { syncBusinessName } from './members/syncBusinessName';

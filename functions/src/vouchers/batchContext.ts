@@ -1,0 +1,59 @@
+import { isNote, isSystemAccountId, type Party, type Voucher } from '../../../src/domain';
+import type { BusinessTransaction, Counters } from './store';
+
+/** One document holds every counter, so all the postings of a business are serialized on it. */
+export const COUNTERS_ID = 'vouchers';
+
+/** The stored data that a batch of vouchers depends on. */
+export interface BatchContext {
+  counters: Counters;
+  /** Posted vouchers that the batch names, or that name the same originals or estimates, by id. */
+  linkedVouchers: Map<string, Voucher>;
+  parties: Map<string, Party>;
+  accountIds: Set<string>;
+  itemIds: Set<string>;
+}
+
+async function loadLinkedVouchers(
+  transaction: BusinessTransaction,
+  vouchers: readonly Voucher[],
+): Promise<Map<string, Voucher>> {
+  const originalIds = vouchers.flatMap((voucher) => voucher.originalVoucherId ?? []);
+  const estimateIds = vouchers.flatMap((voucher) => voucher.convertedFromEstimateId ?? []);
+  const [originals, dependents, conversions] = await Promise.all([
+    transaction.getAll('vouchers', originalIds),
+    transaction.findVouchers('originalVoucherId', originalIds),
+    transaction.findVouchers('convertedFromEstimateId', estimateIds),
+  ]);
+  const noteIds = dependents.filter(isNote).map((note) => note.id);
+  const noteReversals = await transaction.findVouchers('originalVoucherId', noteIds);
+
+  const linkedVouchers = [...originals.values(), ...dependents, ...conversions, ...noteReversals];
+  return new Map(linkedVouchers.map((voucher) => [voucher.id, voucher]));
+}
+
+export async function loadBatchContext(
+  transaction: BusinessTransaction,
+  vouchers: readonly Voucher[],
+): Promise<BatchContext> {
+  const targetIds = vouchers
+    .flatMap(({ party, postings }) => [party?.id ?? [], postings.map((posting) => posting.accountId)].flat())
+    .filter((id) => !isSystemAccountId(id));
+  const itemIds = vouchers.flatMap((voucher) => voucher.lines.flatMap((line) => line.itemId ?? []));
+
+  const [linkedVouchers, parties, accounts, items] = await Promise.all([
+    loadLinkedVouchers(transaction, vouchers),
+    transaction.getAll('parties', targetIds),
+    transaction.getAll('accounts', targetIds),
+    transaction.getAll('items', itemIds),
+  ]);
+  // Read last, because other transactions of the business contend for this document until the commit.
+  const counters = await transaction.getAll('counters', vouchers.length > 0 ? [COUNTERS_ID] : []);
+  return {
+    counters: counters.get(COUNTERS_ID) ?? { lastSequence: 0, lastCounterBySeries: {} },
+    linkedVouchers,
+    parties,
+    accountIds: new Set(accounts.keys()),
+    itemIds: new Set(items.keys()),
+  };
+}

@@ -1,0 +1,60 @@
+import type {
+  BusinessCollection,
+  BusinessDocuments,
+  BusinessTransaction,
+  VoucherStore,
+} from '../../functions/src/vouchers/store';
+import type { Business } from '../../src/domain';
+
+export type MemoryDocuments = {
+  [Collection in BusinessCollection]: Map<string, BusinessDocuments[Collection]>;
+};
+
+/** A store for one business. It runs transactions one at a time and, as Firestore does, rejects a read after a write. */
+export function createMemoryVoucherStore(business: Business) {
+  const state = { business };
+  const documents: MemoryDocuments = {
+    members: new Map(),
+    revocations: new Map(),
+    counters: new Map(),
+    vouchers: new Map(),
+    staffVouchers: new Map(),
+    rejectedVouchers: new Map(),
+    parties: new Map(),
+    items: new Map(),
+    accounts: new Map(),
+  };
+
+  function createTransaction(writes: (() => void)[]): BusinessTransaction {
+    async function read<Result>(getResult: () => Result): Promise<Result> {
+      if (writes.length > 0) throw new Error(`The transaction read after ${writes.length} writes`);
+      return getResult();
+    }
+    return {
+      getBusiness: () => read(() => state.business),
+      getAll: (collection, ids) =>
+        read(() => new Map([...documents[collection]].filter(([id]) => ids.includes(id)))),
+      findVouchers: (field, ids) =>
+        read(() =>
+          [...documents.vouchers.values()].filter((voucher) => ids.some((id) => id === voucher[field])),
+        ),
+      set: (collection, id, document) => writes.push(() => documents[collection].set(id, document)),
+      delete: (collection, id) => writes.push(() => documents[collection].delete(id)),
+    };
+  }
+
+  let lastTransaction: Promise<unknown> = Promise.resolve();
+  const store: VoucherStore = {
+    runTransaction(_businessId, operation) {
+      const transaction = lastTransaction.then(async () => {
+        const writes: (() => void)[] = [];
+        const result = await operation(createTransaction(writes));
+        for (const write of writes) write();
+        return result;
+      });
+      lastTransaction = transaction.catch(() => undefined);
+      return transaction;
+    },
+  };
+  return { store, documents, state };
+}
