@@ -1,0 +1,146 @@
+import isEqual from 'lodash/isEqual';
+import union from 'lodash/union';
+import without from 'lodash/without';
+
+import type { Membership } from '../../domain';
+import { openBooks, type SyncDependencies } from '../books';
+import { getUserStorage, readJson, writeJson } from '../storage';
+import type { Books, SessionState, SessionUser } from '../types';
+import { startDeparture, type Departure } from './departure';
+
+const ACCOUNT_KEY = 'account';
+
+/** What the device remembers about a user, so that their books open offline. */
+export interface StoredAccount {
+  memberships: Membership[];
+  activeBusinessId: string | null;
+  /** The businesses that have a replica or a pending outbox on this device. */
+  storedBusinessIds: string[];
+}
+
+export function readAccount({ storage }: SyncDependencies, userId: string): Promise<StoredAccount | null> {
+  return readJson(getUserStorage(storage, userId), ACCOUNT_KEY);
+}
+
+/** Keeps the open books in line with one user's memberships. The caller serialises its calls. */
+export interface UserSession {
+  readonly user: SessionUser;
+  /** Opens the books from the stored memberships, or from the server's when none are stored. */
+  restore(options: { prefersServer: boolean }): Promise<void>;
+  updateMemberships(memberships: Membership[]): Promise<void>;
+  openNewBusiness(membership: Membership): Promise<void>;
+  switchBusiness(businessId: string): Promise<void>;
+  /** Sends what the user still owes to businesses that they were removed from. */
+  retryDepartures(): void;
+  close(): Promise<void>;
+}
+
+export function createUserSession(
+  dependencies: SyncDependencies,
+  user: SessionUser,
+  publishState: (state: SessionState) => void,
+  runInBackground: (task: () => Promise<void>) => void,
+): UserSession {
+  const { userId } = user;
+  const departures = new Map<string, Departure>();
+  let account: StoredAccount = { memberships: [], activeBusinessId: null, storedBusinessIds: [] };
+  let isAccountStored = false;
+  let open: { membership: Membership; books: Books } | null = null;
+  // A snapshot taken before this business was created must not read as a removal from it.
+  let unconfirmedBusinessId: string | null = null;
+
+  const findMembership = (memberships: Membership[], businessId: string | null) =>
+    memberships.find((membership) => membership.businessId === businessId);
+
+  async function saveAccount(nextAccount: StoredAccount) {
+    if (isAccountStored && isEqual(nextAccount, account)) return;
+    await writeJson(getUserStorage(dependencies.storage, userId), ACCOUNT_KEY, nextAccount);
+    account = nextAccount;
+    isAccountStored = true;
+  }
+
+  async function closeBooks() {
+    const books = open?.books;
+    open = null;
+    await books?.close();
+  }
+
+  async function stopDeparture(businessId: string) {
+    await departures.get(businessId)?.stop();
+    departures.delete(businessId);
+  }
+
+  async function updateDepartures() {
+    for (const businessId of account.storedBusinessIds) {
+      if (findMembership(account.memberships, businessId)) await stopDeparture(businessId);
+      else if (!departures.has(businessId)) departures.set(businessId, startDepartureFrom(businessId));
+    }
+  }
+
+  function startDepartureFrom(businessId: string): Departure {
+    const departure = startDeparture(dependencies, { userId, businessId }, () =>
+      runInBackground(async () => {
+        if (departures.get(businessId) !== departure) return;
+        await stopDeparture(businessId);
+        await saveAccount({ ...account, storedBusinessIds: without(account.storedBusinessIds, businessId) });
+      }),
+    );
+    return departure;
+  }
+
+  async function openBusiness(memberships: Membership[], preferredBusinessId: string | null) {
+    const membership = findMembership(memberships, preferredBusinessId) ?? memberships[0];
+    const isAlreadyOpen =
+      open?.membership.businessId === membership?.businessId && open?.membership.role === membership?.role;
+    if (!isAlreadyOpen) {
+      publishState({ phase: 'opening', user });
+      await closeBooks();
+    }
+    await saveAccount({
+      memberships,
+      activeBusinessId: membership?.businessId ?? null,
+      storedBusinessIds: union(account.storedBusinessIds, membership ? [membership.businessId] : []),
+    });
+    await updateDepartures();
+    if (!membership) return publishState({ phase: 'needsBusiness', user });
+
+    const { businessId, role } = membership;
+    const isNewBusiness = businessId === unconfirmedBusinessId;
+    open ??= { membership, books: await openBooks(dependencies, { user, businessId, role, isNewBusiness }) };
+    publishState({ phase: 'ready', user, memberships: account.memberships, books: open.books });
+  }
+
+  return {
+    user,
+    async restore({ prefersServer }) {
+      const storedAccount = await readAccount(dependencies, userId);
+      account = storedAccount ?? account;
+      isAccountStored = storedAccount !== null;
+      const memberships =
+        storedAccount && !prefersServer
+          ? storedAccount.memberships
+          : await dependencies.backend.getMemberships(userId);
+      await openBusiness(memberships, account.activeBusinessId);
+    },
+    async updateMemberships(memberships) {
+      if (unconfirmedBusinessId !== null && !findMembership(memberships, unconfirmedBusinessId)) return;
+      unconfirmedBusinessId = null;
+      await openBusiness(memberships, account.activeBusinessId);
+    },
+    async openNewBusiness(membership) {
+      const { businessId } = membership;
+      if (findMembership(account.memberships, businessId))
+        return openBusiness(account.memberships, businessId);
+      unconfirmedBusinessId = businessId;
+      await openBusiness([...account.memberships, membership], businessId);
+    },
+    async switchBusiness(businessId) {
+      await openBusiness(account.memberships, businessId);
+    },
+    retryDepartures: () => departures.forEach((departure) => departure.retryNow()),
+    async close() {
+      await closeBooks();
+      for (const businessId of [...departures.keys()]) await stopDeparture(businessId);
+    },
+  };
+}

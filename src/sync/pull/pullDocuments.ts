@@ -1,0 +1,106 @@
+import chunk from 'lodash/chunk';
+
+import { applyServerAttachments, applyServerRecords } from '../../database';
+import type { Database } from '../../database/types';
+import { isAttachment } from '../../domain/recordSchemas';
+import type { BooksContext } from '../context';
+import { parseRecord } from '../parseRecord';
+import { yieldToEventLoop } from '../runtime/scheduler';
+import type { PullCursor, PulledCollection, PulledDocument } from '../transport';
+import { readProgress, writeProgress, type CollectionProgress } from './progress';
+
+/** A write commits within this time of its server timestamp. */
+export const OVERLAP_MS = 10 * 60_000;
+export const DOCUMENTS_PER_PAGE = 500;
+const DOCUMENTS_PER_TRANSACTION = 100;
+
+function readCollectionProgress(database: Database, collection: PulledCollection): CollectionProgress {
+  return readProgress(database, collection) ?? { cursor: null, overlapStartMicros: null };
+}
+
+/** Returns the server time before which every write has committed. */
+function getCommittedTimeMicros({ clock }: BooksContext): number {
+  return Math.max((clock.getLastServerTime() ?? 0) - OVERLAP_MS, 0) * 1000;
+}
+
+/**
+ * The overlap is read once, when nothing more can commit behind the cursor. Reading it on every pull
+ * would download a large import again after each edit and each start.
+ */
+export function rewindIfOverlapIsDue(
+  progress: CollectionProgress,
+  committedMicros: number,
+): CollectionProgress {
+  const { cursor, overlapStartMicros } = progress;
+  if (cursor === null || overlapStartMicros === null || cursor.timeMicros >= committedMicros) return progress;
+  return { cursor: { timeMicros: overlapStartMicros, id: null }, overlapStartMicros: null };
+}
+
+export function advanceProgress(
+  progress: CollectionProgress,
+  { timeMicros, id }: PullCursor,
+  committedMicros: number,
+): CollectionProgress {
+  const isRecent = timeMicros >= committedMicros;
+  return {
+    cursor: { timeMicros, id },
+    overlapStartMicros: progress.overlapStartMicros ?? (isRecent ? committedMicros : null),
+  };
+}
+
+export function hasUnreadOverlap(database: Database, collection: PulledCollection): boolean {
+  return readCollectionProgress(database, collection).overlapStartMicros !== null;
+}
+
+/** Skips malformed documents, which must not block the ones after them. */
+function applyDocuments(database: Database, collection: PulledCollection, documents: PulledDocument[]) {
+  if (collection === 'attachments') {
+    applyServerAttachments(database, documents.map(({ data }) => data).filter(isAttachment));
+  } else {
+    applyServerRecords(
+      database,
+      documents.flatMap(({ data }) => parseRecord(collection, data) ?? []),
+    );
+  }
+}
+
+function isAfterCursor({ timeMicros, id }: PulledDocument, cursor: PullCursor | null): boolean {
+  if (cursor === null) return true;
+  return timeMicros === cursor.timeMicros ? id > (cursor.id ?? '') : timeMicros > cursor.timeMicros;
+}
+
+/** Stores documents from the live listener. Returns true when the cursor is behind one of them. */
+export function storeLiveDocuments(
+  { database, replica }: BooksContext,
+  collection: PulledCollection,
+  documents: PulledDocument[],
+): Promise<boolean> {
+  return replica.runExclusive(() => {
+    database.transaction(() => applyDocuments(database, collection, documents));
+    const { cursor } = readCollectionProgress(database, collection);
+    return documents.some((document) => isAfterCursor(document, cursor));
+  });
+}
+
+/** Pulls and stores the next page of `collection`. Returns its document count. */
+export async function pullDocumentPage(context: BooksContext, collection: PulledCollection): Promise<number> {
+  const { database, replica, transport, scheduler } = context;
+  const committedMicros = getCommittedTimeMicros(context);
+  let progress = rewindIfOverlapIsDue(readCollectionProgress(database, collection), committedMicros);
+  const page = await transport.getDocuments(collection, progress.cursor, DOCUMENTS_PER_PAGE);
+
+  for (const [index, documents] of chunk(page, DOCUMENTS_PER_TRANSACTION).entries()) {
+    if (index > 0) await yieldToEventLoop(scheduler);
+    progress = documents.reduce(
+      (last, document) => advanceProgress(last, document, committedMicros),
+      progress,
+    );
+    await replica.runExclusive(() =>
+      database.transaction(() => {
+        applyDocuments(database, collection, documents);
+        writeProgress(database, collection, progress);
+      }),
+    );
+  }
+  return page.length;
+}

@@ -1,0 +1,42 @@
+import chunk from 'lodash/chunk';
+
+import { applyVouchers } from '../../database';
+import type { Database } from '../../database/types';
+import type { PostedVoucher } from '../../domain';
+import type { BooksContext } from '../context';
+import { yieldToEventLoop } from '../runtime/scheduler';
+import { removeSupersededRejections } from '../save/rejectedChanges';
+import { readProgress, writeProgress } from './progress';
+
+export const VOUCHERS_PER_PAGE = 100;
+const VOUCHERS_PER_TRANSACTION = 25;
+
+/** Returns the sequence through which the replica has every voucher. A push result never advances it. */
+export function getPulledSequence(database: Database): number {
+  return readProgress(database, 'voucherSequence') ?? 0;
+}
+
+async function storeVouchers(context: BooksContext, vouchers: PostedVoucher[]) {
+  const { database, publisher } = context;
+  await removeSupersededRejections(
+    context,
+    vouchers.map((voucher) => voucher.id),
+  );
+  const { lowStockItemIds: itemIds } = database.transaction(() => {
+    writeProgress(database, 'voucherSequence', Math.max(...vouchers.map((voucher) => voucher.sequence)));
+    return applyVouchers(database, vouchers);
+  });
+  const isFirstSync = publisher.store.getState().status.historyProgress !== null;
+  if (itemIds.length > 0 && !isFirstSync) publisher.emitEvent({ type: 'lowStock', itemIds });
+}
+
+/** Pulls and stores the next page of vouchers. Returns its voucher count. */
+export async function pullVoucherPage(context: BooksContext): Promise<number> {
+  const { database, replica, transport, scheduler } = context;
+  const page = await transport.getVouchers(getPulledSequence(database), VOUCHERS_PER_PAGE);
+  for (const [index, vouchers] of chunk(page, VOUCHERS_PER_TRANSACTION).entries()) {
+    if (index > 0) await yieldToEventLoop(scheduler);
+    await replica.runExclusive(() => storeVouchers(context, vouchers));
+  }
+  return page.length;
+}

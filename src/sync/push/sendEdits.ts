@@ -1,0 +1,89 @@
+import { hasPermission, type Business, type CollectionRecord } from '../../domain';
+import type { BooksContext } from '../context';
+import { setMetadata } from '../outbox/changes';
+import { parseRecord } from '../parseRecord';
+import { isPermanentError, type TransportError } from '../transport';
+import type { Change, RefusalReason } from '../types';
+import { sendIsolatingFailures } from './isolateFailures';
+
+// An edit must still beat the version that it replaces, which a device with a slightly faster clock
+// may have written. The rules accept up to 5 minutes.
+const MAX_CLOCK_LEAD_MS = 60_000;
+
+export interface EditResult<Version> {
+  /** The version that the server holds: the edit, a newer one, or null when it is unknown. */
+  serverVersion: Version | null;
+  refusal: RefusalReason | null;
+}
+
+export type RecordResult = EditResult<CollectionRecord> & { edit: CollectionRecord };
+
+function clampUpdatedAt({ clock }: BooksContext, updatedAt: number): number {
+  return Math.min(updatedAt, clock.getNow() + MAX_CLOCK_LEAD_MS);
+}
+
+/** The rules deny a stale edit like a forbidden one. Only the server's version tells them apart. */
+function findRefusal(
+  context: BooksContext,
+  error: TransportError,
+  updatedAt: number,
+  serverUpdatedAt = 0,
+): RefusalReason | null {
+  if (error.kind !== 'denied') return 'serverError';
+  if (serverUpdatedAt >= clampUpdatedAt(context, updatedAt)) return null;
+  return hasPermission(context.role, 'manage') ? 'malformed' : 'roleNotAllowed';
+}
+
+/** Returns null when the user may not read the document. */
+async function readIfPermitted<Value>(read: () => Promise<Value>): Promise<Value | null> {
+  try {
+    return await read();
+  } catch (error) {
+    if (isPermanentError(error)) return null;
+    throw error;
+  }
+}
+
+export function sendRecords(context: BooksContext, edits: CollectionRecord[]): Promise<RecordResult[]> {
+  const { transport } = context;
+
+  async function writeBatch(batch: CollectionRecord[]): Promise<RecordResult[]> {
+    const results = batch.map((edit) => {
+      const updatedAt = clampUpdatedAt(context, edit.record.updatedAt);
+      return { edit, serverVersion: setMetadata(edit, { updatedAt }), refusal: null };
+    });
+    await transport.writeRecords(results.map((result) => result.serverVersion));
+    return results;
+  }
+
+  return sendIsolatingFailures(context, edits, writeBatch, async (edit, error) => {
+    const { collection, record } = edit;
+    const data = await readIfPermitted(() => transport.getRecord(collection, record.id));
+    const serverVersion = parseRecord(collection, data);
+    const refusal = findRefusal(context, error, record.updatedAt, serverVersion?.record.updatedAt);
+    return { edit, serverVersion, refusal };
+  });
+}
+
+export async function sendProfile(
+  context: BooksContext,
+  change: Extract<Change, { kind: 'profile' }>,
+): Promise<EditResult<Business>> {
+  const { transport, profileCache } = context;
+
+  async function writeProfile(): Promise<EditResult<Business>[]> {
+    const updatedAt = clampUpdatedAt(context, change.updatedAt);
+    await transport.writeProfile(change.profile, updatedAt);
+    const serverVersion = { ...profileCache.getProfile().business, ...change.profile, updatedAt };
+    return [{ serverVersion, refusal: null }];
+  }
+
+  const [result] = await sendIsolatingFailures(context, [change], writeProfile, async (_change, error) => {
+    const serverVersion = await readIfPermitted(() => transport.getBusiness());
+    return {
+      serverVersion,
+      refusal: findRefusal(context, error, change.updatedAt, serverVersion?.updatedAt),
+    };
+  });
+  return result as EditResult<Business>;
+}

@@ -1,0 +1,125 @@
+import {
+  applyPendingAttachment,
+  applyPendingRecords,
+  applyVouchers,
+  discardPendingRecords,
+  getAttachment,
+  getRecord,
+  getVoucherSummary,
+  listPendingAttachmentIds,
+  listPendingRecordKeys,
+  listPendingVoucherIds,
+  removePendingAttachments,
+  removePendingVouchers,
+} from '../database';
+import type { Database } from '../database/types';
+import { hasPermission, redactForStaff, type Role, type Voucher } from '../domain';
+import { getRecords, getUploadIds, getVouchers } from './outbox/changes';
+import type { Outbox } from './outbox/outbox';
+import { createMutex } from './runtime/mutex';
+import { yieldToEventLoop, type Scheduler } from './runtime/scheduler';
+import type { Change } from './types';
+
+const MAX_SLICE_MS = 30;
+
+/** Returns the copies of `vouchers` that a device of `role` stores. */
+export function redactForRole(role: Role, vouchers: Voucher[]): Voucher[] {
+  if (hasPermission(role, 'viewBooks')) return vouchers;
+  return vouchers.flatMap((voucher) => redactForStaff(voucher) ?? []);
+}
+
+/** Keeps the pending rows of the SQLite database equal to the pending entries of the outbox. */
+export interface Replica {
+  /** Every write to the outbox or the database runs here. Rejects once the replica is closed. */
+  runExclusive<Result>(task: () => Result | Promise<Result>): Promise<Result>;
+  /** Applies a pending change in one transaction. Returns the ids of the items that became low. */
+  applyChange(change: Change, savedAt: number): string[];
+  /** True from a failed write until `repair` succeeds. */
+  needsRepair(): boolean;
+  markForRepair(): void;
+  /** Removes pending rows that have no pending entry, and applies the entries that the database lacks. */
+  repair(): Promise<void>;
+  /** Waits for the tasks that are already queued. */
+  close(): Promise<void>;
+}
+
+interface ReplicaOptions {
+  userId: string;
+  role: Role;
+  database: Database;
+  outbox: Outbox;
+  scheduler: Scheduler;
+}
+
+export function createReplica({ userId, role, database, outbox, scheduler }: ReplicaOptions): Replica {
+  const mutex = createMutex();
+  let isClosed = false;
+  let needsRepair = true;
+
+  function applyChange(change: Change, savedAt: number): string[] {
+    if (change.kind === 'profile') return [];
+    return database.transaction(() => {
+      if (change.kind === 'attachment') {
+        const { attachmentId: id, voucherId, mimeType, sizeBytes } = change.upload;
+        const attachment = { id, voucherId, mimeType, sizeBytes, createdBy: userId, createdAt: savedAt };
+        applyPendingAttachment(database, attachment);
+        return [];
+      }
+      applyPendingRecords(database, getRecords(change));
+      return applyVouchers(database, redactForRole(role, getVouchers(change))).lowStockItemIds;
+    });
+  }
+
+  function removeOrphanedRows() {
+    const uploadIds = [...outbox.pendingUploads.values()].flatMap((entry) => getUploadIds(entry.change));
+    const voucherIds = listPendingVoucherIds(database).filter((id) => !outbox.findPendingVoucher(id));
+    const recordKeys = listPendingRecordKeys(database).filter((key) => outbox.countPendingEdits(key) === 0);
+    const attachmentIds = listPendingAttachmentIds(database).filter((id) => !uploadIds.includes(id));
+    database.transaction(() => {
+      removePendingVouchers(database, voucherIds);
+      discardPendingRecords(database, recordKeys);
+      removePendingAttachments(database, attachmentIds);
+    });
+  }
+
+  /** Returns the part of `change` that the database lacks, or null when it lacks nothing. */
+  function findUnappliedPart(change: Change): Change | null {
+    if (change.kind === 'attachment')
+      return getAttachment(database, change.upload.attachmentId) ? null : change;
+    const vouchers = getVouchers(change).filter((voucher) => !getVoucherSummary(database, voucher.id));
+    const records = getRecords(change).filter(
+      ({ collection, record }) =>
+        (getRecord(database, collection, record.id)?.updatedAt ?? -1) < record.updatedAt,
+    );
+    return vouchers.length + records.length > 0 ? { kind: 'records', records, vouchers } : null;
+  }
+
+  async function repair() {
+    removeOrphanedRows();
+    let sliceStart = scheduler.getTime();
+    for (const { change, savedAt } of outbox.pending.values()) {
+      const unappliedPart = findUnappliedPart(change);
+      if (unappliedPart) applyChange(unappliedPart, savedAt);
+      if (scheduler.getTime() - sliceStart > MAX_SLICE_MS) {
+        await yieldToEventLoop(scheduler);
+        sliceStart = scheduler.getTime();
+      }
+    }
+    needsRepair = false;
+  }
+
+  return {
+    runExclusive: (task) =>
+      isClosed ? Promise.reject(new Error('The books are closed')) : mutex.runExclusive(task),
+    applyChange,
+    needsRepair: () => needsRepair,
+    markForRepair() {
+      needsRepair = true;
+    },
+    repair,
+    close() {
+      isClosed = true;
+      return mutex.runExclusive(() => undefined);
+    },
+  };
+}
