@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './api';
 export * from './dates';
 export * from './decimal';
+export * from './dues';
 export * from './fields';
 export * from './format';
 export * from './gstin';

@@ -1,0 +1,195 @@
+import { and, desc, eq, gte, inArray, lt, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import uniqBy from 'lodash/uniqBy';
+
+import type { ItemRow, Page } from '../rows';
+import { itemCosts, items, voucherLines } from '../schema';
+import { itemSearch } from '../schema/search';
+import { createPrefixQuery, ITEM_DOCID_STRIDE, normalizeBarcode, normalizeText } from '../searchTerms';
+import { defineStatement, isFalse, isTrue, matchAny, matchColumns } from '../statements';
+import type { Database } from '../types';
+
+export type ItemFilter = 'all' | 'low' | 'outOfStock' | 'archived';
+export type ItemSort = 'name' | 'qty' | 'value' | 'oftenSold';
+
+export interface ItemQuery extends Page {
+  filter?: ItemFilter;
+  sort?: ItemSort;
+  search?: string;
+}
+
+const FILTERS: Record<ItemFilter, SQL> = {
+  all: isFalse(items.isArchived),
+  low: isTrue(items.isLowStock),
+  outOfStock: isTrue(items.isOutOfStock),
+  archived: isTrue(items.isArchived),
+};
+
+const SORTS = {
+  name: [items.nameKey],
+  qty: [items.qtyMilli, items.nameKey],
+  value: [desc(items.valuePaise), items.nameKey],
+  oftenSold: [desc(items.saleCount), items.nameKey],
+} satisfies Record<ItemSort, unknown>;
+
+const limitParameter = sql.placeholder('limit');
+
+function selectItems(database: Database) {
+  return database
+    .select({
+      item: items.record,
+      cost: itemCosts.record,
+      qtyMilli: items.qtyMilli,
+      avgCostMicro: items.avgCostMicro,
+      valuePaise: items.valuePaise,
+      isLowStock: items.isLowStock,
+    })
+    .from(items)
+    .leftJoin(itemCosts, eq(itemCosts.id, items.id));
+}
+
+function selectMatchingKeys(database: Database, prefixQuery: SQLWrapper | string) {
+  return database
+    .select({ key: sql`${itemSearch.docid} % ${sql.raw(String(ITEM_DOCID_STRIDE))}` })
+    .from(itemSearch)
+    .where(sql`${itemSearch} match ${prefixQuery}`);
+}
+
+/** The second range finds a 12-digit barcode, whose key has a leading zero. */
+function matchBarcodePrefix(prefix: SQLWrapper | string): SQL | undefined {
+  const matchRange = (start: SQL) =>
+    and(gte(items.barcodeKey, start), lt(items.barcodeKey, sql`${start} || '~'`));
+  return or(matchRange(sql`${prefix}`), matchRange(sql`'0' || ${prefix}`));
+}
+
+const selectById = defineStatement((database) => selectItems(database).where(matchColumns(items.id)));
+
+const defineKeyLookup = (column: typeof items.nameKey | typeof items.skuKey | typeof items.barcodeKey) =>
+  defineStatement((database) =>
+    selectItems(database)
+      .where(and(eq(column, sql.placeholder('key')), ne(items.id, sql.placeholder('exceptId'))))
+      .orderBy(items.isArchived, items.id)
+      .limit(1),
+  );
+
+const KEY_LOOKUPS = {
+  name: { normalize: normalizeText, select: defineKeyLookup(items.nameKey) },
+  sku: { normalize: normalizeText, select: defineKeyLookup(items.skuKey) },
+  barcode: { normalize: normalizeBarcode, select: defineKeyLookup(items.barcodeKey) },
+};
+
+const selectOftenSold = defineStatement((database) =>
+  selectItems(database)
+    .where(FILTERS.all)
+    .orderBy(...SORTS.oftenSold)
+    .limit(limitParameter),
+);
+
+const selectByCode = defineStatement((database) =>
+  selectItems(database)
+    .where(and(FILTERS.all, or(matchColumns(items.barcodeKey), matchColumns(items.skuKey))))
+    .limit(limitParameter),
+);
+
+const selectByTerms = defineStatement((database) => {
+  const keys = selectMatchingKeys(database, sql.placeholder('prefixQuery')).limit(limitParameter);
+  return selectItems(database)
+    .where(and(FILTERS.all, inArray(items.key, keys)))
+    .orderBy(...SORTS.oftenSold);
+});
+
+const selectByBarcodePrefix = defineStatement((database) =>
+  selectItems(database)
+    .where(and(FILTERS.all, matchBarcodePrefix(sql.placeholder('prefix'))))
+    .limit(limitParameter),
+);
+
+export function getItem(database: Database, id: string): ItemRow | null {
+  return selectById(database).get({ id }) ?? null;
+}
+
+/** Returns the stored items among `ids`, by name. */
+export function getItems(database: Database, ids: readonly string[]): ItemRow[] {
+  return selectItems(database).where(matchAny(items.id, ids)).orderBy(items.nameKey).all();
+}
+
+/** Finds an item other than `exceptId` with this `value`, in any letter case. Archived items come last. */
+export function findItemBy(
+  database: Database,
+  field: keyof typeof KEY_LOOKUPS,
+  value: string,
+  exceptId = '',
+): ItemRow | null {
+  const { normalize, select } = KEY_LOOKUPS[field];
+  const key = normalize(value);
+  return key === '' ? null : (select(database).get({ key, exceptId }) ?? null);
+}
+
+function findActiveItemBy(
+  database: Database,
+  field: keyof typeof KEY_LOOKUPS,
+  value: string,
+): ItemRow | null {
+  const row = findItemBy(database, field, value);
+  return row && !row.item.deleted ? row : null;
+}
+
+/** Finds the item, not archived, that has `code` as its barcode or else as its SKU. */
+export function findItemByCode(database: Database, code: string): ItemRow | null {
+  return findActiveItemBy(database, 'barcode', code) ?? findActiveItemBy(database, 'sku', code);
+}
+
+/** Items that have never sold follow, by name. */
+export function listOftenSoldItems(database: Database, limit: number): ItemRow[] {
+  return selectOftenSold(database).all({ limit });
+}
+
+/** Returns an exact barcode or SKU first, then matches of word prefixes with the often sold first. */
+export function searchItems(database: Database, search: string, limit: number): ItemRow[] {
+  const text = normalizeText(search);
+  if (text === '') return listOftenSoldItems(database, limit);
+
+  const codeRows = selectByCode(database).all({ barcodeKey: normalizeBarcode(text), skuKey: text, limit });
+  const termRows = selectByTerms(database).all({ prefixQuery: createPrefixQuery(text), limit });
+  const otherRows =
+    termRows.length < limit ? selectByBarcodePrefix(database).all({ prefix: text, limit }) : [];
+  const rows: ItemRow[] = uniqBy([...codeRows, ...termRows, ...otherRows], (row) => row.item.id).slice(
+    0,
+    limit,
+  );
+
+  // Typing cannot narrow a complete name any further, so that item is listed however rarely it sells.
+  const namedRow = termRows.length === limit ? findActiveItemBy(database, 'name', text) : null;
+  const isListed = rows.some((row) => row.item.id === namedRow?.item.id);
+  return namedRow && !isListed && codeRows.length < limit ? [...rows.slice(0, -1), namedRow] : rows;
+}
+
+function matchSearch(database: Database, search: string): SQL | undefined {
+  const text = normalizeText(search);
+  if (text === '') return undefined;
+  return or(
+    inArray(items.key, selectMatchingKeys(database, createPrefixQuery(text))),
+    eq(items.barcodeKey, normalizeBarcode(text)),
+    matchBarcodePrefix(text),
+  );
+}
+
+export function listItems(database: Database, query: ItemQuery): ItemRow[] {
+  const { filter = 'all', sort = 'name', search = '', limit, offset = 0 } = query;
+  return selectItems(database)
+    .where(and(FILTERS[filter], matchSearch(database, search)))
+    .orderBy(...SORTS[sort], items.key)
+    .limit(limit)
+    .offset(offset)
+    .all();
+}
+
+/** True when a voucher, cancelled or not, has a line for the item. */
+export function hasItemHistory(database: Database, itemId: string): boolean {
+  const line = database
+    .select({ itemId: voucherLines.itemId })
+    .from(voucherLines)
+    .where(eq(voucherLines.itemId, itemId))
+    .limit(1)
+    .get();
+  return line !== undefined;
+}

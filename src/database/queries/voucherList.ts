@@ -1,0 +1,115 @@
+import { and, desc, eq, inArray, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+
+import type { CalendarDate, DateRange, PayStatus, VoucherType } from '../../domain';
+import type { Page, VoucherSummary } from '../rows';
+import { openItems, parties, vouchers } from '../schema';
+import { voucherSearch } from '../schema/search';
+import { createPrefixQuery, matchSearchTerms, normalizeText } from '../searchTerms';
+import { matchDateRange } from '../sortKeys';
+import { isFalse, isTrue } from '../statements';
+import type { Database } from '../types';
+import { isUnsettled } from './dues';
+import { remainingAmount, selectVoucherSummaries, toVoucherSummary } from './voucherSummaries';
+
+/** 'due' is unpaid or partial. */
+export type VoucherStatusFilter = PayStatus | 'due' | 'cancelled';
+
+export interface VoucherQuery extends Page {
+  /** Defaults to every type but 'reversal'. */
+  types?: readonly VoucherType[];
+  range?: DateRange;
+  status?: VoucherStatusFilter;
+  /** Keeps the bills that are overdue on this date. */
+  overdueOn?: CalendarDate;
+  search?: string;
+  partyId?: string;
+  createdBy?: string;
+}
+
+export const isActiveBill = and(sql`${vouchers.type} in ('sale', 'purchase')`, isFalse(vouchers.isCancelled));
+
+function matchStatus(database: Database, status: VoucherStatusFilter): SQL | undefined {
+  // The subquery starts from the index of unsettled items instead of visiting every voucher.
+  const unsettledIds = database.select({ id: openItems.voucherId }).from(openItems).where(isUnsettled);
+  const isDue = and(isActiveBill, inArray(vouchers.id, unsettledIds));
+  switch (status) {
+    case 'due':
+      return isDue;
+    case 'unpaid':
+      return and(isDue, eq(remainingAmount, vouchers.totalPaise));
+    case 'partial':
+      return and(isDue, lt(remainingAmount, vouchers.totalPaise));
+    case 'paid':
+      return and(isActiveBill, eq(remainingAmount, 0));
+    case 'cancelled':
+      return isTrue(vouchers.isCancelled);
+  }
+}
+
+/** A voucher is indexed under the name that its party had, so the party's current name is searched too. */
+function matchSearch(database: Database, search: string): SQL | undefined {
+  if (search.trim() === '') return undefined;
+  const matchingKeys = database
+    .select({ key: voucherSearch.docid })
+    .from(voucherSearch)
+    .where(sql`${voucherSearch} match ${createPrefixQuery(search)}`);
+  const matchingPartyIds = database
+    .select({ id: parties.id })
+    .from(parties)
+    .where(matchSearchTerms(parties.nameKey, search));
+  return or(inArray(vouchers.key, matchingKeys), inArray(vouchers.partyId, matchingPartyIds));
+}
+
+/** Lists vouchers, newest first, without the blank copies of a staff replica. */
+export function listVouchers(database: Database, query: VoucherQuery): VoucherSummary[] {
+  const { types, range, status, overdueOn, search = '', partyId, createdBy, limit, offset = 0 } = query;
+  return selectVoucherSummaries(database)
+    .where(
+      and(
+        isFalse(vouchers.isRedacted),
+        types ? inArray(vouchers.type, [...types]) : ne(vouchers.type, 'reversal'),
+        range && matchDateRange(vouchers.sortKey, range),
+        status && matchStatus(database, status),
+        overdueOn ? and(matchStatus(database, 'due'), lt(vouchers.dueDate, overdueOn)) : undefined,
+        matchSearch(database, search),
+        partyId ? eq(vouchers.partyId, partyId) : undefined,
+        createdBy ? eq(vouchers.createdBy, createdBy) : undefined,
+      ),
+    )
+    .orderBy(desc(vouchers.sortKey))
+    .limit(limit)
+    .offset(offset)
+    .all()
+    .map(toVoucherSummary);
+}
+
+/** Finds a purchase, not cancelled, that already has this bill number of the supplier, in any letter case. */
+export function findPurchaseBySupplierBill(
+  database: Database,
+  partyId: string,
+  supplierBillNumber: string,
+): VoucherSummary | null {
+  const numberKey = normalizeText(supplierBillNumber);
+  if (numberKey === '') return null;
+  const row = selectVoucherSummaries(database)
+    .where(
+      and(
+        eq(vouchers.partyId, partyId),
+        isActiveBill,
+        eq(sql`lower(trim(${vouchers.supplierBillNumber}))`, numberKey),
+      ),
+    )
+    .limit(1)
+    .get();
+  return row ? toVoucherSummary(row) : null;
+}
+
+export function hasVouchers(database: Database, type?: VoucherType): boolean {
+  const row = database
+    .select({ key: vouchers.key })
+    .from(vouchers)
+    .where(type && eq(vouchers.type, type))
+    .limit(1)
+    .get();
+  return row !== undefined;
+}

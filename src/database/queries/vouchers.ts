@@ -1,0 +1,124 @@
+import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
+
+import {
+  isBounce,
+  isNote,
+  type DateRange,
+  type Voucher,
+  type VoucherDraft,
+  type VoucherReferences,
+} from '../../domain';
+import type { VoucherDetail } from '../rows';
+import { seriesCounters, voucherDocuments, vouchers } from '../schema';
+import { getEndOfDateKey } from '../sortKeys';
+import { defineStatement, isFalse, matchColumns } from '../statements';
+import type { Database } from '../types';
+import { listSettlements } from './dues';
+import { getVoucherSummary } from './voucherSummaries';
+
+function selectDocuments(database: Database) {
+  return database
+    .select({ voucher: voucherDocuments.voucher, sortKey: vouchers.sortKey })
+    .from(vouchers)
+    .innerJoin(voucherDocuments, eq(voucherDocuments.key, vouchers.key));
+}
+
+const selectById = defineStatement((database) => selectDocuments(database).where(matchColumns(vouchers.id)));
+
+const selectDependents = defineStatement((database) =>
+  selectDocuments(database)
+    .where(and(matchColumns(vouchers.originalVoucherId), isFalse(vouchers.isCancelled)))
+    .orderBy(vouchers.position),
+);
+
+const selectPage = defineStatement((database) =>
+  selectDocuments(database)
+    .where(
+      and(gt(vouchers.sortKey, sql.placeholder('afterKey')), lt(vouchers.sortKey, sql.placeholder('endKey'))),
+    )
+    .orderBy(vouchers.sortKey)
+    .limit(sql.placeholder('limit')),
+);
+
+const selectOtherConversion = defineStatement((database) =>
+  database
+    .select({ id: vouchers.id })
+    .from(vouchers)
+    .where(and(matchColumns(vouchers.convertedFromEstimateId), ne(vouchers.id, sql.placeholder('id'))))
+    .limit(1),
+);
+
+const selectCounters = defineStatement((database) =>
+  database
+    .select({
+      finalCounter: seriesCounters.finalCounter,
+      provisionalCounter: seriesCounters.provisionalCounter,
+    })
+    .from(seriesCounters)
+    .where(matchColumns(seriesCounters.series)),
+);
+
+export function getVoucher(database: Database, id: string): Voucher | null {
+  return selectById(database).get({ id })?.voucher ?? null;
+}
+
+/** Lists the reversal, notes and bounces that name `originalVoucherId` and are not cancelled. */
+function listDependents(database: Database, originalVoucherId: string): Voucher[] {
+  return selectDependents(database)
+    .all({ originalVoucherId })
+    .map((row) => row.voucher);
+}
+
+const isReversal = (voucher: Voucher) => voucher.type === 'reversal';
+
+export function getVoucherDetail(database: Database, id: string): VoucherDetail | null {
+  const voucher = getVoucher(database, id);
+  const summary = getVoucherSummary(database, id);
+  if (!voucher || !summary) return null;
+
+  const dependents = listDependents(database, id);
+  return {
+    voucher,
+    summary,
+    paidPaise: summary.isCancelled ? 0 : summary.totalPaise - summary.remainingPaise,
+    original:
+      voucher.originalVoucherId === null ? null : getVoucherSummary(database, voucher.originalVoucherId),
+    reversal: dependents.find(isReversal) ?? null,
+    notes: dependents.filter(isNote),
+    bounces: dependents.filter(isBounce).flatMap((bounce) => getVoucherSummary(database, bounce.id) ?? []),
+    settlements: voucher.party ? listSettlements(database, id, voucher.party.id) : [],
+  };
+}
+
+/** Returns the input of `validateReferences`. A stored copy of `draft` itself does not count. */
+export function getVoucherReferences(database: Database, draft: VoucherDraft): VoucherReferences {
+  const { id, originalVoucherId, convertedFromEstimateId } = draft;
+  const dependents = originalVoucherId === null ? [] : listDependents(database, originalVoucherId);
+  const otherDependents = dependents.filter((voucher) => voucher.id !== id);
+  return {
+    original: originalVoucherId === null ? null : getVoucher(database, originalVoucherId),
+    isOriginalCancelled: otherDependents.some(isReversal),
+    notes: otherDependents.filter(isNote),
+    isEstimateConverted: selectOtherConversion(database).get({ id, convertedFromEstimateId }) !== undefined,
+  };
+}
+
+/** Both counters are 0 for an unused `series`. Removing a pending voucher lowers neither. */
+export function getHighestCounters(
+  database: Database,
+  series: string,
+): { finalCounter: number; provisionalCounter: number } {
+  return selectCounters(database).get({ series }) ?? { finalCounter: 0, provisionalCounter: 0 };
+}
+
+/** Yields pages of every voucher in `range`, oldest first. No statement stays open between pages. */
+export function* iterateVouchers(database: Database, range: DateRange, pageSize = 200): Generator<Voucher[]> {
+  let afterKey = range.from;
+  for (;;) {
+    const rows = selectPage(database).all({ afterKey, endKey: getEndOfDateKey(range.to), limit: pageSize });
+    const lastRow = rows[rows.length - 1];
+    if (!lastRow) return;
+    yield rows.map((row) => row.voucher);
+    afterKey = lastRow.sortKey;
+  }
+}

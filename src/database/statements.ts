@@ -1,0 +1,91 @@
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import mapValues from 'lodash/mapValues';
+
+import type { Database } from './types';
+
+/** Returns a getter that prepares the statement once for each database. */
+export function defineStatement<Statement>(
+  buildQuery: (database: Database) => { prepare(): Statement },
+): (database: Database) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return (database) => {
+    const statement = statements.get(database) ?? buildQuery(database).prepare();
+    statements.set(database, statement);
+    return statement;
+  };
+}
+
+/** A named parameter, in a form that `set` accepts too. Its value must be a number, text or null. */
+export function bindParameter(name: string): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
+/** Compares each of `columns` with the parameter that has the column's name. */
+export function matchColumns(...columns: SQLiteColumn[]): SQL | undefined {
+  return and(...columns.map((column) => eq(column, sql.placeholder(column.name))));
+}
+
+/** Like `inArray`, with one SQL text for any number of `values` and no limit on that number. */
+export function matchAny(column: SQLWrapper, values: readonly string[] | Placeholder): SQL {
+  return sql`${column} in (select value from json_each(${Array.isArray(values) ? JSON.stringify(values) : values}))`;
+}
+
+/** Compares with a literal, because SQLite chooses a partial index before parameters are bound. */
+export function isTrue(column: SQLiteColumn): SQL {
+  return sql`${column} = 1`;
+}
+
+export function isFalse(column: SQLiteColumn): SQL {
+  return sql`${column} = 0`;
+}
+
+export function sumIntegers(expression: SQLWrapper): SQL<number> {
+  return sql<number>`coalesce(sum(${expression}), 0)`;
+}
+
+function insertPlaceholders<Table extends SQLiteTable>(database: Database, table: Table) {
+  const placeholders = mapValues(getTableColumns(table), (_column, name) => sql.placeholder(name));
+  return database.insert(table).values(placeholders as SQLiteInsertValue<Table>);
+}
+
+type RowWriter<Table extends SQLiteTable> = (database: Database, row: Table['$inferSelect']) => void;
+
+export function defineInsert<Table extends SQLiteTable>(table: Table): RowWriter<Table> {
+  const getStatement = defineStatement((database) => insertPlaceholders(database, table));
+  return (database, row) => void getStatement(database).run(row);
+}
+
+type MergeColumn = (storedValue: SQLiteColumn, newValue: SQL) => SQL;
+
+export const addValues: MergeColumn = (storedValue, newValue) => sql`${storedValue} + ${newValue}`;
+
+/** On a conflict of `keyColumns`, every other column takes the result of `mergeColumn`. */
+export function defineUpsert<Table extends SQLiteTable>(
+  table: Table,
+  keyColumns: SQLiteColumn[],
+  mergeColumn: MergeColumn = (_storedValue, newValue) => newValue,
+): RowWriter<Table> {
+  const valueColumns = Object.values<SQLiteColumn>(getTableColumns(table)).filter(
+    (column) => !keyColumns.includes(column),
+  );
+  const set: object = Object.fromEntries(
+    valueColumns.map((column) => [
+      column.name,
+      mergeColumn(column, sql`excluded.${sql.identifier(column.name)}`),
+    ]),
+  );
+  const getStatement = defineStatement((database) =>
+    insertPlaceholders(database, table).onConflictDoUpdate({ target: keyColumns, set }),
+  );
+  return (database, row) => void getStatement(database).run(row);
+}
+
+/** The returned function takes the value of each of `columns`, by column name. */
+export function defineDelete(
+  table: SQLiteTable,
+  ...columns: SQLiteColumn[]
+): (database: Database, values: Record<string, unknown>) => void {
+  const getStatement = defineStatement((database) => database.delete(table).where(matchColumns(...columns)));
+  return (database, values) => void getStatement(database).run(values);
+}

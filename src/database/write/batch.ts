@@ -1,0 +1,61 @@
+import type { Voucher } from '../../domain';
+import type { accountTotals, BusinessTotalName, voucherTotals } from '../schema';
+import type { Database } from '../types';
+
+/** A voucher with the ordering that the `vouchers` table gave it. */
+export interface StoredVoucher {
+  voucher: Voucher;
+  position: number;
+  sortKey: string;
+}
+
+/** 1 adds a voucher's effect, and -1 removes it. */
+export type Direction = 1 | -1;
+
+export interface ItemChange {
+  /** The first and last keys of the moves that were added or removed. Null when there were none. */
+  moveKeys: { first: string; last: string } | null;
+  qtyMilli: number;
+  saleCount: number;
+}
+
+export interface PartyChange {
+  balancePaise: number;
+  /** The change in the sum of the party's `openItems.remainingPaise`. */
+  remainingPaise: number;
+}
+
+/** The deltas of one write. Each derived row is updated once, however many vouchers affect it. */
+export interface Batch {
+  database: Database;
+  items: Map<string, ItemChange>;
+  parties: Map<string, PartyChange>;
+  accountTotals: Map<string, typeof accountTotals.$inferSelect>;
+  voucherTotals: Map<string, typeof voucherTotals.$inferSelect>;
+  businessTotals: Map<BusinessTotalName, number>;
+}
+
+export function createBatch(database: Database): Batch {
+  return {
+    database,
+    items: new Map(),
+    parties: new Map(),
+    accountTotals: new Map(),
+    voucherTotals: new Map(),
+    businessTotals: new Map(),
+  };
+}
+
+export function getOrInsert<Value>(map: Map<string, Value>, key: string, initialValue: Value): Value {
+  const value = map.get(key) ?? initialValue;
+  map.set(key, value);
+  return value;
+}
+
+export function getItemChange(batch: Batch, itemId: string): ItemChange {
+  return getOrInsert(batch.items, itemId, { moveKeys: null, qtyMilli: 0, saleCount: 0 });
+}
+
+export function getPartyChange(batch: Batch, partyId: string): PartyChange {
+  return getOrInsert(batch.parties, partyId, { balancePaise: 0, remainingPaise: 0 });
+}

@@ -1,0 +1,96 @@
+import uniq from 'lodash/uniq';
+
+import { getDisplayNumber, isPosted, parseNumber, type Posting, type Voucher } from '../../domain';
+import { postings, voucherDocuments, voucherLines, voucherPayments, vouchers } from '../schema';
+import { voucherSearch } from '../schema/search';
+import { createSearchTerms } from '../searchTerms';
+import { defineDelete, defineInsert } from '../statements';
+import type { Database } from '../types';
+import { getOrInsert, type StoredVoucher } from './batch';
+
+export interface VoucherRow extends StoredVoucher {
+  key: number;
+  isCancelled: boolean;
+}
+
+const insertHeader = defineInsert(vouchers);
+const insertDocument = defineInsert(voucherDocuments);
+const insertLine = defineInsert(voucherLines);
+const insertPayment = defineInsert(voucherPayments);
+const insertPosting = defineInsert(postings);
+const insertSearchRow = defineInsert(voucherSearch);
+
+const ROW_DELETES = [
+  defineDelete(vouchers, vouchers.key),
+  defineDelete(voucherDocuments, voucherDocuments.key),
+  defineDelete(voucherLines, voucherLines.voucherId),
+  defineDelete(voucherPayments, voucherPayments.voucherId),
+  defineDelete(postings, postings.voucherId),
+  defineDelete(voucherSearch, voucherSearch.docid),
+];
+
+/** `redactForStaff` blanks the creator of the vouchers that staff may not read. */
+export function isRedacted(voucher: Voucher): boolean {
+  return voucher.createdBy === '';
+}
+
+/** Returns one posting for each account. Both of its amounts can be positive. */
+export function sumPostingsByAccount(voucher: Voucher): Posting[] {
+  const sums = new Map<string, Posting>();
+  for (const posting of voucher.postings) {
+    const sum = getOrInsert(sums, posting.accountId, { ...posting, debitPaise: 0, creditPaise: 0 });
+    sum.debitPaise += posting.debitPaise;
+    sum.creditPaise += posting.creditPaise;
+  }
+  return [...sums.values()];
+}
+
+function createHeader({ voucher, ...storage }: VoucherRow): typeof vouchers.$inferSelect {
+  const number = getDisplayNumber(voucher);
+  const parsedNumber = parseNumber(number);
+  return {
+    ...voucher,
+    ...voucher.totals,
+    ...storage,
+    number,
+    series: parsedNumber?.series ?? null,
+    counter: parsedNumber?.counter ?? null,
+    isPending: !isPosted(voucher),
+    isRedacted: isRedacted(voucher),
+    partyId: voucher.party?.id ?? null,
+    partyName: voucher.party?.name ?? '',
+    partyGstin: voucher.party?.gstin ?? '',
+    paymentMethods: uniq(voucher.payments.map((payment) => payment.method)),
+  };
+}
+
+function createVoucherTerms(voucher: Voucher): string {
+  return createSearchTerms([
+    voucher.number ?? '',
+    voucher.provisionalNumber,
+    voucher.party?.name ?? '',
+    voucher.supplierBillNumber,
+    voucher.note,
+    ...voucher.lines.map((line) => line.note),
+    ...voucher.payments.flatMap((payment) => [payment.chequeNo, payment.reference]),
+  ]);
+}
+
+/** Inserts the rows that copy the voucher's own content. */
+export function insertVoucherRows(database: Database, row: VoucherRow): void {
+  const { voucher, key, sortKey } = row;
+  const voucherId = voucher.id;
+  insertHeader(database, createHeader(row));
+  insertDocument(database, { key, voucher });
+  insertSearchRow(database, { docid: key, terms: createVoucherTerms(voucher) });
+  voucher.lines.forEach((line, lineIndex) => insertLine(database, { ...line, voucherId, lineIndex }));
+  voucher.payments.forEach((payment, paymentIndex) =>
+    insertPayment(database, { ...payment, voucherId, paymentIndex }),
+  );
+  for (const posting of sumPostingsByAccount(voucher))
+    insertPosting(database, { ...posting, voucherId, sortKey });
+}
+
+export function deleteVoucherRows(database: Database, { voucher, key }: VoucherRow): void {
+  for (const deleteRows of ROW_DELETES) deleteRows(database, { key, docid: key, voucherId: voucher.id });
+}

@@ -1,0 +1,160 @@
+import { eq, gt, max } from 'drizzle-orm';
+
+import { getDisplayNumber, isPosted, type Voucher } from '../../domain';
+import { voucherDocuments, vouchers } from '../schema';
+import { createVoucherKey, MAX_POSTED_POSITION } from '../sortKeys';
+import { bindParameter, defineStatement, matchColumns } from '../statements';
+import type { Database } from '../types';
+import { createBatch, getItemChange, type Batch, type Direction } from './batch';
+import { flushItems } from './items';
+import { flushParties } from './oldestFirst';
+import { deleteOpenItems, insertOpenItems } from './openItems';
+import { writeStockMoves } from './stockMoves';
+import { addAccountTotals, addVoucherTotals, flushTotals, raiseSeriesCounter } from './totals';
+import {
+  deleteVoucherRows,
+  insertVoucherRows,
+  isRedacted,
+  sumPostingsByAccount,
+  type VoucherRow,
+} from './voucherRows';
+
+export interface WriteResult {
+  /** The items that this write took from above their reorder level to it or below. */
+  lowStockItemIds: string[];
+}
+
+const selectVoucherRow = defineStatement((database) =>
+  database
+    .select({
+      key: vouchers.key,
+      position: vouchers.position,
+      sortKey: vouchers.sortKey,
+      isCancelled: vouchers.isCancelled,
+      voucher: voucherDocuments.voucher,
+    })
+    .from(vouchers)
+    .innerJoin(voucherDocuments, eq(voucherDocuments.key, vouchers.key))
+    .where(matchColumns(vouchers.id)),
+);
+
+const selectDependentTypes = defineStatement((database) =>
+  database.select({ type: vouchers.type }).from(vouchers).where(matchColumns(vouchers.originalVoucherId)),
+);
+
+const defineMaximum = (column: typeof vouchers.key | typeof vouchers.position) =>
+  defineStatement((database) => database.select({ value: max(column) }).from(vouchers));
+const selectLastKey = defineMaximum(vouchers.key);
+const selectLastPosition = defineMaximum(vouchers.position);
+
+const updateCancelled = defineStatement((database) =>
+  database
+    .update(vouchers)
+    .set({ isCancelled: bindParameter('isCancelled') })
+    .where(matchColumns(vouchers.key)),
+);
+
+function hasReversal(database: Database, originalVoucherId: string): boolean {
+  return selectDependentTypes(database)
+    .all({ originalVoucherId })
+    .some(({ type }) => type === 'reversal');
+}
+
+function getNextPendingPosition(database: Database): number {
+  return Math.max(selectLastPosition(database).get()?.value ?? 0, MAX_POSTED_POSITION) + 1;
+}
+
+/** Adds or removes the effects that leave out both a cancelled voucher and its reversal. */
+function writeTradeEffects(batch: Batch, row: VoucherRow, direction: Direction): void {
+  const { voucher } = row;
+  if (voucher.type === 'reversal') return;
+  writeStockMoves(batch, row, direction);
+  if (!isRedacted(voucher)) addVoucherTotals(batch, voucher, direction);
+  if (voucher.type !== 'sale') return;
+  for (const { itemId } of voucher.lines) {
+    if (itemId !== null) getItemChange(batch, itemId).saleCount += direction;
+  }
+}
+
+function updateCancellation(batch: Batch, id: string): void {
+  const row = selectVoucherRow(batch.database).get({ id });
+  const isCancelled = hasReversal(batch.database, id);
+  if (!row || row.isCancelled === isCancelled) return;
+  updateCancelled(batch.database).run({ key: row.key, isCancelled: Number(isCancelled) });
+  writeTradeEffects(batch, row, isCancelled ? -1 : 1);
+}
+
+function writeVoucher(batch: Batch, row: VoucherRow, direction: Direction): void {
+  const { voucher } = row;
+  const partyPostings = sumPostingsByAccount(voucher).filter((posting) => posting.partyType !== null);
+  if (direction === 1) {
+    insertVoucherRows(batch.database, row);
+    insertOpenItems(batch, row, partyPostings);
+  } else {
+    deleteVoucherRows(batch.database, row);
+    deleteOpenItems(batch, row, partyPostings);
+  }
+  addAccountTotals(batch, voucher, direction);
+  if (!row.isCancelled) writeTradeEffects(batch, row, direction);
+  if (voucher.type === 'reversal' && voucher.originalVoucherId !== null) {
+    updateCancellation(batch, voucher.originalVoucherId);
+  }
+}
+
+function applyVoucher(batch: Batch, voucher: Voucher): void {
+  const { database } = batch;
+  const storedRow = selectVoucherRow(database).get({ id: voucher.id });
+  if (storedRow) {
+    if (isPosted(storedRow.voucher) || !isPosted(voucher)) return;
+    writeVoucher(batch, storedRow, -1);
+  }
+
+  const position = voucher.sequence ?? getNextPendingPosition(database);
+  const row = {
+    voucher,
+    position,
+    key: storedRow?.key ?? (selectLastKey(database).get()?.value ?? 0) + 1,
+    sortKey: createVoucherKey(voucher.date, position),
+    isCancelled: hasReversal(database, voucher.id),
+  };
+  writeVoucher(batch, row, 1);
+  raiseSeriesCounter(database, getDisplayNumber(voucher), isPosted(voucher));
+}
+
+function flushBatch(batch: Batch): WriteResult {
+  const lowStockItemIds = flushItems(batch);
+  flushParties(batch);
+  flushTotals(batch);
+  return { lowStockItemIds };
+}
+
+/**
+ * Stores `incomingVouchers` and updates every derived figure. Posted vouchers can come in any order,
+ * and pending ones come in outbox order. A posted copy replaces a pending one, and any other repeated
+ * id is ignored. Call it inside a transaction.
+ */
+export function applyVouchers(database: Database, incomingVouchers: readonly Voucher[]): WriteResult {
+  const batch = createBatch(database);
+  for (const voucher of incomingVouchers) applyVoucher(batch, voucher);
+  return flushBatch(batch);
+}
+
+/** Undoes the pending vouchers among `ids`. Call it inside a transaction. */
+export function removePendingVouchers(database: Database, ids: readonly string[]): WriteResult {
+  const batch = createBatch(database);
+  for (const id of ids) {
+    const row = selectVoucherRow(database).get({ id });
+    if (row && !isPosted(row.voucher)) writeVoucher(batch, row, -1);
+  }
+  return flushBatch(batch);
+}
+
+export function listPendingVoucherIds(database: Database): string[] {
+  return database
+    .select({ id: vouchers.id })
+    .from(vouchers)
+    .where(gt(vouchers.position, MAX_POSTED_POSITION))
+    .orderBy(vouchers.position)
+    .all()
+    .map((row) => row.id);
+}
