@@ -46,13 +46,13 @@ export function createPrefixQuery(search: string): string {
     .join(' ');
 }
 
-/** For small tables without an FTS index. Words match as prefixes, and digits anywhere in a number. */
+/** The equivalent of `createPrefixQuery` for a small table. Returns no condition for a blank `search`. */
 export function matchSearchTerms(searchTerms: SQLiteColumn, search: string): SQL | undefined {
-  return and(
-    ...splitQueryTerms(search).map(
-      (term) => sql`instr(' ' || ${searchTerms}, ${/^\d/.test(term) ? term : ` ${term}`}) > 0`,
-    ),
+  if (search.trim() === '') return undefined;
+  const conditions = splitQueryTerms(search).map(
+    (term) => sql`instr(' ' || ${searchTerms}, ${` ${term}`}) > 0`,
   );
+  return and(...conditions) ?? sql`false`;
 }
 
 /** An item's docid modulo this value is its `key`. */

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import type { CalendarDate, PartyType } from '../../domain';
 import type { Page, PartyRow } from '../rows';
@@ -26,6 +26,9 @@ export interface PartyQuery extends PartyFilter, Page {
 
 const balance = sql<number>`coalesce(${partyBalances.balancePaise}, 0)`;
 
+// The payments of a cancelled bill can stay as an advance, which is on the other side and is never due.
+const isBillSide = sql`${openItems.side} = case ${openItems.type} when 'sale' then 1 else -1 end`;
+
 function selectEarliestDueDate(database: Database): SQL<CalendarDate | null> {
   return sql`${database
     .select({ dueDate: openItems.dueDate })
@@ -34,9 +37,6 @@ function selectEarliestDueDate(database: Database): SQL<CalendarDate | null> {
     .orderBy(openItems.dueDate)
     .limit(1)}`;
 }
-
-// The payments of a cancelled bill can stay as an advance, which is on the other side and is never due.
-const isBillSide = sql`${openItems.side} = case ${openItems.type} when 'sale' then 1 else -1 end`;
 
 function selectLastBillDate(database: Database): SQL<CalendarDate | null> {
   return sql`${database
@@ -59,12 +59,25 @@ function selectParties(database: Database) {
     .leftJoin(partyBalances, eq(partyBalances.partyId, parties.id));
 }
 
+const PHONE_PATTERN = /^[+(]*\d[\d ()-]*$/;
+
+/** Matches word prefixes of the name, any part of the phone number, or the start of the GSTIN. */
+function matchSearch(search: string): SQL | undefined {
+  const text = normalizeText(search);
+  if (text === '') return undefined;
+  return or(
+    matchSearchTerms(parties.searchTerms, text),
+    PHONE_PATTERN.test(text) ? sql`instr(${parties.phoneKey}, ${normalizePhone(text)}) > 0` : undefined,
+    sql`instr(${parties.gstinKey}, ${text}) = 1`,
+  );
+}
+
 function matchFilter(database: Database, filter: PartyFilter): SQL | undefined {
   const { type, search = '', overdueOn, isArchived = false } = filter;
   return and(
     eq(parties.isArchived, isArchived),
     type && eq(parties.type, type),
-    matchSearchTerms(parties.searchTerms, search),
+    matchSearch(search),
     overdueOn ? lt(selectEarliestDueDate(database), overdueOn) : undefined,
   );
 }

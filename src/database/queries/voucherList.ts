@@ -56,7 +56,7 @@ function matchSearch(database: Database, search: string): SQL | undefined {
   const matchingPartyIds = database
     .select({ id: parties.id })
     .from(parties)
-    .where(matchSearchTerms(parties.nameKey, search));
+    .where(matchSearchTerms(parties.searchTerms, search));
   return or(inArray(vouchers.key, matchingKeys), inArray(vouchers.partyId, matchingPartyIds));
 }
 

@@ -25,14 +25,13 @@ const selectMarker = defineStatement((database) =>
 );
 
 function createPartyRow(party: Party): typeof parties.$inferSelect {
-  const phoneKey = normalizePhone(party.phone);
   return {
     ...party,
     record: party,
     nameKey: normalizeText(party.name),
-    phoneKey,
+    phoneKey: normalizePhone(party.phone),
     gstinKey: normalizeText(party.gstin),
-    searchTerms: createSearchTerms([party.name, party.phone, phoneKey, party.gstin]),
+    searchTerms: createSearchTerms([party.name]),
     isArchived: party.deleted,
   };
 }
