@@ -1,0 +1,117 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Button, ChipGroup, ChipsField, FieldError, FieldFrame, Sheet, TextField } from '../../../components';
+import { listAccounts } from '../../../database';
+import { getOpeningBalance } from '../../../database/queries/openingBalances';
+import { ACCOUNT_GROUPS, type Account, type AccountGroup } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { useBooks, useQuery } from '../../session';
+import { VoucherDateField } from '../../vouchers/components/VoucherDateField';
+import { useStableId } from '../../vouchers/services/useVoucherEntry';
+import { createAccountSchema, type AccountFormValues } from '../services/accountForm';
+import { canHaveOpeningBalance } from '../services/accountKinds';
+import { getAccountName } from '../services/accountNames';
+import { getNormalSide } from '../services/balances';
+import { createOpeningVouchers, toOpeningBalanceValues } from '../services/openingBalance';
+import { useSaveRecords } from '../services/useSaveRecords';
+
+interface AccountFormSheetProps {
+  /** The account to edit. Its group is fixed, and so is a system account's name. */
+  account?: Account;
+  initialName?: string;
+  /** The groups that a new account may have. The first is preselected. */
+  groups?: readonly AccountGroup[];
+  onSaved: (account: Account) => void;
+  onClose: () => void;
+}
+
+export function AccountFormSheet({
+  account,
+  initialName = '',
+  groups = ACCOUNT_GROUPS,
+  onSaved,
+  onClose,
+}: AccountFormSheetProps) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const newAccountId = useStableId();
+  const voucherId = useStableId();
+  const id = account?.id ?? newAccountId;
+  const existing = useQuery(getOpeningBalance, id);
+  const otherAccounts = useQuery(listAccounts)
+    .map((row) => row.account)
+    .filter((other) => other.id !== id);
+  const { saveRecords, errorMessage } = useSaveRecords();
+
+  const initialGroup = account?.group ?? groups[0] ?? 'expense';
+  const { control, handleSubmit, setValue } = useForm<AccountFormValues>({
+    resolver: yupResolver(createAccountSchema(otherAccounts)),
+    defaultValues: {
+      name: account?.name ?? initialName,
+      group: initialGroup,
+      ...toOpeningBalanceValues(existing, getNormalSide(initialGroup), books.getToday()),
+    },
+  });
+  const [group, openingAmount] = useWatch({ control, name: ['group', 'openingAmount'] });
+  const hasOpeningBalance = canHaveOpeningBalance({ id, group });
+
+  function selectGroup(nextGroup: AccountGroup) {
+    setValue('group', nextGroup);
+    setValue('openingSide', getNormalSide(nextGroup));
+    if (!canHaveOpeningBalance({ id, group: nextGroup })) setValue('openingAmount', '');
+  }
+
+  async function saveAccount(values: AccountFormValues) {
+    const base = account ?? { ...books.createRecordMetadata(id), isSystem: false };
+    const record: Account = { ...base, name: values.name, group: values.group };
+    const change = { voucherId, target: { accountId: id }, existing, values };
+    const openingVouchers = hasOpeningBalance ? createOpeningVouchers(books, change) : [];
+    // The server alone writes system accounts.
+    const records = record.isSystem ? [] : [{ collection: 'accounts' as const, record }];
+    if (await saveRecords(records, openingVouchers)) onSaved(record);
+  }
+
+  return (
+    <Sheet title={account ? getAccountName(account) : t('vouchers.accounts.add')} onClose={onClose}>
+      {!account?.isSystem && (
+        <TextField control={control} name="name" kind="name" label={t('vouchers.accounts.name')} />
+      )}
+      {!account && (
+        <FieldFrame label={t('vouchers.accounts.group')} hint={t(`vouchers.accounts.groupHints.${group}`)}>
+          <ChipGroup
+            options={groups.map((value) => ({ value, label: t(`vouchers.accounts.groups.${value}`) }))}
+            value={group}
+            onChange={selectGroup}
+          />
+        </FieldFrame>
+      )}
+      {hasOpeningBalance && (
+        <TextField
+          control={control}
+          name="openingAmount"
+          kind="amount"
+          isOptional
+          label={t('vouchers.opening.amount')}
+          hint={t('vouchers.accounts.openingHint')}
+        />
+      )}
+      {hasOpeningBalance && openingAmount !== '' && (
+        <>
+          <ChipsField
+            control={control}
+            name="openingSide"
+            label={t('vouchers.accounts.openingSide')}
+            options={[
+              { value: 'debit', label: t('vouchers.accounts.openingDebit') },
+              { value: 'credit', label: t('vouchers.accounts.openingCredit') },
+            ]}
+          />
+          <VoucherDateField control={control} name="openingDate" label={t('vouchers.opening.date')} />
+        </>
+      )}
+      <FieldError error={errorMessage} />
+      <Button label={t('common.save')} onPress={handleSubmit(saveAccount)} />
+    </Sheet>
+  );
+}

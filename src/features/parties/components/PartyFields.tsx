@@ -1,0 +1,88 @@
+import { useWatch } from 'react-hook-form';
+
+import { ChipsField, Notice, SelectField, STATE_OPTIONS, TextField } from '../../../components';
+import { getGstinStateCode, hasValidGstinChecksum } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { usePermission } from '../../session';
+import { VoucherDateField } from '../../vouchers/components/VoucherDateField';
+import { isUnusualGstin } from '../services/partySchema';
+import type { PartyForm } from '../services/usePartyForm';
+
+export function EmailField({ form }: { form: PartyForm }) {
+  const { t } = useTranslation();
+  return (
+    <TextField control={form.control} name="email" kind="email" isOptional label={t('parties.form.email')} />
+  );
+}
+
+export function TaxFields({ form: { control, setValue } }: { form: PartyForm }) {
+  const { t } = useTranslation();
+  const gstin = useWatch({ control, name: 'gstin' });
+
+  function fillState(text: string) {
+    if (hasValidGstinChecksum(text)) setValue('stateCode', getGstinStateCode(text), { shouldValidate: true });
+  }
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="gstin"
+        kind="code"
+        isOptional
+        label={t('parties.form.gstin')}
+        onChangeText={fillState}
+      />
+      {isUnusualGstin(gstin) && <Notice tone="warning" message={t('parties.form.unusualGstin')} />}
+      <SelectField
+        control={control}
+        name="stateCode"
+        label={t('common.state')}
+        options={[{ value: '', label: t('parties.form.sameState') }, ...STATE_OPTIONS]}
+      />
+      <TextField control={control} name="address" multiline isOptional label={t('parties.form.address')} />
+    </>
+  );
+}
+
+export function KhataFields({ form: { control } }: { form: PartyForm }) {
+  const { t } = useTranslation();
+  const canSetOpeningBalance = usePermission('manage');
+  const openingAmount = useWatch({ control, name: 'openingAmount' });
+  return (
+    <>
+      {canSetOpeningBalance && (
+        <TextField
+          control={control}
+          name="openingAmount"
+          kind="amount"
+          isOptional
+          label={t('vouchers.opening.amount')}
+          hint={t('parties.form.openingHint')}
+        />
+      )}
+      {canSetOpeningBalance && openingAmount !== '' && (
+        <>
+          <ChipsField
+            control={control}
+            name="openingSide"
+            label={t('parties.form.openingSide')}
+            options={[
+              { value: 'debit', label: t('parties.form.theyOwe') },
+              { value: 'credit', label: t('parties.form.youOwe') },
+            ]}
+          />
+          <VoucherDateField control={control} name="openingDate" label={t('vouchers.opening.date')} />
+        </>
+      )}
+      <TextField
+        control={control}
+        name="creditDays"
+        kind="digits"
+        isOptional
+        label={t('parties.form.creditDays')}
+        hint={t('parties.form.creditDaysHint')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { Controller, useForm } from 'react-hook-form';
+
+import { Button, ChipsField, FieldError, Sheet, Text, TextField } from '../../../components';
+import { formatRupees, type Payment, type Voucher } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { PartyInput } from '../../parties/components/PartyInput';
+import { useBooks } from '../../session';
+import { createBounce, createBounceSchema, needsBounceParty, type BounceValues } from '../services/bounces';
+import { useVoucherEntry } from '../services/useVoucherEntry';
+import { joinDetails } from '../services/voucherAppearance';
+import { VoucherDateField } from './VoucherDateField';
+
+interface BounceSheetProps {
+  original: Voucher;
+  cheques: Payment[];
+  onClose: () => void;
+}
+
+export function BounceSheet({ original, cheques, onClose }: BounceSheetProps) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const { saveEntry, errorMessage } = useVoucherEntry();
+  const { control, handleSubmit } = useForm<BounceValues>({
+    resolver: yupResolver(createBounceSchema(original)),
+    defaultValues: { chequeIndex: 0, party: null, date: books.getToday(), note: '' },
+  });
+
+  async function saveBounce({ chequeIndex, party, date, note }: BounceValues) {
+    const cheque = cheques[chequeIndex];
+    if (!cheque) return;
+    if (await saveEntry(date, (context) => createBounce(context, original, { cheque, party, note })))
+      onClose();
+  }
+
+  return (
+    <Sheet title={t('vouchers.bounce.action')} onClose={onClose}>
+      <Text color="textSecondary">{t('vouchers.bounce.message')}</Text>
+      <ChipsField
+        control={control}
+        name="chequeIndex"
+        label={t('vouchers.bounce.cheque')}
+        options={cheques.map((cheque, value) => ({
+          value,
+          label: joinDetails(cheque.chequeNo, formatRupees(cheque.amountPaise)),
+        }))}
+      />
+      {needsBounceParty(original) && (
+        <Controller
+          control={control}
+          name="party"
+          render={({ field, fieldState }) => (
+            <PartyInput
+              label={t('vouchers.bounce.party')}
+              initialType={
+                original.type === 'purchase' || original.type === 'debitNote' ? 'supplier' : 'customer'
+              }
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+      <VoucherDateField
+        control={control}
+        name="date"
+        label={t('vouchers.bounce.date')}
+        minimum={original.date}
+      />
+      <TextField control={control} name="note" isOptional label={t('common.note')} />
+      <FieldError error={errorMessage} />
+      <Button variant="danger" label={t('vouchers.bounce.confirm')} onPress={handleSubmit(saveBounce)} />
+    </Sheet>
+  );
+}

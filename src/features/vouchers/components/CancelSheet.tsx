@@ -1,0 +1,116 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+
+import { Button, ChipsField, FieldError, Notice, Sheet, Text, TextField } from '../../../components';
+import type { VoucherDetail } from '../../../database';
+import {
+  canKeepPaymentsAsAdvance,
+  createReversal,
+  formatDate,
+  formatRupees,
+  isBill,
+  sumAmounts,
+} from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services';
+import { routes } from '../../routes';
+import { useBooks, useBusiness } from '../../session';
+import {
+  cancellationSchema,
+  canReturnItems,
+  findCancellationBlocker,
+  mayBeInFiledReturn,
+  type CancellationValues,
+} from '../services/cancellation';
+import { useVoucherEntry } from '../services/useVoucherEntry';
+import { getCopyRoute } from '../services/voucherLinks';
+
+interface CancelSheetProps {
+  detail: VoucherDetail;
+  /** Opens a copy of the bill afterwards. The copy takes over the payments, so none stays as an advance. */
+  isCorrection: boolean;
+  onClose: () => void;
+}
+
+function ReturnOffer({ detail, onClose }: Omit<CancelSheetProps, 'isCorrection'>) {
+  const { t } = useTranslation();
+  if (!canReturnItems(detail)) return null;
+  return (
+    <Button
+      variant="secondary"
+      label={t(`vouchers.cancel.offerNote.${detail.voucher.type === 'sale' ? 'sale' : 'purchase'}`)}
+      onPress={() => {
+        onClose();
+        router.push(routes.newReturn(detail.voucher.id));
+      }}
+    />
+  );
+}
+
+function CancelForm({ detail, isCorrection, onClose }: CancelSheetProps) {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const { voucher, summary, settlements } = detail;
+  const mayBeFiled = mayBeInFiledReturn(voucher, useBooks().getToday());
+  const settledPaise = isBill(voucher) ? sumAmounts(settlements) : 0;
+  const { saveEntry, errorMessage } = useVoucherEntry();
+  const { control, handleSubmit } = useForm<CancellationValues>({
+    resolver: yupResolver(cancellationSchema),
+    defaultValues: { reason: '', keepsPaymentsAsAdvance: false },
+  });
+
+  const paymentOptions = [{ value: false, label: t('vouchers.cancel.moneyReturned') }];
+  if (canKeepPaymentsAsAdvance(voucher))
+    paymentOptions.push({ value: true, label: t('vouchers.cancel.keepAsAdvance') });
+
+  async function cancelVoucher(values: CancellationValues) {
+    if (!(await saveEntry(voucher.date, (context) => createReversal(context, voucher, values)))) return;
+    onClose();
+    feedback.showToast(t('vouchers.cancel.done', { number: summary.number }));
+    if (isCorrection) router.push(getCopyRoute(voucher));
+  }
+
+  return (
+    <>
+      <Text color="textSecondary">
+        {t(isCorrection ? 'vouchers.cancel.correctMessage' : 'vouchers.cancel.message')}
+      </Text>
+      {mayBeFiled && <Notice tone="warning" message={t('vouchers.cancel.earlierMonth')} />}
+      {settledPaise > 0 && (
+        <Notice message={t('vouchers.cancel.laterPayments', { amount: formatRupees(settledPaise) })} />
+      )}
+      <TextField control={control} name="reason" label={t('vouchers.fields.reason')} />
+      {isBill(voucher) && voucher.payments.length > 0 && !isCorrection && (
+        <ChipsField
+          control={control}
+          name="keepsPaymentsAsAdvance"
+          label={t('vouchers.cancel.paidQuestion', { amount: formatRupees(sumAmounts(voucher.payments)) })}
+          options={paymentOptions}
+        />
+      )}
+      <FieldError error={errorMessage} />
+      <Button variant="danger" label={t('vouchers.cancel.confirm')} onPress={handleSubmit(cancelVoucher)} />
+      {mayBeFiled && <ReturnOffer detail={detail} onClose={onClose} />}
+    </>
+  );
+}
+
+export function CancelSheet(props: CancelSheetProps) {
+  const { t } = useTranslation();
+  const { detail, onClose } = props;
+  const { booksLockedThrough } = useBusiness();
+  const blocker = findCancellationBlocker(detail, booksLockedThrough);
+  const blockerMessages = {
+    locked: t('vouchers.cancel.locked', { date: booksLockedThrough && formatDate(booksLockedThrough) }),
+    hasNotes: t('voucherErrors.hasNotes'),
+    hasBounces: t('vouchers.cancel.hasBounces'),
+  };
+  return (
+    <Sheet title={t('vouchers.cancel.title', { number: detail.summary.number })} onClose={onClose}>
+      {blocker ? <Notice tone="warning" message={blockerMessages[blocker]} /> : <CancelForm {...props} />}
+      {blocker && <ReturnOffer detail={detail} onClose={onClose} />}
+      <Button variant="text" label={t('vouchers.cancel.keep')} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AmountText, Badge, IconTile, ListRow, Row, Text } from '../../../components';
+import { getAccount, type VoucherSummary } from '../../../database';
+import type { Database } from '../../../database/types';
+import { formatRupees, isBill } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { getAccountName } from '../../accounts/services/accountNames';
+import { routes } from '../../routes';
+import { useBooks, useQuery } from '../../session';
+import {
+  formatShortDate,
+  getStatusBadge,
+  getTypeLabel,
+  joinDetails,
+  VOUCHER_APPEARANCES,
+} from '../services/voucherAppearance';
+
+interface VoucherListRowProps {
+  voucher: VoucherSummary;
+  title: string;
+  /** Follows the date. */
+  detail?: string;
+  trailing: ReactNode;
+}
+
+/** The icon, date, status and link that every row about a voucher has. */
+export function VoucherListRow({ voucher, title, detail, trailing }: VoucherListRowProps) {
+  const today = useBooks().getToday();
+  const badge = getStatusBadge(voucher, today);
+  return (
+    <ListRow
+      title={title}
+      titleColor={voucher.isCancelled ? 'textSecondary' : undefined}
+      leading={<IconTile {...VOUCHER_APPEARANCES[voucher.type]} />}
+      subtitle={
+        <Row wraps gap="xs">
+          <Text variant="caption" color="textSecondary" style={styles.detail}>
+            {joinDetails(formatShortDate(voucher.date, today), detail)}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </Row>
+      }
+      trailing={trailing}
+      onPress={voucher.isRedacted ? undefined : () => router.push(routes.voucher(voucher.id))}
+    />
+  );
+}
+
+function findAccount(database: Database, accountId: string | null) {
+  return accountId === null ? undefined : getAccount(database, accountId)?.account;
+}
+
+/** The party's or account's name, "Walk-in", or '' when the voucher has no counterparty. */
+export function useCounterpartyName(voucher: VoucherSummary): string {
+  const { t } = useTranslation();
+  const account = useQuery(findAccount, voucher.accountId);
+  if (account) return getAccountName(account);
+  const isWalkIn = voucher.partyId === null && (voucher.type === 'sale' || voucher.type === 'creditNote');
+  return isWalkIn ? t('common.walkIn') : voucher.partyName;
+}
+
+/** A voucher in a list. Pressing it opens the voucher. */
+export function VoucherRow({ voucher }: { voucher: VoucherSummary }) {
+  const { t } = useTranslation();
+  const name = useCounterpartyName(voucher);
+  const isPartlyPaid = isBill(voucher) && voucher.payStatus === 'partial';
+  return (
+    <VoucherListRow
+      voucher={voucher}
+      title={name || voucher.note || getTypeLabel(voucher)}
+      detail={voucher.number}
+      trailing={
+        <>
+          <AmountText
+            paise={voucher.totalPaise}
+            color={voucher.isCancelled ? 'textSecondary' : 'text'}
+            style={voucher.isCancelled && styles.cancelled}
+          />
+          <Text variant="caption" color="textSecondary" align="right">
+            {isPartlyPaid
+              ? t('vouchers.dueAmount', { amount: formatRupees(voucher.remainingPaise) })
+              : getTypeLabel(voucher)}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { flexShrink: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import type { CalendarDate, Voucher, VoucherContext, VoucherDraft } from '../../../domain';
+import { useServices } from '../../../services';
+import { useBooks, usePermission, useSaveVoucher } from '../../session';
+
+/** An id that is fixed for the life of a form, so that submitting twice saves one document. */
+export function useStableId(): string {
+  const { createId } = useServices();
+  const [id] = useState(createId);
+  return id;
+}
+
+/** Saves the one voucher of a form. `saveEntry` resolves with null when nothing was saved. */
+export function useVoucherEntry() {
+  const books = useBooks();
+  const id = useStableId();
+  const canChooseDate = usePermission('manage');
+  const [errorMessage, setErrorMessage] = useState('');
+  const saveVoucher = useSaveVoucher(setErrorMessage);
+
+  function saveEntry(
+    date: CalendarDate,
+    createDraft: (context: VoucherContext) => VoucherDraft,
+  ): Promise<Voucher | null> {
+    setErrorMessage('');
+    // A staff member's form may have been opened before midnight.
+    return saveVoucher(() =>
+      createDraft(books.createVoucherContext({ id, date: canChooseDate ? date : books.getToday() })),
+    );
+  }
+
+  return { saveEntry, errorMessage };
+}
