@@ -38,6 +38,8 @@ export interface SyncDependencies {
   files: FileStore;
   scheduler: Scheduler;
   createId(): string;
+  /** Receives failures of the device that sync recovers from, such as a full disk. */
+  logError(error: unknown): void;
   /** The most vouchers that one call pushes. Defaults to the server's limit. */
   pushBatchSize?: number;
 }
@@ -59,7 +61,7 @@ function readInitialStatus(database: Database) {
 }
 
 async function loadContext(
-  { backend, storage, scheduler, files }: SyncDependencies,
+  { backend, storage, scheduler, files, logError }: SyncDependencies,
   { user, businessId, role, isNewBusiness }: BooksOptions,
   database: Database,
 ): Promise<BooksContext> {
@@ -83,6 +85,7 @@ async function loadContext(
     transport,
     scheduler,
     files,
+    logError,
     clock: await loadClock(deviceStorage, scheduler),
     provisionalNumbers: await loadProvisionalNumbers(deviceStorage, businessId, scheduler),
     replica: createReplica({ userId, role, database, outbox, scheduler }),
@@ -103,7 +106,7 @@ export async function openBooks(dependencies: SyncDependencies, options: BooksOp
 
   // Billing continues from the outbox while the database cannot be written. The engine retries.
   async function tryRepair() {
-    if (replica.needsRepair()) await replica.repair().then(publisher.increaseRevision, () => undefined);
+    if (replica.needsRepair()) await replica.repair().then(publisher.increaseRevision, context.logError);
   }
 
   await replica.runExclusive(tryRepair);

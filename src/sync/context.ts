@@ -24,4 +24,5 @@ export interface BooksContext {
   clock: Clock;
   scheduler: Scheduler;
   files: FileStore;
+  logError(error: unknown): void;
 }

@@ -7,7 +7,7 @@ import { pingServer } from './push/isolateFailures';
 import { hasChangesToPush, pushNextBatch } from './push/pushChanges';
 import { uploadNextAttachment } from './push/uploadAttachments';
 import { createWorker } from './runtime/worker';
-import { isUnreachableError, type Unsubscribe } from './transport';
+import { isUnreachableError, logDeviceError, type Unsubscribe } from './transport';
 
 export interface SyncEngine {
   /** Announces a new outbox entry. */
@@ -36,12 +36,14 @@ export function startSyncEngine(
   const uploadWorker = createWorker({
     scheduler,
     runStep: async () => isConnected && !needsPing && uploadNextAttachment(context),
+    onFailure: (error) => logDeviceError(context, error),
   });
 
   const syncWorker = createWorker({
     scheduler,
     runStep,
     onFailure(error) {
+      logDeviceError(context, error);
       needsPing = true;
       if (isUnreachableError(error)) publisher.publishStatus({ isOnline: false });
     },

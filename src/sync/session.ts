@@ -5,7 +5,7 @@ import { systemScheduler, type Scheduler } from './runtime/scheduler';
 import { createSessionController } from './account/controller';
 import type { Session } from './types';
 
-export interface SessionDependencies extends Omit<SyncDependencies, 'backend' | 'scheduler'> {
+export interface SessionDependencies extends Omit<SyncDependencies, 'backend' | 'scheduler' | 'logError'> {
   firebase: FirebaseClient;
   /** Defaults to the device's clock and timers. */
   scheduler?: Scheduler;
@@ -16,5 +16,10 @@ export function createSession({
   scheduler = systemScheduler,
   ...rest
 }: SessionDependencies): Session {
-  return createSessionController({ ...rest, scheduler, backend: createFirebaseBackend(firebase) });
+  return createSessionController({
+    ...rest,
+    scheduler,
+    logError: console.warn,
+    backend: createFirebaseBackend(firebase),
+  });
 }

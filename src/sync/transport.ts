@@ -47,6 +47,11 @@ export function isUnreachableError(error: unknown): boolean {
   return error instanceof TransportError && error.kind === 'unreachable';
 }
 
+/** Passes `error` to `logError` unless it comes from the network or the server, which is routine. */
+export function logDeviceError({ logError }: { logError(error: unknown): void }, error: unknown): void {
+  if (!(error instanceof TransportError)) logError(error);
+}
+
 /** The collections that are pulled in the order of their server timestamps. */
 export type PulledCollection = RecordCollection | 'attachments';
 

@@ -13,7 +13,7 @@ import {
   readJson,
   writeJson,
 } from '../storage';
-import { TransportError, type Unsubscribe } from '../transport';
+import { logDeviceError, TransportError, type Unsubscribe } from '../transport';
 import type { Session, SessionState, SessionUser } from '../types';
 import { deleteUploadFiles } from './departure';
 import { createUserSession, readAccount, type UserSession } from './userSession';
@@ -50,6 +50,7 @@ export function createSessionController(dependencies: SyncDependencies): Session
     try {
       await task();
     } catch (error) {
+      logDeviceError(dependencies, error);
       // Books that are still open stay usable. The next start repeats the work.
       if (store.getState().phase === 'ready') return;
       const cause = error instanceof TransportError ? 'network' : 'storage';

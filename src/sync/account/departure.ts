@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 
 import { LIMITS } from '../../domain';
+import type { FileStore } from '../../services/files';
 import type { SyncDependencies } from '../books';
 import { loadClock } from '../clock';
 import { getVouchers } from '../outbox/changes';
@@ -11,7 +12,7 @@ import { deleteReplicaFile } from '../replicaFile';
 import { createMutex } from '../runtime/mutex';
 import { createWorker } from '../runtime/worker';
 import { getBooksStorage, getDeviceStorage, removeKeys, type BooksId } from '../storage';
-import type { FileStore } from '../../services/files';
+import { logDeviceError } from '../transport';
 
 export async function deleteUploadFiles(files: FileStore, outbox: Outbox): Promise<void> {
   for (const { change } of [...outbox.pending.values(), ...outbox.rejected.values()]) {
@@ -86,7 +87,11 @@ export function startDeparture(
     return false;
   }
 
-  const worker = createWorker({ scheduler, runStep });
+  const worker = createWorker({
+    scheduler,
+    runStep,
+    onFailure: (error) => logDeviceError(dependencies, error),
+  });
   worker.notify();
 
   return {

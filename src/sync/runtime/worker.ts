@@ -13,7 +13,7 @@ export interface WorkerOptions {
   scheduler: Scheduler;
   /** Performs one unit of work. Returns false when there is none. */
   runStep(): Promise<boolean>;
-  onFailure?(error: unknown): void;
+  onFailure(error: unknown): void;
   /** Called when an attempt ends, whether it succeeded or failed. */
   onIdle?(): void;
 }
@@ -58,7 +58,7 @@ export function createWorker({ scheduler, runStep, onFailure, onIdle }: WorkerOp
         else if (!cancelRetry) failureCount = 0;
       } catch (error) {
         if (isStopped) break;
-        onFailure?.(error);
+        onFailure(error);
         hasWork = skipsBackoff;
         if (!skipsBackoff) scheduleRetry();
       }

@@ -34,9 +34,10 @@ async function enqueueChange(context: BooksContext, change: Change): Promise<voi
   let itemIds: string[] = [];
   try {
     itemIds = replica.applyChange(change, savedAt);
-  } catch {
+  } catch (error) {
     // Reporting a failure here would make the user bill again. The repair applies the change later.
     replica.markForRepair();
+    context.logError(error);
   }
   publisher.publishPendingChanges();
   publisher.increaseRevision();
@@ -80,7 +81,7 @@ export async function saveVoucher(context: BooksContext, draft: VoucherDraft): P
   const [voucher] = (await createPendingVouchers(context, [draft])) as [Voucher];
   await enqueueChange(context, { kind: 'voucher', voucher });
   // The voucher is saved even if this fails, and pulling it removes the rejected copy.
-  await removeSupersededRejections(context, [voucher.id]).catch(() => undefined);
+  await removeSupersededRejections(context, [voucher.id]).catch(context.logError);
   return voucher;
 }
 
