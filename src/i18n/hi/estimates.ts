@@ -1,3 +1,47 @@
 import type { estimates as english } from '../en/estimates';
 
-export const estimates: typeof english = {};
+export const estimates: typeof english = {
+  title: 'एस्टिमेट',
+  newEstimate: 'नया एस्टिमेट',
+  editorTitle: 'एस्टिमेट',
+  save: 'एस्टिमेट सेव करें',
+  search: 'नंबर या ग्राहक',
+  empty: 'पहले दाम बताएँ, फिर एक टैप में बिल बनाएँ।',
+  emptyFilter: 'इस स्थिति का कोई एस्टिमेट नहीं है।',
+  kind: 'प्रकार',
+  kinds: {
+    quotation: 'कोटेशन',
+    proforma: 'प्रोफ़ॉर्मा',
+  },
+  statuses: {
+    open: 'खुला',
+    converted: 'बिल बन गया',
+    expired: 'समय निकल गया',
+    cancelled: 'रद्द',
+  },
+  validUntil: 'कब तक मान्य',
+  validUntilDate: '{{date}} तक मान्य',
+  validityTooEarly: 'मान्यता एस्टिमेट की तारीख से पहले खत्म नहीं हो सकती।',
+  expiredOn: '{{date}} तक मान्य था',
+  convertedTo: 'बिल {{number}}',
+  viewInvoice: 'बिल देखें',
+  cancelledMessage: 'इस एस्टिमेट का बिल नहीं बन सकता।',
+  locked: 'जिस एस्टिमेट का बिल बन गया या जो रद्द है, वह बदला नहीं जा सकता।',
+  edit: 'एस्टिमेट बदलें',
+  cancel: {
+    action: 'एस्टिमेट रद्द करें',
+    title: '{{number}} रद्द करें?',
+    message: 'यह सूची में रद्द दिखेगा और इसका बिल नहीं बन सकेगा।',
+    keep: 'रहने दें',
+  },
+  convert: {
+    action: 'बिल बनाएँ',
+    checkTitle: 'बिल बनाने से पहले देखें',
+    confirm: 'फिर भी बिल बनाएँ',
+    shortage: '{{name}}: {{needed}} चाहिए, स्टॉक {{stock}} है।',
+    moreShortages_one: '{{count}} और सामान कम है।',
+    moreShortages_other: '{{count}} और सामान कम हैं।',
+    expired: 'इस एस्टिमेट का समय निकल गया है। बिल में वही दाम रहेंगे।',
+    totalChanged: 'टैक्स की जानकारी बदली है, इसलिए कुल अब {{amount}} है।',
+  },
+};

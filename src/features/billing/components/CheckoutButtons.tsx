@@ -1,0 +1,72 @@
+import { useStore } from 'zustand';
+
+import { Button, Column, Row } from '../../../components';
+import { formatRupees } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { usePricedCart } from '../hooks/useCart';
+import { useCheckout } from '../hooks/useCheckout';
+import type { EditorProps } from '../services/editor';
+
+/** From ₹1,00,000 the amount no longer fits on the button, and the total is directly above it. */
+const MAX_LABELLED_PAISE = 9_999_999;
+
+export function CheckoutButtons({ editor }: EditorProps) {
+  const { t } = useTranslation();
+  const { cart, bill } = usePricedCart(editor);
+  const { saveCashBill, startPayment } = useCheckout(editor);
+  const isSaving = useStore(editor.viewStore, (state) => state.isSaving);
+  const { totalPaise } = bill.totals;
+
+  // A one-tap cash sale would silently replace the payments that were copied.
+  if (cart.source) {
+    return <Button label={t('billing.payment.review')} onPress={() => startPayment({ method: null })} />;
+  }
+
+  const showsAmount = totalPaise > 0 && totalPaise <= MAX_LABELLED_PAISE;
+  const cashButton = (
+    <Button
+      fills={!cart.party}
+      icon="cash-outline"
+      label={
+        showsAmount
+          ? t('billing.payment.cash', { amount: formatRupees(totalPaise) })
+          : t('common.methods.cash')
+      }
+      isBusy={isSaving}
+      onPress={saveCashBill}
+    />
+  );
+  const splitButton = (
+    <Button
+      fills
+      variant="secondary"
+      isCompact={cart.party !== null}
+      label={t('billing.payment.other')}
+      onPress={() => startPayment({ method: 'upi' })}
+    />
+  );
+
+  if (!cart.party) {
+    return (
+      <Row align="stretch">
+        {splitButton}
+        {cashButton}
+      </Row>
+    );
+  }
+  return (
+    <Column gap="sm">
+      <Row align="stretch">
+        <Button
+          fills
+          isCompact
+          variant="secondary"
+          label={t('billing.payment.later')}
+          onPress={() => startPayment({ method: null })}
+        />
+        {splitButton}
+      </Row>
+      {cashButton}
+    </Column>
+  );
+}

@@ -1,0 +1,108 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Avatar, Column, RowGroup, Text, Touchable } from '../../../components';
+import { getAccountBalance } from '../../../database';
+import type { Database } from '../../../database/types';
+import { formatDate, formatRupees, getStateName, type CalendarDate } from '../../../domain';
+import { useTranslation, type TFunction } from '../../../i18n';
+import { spacing } from '../../../theme';
+import { useBooks, useBusiness, useQuery } from '../../session';
+import { useCartValue, usePartyRefresh } from '../hooks/useCart';
+import type { Cart } from '../services/cart';
+import { getValidUntil } from '../services/detailsForm';
+import { openSheet, type EditorProps } from '../services/editor';
+import { getPlaceOfSupply } from '../services/pricing';
+import { ActionRow } from './ActionRow';
+
+function getPartyBalance(database: Database, partyId: string | null): number {
+  return partyId === null ? 0 : getAccountBalance(database, partyId);
+}
+
+/** Returns '' for a sale dated today, which has nothing to point out. */
+function formatDetails(t: TFunction, cart: Cart, today: CalendarDate): string {
+  const parts = cart.date === null ? [] : [t('billing.details.dated', { date: formatDate(cart.date) })];
+  if (cart.kind === 'purchase') {
+    const number = cart.supplierBillNumber;
+    parts.push(number ? t('billing.details.supplierBill', { number }) : t('billing.details.addSupplierBill'));
+  }
+  if (cart.kind === 'estimate') {
+    const date = formatDate(getValidUntil(cart, today));
+    parts.push(t(`estimates.kinds.${cart.estimateKind}`), t('estimates.validUntilDate', { date }));
+  }
+  return parts.join(' · ');
+}
+
+export const PartyCard = memo(function PartyCard({ editor }: EditorProps) {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const today = useBooks().getToday();
+  const party = useCartValue(editor, (cart) => cart.party);
+  const placeOfSupply = useCartValue(editor, (cart) => getPlaceOfSupply(cart, business));
+  const details = useCartValue(editor, (cart) => formatDetails(t, cart, today));
+  const heldCount = useStore(editor.cartStore, (state) =>
+    state.cart.lines.length > 0 ? 0 : state.heldCarts.length,
+  );
+  const balancePaise = useQuery(getPartyBalance, party?.id ?? null);
+  usePartyRefresh(editor);
+
+  const isPurchase = editor.kind === 'purchase';
+  const amount = formatRupees(Math.abs(balancePaise));
+  const subtitle = [
+    isPurchase ? party?.gstin : getStateName(placeOfSupply),
+    balancePaise !== 0 && t(balancePaise > 0 ? 'billing.party.owesYou' : 'billing.party.youOwe', { amount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <RowGroup>
+      <Touchable
+        aria-label={t(isPurchase ? 'billing.party.changeSupplier' : 'billing.party.changeCustomer')}
+        aria-valuetext={party?.name}
+        onPress={() => openSheet(editor, { name: 'party' })}
+        style={styles.party}
+      >
+        <Avatar name={party?.name} />
+        <Column fills>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {party?.name ?? t(isPurchase ? 'billing.party.noSupplier' : 'common.walkIn')}
+          </Text>
+          {subtitle !== '' && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        <Text variant="labelStrong" color="primaryText">
+          {t('common.change')}
+        </Text>
+      </Touchable>
+      {details !== '' && (
+        <ActionRow
+          icon="calendar-outline"
+          label={details}
+          onPress={() => openSheet(editor, { name: 'details' })}
+        />
+      )}
+      {heldCount > 0 && (
+        <ActionRow
+          icon="pause-circle-outline"
+          label={t('billing.held.count', { count: heldCount })}
+          onPress={() => openSheet(editor, { name: 'heldCarts' })}
+        />
+      )}
+    </RowGroup>
+  );
+});
+
+const styles = StyleSheet.create({
+  party: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

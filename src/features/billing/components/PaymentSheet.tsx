@@ -1,0 +1,162 @@
+import { useState, type ReactNode } from 'react';
+
+import {
+  AmountText,
+  Button,
+  Chip,
+  DateInput,
+  DetailRow,
+  FieldError,
+  Row,
+  RowGroup,
+  Sheet,
+} from '../../../components';
+import { PAYMENT_METHODS, type CalendarDate, type PaymentMethod } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { useBooks } from '../../session';
+import type { CartParty } from '../services/cart';
+import {
+  convertPaymentToEntry,
+  createPaymentEntry,
+  findSplitError,
+  getDefaultDueDate,
+  getMethodPaise,
+  listTenderSuggestions,
+  splitPayment,
+  validatePaymentEntry,
+  type PaymentEntry,
+} from '../services/payments';
+import type { Settlement } from '../services/pricing';
+import { PaymentEntryRow } from './PaymentEntryRow';
+import { UpiQrCard } from './UpiQrCard';
+
+interface PaymentSheetProps {
+  type: 'sale' | 'purchase';
+  totalPaise: number;
+  party: CartParty | null;
+  billDate: CalendarDate;
+  /** A method that pays the whole total, the payments of a copied bill, or null for nothing paid. */
+  initial: PaymentMethod | Settlement | null;
+  focusesAmount?: boolean;
+  saveError: string | null;
+  /** Lets the user name a party without losing the split. Without it, a walk-in pays in full. */
+  renderPartyPicker?: (onClose: () => void) => ReactNode;
+  onSave: (settlement: Settlement) => Promise<void>;
+  onClose: () => void;
+}
+
+export function PaymentSheet(props: PaymentSheetProps) {
+  const { type, totalPaise, party, billDate, initial, saveError, renderPartyPicker, onSave, onClose } = props;
+  const { t } = useTranslation();
+  const today = useBooks().getToday();
+  const copied = typeof initial === 'string' ? null : initial;
+  const [entries, setEntries] = useState(() =>
+    typeof initial === 'string'
+      ? [createPaymentEntry(initial, today)]
+      : (copied?.payments.map(convertPaymentToEntry) ?? []),
+  );
+  const [pickedDueDate, setPickedDueDate] = useState(copied?.dueDate ?? null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isPickingParty, setIsPickingParty] = useState(false);
+
+  const split = splitPayment(entries, totalPaise);
+  const { payments, remainingPaise, changePaise } = split;
+  const entryErrors = entries.map((entry) => validatePaymentEntry(entry, split));
+  const hasEntryError = entryErrors.flatMap(Object.values).some(Boolean);
+  const splitError = hasEntryError ? null : findSplitError(split, party !== null);
+  const dueDate =
+    pickedDueDate && pickedDueDate >= billDate
+      ? pickedDueDate
+      : getDefaultDueDate(billDate, party?.creditDays ?? null);
+  const upiPaise = getMethodPaise(split, 'upi');
+  const isCashOnly = type === 'sale' && payments.length === 1 && getMethodPaise(split, 'cash') === totalPaise;
+
+  const hasMethod = (method: PaymentMethod) => entries.some((entry) => entry.method === method);
+
+  function toggleMethod(method: PaymentMethod) {
+    if (hasMethod(method)) setEntries(entries.filter((entry) => entry.method !== method));
+    else setEntries([...entries, createPaymentEntry(method, today)]);
+  }
+
+  function updateEntry(method: PaymentMethod, fields: Partial<PaymentEntry>) {
+    setEntries((current) =>
+      current.map((entry) => (entry.method === method ? { ...entry, ...fields } : entry)),
+    );
+  }
+
+  async function savePayment() {
+    setIsSubmitted(true);
+    if (!hasEntryError && !splitError)
+      await onSave({ payments, dueDate: remainingPaise > 0 ? dueDate : null });
+  }
+
+  const showsSplitError = splitError === 'overpaid' || (splitError !== null && isSubmitted);
+  return (
+    <Sheet
+      title={t(`billing.payment.title.${type}`)}
+      trailing={<AmountText paise={totalPaise} variant="title" />}
+      onClose={onClose}
+    >
+      <Row wraps>
+        {PAYMENT_METHODS.map((method) => (
+          <Chip
+            key={method}
+            role="checkbox"
+            label={t(`common.methods.${method}`)}
+            isSelected={hasMethod(method)}
+            onPress={() => toggleMethod(method)}
+          />
+        ))}
+      </Row>
+      {entries.length > 0 && (
+        <RowGroup>
+          {entries.map((entry, index) => (
+            <PaymentEntryRow
+              key={entry.method}
+              entry={entry}
+              appliedPaise={getMethodPaise(split, entry.method)}
+              tenderSuggestions={
+                isCashOnly && entry.method === 'cash' ? listTenderSuggestions(totalPaise) : []
+              }
+              errors={isSubmitted ? (entryErrors[index] ?? {}) : {}}
+              autoFocus={Boolean(props.focusesAmount) && index === 0}
+              onChange={(fields) => updateEntry(entry.method, fields)}
+              onSubmit={() => void savePayment()}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {type === 'sale' && upiPaise > 0 && <UpiQrCard amountPaise={upiPaise} />}
+      {changePaise > 0 ? (
+        <DetailRow label={t('billing.payment.change')}>
+          <AmountText paise={changePaise} variant="title" color="success" />
+        </DetailRow>
+      ) : (
+        <DetailRow label={t('billing.payment.remaining')}>
+          <AmountText paise={remainingPaise} color={remainingPaise === 0 ? 'success' : 'warning'} />
+        </DetailRow>
+      )}
+      {remainingPaise > 0 && party && (
+        <DateInput
+          isOptional
+          label={t('billing.payment.dueDate')}
+          hint={t('billing.payment.dueHint', { name: party.name })}
+          value={dueDate}
+          minimum={billDate}
+          onChange={setPickedDueDate}
+        />
+      )}
+      <FieldError error={showsSplitError ? t(`voucherErrors.${splitError}`) : (saveError ?? undefined)} />
+      {splitError === 'walkInUnpaid' && renderPartyPicker && (
+        <Button
+          variant="secondary"
+          icon="person-add-outline"
+          label={t(`billing.payment.chooseParty.${type}`)}
+          onPress={() => setIsPickingParty(true)}
+        />
+      )}
+      <Button label={t(`billing.payment.save.${type}`)} onPress={savePayment} />
+      {isPickingParty && renderPartyPicker?.(() => setIsPickingParty(false))}
+    </Sheet>
+  );
+}

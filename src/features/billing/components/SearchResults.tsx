@@ -1,0 +1,117 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { ListRow, RowGroup, Text, useBottomClearance } from '../../../components';
+import { searchItems, type ItemRow } from '../../../database';
+import { amountRule, formatQty, formatRupees, parsePaise } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { createStylesHook, spacing } from '../../../theme';
+import { usePermission, useQuery } from '../../session';
+import { useItemEntry } from '../hooks/useItemEntry';
+import { useNewLine } from '../hooks/useNewLine';
+import { createCartItemLine } from '../services/cart';
+import { openSheet, type EditorProps } from '../services/editor';
+import { isCodeLike, parseSearch } from '../services/itemEntry';
+import { formatUnitRate } from '../services/lineLabels';
+import { ActionRow } from './ActionRow';
+
+/** More letters narrow the search faster than scrolling does. */
+const MAX_RESULTS = 15;
+
+function ResultRow({ editor, row, qtyMilli }: EditorProps & { row: ItemRow; qtyMilli: number }) {
+  const { t } = useTranslation();
+  const { addItem } = useItemEntry(editor);
+  const { item } = row;
+  const stock = t('billing.stock.onHand', { stock: `${formatQty(row.qtyMilli)} ${item.unitLabel}` });
+  const details = [item.tracksStock && stock, item.sku].filter(Boolean).join(' · ');
+  return (
+    <ListRow
+      title={item.name}
+      subtitle={details}
+      trailing={
+        <Text variant="labelStrong">{formatUnitRate(createCartItemLine(editor.kind, item, row.cost))}</Text>
+      }
+      onPress={() => addItem(row, 'result', qtyMilli)}
+    />
+  );
+}
+
+function ResultList({ editor, search }: EditorProps & { search: string }) {
+  const { t } = useTranslation();
+  const canAddItem = usePermission('manage');
+  const { startLine } = useNewLine(editor);
+  const { qtyMilli, term } = parseSearch(search);
+  const rows = useQuery(searchItems, term, MAX_RESULTS);
+  const isBarcode = isCodeLike(term) && /^\d+$/.test(term);
+  const amountPaise = !isBarcode && amountRule.isValidSync(term) ? parsePaise(term) : 0;
+
+  return (
+    <>
+      {rows.length === 0 ? (
+        <Text color="textSecondary">{t('common.noResults', { search: term })}</Text>
+      ) : (
+        <RowGroup>
+          {rows.map((row) => (
+            <ResultRow key={row.item.id} editor={editor} row={row} qtyMilli={qtyMilli} />
+          ))}
+        </RowGroup>
+      )}
+      {term !== '' && (
+        <RowGroup>
+          {canAddItem && (
+            <ActionRow
+              icon="add-circle-outline"
+              label={t('billing.search.addAsItem', { search: term })}
+              onPress={() =>
+                openSheet(editor, {
+                  name: 'newItem',
+                  initial: isBarcode ? { barcode: term } : { name: term },
+                })
+              }
+            />
+          )}
+          {amountPaise > 0 ? (
+            <ActionRow
+              icon="calculator-outline"
+              label={t('billing.search.addAmount', { amount: formatRupees(amountPaise) })}
+              onPress={() => startLine({ qtyMilli, ratePaise: amountPaise })}
+            />
+          ) : (
+            <ActionRow
+              icon="create-outline"
+              label={t('billing.search.addOnce', { search: term })}
+              onPress={() => startLine({ qtyMilli, description: term })}
+            />
+          )}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+/** Covers its parent while the search has text. The cart stays mounted underneath. */
+export function SearchResults({ editor }: EditorProps) {
+  const styles = useStyles();
+  const clearance = useBottomClearance();
+  const currentSearch = useStore(editor.viewStore, (state) => state.search.trim());
+  // The results may lag, so that the field keeps up with a scanner's keystrokes.
+  const search = useDeferredValue(currentSearch);
+  if (currentSearch === '' || search === '') return null;
+  return (
+    <View style={styles.overlay}>
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: clearance.atRest }]}
+      >
+        <ResultList editor={editor} search={search} />
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.background },
+  content: { padding: spacing.lg, gap: spacing.md },
+}));

@@ -1,0 +1,20 @@
+import { formatPercent, formatRupees, type LineInput } from '../../../domain';
+import type { TFunction } from '../../../i18n';
+
+/** "₹46 / kg", or "₹28" for an item that is counted in pieces. */
+export function formatUnitRate(line: Pick<LineInput, 'ratePaise' | 'unit' | 'unitLabel'>): string {
+  const rate = formatRupees(line.ratePaise);
+  return line.unit === 'pcs' ? rate : `${rate} / ${line.unitLabel}`;
+}
+
+/** "₹110 · 5% off · GST 18%" */
+export function formatLinePrice(t: TFunction, line: LineInput, isTaxed: boolean): string {
+  const parts = [formatUnitRate(line)];
+  if (line.discountBps > 0)
+    parts.push(t('billing.line.percentOff', { rate: formatPercent(line.discountBps) }));
+  if (isTaxed && line.gstRateBps > 0) {
+    const key = line.isTaxInclusive ? 'billing.line.gstIncluded' : 'billing.line.gstAdded';
+    parts.push(t(key, { rate: formatPercent(line.gstRateBps) }));
+  }
+  return parts.join(' · ');
+}
