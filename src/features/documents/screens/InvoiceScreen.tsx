@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { Button, Header, Screen, ScrollBody } from '../../../components';
+import { getVoucherSummary } from '../../../database';
+import { formatDate } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { routes } from '../../routes';
+import { NotFoundScreen, usePermission, useQuery } from '../../session';
+import { VoucherActionsButton } from '../../vouchers/components/VoucherActions';
+import { DocumentActions } from '../components/DocumentActions';
+import { DocumentPreview } from '../components/DocumentPreview';
+import { ProofsCard } from '../components/ProofsCard';
+import { StatusNotice } from '../components/StatusNotice';
+import { isPrintableVoucher } from '../services/model/voucherDocument';
+
+export function InvoiceScreen() {
+  const { t } = useTranslation();
+  const { id, justSaved } = useLocalSearchParams<{ id: string; justSaved?: string }>();
+  const canSell = usePermission('sell');
+  const voucher = useQuery(getVoucherSummary, String(id));
+  if (!voucher || voucher.isRedacted || !isPrintableVoucher(voucher)) return <NotFoundScreen />;
+
+  const source = { voucherId: voucher.id };
+  const isJustSaved = justSaved === 'true';
+  const isSale = voucher.type === 'sale';
+  const partyName = voucher.partyName || t(isSale ? 'common.walkIn' : `common.voucherTypes.${voucher.type}`);
+
+  return (
+    <Screen
+      key={voucher.id}
+      header={
+        <Header
+          title={voucher.number}
+          subtitle={`${formatDate(voucher.date)} · ${partyName}`}
+          actions={<VoucherActionsButton voucherId={voucher.id} />}
+        />
+      }
+      footer={
+        <>
+          <DocumentActions source={source} isNewSale={isSale && isJustSaved} />
+          {isSale && canSell && (
+            <Button
+              label={t('documents.nextBill')}
+              icon="add"
+              onPress={() => router.dismissTo(routes.newBill())}
+            />
+          )}
+        </>
+      }
+    >
+      <ScrollBody>
+        <StatusNotice voucher={voucher} isJustSaved={isJustSaved} />
+        <DocumentPreview source={source} />
+        <ProofsCard voucherId={voucher.id} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Attachment } from '../../../../domain';
+import type { Services } from '../../../../services';
+import { callFunction } from '../../../../sync/firebase/callFunction';
+import type { Books } from '../../../../sync/types';
+import type { PickedImage } from './usePickImage';
+
+/** iOS needs the extension to load the file as an image. */
+function getFileName({ id, mimeType }: Pick<Attachment, 'id' | 'mimeType'>): string {
+  return `attachment-${id}.${mimeType.replace('image/', '')}`;
+}
+
+/** Stores `image` on the device and queues its upload. `voucherId` is null for the logo. Returns its id. */
+export async function addAttachment(
+  { createId, files }: Services,
+  books: Books,
+  image: PickedImage,
+  voucherId: string | null,
+): Promise<string> {
+  const { base64, mimeType, sizeBytes } = image;
+  const attachmentId = createId();
+  const fileName = getFileName({ id: attachmentId, mimeType });
+  await files.writeDocument(fileName, base64);
+  try {
+    await books.saveAttachment({ attachmentId, voucherId, fileName, mimeType, sizeBytes });
+  } catch (error) {
+    await files.deleteDocument(fileName);
+    throw error;
+  }
+  return attachmentId;
+}
+
+/** Returns the URI of the attachment's file, or null when it is not on this device. */
+export function findAttachmentFile(
+  { files }: Services,
+  attachment: Pick<Attachment, 'id' | 'mimeType'>,
+): Promise<string | null> {
+  return files.findDocument(getFileName(attachment));
+}
+
+/** Returns the URI of the attachment's file, which it downloads on first use. */
+export async function loadAttachmentFile(
+  services: Services,
+  businessId: string,
+  attachment: Pick<Attachment, 'id' | 'mimeType'>,
+): Promise<string> {
+  const storedUri = await findAttachmentFile(services, attachment);
+  if (storedUri) return storedUri;
+  const request = { businessId, attachmentId: attachment.id };
+  const { base64 } = await callFunction(services.firebase, 'downloadAttachment', request);
+  return services.files.writeDocument(getFileName(attachment), base64);
+}

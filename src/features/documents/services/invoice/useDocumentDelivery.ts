@@ -1,0 +1,58 @@
+import { getRecord } from '../../../../database';
+import { useServices } from '../../../../services';
+import { usePrintReceipt } from '../../../printing';
+import { useBooks } from '../../../session';
+import { readStoredLogo } from '../attachments/logo';
+import { getDocument } from '../model/queries';
+import type { DocumentSource, PrintableDocument } from '../model/types';
+import { useSharePdf, type PdfRequest } from '../sharing/useSharePdf';
+import { renderPdfHtml } from './invoiceHtml';
+import { createShareMessage } from './shareMessage';
+import { useProvisionalDelivery } from './useProvisionalDelivery';
+
+const FINAL_NUMBER_TIMEOUT_MS = 3000;
+
+type Deliver = (document: PrintableDocument, logoDataUri: string | null) => Promise<boolean>;
+
+/** The ways in which a document leaves the app. Each resolves with true when it did. */
+export function useDocumentDelivery(source: DocumentSource) {
+  const services = useServices();
+  const books = useBooks();
+  const { printReceipt } = usePrintReceipt();
+  const { openPdf, sharePdf } = useSharePdf();
+  const documentId = 'voucherId' in source ? source.voucherId : source.estimateId;
+  const { hasProvisionalCopy, rememberCopy, forgetCopy } = useProvisionalDelivery(documentId);
+
+  async function deliverDocument(deliver: Deliver): Promise<boolean> {
+    if ('voucherId' in source) await books.waitForFinalNumber(source.voucherId, FINAL_NUMBER_TIMEOUT_MS);
+    const document = getDocument(books.database, source, books.store.getState().business);
+    if (!document) return false;
+    const isDelivered = await deliver(document, await readStoredLogo(services, books));
+    if (isDelivered) await rememberCopy(document);
+    return isDelivered;
+  }
+
+  function createPdfRequest(document: PrintableDocument, logoDataUri: string | null): PdfRequest {
+    // The party's record has the current number, which may be newer than the one on the bill.
+    const party = document.partyId === null ? null : getRecord(books.database, 'parties', document.partyId);
+    return {
+      fileName: `${document.title} ${document.number}`,
+      html: renderPdfHtml(document, logoDataUri),
+      message: createShareMessage(document),
+      recipient: { phone: party?.phone ?? document.party.phone, email: party?.email },
+    };
+  }
+
+  async function sendToParty(document: PrintableDocument, logoDataUri: string | null): Promise<boolean> {
+    const isSent = await sharePdf(createPdfRequest(document, logoDataUri));
+    if (isSent && !document.isProvisional) await forgetCopy();
+    return isSent;
+  }
+
+  return {
+    hasProvisionalCopy,
+    printDocument: () => deliverDocument(printReceipt),
+    openDocument: () => deliverDocument((document, logo) => openPdf(createPdfRequest(document, logo))),
+    shareDocument: () => deliverDocument(sendToParty),
+  };
+}
