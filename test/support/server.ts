@@ -54,6 +54,7 @@ export async function callFunction<Name extends CallableName>(
   const headers = user && { Authorization: `Bearer ${user.idToken}` };
   const { result, error } = await postJson(`${FUNCTIONS_URL}/${name}`, { data: request }, headers);
   if (error) throw new CallableError(error);
+  if (!result) throw new Error(`The emulator returned no result for function "${name}"`);
   return result;
 }
 

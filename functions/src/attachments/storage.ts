@@ -1,7 +1,8 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import range from 'lodash/range';
 
 import type { Attachment } from '../../../src/domain';
-import { getBusinessReference } from '../shared/firestore';
+import { firestore, getBusinessReference } from '../shared/firestore';
 
 /** Below Firestore's limit of 1 MiB a document. */
 const CHUNK_BYTES = 900_000;
@@ -14,14 +15,26 @@ export interface StoredAttachment extends Attachment {
 export const getAttachmentCollection = (businessId: string) =>
   getBusinessReference(businessId).collection('attachments');
 
-export function writeChunks(transaction: Transaction, attachment: DocumentReference, bytes: Buffer): void {
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    const chunk = { offset, bytes: bytes.subarray(offset, offset + CHUNK_BYTES) };
-    transaction.create(attachment.collection('chunks').doc(String(offset)), chunk);
-  }
+function getChunkReferences(attachment: DocumentReference, sizeBytes: number): DocumentReference[] {
+  return range(Math.ceil(sizeBytes / CHUNK_BYTES)).map((index) =>
+    attachment.collection('chunks').doc(String(index)),
+  );
 }
 
-export async function readChunks(attachment: DocumentReference): Promise<Buffer> {
-  const { docs } = await attachment.collection('chunks').orderBy('offset').get();
-  return Buffer.concat(docs.map((snapshot) => snapshot.get('bytes')));
+/** Each chunk is its own request, which keeps requests far below the gRPC message limit. */
+export async function writeChunks(attachment: DocumentReference, bytes: Buffer): Promise<void> {
+  await Promise.all(
+    getChunkReferences(attachment, bytes.length).map((chunk, index) =>
+      chunk.set({ bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) }),
+    ),
+  );
+}
+
+export async function readChunks(attachment: DocumentReference, sizeBytes: number): Promise<Buffer> {
+  const chunks = await firestore.getAll(...getChunkReferences(attachment, sizeBytes));
+  return Buffer.concat(chunks.map((chunk) => chunk.get('bytes')));
+}
+
+export async function deleteChunks(attachment: DocumentReference, sizeBytes: number): Promise<void> {
+  await Promise.all(getChunkReferences(attachment, sizeBytes).map((chunk) => chunk.delete()));
 }

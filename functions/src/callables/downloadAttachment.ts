@@ -20,6 +20,7 @@ export const downloadAttachment = defineCallable<'downloadAttachment'>(
     if (!attachment.isVisibleToStaff && !hasPermission(role, 'viewBooks')) {
       throw new HttpsError('permission-denied', `Role "${role}" cannot read attachmentId "${attachmentId}"`);
     }
-    return { mimeType: attachment.mimeType, base64: (await readChunks(reference)).toString('base64') };
+    const bytes = await readChunks(reference, attachment.sizeBytes);
+    return { mimeType: attachment.mimeType, base64: bytes.toString('base64') };
   },
 );

@@ -1,14 +1,12 @@
-import type { Transaction } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
 import omit from 'lodash/omit';
 
-import { canEditRecord, isVisibleToStaff, LIMITS, type Member, type Voucher } from '../../../src/domain';
+import { LIMITS } from '../../../src/domain';
 import { detectImageMimeType, findAttachmentError } from '../../../src/domain/attachments';
 import { allowNull, isId, isString } from '../../../src/domain/shape';
-import { getAttachmentCollection, writeChunks, type StoredAttachment } from '../attachments/storage';
+import { saveAttachment } from '../attachments/saveAttachment';
+import { getAttachmentCollection } from '../attachments/storage';
 import { requireMember } from '../members/memberships';
 import { createReasonError, defineCallable, parseRequest, requireUserId } from '../shared/callable';
-import { addServerTimestamp, firestore, getBusinessReference, readData } from '../shared/firestore';
 
 function decodeImage(base64: string): { bytes: Buffer; mimeType: string } {
   const bytes = Buffer.from(base64, 'base64');
@@ -19,35 +17,6 @@ function decodeImage(base64: string): { bytes: Buffer; mimeType: string } {
     throw createReasonError('invalid-argument', reason ?? 'notImage', message);
   }
   return { bytes, mimeType };
-}
-
-/** Returns the voucher if `member` may add one more proof to it. */
-async function requireAttachableVoucher(
-  transaction: Transaction,
-  businessId: string,
-  voucherId: string,
-  member: Member,
-): Promise<Voucher> {
-  const reference = getBusinessReference(businessId).collection('vouchers').doc(voucherId);
-  const voucher = readData<Voucher>(await transaction.get(reference));
-  if (!voucher) {
-    throw createReasonError(
-      'failed-precondition',
-      'voucherMissing',
-      `voucherId "${voucherId}" is not posted`,
-    );
-  }
-  if (!canEditRecord(member, voucher)) {
-    throw new HttpsError('permission-denied', `voucherId "${voucherId}" was created by another member`);
-  }
-  const proofs = await transaction.get(
-    getAttachmentCollection(businessId).where('voucherId', '==', voucherId),
-  );
-  if (proofs.size >= LIMITS.maxAttachmentsPerVoucher) {
-    const message = `voucherId "${voucherId}" already has ${proofs.size} attachments`;
-    throw createReasonError('failed-precondition', 'tooManyAttachments', message);
-  }
-  return voucher;
 }
 
 // The low concurrency bounds memory: each call holds several copies of a file of up to 5 MB.
@@ -62,32 +31,17 @@ export const uploadAttachment = defineCallable<'uploadAttachment'>(
       base64: isString,
     });
     const member = await requireMember(businessId, userId, voucherId === null ? 'manage' : 'sell');
-    const { bytes, mimeType } = decodeImage(base64);
 
-    const reference = getAttachmentCollection(businessId).doc(attachmentId);
-    const storedAttachment = await firestore.runTransaction(async (transaction) => {
-      const existing = readData<StoredAttachment>(await transaction.get(reference));
-      if (existing?.createdBy === userId && existing.voucherId === voucherId) return existing;
-      if (existing)
-        throw new HttpsError('already-exists', `attachmentId "${attachmentId}" names another attachment`);
-
-      const voucher =
-        voucherId === null
-          ? null
-          : await requireAttachableVoucher(transaction, businessId, voucherId, member);
-      const attachment: StoredAttachment = {
-        id: attachmentId,
-        voucherId,
-        mimeType,
-        sizeBytes: bytes.length,
-        createdBy: userId,
-        createdAt: Date.now(),
-        isVisibleToStaff: voucher === null || isVisibleToStaff(voucher),
-      };
-      transaction.create(reference, addServerTimestamp(attachment));
-      writeChunks(transaction, reference, bytes);
-      return attachment;
+    const attachment = await saveAttachment({
+      businessId,
+      attachmentId,
+      voucherId,
+      member,
+      ...decodeImage(base64),
     });
-    return { attachment: omit(storedAttachment, 'isVisibleToStaff'), fileUrl: reference.path };
+    return {
+      attachment: omit(attachment, 'isVisibleToStaff'),
+      fileUrl: getAttachmentCollection(businessId).doc(attachmentId).path,
+    };
   },
 );

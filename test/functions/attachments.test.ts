@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+
+import { createMoneyVoucher, createPayment, LIMITS } from '../../src/domain';
+import { readDocument } from '../support/serverData';
+import {
+  buildCurrentContext,
+  buildCurrentSale,
+  createJpeg,
+  createShop,
+  getOutcome,
+  retryWhileUnavailable,
+} from './shop';
+
+let shop;
+let staff;
+
+beforeAll(async () => {
+  shop = await createShop();
+  staff = await shop.addMember('staff');
+});
+
+async function postSale(user = shop.owner) {
+  const [{ id }] = await shop.push([buildCurrentSale(user)], user);
+  return id;
+}
+
+const upload = (voucherId, fields = {}, user = shop.owner) =>
+  shop.call(
+    'uploadAttachment',
+    { attachmentId: randomUUID(), voucherId, base64: createJpeg(), ...fields },
+    user,
+  );
+const download = (attachmentId, user) => shop.call('downloadAttachment', { attachmentId }, user);
+
+describe('uploadAttachment', () => {
+  it('returns the metadata and the path at which it is stored', async () => {
+    const voucherId = await postSale();
+
+    const { attachment, fileUrl } = await upload(voucherId);
+
+    expect(attachment).toMatchObject({
+      voucherId,
+      mimeType: 'image/jpeg',
+      sizeBytes: 100,
+      createdBy: shop.owner.userId,
+    });
+    expect(await readDocument(fileUrl)).toMatchObject({ ...attachment, isVisibleToStaff: true });
+  });
+
+  it('returns the first attachment for a repeated id', async () => {
+    const voucherId = await postSale();
+    const firstResponse = await upload(voucherId);
+
+    expect(await upload(voucherId, { attachmentId: firstResponse.attachment.id })).toEqual(firstResponse);
+  });
+
+  it("refuses the id of another member's attachment", async () => {
+    const { attachment } = await upload(await postSale());
+
+    expect(await getOutcome(upload(await postSale(staff), { attachmentId: attachment.id }, staff))).toBe(
+      'already-exists',
+    );
+  });
+
+  it('refuses content that is not an image', async () => {
+    const base64 = Buffer.from('%PDF-1.7').toString('base64');
+
+    expect(await getOutcome(upload(await postSale(), { base64 }))).toBe('notImage');
+  });
+
+  it('refuses an image one byte above 5 MB', async () => {
+    const base64 = createJpeg(LIMITS.maxAttachmentBytes + 1);
+
+    expect(await getOutcome(upload(await postSale(), { base64 }))).toBe('fileTooLarge');
+  });
+
+  it('refuses a voucher that is not posted', async () => {
+    expect(await getOutcome(upload('missing'))).toBe('voucherMissing');
+  });
+
+  it('accepts one of two parallel uploads to a voucher that has 4 proofs', async () => {
+    const voucherId = await postSale();
+    for (let index = 0; index < 4; index++) await upload(voucherId);
+
+    const outcomes = await Promise.all(
+      [1, 2].map(() => getOutcome(retryWhileUnavailable(() => upload(voucherId)))),
+    );
+
+    expect(outcomes.sort()).toEqual(['ok', 'tooManyAttachments']);
+  });
+
+  it("accepts a staff member's proof on their own voucher", async () => {
+    expect(await getOutcome(upload(await postSale(staff), {}, staff))).toBe('ok');
+  });
+
+  it("refuses a staff member's proof on the owner's voucher", async () => {
+    expect(await getOutcome(upload(await postSale(), {}, staff))).toBe('permission-denied');
+  });
+
+  it("refuses an accountant's proof", async () => {
+    const accountant = await shop.addMember('accountant');
+
+    expect(await getOutcome(upload(await postSale(), {}, accountant))).toBe('permission-denied');
+  });
+});
+
+describe('downloadAttachment', () => {
+  it('returns the bytes of a 5 MB image', async () => {
+    const base64 = createJpeg(LIMITS.maxAttachmentBytes);
+    const { attachment } = await upload(await postSale(), { base64 });
+
+    const response = await download(attachment.id, staff);
+
+    // A failed toBe would print both 7 MB strings.
+    expect(response.base64 === base64).toBe(true);
+  });
+
+  it('refuses staff the proof of an expense', async () => {
+    const input = { accountId: 'rent', payments: [createPayment('cash', 5000)] };
+    const [{ id }] = await shop.push([createMoneyVoucher(buildCurrentContext(shop.owner), 'payment', input)]);
+    const { attachment } = await upload(id);
+
+    expect(await getOutcome(download(attachment.id, staff))).toBe('permission-denied');
+  });
+
+  it('reports an unknown id', async () => {
+    expect(await getOutcome(download('missing', staff))).toBe('not-found');
+  });
+});
