@@ -75,7 +75,7 @@ service cloud.firestore {
           'id', 'ownerId', 'updatedAt', 'serverUpdatedAt', 'name', 'registration', 'gstin', 'stateCode',
           'address', 'phone', 'upiId', 'bankDetails', 'terms', 'invoicePrefix', 'fyStartMonth',
           'firstNumberSeries', 'firstNumber', 'pricesIncludeGst', 'isServedAtPremises', 'claimsInputCredit',
-          'booksLockedThrough', 'logoAttachmentId'
+          'booksLockedThrough', 'booksLockedAt', 'logoAttachmentId'
         ])
         && isUnchanged('id')
         && isUnchanged('ownerId')
@@ -98,6 +98,7 @@ service cloud.firestore {
         && data.isServedAtPremises is bool
         && data.claimsInputCredit is bool
         && (data.booksLockedThrough == null || isDate(data.booksLockedThrough))
+        && (data.booksLockedAt == null || data.booksLockedAt is int)
         && (data.logoAttachmentId == null || isId(data.logoAttachmentId));
     }
 

@@ -8,6 +8,7 @@ export * from './Chip';
 export * from './confirmation';
 export * from './Disclosure';
 export * from './ErrorBoundary';
+export * from './Figure';
 export * from './FloatingButton';
 export * from './form/BareInput';
 export * from './form/DateInput';

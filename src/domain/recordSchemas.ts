@@ -61,6 +61,7 @@ const PROFILE_SHAPE: Shape<BusinessProfile> = {
   isServedAtPremises: isBoolean,
   claimsInputCredit: isBoolean,
   booksLockedThrough: allowNull(isDate),
+  booksLockedAt: allowNull(isTimestamp),
   logoAttachmentId: allowNull(isId),
 };
 

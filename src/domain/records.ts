@@ -42,6 +42,8 @@ export interface BusinessProfile {
   isServedAtPremises: boolean;
   claimsInputCredit: boolean;
   booksLockedThrough: CalendarDate | null;
+  /** When the lock was last changed. A locked voucher posted after this time arrived late. */
+  booksLockedAt: number | null;
   logoAttachmentId: string | null;
 }
 
@@ -164,6 +166,7 @@ export function createDefaultProfile(name: string, stateCode: string): BusinessP
     isServedAtPremises: false,
     claimsInputCredit: true,
     booksLockedThrough: null,
+    booksLockedAt: null,
     logoAttachmentId: null,
   };
 }

@@ -29,7 +29,8 @@ export const routes = {
   item: (id: string) => `/items/${id}`,
   editItem: (parameters?: { id?: string; name?: string; barcode?: string }) =>
     createHref('/items/edit', parameters),
-  adjustStock: (parameters?: { itemId?: string }) => createHref('/stock-adjustment', parameters),
+  adjustStock: (parameters?: { itemId?: string; mode?: 'count' }) =>
+    createHref('/stock-adjustment', parameters),
 
   parties: (parameters?: { type?: PartyType }) => createHref('/parties', parameters),
   party: (id: string) => `/parties/${id}`,

@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 
 import { renderWithErrorBoundary } from '../../components';
 import { useTranslation } from '../../i18n';
+import { useLowStockNotifications } from '../items/services/useLowStockNotifications';
+import { ShareSheetHost } from '../documents/components/ShareSheetHost';
 import { BooksContext, useBooks, useBooksState, useSessionState } from '../session';
 import { RetryActions } from './RetryActions';
 import { SheetHost } from './SheetHost';
@@ -26,11 +28,13 @@ function RestoringScreen() {
 function BooksNavigator() {
   const stackOptions = useStackOptions();
   useSyncEvents();
+  useLowStockNotifications();
   return (
     <SheetHost>
       <SyncBanner>
         <Stack screenOptions={stackOptions} screenLayout={renderWithErrorBoundary} />
       </SyncBanner>
+      <ShareSheetHost />
     </SheetHost>
   );
 }

@@ -1,1 +1,24 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Bills, stock and khata for your shop',
+  emailTitle: 'Sign in or sign up',
+  emailHint: 'We will e-mail you a 6-digit code. There is no password to remember.',
+  emailLabel: 'E-mail address',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeLabel: '6-digit code',
+  codeSent: 'We sent 6 digits to {{email}}.',
+  codeSentEarlier: 'A code was already sent to {{email}}. Use the latest one, or wait for a new one.',
+  changeEmail: 'Change e-mail',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{time}}',
+  errors: {
+    incomplete: 'Enter all 6 digits.',
+    wrong_one: 'That code is wrong. {{count}} try left.',
+    wrong_other: 'That code is wrong. {{count}} tries left.',
+    expired: 'That code has expired. Ask for a new one.',
+    locked: 'Too many wrong tries. Ask for a new code.',
+    mailFailed: 'The e-mail could not be sent. Check the address and try again.',
+    rateLimited: 'Too many requests. Try again later.',
+  },
+};

@@ -1,3 +1,67 @@
 import type { dashboard as english } from '../en/dashboard';
 
-export const dashboard: typeof english = {};
+export const dashboard: typeof english = {
+  todaysSales: 'आज की बिक्री',
+  yourSalesToday: 'आज आपकी बिक्री',
+  billCount_one: '{{count}} बिल',
+  billCount_other: '{{count}} बिल',
+  allSaved: 'सब कुछ सेव है',
+  pending_one: '{{count}} बदलाव सिंक होना है',
+  pending_other: '{{count}} बदलाव सिंक होने हैं',
+  notSynced_one: '{{count}} सिंक नहीं हुआ',
+  notSynced_other: '{{count}} सिंक नहीं हुए',
+  useDarkTheme: 'डार्क थीम लगाएँ',
+  useLightTheme: 'लाइट थीम लगाएँ',
+  toCollect: 'लेना है',
+  toPay: 'देना है',
+  newBill: 'नया बिल',
+  lastTwelveMonths: 'पिछले 12 महीने',
+  sales: 'बिक्री',
+  purchases: 'खरीद',
+  revenueTrend: 'आमदनी का रुझान',
+  up: 'पिछले हफ़्ते से {{percent}}% ज़्यादा',
+  down: 'पिछले हफ़्ते से {{percent}}% कम',
+  level: 'पिछले हफ़्ते जितनी',
+  noSalesYet: 'पहले बिल के बाद यहाँ चार्ट दिखेंगे।',
+  firstSteps: 'शुरुआत करें',
+  steps: {
+    item: {
+      title: 'पहला सामान जोड़ें',
+      hint: 'नाम और दाम काफ़ी हैं',
+    },
+    customer: {
+      title: 'ग्राहक जोड़ें',
+      hint: 'उनका खाता रखें और याद दिलाएँ',
+    },
+    upi: {
+      title: 'अपनी UPI आईडी जोड़ें',
+      hint: 'सही रकम का QR कोड दिखाएँ',
+    },
+    bill: {
+      title: 'पहला बिल बनाएँ',
+      hint: 'बिना इंटरनेट के भी बनता है',
+    },
+  },
+  newEntry: 'नई एंट्री',
+  shortcuts: {
+    purchase: 'खरीद',
+    moneyIn: 'पैसा आया',
+    moneyOut: 'पैसा गया',
+    moveMoney: 'पैसा ट्रांसफ़र',
+    journal: 'जर्नल',
+    adjustStock: 'स्टॉक सुधार',
+    estimates: 'एस्टिमेट',
+    vouchers: 'वाउचर',
+    accounts: 'खाते',
+    reports: 'रिपोर्ट',
+    importFile: 'इंपोर्ट',
+    settings: 'सेटिंग',
+  },
+  hints: {
+    vouchers: 'हर बिल और एंट्री',
+    estimates: 'कोटेशन और प्रोफ़ॉर्मा',
+    accounts: 'नकद, बैंक, आमदनी और खर्च',
+    importFile: 'एक्सेल शीट से सामान और पार्टियाँ',
+    settings: 'दुकान, प्रिंटर, सिंक और भाषा',
+  },
+};

@@ -1,0 +1,1 @@
+export { ItemDetailScreen as default } from '../../../src/features/items/screens/ItemDetailScreen';

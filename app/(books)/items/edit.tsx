@@ -1,0 +1,1 @@
+export { ItemEditorScreen as default } from '../../../src/features/items/screens/ItemEditorScreen';

@@ -1,0 +1,1 @@
+export { StockAdjustmentScreen as default } from '../../src/features/items/screens/StockAdjustmentScreen';

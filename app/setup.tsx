@@ -1,0 +1,1 @@
+export { BusinessSetupScreen as default } from '../src/features/business/screens/BusinessSetupScreen';

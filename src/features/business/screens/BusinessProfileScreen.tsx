@@ -1,0 +1,89 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import {
+  Button,
+  Card,
+  goBack,
+  Header,
+  Notice,
+  Screen,
+  ScrollBody,
+  Section,
+  useLeaveGuard,
+} from '../../../components';
+import { getHighestCounters } from '../../../database';
+import { getFirstCounter } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services';
+import { getSaveErrorMessage, requirePermission, useBooks, useBusiness } from '../../session';
+import { AccountingFields, ContactFields, NumberingFields } from '../components/detailFields';
+import { IdentityFields } from '../components/IdentityFields';
+import { profileSchema, toProfile, toProfileValues } from '../services/profileForm';
+
+function BusinessProfileForm() {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const books = useBooks();
+  const business = useBusiness();
+  const today = books.getToday();
+  const [saveError, setSaveError] = useState<string>();
+  const form = useForm({ resolver: yupResolver(profileSchema), defaultValues: toProfileValues(business) });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  function getSeriesState(series: string) {
+    const { finalCounter, provisionalCounter } = getHighestCounters(books.database, series);
+    const lastCounter = finalCounter || provisionalCounter;
+    return {
+      isUsed: lastCounter > 0,
+      nextCounter: lastCounter > 0 ? lastCounter + 1 : getFirstCounter(series, business),
+    };
+  }
+
+  const saveProfile = form.handleSubmit(async (values) => {
+    try {
+      await books.saveProfile(toProfile(values, business, books.getNow()));
+      feedback.showToast(t('common.saved'));
+      allowLeaving();
+      goBack();
+    } catch (error) {
+      setSaveError(getSaveErrorMessage(error));
+    }
+  });
+
+  return (
+    <Screen
+      header={<Header title={t('business.profileTitle')} subtitle={t('business.profileSubtitle')} />}
+      footer={
+        <>
+          {saveError && <Notice tone="danger" message={saveError} />}
+          <Button label={t('common.save')} onPress={saveProfile} />
+        </>
+      }
+    >
+      <ScrollBody>
+        <Card>
+          <IdentityFields form={form} />
+        </Card>
+        <Section title={t('business.sections.contact')}>
+          <Card>
+            <ContactFields control={form.control} />
+          </Card>
+        </Section>
+        <Section title={t('business.sections.numbering')}>
+          <Card>
+            <NumberingFields control={form.control} today={today} getSeriesState={getSeriesState} />
+          </Card>
+        </Section>
+        <Section title={t('business.sections.accounting')}>
+          <Card>
+            <AccountingFields control={form.control} today={today} />
+          </Card>
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export const BusinessProfileScreen = requirePermission('manage', BusinessProfileForm);

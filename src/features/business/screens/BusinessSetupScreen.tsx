@@ -1,0 +1,82 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button, Disclosure, Header, HeaderButton, Notice, Screen, ScrollBody } from '../../../components';
+import { createDefaultProfile, getIndiaDate } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services';
+import { useSession, useSessionState } from '../../session';
+import { SheetHost } from '../../shell/SheetHost';
+import { ContactFields, NumberingFields } from '../components/detailFields';
+import { IdentityFields } from '../components/IdentityFields';
+import { profileSchema, toProfile, toProfileValues } from '../services/profileForm';
+
+const BLANK_PROFILE = createDefaultProfile('', '');
+const DETAIL_FIELDS = ['phone', 'upiId', 'bankDetails', 'terms', 'invoicePrefix', 'firstNumber'];
+
+const getNewSeriesState = () => ({ nextCounter: 1, isUsed: false });
+
+export function BusinessSetupScreen() {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const session = useSession();
+  const sessionState = useSessionState();
+  // A retry after a lost reply sends the same id, so it cannot create a second business.
+  const [businessId] = useState(createId);
+  const [today] = useState(() => getIndiaDate(Date.now()));
+  const [hasFailed, setHasFailed] = useState(false);
+  const form = useForm({
+    resolver: yupResolver(profileSchema),
+    defaultValues: toProfileValues(BLANK_PROFILE),
+  });
+
+  const createBusiness = form.handleSubmit(async (values) => {
+    setHasFailed(false);
+    try {
+      const profile = toProfile(values, BLANK_PROFILE, Date.now());
+      await session.createBusiness({ businessId, profile, ownerName: t('common.roles.owner') });
+    } catch {
+      setHasFailed(true);
+    }
+  });
+
+  return (
+    <SheetHost>
+      <Screen
+        header={
+          <Header
+            isRoot
+            title={t('business.setupTitle')}
+            subtitle={sessionState.phase === 'needsBusiness' ? sessionState.user.email : undefined}
+            actions={
+              <HeaderButton
+                icon="log-out-outline"
+                label={t('common.signOut')}
+                onPress={() => session.signOut()}
+              />
+            }
+          />
+        }
+        footer={
+          <>
+            {hasFailed && <Notice tone="danger" message={t('common.serverUnreachable')} />}
+            <Button label={t('business.create')} onPress={createBusiness} />
+          </>
+        }
+      >
+        <ScrollBody>
+          <IdentityFields form={form} />
+          <Disclosure
+            label={t('business.moreDetails')}
+            isForcedOpen={DETAIL_FIELDS.some((name) => name in form.formState.errors)}
+          >
+            <NumberingFields control={form.control} today={today} getSeriesState={getNewSeriesState} />
+            <ContactFields control={form.control} />
+          </Disclosure>
+          <Notice tone="neutral" icon="people-outline" message={t('business.staffHint')} />
+        </ScrollBody>
+      </Screen>
+    </SheetHost>
+  );
+}

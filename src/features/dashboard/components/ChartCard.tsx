@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Row, Text } from '../../../components';
+import { fonts, spacing, useTheme } from '../../../theme';
+
+export const CHART_HEIGHT = 164;
+
+export function useChartTheme() {
+  const { colors } = useTheme();
+  return {
+    background: colors.surface,
+    plotBackground: colors.surface,
+    grid: colors.border,
+    axis: colors.border,
+    text: colors.text,
+    mutedText: colors.textSecondary,
+    series: [colors.primary, colors.chartSecondary],
+    typography: { fontFamily: fonts.regular, axisLabelSize: 11 },
+  };
+}
+
+interface ChartCardProps {
+  title: string;
+  trailing: ReactNode;
+  /** The values of the selected period. */
+  caption: ReactNode;
+  renderChart: (width: number) => ReactNode;
+}
+
+export function ChartCard({ title, trailing, caption, renderChart }: ChartCardProps) {
+  const [width, setWidth] = useState(0);
+  return (
+    <Card style={styles.card}>
+      <Row justify="space-between" wraps>
+        <Text variant="bodyStrong" role="heading">
+          {title}
+        </Text>
+        {trailing}
+      </Row>
+      <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        {width > 0 && renderChart(width)}
+      </View>
+      <Row aria-live="polite" gap="md" wraps justify="space-between">
+        {caption}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, flexGrow: 1 },
+  chart: { height: CHART_HEIGHT, marginHorizontal: -spacing.sm, overflow: 'hidden' },
+});

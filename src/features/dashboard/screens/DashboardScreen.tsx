@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+
+import { FloatingButton, Grid, Screen, ScrollBody } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
+import { routes } from '../../routes';
+import { useMember, usePermission, useQuery, useToday } from '../../session';
+import { DashboardHeader } from '../components/DashboardHeader';
+import { FirstSteps } from '../components/FirstSteps';
+import { RevenueChart } from '../components/RevenueChart';
+import { Shortcuts } from '../components/Shortcuts';
+import { SummaryCard } from '../components/SummaryCard';
+import { TradeChart } from '../components/TradeChart';
+import { getDashboardFigures } from '../services/dashboardFigures';
+
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  const { isWide } = useWindowClass();
+  const { userId } = useMember();
+  const canSell = usePermission('sell');
+  const canViewBooks = usePermission('viewBooks');
+  const today = useToday();
+  const figures = useQuery(getDashboardFigures, today, canViewBooks ? undefined : userId);
+
+  return (
+    <Screen
+      header={
+        <>
+          <DashboardHeader daySales={figures.daySales} today={today} />
+          <SummaryCard figures={figures} />
+        </>
+      }
+      floatingButton={
+        canSell && (
+          <FloatingButton label={t('dashboard.newBill')} onPress={() => router.push(routes.newBill())} />
+        )
+      }
+    >
+      <ScrollBody isFullWidth>
+        <Shortcuts />
+        {figures.hasTrade ? (
+          <Grid columnCount={isWide ? 2 : 1}>
+            <TradeChart months={figures.months} showsPurchases={canViewBooks} />
+            <RevenueChart weeks={figures.weeks} />
+          </Grid>
+        ) : (
+          <FirstSteps hasItems={figures.itemCount > 0} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

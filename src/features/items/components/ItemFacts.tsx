@@ -1,0 +1,53 @@
+import { Card, DetailRow } from '../../../components';
+import type { ItemRow } from '../../../database';
+import { formatPercent, MICRO_PER_PAISA, multiplyByRatio } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { usePermission } from '../../session';
+import { formatItemQty, formatItemRate } from '../services/itemText';
+
+export function ItemFacts({ row }: { row: ItemRow }) {
+  const { t } = useTranslation();
+  const canViewCosts = usePermission('viewBooks');
+  const { item, cost } = row;
+
+  function describeRate(ratePaise: number, isTaxInclusive: boolean) {
+    const rate = formatItemRate(item, ratePaise);
+    return item.gstRateBps === 0
+      ? rate
+      : t(isTaxInclusive ? 'items.rateWithGst' : 'items.ratePlusGst', { rate });
+  }
+
+  const facts = [
+    { label: t('items.fields.saleRate'), value: describeRate(item.saleRatePaise, item.isSaleTaxInclusive) },
+    {
+      label: t('items.fields.purchaseRate'),
+      value: cost?.purchaseRatePaise ? describeRate(cost.purchaseRatePaise, cost.isPurchaseTaxInclusive) : '',
+    },
+    {
+      label: t('items.averageCost'),
+      value:
+        canViewCosts && item.tracksStock
+          ? formatItemRate(item, multiplyByRatio(row.avgCostMicro, 1, MICRO_PER_PAISA))
+          : '',
+    },
+    { label: t('items.fields.gstRate'), value: formatPercent(item.gstRateBps) },
+    {
+      label: t('items.fields.reorderLevel'),
+      value: item.reorderLevelMilli === null ? '' : formatItemQty(item, item.reorderLevelMilli),
+    },
+    { label: t('items.fields.hsn'), value: item.hsn },
+    { label: t('items.fields.barcode'), value: item.barcode },
+  ];
+
+  return (
+    <Card>
+      {facts
+        .filter((fact) => fact.value !== '')
+        .map((fact) => (
+          <DetailRow key={fact.label} label={fact.label}>
+            {fact.value}
+          </DetailRow>
+        ))}
+    </Card>
+  );
+}

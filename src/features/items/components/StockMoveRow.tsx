@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+
+import { IconTile, ListRow, Text } from '../../../components';
+import type { listItemMoves } from '../../../database';
+import { formatDate, type Item } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { routes } from '../../routes';
+import { formatItemQty } from '../services/itemText';
+
+export function StockMoveRow({ item, move }: { item: Item; move: ReturnType<typeof listItemMoves>[number] }) {
+  const { t } = useTranslation();
+  const { voucher, qtyMilli, runningQtyMilli } = move;
+  const isIncoming = qtyMilli > 0;
+  const detail = voucher.type === 'adjustment' ? voucher.note : voucher.partyName || voucher.number;
+  return (
+    <ListRow
+      leading={
+        <IconTile name={isIncoming ? 'arrow-down' : 'arrow-up'} tone={isIncoming ? 'success' : 'primary'} />
+      }
+      title={voucher.type === 'opening' ? t('items.openingStock') : t(`common.voucherTypes.${voucher.type}`)}
+      subtitle={[formatDate(voucher.date), detail].filter(Boolean).join(' · ')}
+      trailing={
+        <>
+          <Text variant="bodyStrong" color={isIncoming ? 'success' : 'text'}>
+            {`${isIncoming ? '+' : ''}${formatItemQty(item, qtyMilli)}`}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('items.qtyLeft', { qty: formatItemQty(item, runningQtyMilli) })}
+          </Text>
+        </>
+      }
+      onPress={voucher.isRedacted ? undefined : () => router.push(routes.voucher(voucher.id))}
+    />
+  );
+}
