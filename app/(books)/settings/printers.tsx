@@ -1,0 +1,1 @@
+export { PrintersScreen as default } from '../../../src/features/printing/screens/PrintersScreen';

@@ -1,0 +1,48 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+
+import { Button, Sheet, TextField } from '../../../components';
+import { useTranslation } from '../../../i18n';
+import type { NewPrinter } from '../services/settings';
+import { createWifiPrinter, INITIAL_WIFI_FORM, wifiFormSchema } from '../services/wifiForm';
+
+export function WifiPrinterSheet({
+  onSave,
+  onClose,
+}: {
+  onSave: (printer: NewPrinter) => Promise<void>;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    defaultValues: INITIAL_WIFI_FORM,
+    resolver: yupResolver(wifiFormSchema),
+  });
+  const savePrinter = handleSubmit((values) => onSave(createWifiPrinter(values, t('printing.wifi.title'))));
+
+  return (
+    <Sheet title={t('printing.wifi.title')} onClose={onClose}>
+      <TextField
+        control={control}
+        name="host"
+        kind="decimal"
+        label={t('printing.form.host')}
+        hint={t('printing.form.hostHint')}
+        placeholder="192.168.1.87"
+        selectTextOnFocus={false}
+      />
+      <TextField control={control} name="port" kind="digits" label={t('printing.form.port')} />
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('printing.form.name')}
+        placeholder={t('printing.form.namePlaceholder')}
+        isOptional
+        returnKeyType="done"
+        onSubmitEditing={() => void savePrinter()}
+      />
+      <Button label={t('printing.form.save')} onPress={savePrinter} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { usePrintReceipt } from './services/usePrintReceipt';
