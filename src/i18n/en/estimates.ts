@@ -5,6 +5,7 @@ export const estimates = {
   save: 'Save estimate',
   search: 'Number or customer',
   empty: 'Quote a price first, then turn it into an invoice with one tap.',
+  emptyReadOnly: 'No estimates yet.',
   emptyFilter: 'No estimates have this status.',
   kind: 'Type',
   kinds: {
@@ -22,7 +23,6 @@ export const estimates = {
   validityTooEarly: 'The validity cannot end before the estimate’s date.',
   expiredOn: 'Was valid until {{date}}',
   convertedTo: 'Invoice {{number}}',
-  viewInvoice: 'View invoice',
   cancelledMessage: 'This estimate cannot become an invoice.',
   locked: 'A converted or cancelled estimate cannot be changed.',
   edit: 'Edit estimate',

@@ -7,6 +7,7 @@ export const estimates: typeof english = {
   save: 'एस्टिमेट सेव करें',
   search: 'नंबर या ग्राहक',
   empty: 'पहले दाम बताएँ, फिर एक टैप में बिल बनाएँ।',
+  emptyReadOnly: 'अभी कोई एस्टिमेट नहीं है।',
   emptyFilter: 'इस स्थिति का कोई एस्टिमेट नहीं है।',
   kind: 'प्रकार',
   kinds: {
@@ -24,7 +25,6 @@ export const estimates: typeof english = {
   validityTooEarly: 'मान्यता एस्टिमेट की तारीख से पहले खत्म नहीं हो सकती।',
   expiredOn: '{{date}} तक मान्य था',
   convertedTo: 'बिल {{number}}',
-  viewInvoice: 'बिल देखें',
   cancelledMessage: 'इस एस्टिमेट का बिल नहीं बन सकता।',
   locked: 'जिस एस्टिमेट का बिल बन गया या जो रद्द है, वह बदला नहीं जा सकता।',
   edit: 'एस्टिमेट बदलें',

@@ -6,6 +6,7 @@ import { getItem } from '../../../database';
 import { formatQty } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, radius, sizes, spacing } from '../../../theme';
+import { formatItemQty } from '../../items/services/itemText';
 import { useQuery } from '../../session';
 import { changeQty, ONE_UNIT_MILLI, type CartLine } from '../services/cart';
 import { updateCart } from '../services/cartStore';
@@ -22,7 +23,7 @@ function StockWarning({ itemId, soldQtyMilli }: { itemId: string; soldQtyMilli: 
   const { t } = useTranslation();
   const row = useQuery(getItem, itemId);
   if (!row || soldQtyMilli <= row.qtyMilli) return null;
-  const stock = `${formatQty(row.qtyMilli)} ${row.item.unitLabel}`;
+  const stock = formatItemQty(row.item, row.qtyMilli);
   return (
     <Text variant="captionStrong" color="warning">
       {row.qtyMilli > 0 ? t('billing.stock.onlyLeft', { stock }) : t('billing.stock.none')}

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { Button, Sheet, Text } from '../../../components';
 import { getItem } from '../../../database';
-import { LIMITS, type Party } from '../../../domain';
+import { LIMITS } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { ItemFormSheet } from '../../items/components/ItemFormSheet';
 import { PartyPickerSheet } from '../../parties/components/PartyPickerSheet';
@@ -27,15 +27,11 @@ type SheetProps<Name> = EditorProps & { sheet: Extract<EditorSheet, { name: Name
 function CartPartySheet({ editor, onClose }: EditorProps & { onClose: () => void }) {
   const { t } = useTranslation();
   const isPurchase = editor.kind === 'purchase';
-  function handlePick(party: Party | null) {
-    updateCart(editor.cartStore, (cart) => setParty(cart, party));
-    onClose();
-  }
   return (
     <PartyPickerSheet
       type={isPurchase ? 'supplier' : 'customer'}
       noneLabel={t(isPurchase ? 'billing.party.noSupplier' : 'common.walkIn')}
-      onPick={handlePick}
+      onPick={(party) => updateCart(editor.cartStore, (cart) => setParty(cart, party))}
       onClose={onClose}
     />
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,8 +6,8 @@ import { IconButton, SearchField } from '../../../components';
 import { LIMITS } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
-import type { CameraPermission } from '../../../services/scanner';
 import { useWindowClass } from '../../../theme';
+import { useCameraAccess } from '../../scanning/useCameraAccess';
 import { useItemEntry } from '../hooks/useItemEntry';
 import type { EditorProps } from '../services/editor';
 
@@ -17,23 +17,17 @@ const REPEATED_ENTER_MS = 150;
 /** Hidden once the user has refused the camera. */
 function ScanButton({ editor }: EditorProps) {
   const { t } = useTranslation();
-  const { scanner, feedback } = useServices();
-  const [permission, setPermission] = useState<CameraPermission | null>(null);
+  const { feedback } = useServices();
+  const { canScan, requestAccess } = useCameraAccess();
   const isScanning = useStore(editor.viewStore, (state) => state.isScanning);
 
-  useEffect(() => {
-    scanner.getPermission().then(setPermission, () => setPermission('denied'));
-  }, [scanner]);
-
   async function toggleScanning() {
-    const answer = permission === 'granted' ? permission : await scanner.requestPermission();
-    setPermission(answer);
-    if (answer !== 'granted') return feedback.showToast(t('billing.scan.refused'));
+    if (!(await requestAccess())) return feedback.showToast(t('billing.scan.refused'));
     Keyboard.dismiss();
     editor.viewStore.setState({ isScanning: !isScanning, search: '' });
   }
 
-  if (permission === null || permission === 'denied') return null;
+  if (!canScan) return null;
   return (
     <IconButton
       icon="barcode-outline"

@@ -48,10 +48,7 @@ function AccountField({ control }: { control: Control<LineValues> }) {
       {isOpen && (
         <AccountPickerSheet
           groups={['expense', 'asset']}
-          onPick={({ id }) => {
-            field.onChange(id === DEFAULT_ACCOUNT_ID ? null : id);
-            setIsOpen(false);
-          }}
+          onPick={({ id }) => field.onChange(id === DEFAULT_ACCOUNT_ID ? null : id)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -5,9 +5,10 @@ import { useStore } from 'zustand';
 
 import { ListRow, RowGroup, Text, useBottomClearance } from '../../../components';
 import { searchItems, type ItemRow } from '../../../database';
-import { amountRule, formatQty, formatRupees, parsePaise } from '../../../domain';
+import { amountRule, formatRupees, parsePaise } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, spacing } from '../../../theme';
+import { formatItemQty } from '../../items/services/itemText';
 import { usePermission, useQuery } from '../../session';
 import { useItemEntry } from '../hooks/useItemEntry';
 import { useNewLine } from '../hooks/useNewLine';
@@ -24,7 +25,7 @@ function ResultRow({ editor, row, qtyMilli }: EditorProps & { row: ItemRow; qtyM
   const { t } = useTranslation();
   const { addItem } = useItemEntry(editor);
   const { item } = row;
-  const stock = t('billing.stock.onHand', { stock: `${formatQty(row.qtyMilli)} ${item.unitLabel}` });
+  const stock = t('billing.stock.onHand', { stock: formatItemQty(item, row.qtyMilli) });
   const details = [item.tracksStock && stock, item.sku].filter(Boolean).join(' · ');
   return (
     <ListRow

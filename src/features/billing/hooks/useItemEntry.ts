@@ -1,7 +1,7 @@
 import { findItemByCode, searchItems, type ItemRow } from '../../../database';
-import { formatQty } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
+import { formatItemQty } from '../../items/services/itemText';
 import { useBooks } from '../../session';
 import { addItemLine, createCartItemLine, ONE_UNIT_MILLI, sumStockQtys } from '../services/cart';
 import { openSheet, type Editor } from '../services/editor';
@@ -27,7 +27,7 @@ export function useItemEntry(editor: Editor) {
     if (kind !== 'sale' || cartMilli === undefined || cartMilli <= stockMilli) return;
     const wasAlreadyShort = cartMilli - addedMilli > Math.max(0, stockMilli);
     if (wasAlreadyShort) return;
-    const stock = `${formatQty(stockMilli)} ${item.unitLabel}`;
+    const stock = formatItemQty(item, stockMilli);
     feedback.showToast(t('billing.stock.belowZero', { name: item.name, stock }));
   }
 

@@ -44,8 +44,8 @@ export interface Cart {
     number: string;
     payments: Payment[];
     dueDate: CalendarDate | null;
-    convertedFromEstimateId: string | null;
   } | null;
+  convertedFromEstimateId: string | null;
   supplierBillNumber: string;
   supplierBillDate: CalendarDate | null;
   supplierTotalPaise: number | null;
@@ -67,6 +67,7 @@ export function createCart(id: string, kind: CartKind): Cart {
     placeOfSupply: null,
     date: null,
     source: null,
+    convertedFromEstimateId: null,
     supplierBillNumber: '',
     supplierBillDate: null,
     supplierTotalPaise: null,

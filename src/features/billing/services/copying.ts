@@ -62,8 +62,8 @@ function copyVoucher(books: Books, emptyCart: Cart, voucher: Voucher): Cart {
       number: getDisplayNumber(voucher),
       payments: voucher.payments,
       dueDate: voucher.dueDate,
-      convertedFromEstimateId: voucher.convertedFromEstimateId,
     },
+    convertedFromEstimateId: voucher.convertedFromEstimateId,
   };
 }
 

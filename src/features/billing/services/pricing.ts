@@ -85,7 +85,7 @@ export function createCartVoucher(
 ): VoucherDraft {
   const input = { ...createBillInput(cart, business), ...settlement, note: cart.note };
   if (cart.kind !== 'purchase') {
-    return createSale(context, { ...input, convertedFromEstimateId: cart.source?.convertedFromEstimateId });
+    return createSale(context, { ...input, convertedFromEstimateId: cart.convertedFromEstimateId });
   }
   return createPurchase(context, {
     ...input,

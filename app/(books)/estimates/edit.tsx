@@ -1,0 +1,1 @@
+export { EstimateEditorScreen as default } from '../../../src/features/estimates/screens/EstimateEditorScreen';

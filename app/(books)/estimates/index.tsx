@@ -1,0 +1,1 @@
+export { EstimateListScreen as default } from '../../../src/features/estimates/screens/EstimateListScreen';
