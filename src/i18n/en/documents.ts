@@ -3,6 +3,7 @@ export const documents = {
   pdf: 'PDF',
   nextBill: 'Next bill',
   previewLabel: 'Preview of {{number}}',
+  scrollHint: 'Long bill. Scroll inside the page to see all of it.',
   status: {
     savedAndPaid: 'Saved and paid',
     savedWithDue: 'Saved. To collect',

@@ -5,6 +5,7 @@ export const documents: typeof english = {
   pdf: 'PDF',
   nextBill: 'अगला बिल',
   previewLabel: '{{number}} का प्रीव्यू',
+  scrollHint: 'बिल लंबा है। पूरा देखने के लिए पेज के अंदर स्क्रॉल करें।',
   status: {
     savedAndPaid: 'सेव हुआ, पैसा मिल गया',
     savedWithDue: 'सेव हुआ। लेना है',

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { Column, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { createStylesHook, radius, shadows } from '../../../theme';
@@ -26,18 +27,27 @@ export function DocumentPreview({ source }: { source: DocumentSource }) {
   const [contentHeight, setContentHeight] = useState(INITIAL_HEIGHT);
   if (!document || !html) return null;
 
+  // The extra point absorbs the rounding of the measured height.
+  const fittedHeight = contentHeight + 1;
   const isScrollable = contentHeight > MAX_FITTED_HEIGHT;
   return (
-    <View style={styles.paper}>
-      <View style={{ height: isScrollable ? frameHeight : contentHeight + 1 }}>
-        <HtmlView
-          html={html}
-          label={t('documents.previewLabel', { number: document.number })}
-          isScrollable={isScrollable}
-          onContentHeightChange={setContentHeight}
-        />
+    <Column gap="sm">
+      {isScrollable && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('documents.scrollHint')}
+        </Text>
+      )}
+      <View style={styles.paper}>
+        <View style={{ height: isScrollable ? frameHeight : fittedHeight }}>
+          <HtmlView
+            html={html}
+            label={t('documents.previewLabel', { number: document.number })}
+            isScrollable={isScrollable}
+            onContentHeightChange={setContentHeight}
+          />
+        </View>
       </View>
-    </View>
+    </Column>
   );
 }
 

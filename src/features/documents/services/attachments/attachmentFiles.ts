@@ -1,5 +1,6 @@
 import type { Attachment } from '../../../../domain';
 import type { Services } from '../../../../services';
+import { writeBooksFile } from '../../../../sync/booksFiles';
 import { callFunction } from '../../../../sync/firebase/callFunction';
 import type { Books } from '../../../../sync/types';
 import type { PickedImage } from './usePickImage';
@@ -19,7 +20,7 @@ export async function addAttachment(
   const { base64, mimeType, sizeBytes } = image;
   const attachmentId = createId();
   const fileName = getFileName({ id: attachmentId, mimeType });
-  await files.writeDocument(fileName, base64);
+  await writeBooksFile(files, books.storage, fileName, base64);
   try {
     await books.saveAttachment({ attachmentId, voucherId, fileName, mimeType, sizeBytes });
   } catch (error) {
@@ -40,12 +41,12 @@ export function findAttachmentFile(
 /** Returns the URI of the attachment's file, which it downloads on first use. */
 export async function loadAttachmentFile(
   services: Services,
-  businessId: string,
+  books: Books,
   attachment: Pick<Attachment, 'id' | 'mimeType'>,
 ): Promise<string> {
   const storedUri = await findAttachmentFile(services, attachment);
   if (storedUri) return storedUri;
-  const request = { businessId, attachmentId: attachment.id };
+  const request = { businessId: books.store.getState().business.id, attachmentId: attachment.id };
   const { base64 } = await callFunction(services.firebase, 'downloadAttachment', request);
-  return services.files.writeDocument(getFileName(attachment), base64);
+  return writeBooksFile(services.files, books.storage, getFileName(attachment), base64);
 }

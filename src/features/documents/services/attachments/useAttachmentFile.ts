@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Attachment } from '../../../../domain';
 import { useServices } from '../../../../services';
-import { useBooksState } from '../../../session/contexts';
+import { useBooks, useBooksState } from '../../../session';
 import { loadAttachmentFile } from './attachmentFiles';
 
 export interface AttachmentFile {
@@ -15,7 +15,7 @@ export interface AttachmentFile {
 /** Loads the file of `attachment`, and tries again when the device comes online. */
 export function useAttachmentFile(attachment: Attachment | null): AttachmentFile {
   const services = useServices();
-  const businessId = useBooksState((state) => state.business.id);
+  const books = useBooks();
   const isOnline = useBooksState((state) => state.status.isOnline);
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState<{ id: string; uri: string | null } | null>(null);
@@ -24,13 +24,13 @@ export function useAttachmentFile(attachment: Attachment | null): AttachmentFile
   useEffect(() => {
     if (!id || !mimeType) return;
     let isCurrent = true;
-    void loadAttachmentFile(services, businessId, { id, mimeType })
+    void loadAttachmentFile(services, books, { id, mimeType })
       .catch(() => null)
       .then((uri) => isCurrent && setResult({ id, uri }));
     return () => {
       isCurrent = false;
     };
-  }, [services, businessId, id, mimeType, isOnline, attemptCount]);
+  }, [services, books, id, mimeType, isOnline, attemptCount]);
 
   const currentResult = result?.id === id ? result : null;
   return {

@@ -1,9 +1,9 @@
 // At three UTF-8 bytes an Indic character, this stays within a file system's 255 bytes.
-const MAX_NAME_LENGTH = 60;
+const MAX_STEM_LENGTH = 60;
 
-/** Keeps Latin and Indic letters, digits and dots. Every other run of characters becomes a hyphen. */
+/** Keeps the extension, and joins the Latin and Indic words before it with hyphens. */
 export function sanitizeFileName(name: string): string {
-  const words = name.match(/[\w\u0900-\u0dff][\w.\u0900-\u0dff]*/g) ?? ['document'];
-  const [, stem = '', extension = ''] = /^(.*?)(\.\w{1,5})?$/.exec(words.join('-')) ?? [];
-  return stem.slice(0, MAX_NAME_LENGTH) + extension;
+  const [extension = ''] = /\.\w+$/.exec(name) ?? [];
+  const words = name.slice(0, name.length - extension.length).match(/[\w\u0900-\u0dff]+/g) ?? ['document'];
+  return words.join('-').slice(0, MAX_STEM_LENGTH) + extension;
 }
