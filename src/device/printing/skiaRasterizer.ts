@@ -13,6 +13,7 @@ import {
 import type { Bitmap, Rasterizer, RasterText } from '../../services/printing';
 
 const TRAILING_GAP_DOTS = 12;
+const MAX_TRAILING_WIDTH_RATIO = 0.65;
 
 function renderBitmap(width: number, height: number, draw: (canvas: SkCanvas) => void): Bitmap {
   const surface = Skia.Surface.Make(width, height);
@@ -52,7 +53,8 @@ function createParagraph(
 export const skiaRasterizer: Rasterizer = {
   async drawText(request) {
     const { text, trailingText, isCentered, widthDots } = request;
-    const trailing = createParagraph(trailingText, TextAlign.Right, request, widthDots);
+    const trailingWidth = Math.floor(widthDots * MAX_TRAILING_WIDTH_RATIO);
+    const trailing = createParagraph(trailingText, TextAlign.Right, request, trailingWidth);
     const reservedWidth = trailingText ? Math.ceil(trailing.getLongestLine()) + TRAILING_GAP_DOTS : 0;
     const textAlign = isCentered ? TextAlign.Center : TextAlign.Left;
     const leading = createParagraph(text, textAlign, request, widthDots - reservedWidth);
@@ -60,7 +62,7 @@ export const skiaRasterizer: Rasterizer = {
     const height = Math.ceil(Math.max(leading.getHeight(), trailing.getHeight()));
     const bitmap = renderBitmap(widthDots, height, (canvas) => {
       leading.paint(canvas, 0, 0);
-      trailing.paint(canvas, 0, 0);
+      trailing.paint(canvas, widthDots - trailingWidth, 0);
     });
     leading.dispose();
     trailing.dispose();

@@ -41,12 +41,11 @@ function createTitleRows(document: PrintableDocument): ReceiptRow[] {
     document.isCancelled && createCenteredRow('CANCELLED', 'large'),
     document.isProvisional && createCenteredRow('** PROVISIONAL **', 'bold'),
     document.declaration && createCenteredRow(document.declaration),
-    createTextRow(`No: ${document.number}`),
-    createTextRow(`Date: ${formatDate(document.date)}`),
+    createTextRow(`No. ${document.number}`, formatDate(document.date), 'bold'),
     party.name && createTextRow(`${document.partyLabel}: ${party.name}`),
     ...getContactLines(party).map((line) => createTextRow(line)),
-    document.partyId !== null && party.state && createTextRow(`State: ${party.state}`),
-    ...document.details.map(({ label, value }) => createTextRow(`${label}: ${value}`)),
+    document.partyId !== null && party.state && createTextRow('State', party.state),
+    ...document.details.map(({ label, value }) => createTextRow(label, value)),
   ]);
 }
 
