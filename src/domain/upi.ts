@@ -1,6 +1,8 @@
 import { formatAmount } from './format';
 
 const MAX_NOTE_LENGTH = 50;
+/** The usual limit of one UPI payment. A link that fixes a larger amount could not be paid even in parts. */
+const MAX_FIXED_AMOUNT_PAISE = 10_000_000;
 
 export interface UpiPaymentRequest {
   upiId: string;
@@ -18,7 +20,7 @@ export function createUpiLink({ upiId, payeeName, amountPaise, note }: UpiPaymen
   const parameters = [
     `pa=${encodeURIComponent(upiId).replace('%40', '@')}`,
     `pn=${encodeURIComponent(payeeName)}`,
-    `am=${formatAmount(amountPaise).replaceAll(',', '')}`,
+    ...(amountPaise <= MAX_FIXED_AMOUNT_PAISE ? [`am=${formatAmount(amountPaise).replaceAll(',', '')}`] : []),
     'cu=INR',
   ];
   if (note) parameters.push(`tn=${encodeURIComponent([...note].slice(0, MAX_NOTE_LENGTH).join(''))}`);

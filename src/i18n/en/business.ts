@@ -44,6 +44,7 @@ export const business = {
     accounting: 'GST and books',
   },
   errors: {
+    logo: 'The logo could not be saved. Add it again in Settings.',
     state: 'Choose your state.',
     prefix: 'Use 1 to 4 letters or digits.',
     prefixReserved: 'Other entries use this prefix. Choose another.',

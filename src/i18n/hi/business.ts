@@ -45,6 +45,7 @@ export const business: typeof english = {
     accounting: 'GST और हिसाब',
   },
   errors: {
+    logo: 'लोगो सेव नहीं हो पाया। सेटिंग में दोबारा जोड़ें।',
     state: 'अपना राज्य चुनें।',
     prefix: '1 से 4 अंग्रेज़ी अक्षर या अंक लिखें।',
     prefixReserved: 'ये अक्षर दूसरी एंट्रियों के लिए हैं। कुछ और चुनें।',

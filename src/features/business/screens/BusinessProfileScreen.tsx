@@ -17,6 +17,8 @@ import { getHighestCounters } from '../../../database';
 import { getFirstCounter } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
+import { LogoField } from '../../documents/components/LogoField';
+import { useLogoDataUri, useSaveLogo, type Logo } from '../../documents/services/attachments/logo';
 import { getSaveErrorMessage, requirePermission, useBooks, useBusiness } from '../../session';
 import { AccountingFields, ContactFields, NumberingFields } from '../components/detailFields';
 import { IdentityFields } from '../components/IdentityFields';
@@ -30,7 +32,11 @@ function BusinessProfileForm() {
   const today = books.getToday();
   const [saveError, setSaveError] = useState<string>();
   const form = useForm({ resolver: yupResolver(profileSchema), defaultValues: toProfileValues(business) });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const savedLogoUri = useLogoDataUri();
+  const savedLogo = savedLogoUri ? { dataUri: savedLogoUri } : null;
+  const [changedLogo, setChangedLogo] = useState<Logo | null>();
+  const saveLogo = useSaveLogo();
+  const allowLeaving = useLeaveGuard(form.formState.isDirty || changedLogo !== undefined);
 
   function getSeriesState(series: string) {
     const { finalCounter, provisionalCounter } = getHighestCounters(books.database, series);
@@ -44,6 +50,7 @@ function BusinessProfileForm() {
   const saveProfile = form.handleSubmit(async (values) => {
     try {
       await books.saveProfile(toProfile(values, business, books.getNow()));
+      if (changedLogo !== undefined) await saveLogo(books, changedLogo);
       feedback.showToast(t('common.saved'));
       allowLeaving();
       goBack();
@@ -68,6 +75,10 @@ function BusinessProfileForm() {
         </Card>
         <Section title={t('business.sections.contact')}>
           <Card>
+            <LogoField
+              value={changedLogo === undefined ? savedLogo : changedLogo}
+              onChange={setChangedLogo}
+            />
             <ContactFields control={form.control} />
           </Card>
         </Section>

@@ -6,6 +6,8 @@ import { Button, Disclosure, Header, HeaderButton, Notice, Screen, ScrollBody } 
 import { createDefaultProfile, getIndiaDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
+import { LogoField } from '../../documents/components/LogoField';
+import { useSaveLogo, type Logo } from '../../documents/services/attachments/logo';
 import { useSession, useSessionState } from '../../session';
 import { SheetHost } from '../../shell/SheetHost';
 import { ContactFields, NumberingFields } from '../components/detailFields';
@@ -19,12 +21,14 @@ const getNewSeriesState = () => ({ nextCounter: 1, isUsed: false });
 
 export function BusinessSetupScreen() {
   const { t } = useTranslation();
-  const { createId } = useServices();
+  const { createId, feedback } = useServices();
   const session = useSession();
   const sessionState = useSessionState();
   // A retry after a lost reply sends the same id, so it cannot create a second business.
   const [businessId] = useState(createId);
   const [today] = useState(() => getIndiaDate(Date.now()));
+  const [logo, setLogo] = useState<Logo | null>(null);
+  const saveLogo = useSaveLogo();
   const [hasFailed, setHasFailed] = useState(false);
   const form = useForm({
     resolver: yupResolver(profileSchema),
@@ -38,7 +42,11 @@ export function BusinessSetupScreen() {
       await session.createBusiness({ businessId, profile, ownerName: t('common.roles.owner') });
     } catch {
       setHasFailed(true);
+      return;
     }
+    const state = session.store.getState();
+    if (state.phase !== 'ready') return;
+    await saveLogo(state.books, logo).catch(() => feedback.showToast(t('business.errors.logo')));
   });
 
   return (
@@ -71,6 +79,7 @@ export function BusinessSetupScreen() {
             label={t('business.moreDetails')}
             isForcedOpen={DETAIL_FIELDS.some((name) => name in form.formState.errors)}
           >
+            <LogoField value={logo} onChange={setLogo} />
             <NumberingFields control={form.control} today={today} getSeriesState={getNewSeriesState} />
             <ContactFields control={form.control} />
           </Disclosure>

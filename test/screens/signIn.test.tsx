@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { getSignInCode } from '../../dev/mail/inbox';
+import { createUniqueEmail, signIn } from '../../dev/node/device';
+import { fillField, pressButton, renderApp, startShop, startTestDevice } from '../support/app';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function renderSetup() {
+  const device = await startTestDevice();
+  await signIn(device, createUniqueEmail());
+  renderApp(device);
+}
+
+it('shows the remaining attempts under a wrong code', async () => {
+  const email = createUniqueEmail();
+  renderApp(await startTestDevice());
+  await fillField('E-mail address', email);
+  await pressButton('Send code');
+  await screen.findByText('Enter your code');
+
+  await fillField('6-digit code', (await getSignInCode(email)) === '000000' ? '111111' : '000000');
+
+  expect(await screen.findByText('That code is wrong. 4 tries left.')).toBeOnTheScreen();
+});
+
+it('keeps the e-mail address when the server is unreachable', async () => {
+  const device = await startTestDevice();
+  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  renderApp(device);
+
+  await fillField('E-mail address', 'shop@example.com');
+  await pressButton('Send code');
+
+  expect(await screen.findByText("Can't reach server, try again")).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('shop@example.com');
+});
+
+it('keeps the business name when the GSTIN is wrong', async () => {
+  await renderSetup();
+
+  await fillField('Business name', 'Sample Stores');
+  await fillField('GSTIN', '27AAPFU0939F1ZW');
+  await pressButton('Create business');
+
+  expect(await screen.findByText('This GSTIN is not valid. Check all 15 characters.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Sample Stores');
+});
+
+it('opens the dashboard after a restart without a network', async () => {
+  const shop = await startShop();
+  await shop.session.stop();
+  shop.services.network.setConnected(false);
+
+  renderApp(await startTestDevice(shop.services));
+
+  expect(await screen.findByText('Sample Stores')).toBeOnTheScreen();
+});
+
+it('keeps the chosen theme after a restart', async () => {
+  const shop = await startShop();
+  const { unmount } = renderApp(shop);
+  await pressButton('Use dark theme');
+  await screen.findByLabelText('Use light theme');
+  unmount();
+
+  renderApp(shop);
+
+  expect(await screen.findByLabelText('Use light theme')).toBeOnTheScreen();
+});
+
+it('follows the language of the phone', async () => {
+  const device = await startTestDevice();
+
+  renderApp({ ...device, services: { ...device.services, systemLanguage: 'hi' } });
+
+  expect(await screen.findByText('कोड भेजें')).toBeOnTheScreen();
+});
