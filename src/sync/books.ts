@@ -26,7 +26,7 @@ import {
   saveRecords,
   saveVoucher,
 } from './save/saveChanges';
-import { createScopedStorage, getBooksStorage, getDeviceStorage } from './storage';
+import { getBooksStorage, getDeviceStorage, getFeatureStorage } from './storage';
 import type { Backend } from './transport';
 import type { Books, SessionUser } from './types';
 
@@ -76,6 +76,7 @@ async function loadContext(
     writeProgress(database, 'hasHistory', true);
   }
   const status = readInitialStatus(database);
+  const publisher = createBooksPublisher({ user, role, outbox, profile: profileCache.getProfile(), status });
   return {
     userId,
     role,
@@ -88,8 +89,16 @@ async function loadContext(
     logError,
     clock: await loadClock(deviceStorage, scheduler),
     provisionalNumbers: await loadProvisionalNumbers(deviceStorage, businessId, scheduler),
-    replica: createReplica({ userId, role, database, outbox, scheduler }),
-    publisher: createBooksPublisher({ user, role, outbox, profile: profileCache.getProfile(), status }),
+    replica: createReplica({
+      userId,
+      role,
+      database,
+      outbox,
+      scheduler,
+      logError,
+      onRepaired: publisher.increaseRevision,
+    }),
+    publisher,
   };
 }
 
@@ -104,20 +113,14 @@ export async function openBooks(dependencies: SyncDependencies, options: BooksOp
   });
   const { userId, replica, publisher, clock } = context;
 
-  // Billing continues from the outbox while the database cannot be written. The engine retries.
-  async function tryRepair() {
-    if (replica.needsRepair()) await replica.repair().then(publisher.increaseRevision, context.logError);
-  }
-
-  await replica.runExclusive(tryRepair);
+  await replica.runExclusive(replica.repairIfNeeded);
   const engine = startSyncEngine(context, network, pushBatchSize);
   const closing = new AbortController();
 
   function runSave<Result>(save: () => Promise<Result>): Promise<Result> {
     return replica.runExclusive(async () => {
-      await tryRepair();
+      await replica.repairIfNeeded();
       const result = await save();
-      await tryRepair();
       engine.notifyChange();
       return result;
     });
@@ -125,7 +128,7 @@ export async function openBooks(dependencies: SyncDependencies, options: BooksOp
 
   return {
     database: connection.database,
-    storage: createScopedStorage(getBooksStorage(storage, booksId), 'app'),
+    storage: getFeatureStorage(storage, booksId),
     store: publisher.store,
 
     getNow: clock.getNow,

@@ -103,6 +103,7 @@ export function startSyncEngine(
   }
 
   async function runStep(): Promise<boolean> {
+    if (replica.needsRepair()) await replica.runExclusive(replica.repairIfNeeded);
     const networkStep = selectNetworkStep();
     if (networkStep) {
       publisher.publishStatus({ isSyncing: true });
@@ -110,8 +111,8 @@ export function startSyncEngine(
       hasSyncedSinceIdle = true;
       uploadWorker.notify();
     } else if (replica.needsRepair()) {
-      await replica.runExclusive(replica.repair);
-      publisher.increaseRevision();
+      syncWorker.scheduleRetry();
+      return false;
     } else if (hasSyncedSinceIdle && isConnected) {
       await recordSuccess();
     } else {
@@ -139,7 +140,9 @@ export function startSyncEngine(
 
   return {
     notifyChange() {
-      syncWorker.notify();
+      // While the server is reachable, a backoff that another failure caused must not delay a bill.
+      if (publisher.store.getState().status.isOnline) void syncWorker.runNow();
+      else syncWorker.notify();
       uploadWorker.notify();
     },
     syncNow,

@@ -5,7 +5,7 @@ import type { ServerProfile } from './booksState';
 import { readJson, writeJson } from './storage';
 import type { Transport } from './transport';
 
-export const PROFILE_KEY = 'profile';
+const PROFILE_KEY = 'profile';
 
 /** Keeps the business and its members on the device, so that the books open offline. */
 export interface ProfileCache {

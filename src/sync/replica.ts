@@ -5,7 +5,6 @@ import {
   discardPendingRecords,
   getAttachment,
   getRecord,
-  getVoucherSummary,
   listPendingAttachmentIds,
   listPendingRecordKeys,
   listPendingVoucherIds,
@@ -34,11 +33,14 @@ export interface Replica {
   runExclusive<Result>(task: () => Result | Promise<Result>): Promise<Result>;
   /** Applies a pending change in one transaction. Returns the ids of the items that became low. */
   applyChange(change: Change, savedAt: number): string[];
-  /** True from a failed write until `repair` succeeds. */
+  /** True from a failed write until a repair succeeds. */
   needsRepair(): boolean;
   markForRepair(): void;
-  /** Removes pending rows that have no pending entry, and applies the entries that the database lacks. */
-  repair(): Promise<void>;
+  /**
+   * Removes pending rows that have no pending entry, and applies the entries that the database lacks.
+   * It never rejects: billing and pushing continue from the outbox while the database cannot be written.
+   */
+  repairIfNeeded(): Promise<void>;
   /** Waits for the tasks that are already queued. */
   close(): Promise<void>;
 }
@@ -49,9 +51,12 @@ interface ReplicaOptions {
   database: Database;
   outbox: Outbox;
   scheduler: Scheduler;
+  onRepaired(): void;
+  logError(error: unknown): void;
 }
 
-export function createReplica({ userId, role, database, outbox, scheduler }: ReplicaOptions): Replica {
+export function createReplica(options: ReplicaOptions): Replica {
+  const { userId, role, database, outbox, scheduler, onRepaired, logError } = options;
   const mutex = createMutex();
   let isClosed = false;
   let needsRepair = true;
@@ -83,10 +88,10 @@ export function createReplica({ userId, role, database, outbox, scheduler }: Rep
   }
 
   /** Returns the part of `change` that the database lacks, or null when it lacks nothing. */
-  function findUnappliedPart(change: Change): Change | null {
+  function findUnappliedPart(change: Change, appliedVoucherIds: Set<string>): Change | null {
     if (change.kind === 'attachment')
       return getAttachment(database, change.upload.attachmentId) ? null : change;
-    const vouchers = getVouchers(change).filter((voucher) => !getVoucherSummary(database, voucher.id));
+    const vouchers = getVouchers(change).filter((voucher) => !appliedVoucherIds.has(voucher.id));
     const records = getRecords(change).filter(
       ({ collection, record }) =>
         (getRecord(database, collection, record.id)?.updatedAt ?? -1) < record.updatedAt,
@@ -96,9 +101,10 @@ export function createReplica({ userId, role, database, outbox, scheduler }: Rep
 
   async function repair() {
     removeOrphanedRows();
+    const appliedVoucherIds = new Set(listPendingVoucherIds(database));
     let sliceStart = scheduler.getTime();
     for (const { change, savedAt } of outbox.pending.values()) {
-      const unappliedPart = findUnappliedPart(change);
+      const unappliedPart = findUnappliedPart(change, appliedVoucherIds);
       if (unappliedPart) applyChange(unappliedPart, savedAt);
       if (scheduler.getTime() - sliceStart > MAX_SLICE_MS) {
         await yieldToEventLoop(scheduler);
@@ -116,7 +122,9 @@ export function createReplica({ userId, role, database, outbox, scheduler }: Rep
     markForRepair() {
       needsRepair = true;
     },
-    repair,
+    async repairIfNeeded() {
+      if (needsRepair) await repair().then(onRepaired, logError);
+    },
     close() {
       isClosed = true;
       return mutex.runExclusive(() => undefined);

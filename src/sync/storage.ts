@@ -37,6 +37,11 @@ export function getBooksStorage(storage: KeyValueStorage, { userId, businessId }
   return createScopedStorage(getUserStorage(storage, userId), `businesses/${businessId}`);
 }
 
+/** The part of the books' storage that features use, as `Books.storage`. */
+export function getFeatureStorage(storage: KeyValueStorage, booksId: BooksId): KeyValueStorage {
+  return createScopedStorage(getBooksStorage(storage, booksId), 'app');
+}
+
 export async function readJson<Value>(storage: KeyValueStorage, key: string): Promise<Value | null> {
   const json = await storage.getItem(key);
   return json === null ? null : JSON.parse(json);

@@ -2,20 +2,19 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { SyncDependencies } from '../books';
-import { loadOutbox } from '../outbox/outbox';
+import { deleteBooksFiles } from '../booksFiles';
 import { deleteReplicaFile } from '../replicaFile';
 import { createMutex } from '../runtime/mutex';
 import {
   clearStorage,
-  getBooksStorage,
   getDeviceStorage,
+  getFeatureStorage,
   getUserStorage,
   readJson,
   writeJson,
 } from '../storage';
 import { logDeviceError, TransportError, type Unsubscribe } from '../transport';
 import type { Session, SessionState, SessionUser } from '../types';
-import { deleteUploadFiles } from './departure';
 import { createUserSession, readAccount, type UserSession } from './userSession';
 import { watchAccount } from './watchAccount';
 
@@ -25,7 +24,7 @@ async function eraseUserData(dependencies: SyncDependencies, userId: string) {
   const { storage, databases, files } = dependencies;
   const account = await readAccount(dependencies, userId);
   for (const businessId of account?.storedBusinessIds ?? []) {
-    await deleteUploadFiles(files, await loadOutbox(getBooksStorage(storage, { userId, businessId })));
+    await deleteBooksFiles(files, getFeatureStorage(storage, { userId, businessId }));
     await deleteReplicaFile(databases, { userId, businessId });
   }
   await clearStorage(getUserStorage(storage, userId));

@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk';
 
 import { LIMITS } from '../../domain';
-import type { FileStore } from '../../services/files';
 import type { SyncDependencies } from '../books';
+import { deleteBooksFiles } from '../booksFiles';
 import { loadClock } from '../clock';
 import { getVouchers } from '../outbox/changes';
 import type { OutboxEntry } from '../outbox/entryStore';
@@ -11,14 +11,8 @@ import { sendVouchers } from '../push/sendVouchers';
 import { deleteReplicaFile } from '../replicaFile';
 import { createMutex } from '../runtime/mutex';
 import { createWorker } from '../runtime/worker';
-import { getBooksStorage, getDeviceStorage, removeKeys, type BooksId } from '../storage';
+import { getBooksStorage, getDeviceStorage, getFeatureStorage, removeKeys, type BooksId } from '../storage';
 import { logDeviceError } from '../transport';
-
-export async function deleteUploadFiles(files: FileStore, outbox: Outbox): Promise<void> {
-  for (const { change } of [...outbox.pending.values(), ...outbox.rejected.values()]) {
-    if (change.kind === 'attachment') await files.deleteDocument(change.upload.fileName);
-  }
-}
 
 export interface Departure {
   retryNow(): void;
@@ -27,7 +21,7 @@ export interface Departure {
 }
 
 /**
- * Winds up a business that the user was removed from: deletes the replica, and pushes the pending
+ * Handles a business that the user was removed from: deletes the replica, and pushes the pending
  * vouchers so that they reach the owner. A voucher that the server refuses stays in the outbox as
  * rejected, and is listed if the user is invited again. Everything else is deleted.
  */
@@ -51,6 +45,7 @@ export function startDeparture(
 
   async function deleteAllButVouchers(): Promise<Outbox> {
     await deleteReplicaFile(databases, booksId);
+    await deleteBooksFiles(files, getFeatureStorage(storage, booksId));
     const keys = await booksStorage.getAllKeys();
     await removeKeys(
       booksStorage,
@@ -58,7 +53,6 @@ export function startDeparture(
     );
 
     const outbox = await loadOutbox(booksStorage);
-    await deleteUploadFiles(files, outbox);
     const isDisposable = (entry: OutboxEntry) =>
       entry.change.kind !== 'voucher' || (entry.status === 'rejected' && entry.reason === 'awaitingOwner');
     await outbox.removeEntries(

@@ -25,12 +25,12 @@ export function readAccount({ storage }: SyncDependencies, userId: string): Prom
 /** Keeps the open books in line with one user's memberships. The caller serialises its calls. */
 export interface UserSession {
   readonly user: SessionUser;
-  /** Opens the books from the stored memberships, or from the server's when none are stored. */
+  /** Opens the books from the stored memberships, or the server's when `prefersServer` is set or none are stored. */
   restore(options: { prefersServer: boolean }): Promise<void>;
   updateMemberships(memberships: Membership[]): Promise<void>;
   openNewBusiness(membership: Membership): Promise<void>;
   switchBusiness(businessId: string): Promise<void>;
-  /** Sends what the user still owes to businesses that they were removed from. */
+  /** Pushes the pending vouchers of the businesses that the user was removed from, without backoff. */
   retryDepartures(): void;
   close(): Promise<void>;
 }

@@ -35,6 +35,10 @@ export function getErrorReason(error: unknown): CallableErrorReason | null {
 }
 
 function getErrorKind(error: unknown): TransportErrorKind {
+  // The function answers `unavailable` under contention, and the device is online then.
+  const isContention =
+    error instanceof FunctionsError && hasFunctionResponded(error) && getBareCode(error) === 'unavailable';
+  if (isContention) return 'busy';
   if (isNetworkError(error)) return 'unreachable';
   if (!(error instanceof FirebaseError) || getErrorReason(error) !== null) return 'failed';
   if (BUSY_CODES.includes(getBareCode(error))) return 'busy';

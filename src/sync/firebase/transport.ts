@@ -12,14 +12,14 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 
-import type { Business, Member, PostedVoucher, Role } from '../../domain';
+import type { Business, CallableName, Callables, Member, PostedVoucher, Role } from '../../domain';
 import type { FirebaseClient } from '../../services/firebase';
 import type { BooksId } from '../storage';
 import { TransportError, type Transport } from '../transport';
-import { callFunction, getCallTimeout } from './callFunction';
+import { callFunction } from './callFunction';
 import { toTransportError } from './errors';
 import { createBusinessQueries, stripServerFields, toPulledDocument } from './queries';
-import { REQUEST_TIMEOUT_MS, runWithTimeout } from './timeout';
+import { createEscalatingTimeout, MAX_TIMEOUT_MS, REQUEST_TIMEOUT_MS, runWithTimeout } from './timeout';
 import { isFromServer, readLatestSequence, watchChanges } from './watchChanges';
 
 /** A write that timed out stays queued in the SDK, which overlays it on what it reads. */
@@ -36,10 +36,9 @@ export function createFirebaseTransport(
   const queries = createBusinessQueries(firestore, businessId, role);
   const closing = new AbortController();
 
-  async function runRequest<Result>(
-    send: () => Promise<Result>,
-    timeoutMs = REQUEST_TIMEOUT_MS,
-  ): Promise<Result> {
+  const runWithEscalatingTimeout = createEscalatingTimeout();
+
+  async function runRequest<Result>(send: () => Promise<Result>, timeoutMs: number): Promise<Result> {
     async function sendAsUser() {
       await auth.authStateReady();
       // Under other credentials the server would refuse this user's valid changes.
@@ -54,22 +53,39 @@ export function createFirebaseTransport(
     }
   }
 
+  function runFirestoreRequest<Result>(send: () => Promise<Result>): Promise<Result> {
+    return runWithEscalatingTimeout((timeoutMs) => runRequest(send, timeoutMs));
+  }
+
+  function runCallable<Name extends CallableName>(
+    name: Name,
+    request: Callables[Name]['request'],
+    timeoutMs: number,
+  ) {
+    return runRequest(
+      () => callFunction(firebase, name, request, { timeoutMs, signal: closing.signal }),
+      timeoutMs,
+    );
+  }
+
   async function readQuery(query: Query): Promise<QuerySnapshot> {
-    return assertFromServer(await runRequest(() => getDocsFromServer(query)));
+    return assertFromServer(await runFirestoreRequest(() => getDocsFromServer(query)));
   }
 
   async function readDocument(reference: DocumentReference): Promise<DocumentData | null> {
-    const data = assertFromServer(await runRequest(() => getDocFromServer(reference))).data();
+    const data = assertFromServer(await runFirestoreRequest(() => getDocFromServer(reference))).data();
     return data ? stripServerFields(data) : null;
   }
 
   return {
-    finalizeVouchers: (vouchers) =>
-      runRequest(() =>
-        callFunction(firebase, 'finalizeInvoiceNumber', { businessId, vouchers }, closing.signal),
-      ),
+    finalizeVouchers(vouchers) {
+      const send = (timeoutMs: number) =>
+        runCallable('finalizeInvoiceNumber', { businessId, vouchers }, timeoutMs);
+      // An empty call only checks the connection, and says nothing about its speed.
+      return vouchers.length === 0 ? send(REQUEST_TIMEOUT_MS) : runWithEscalatingTimeout(send);
+    },
     writeRecords: (records) =>
-      runRequest(() => {
+      runFirestoreRequest(() => {
         const batch = writeBatch(firestore);
         for (const { collection, record } of records) {
           batch.set(doc(queries.business, collection, record.id), {
@@ -80,16 +96,11 @@ export function createFirebaseTransport(
         return batch.commit();
       }),
     writeProfile: (profile, updatedAt) =>
-      runRequest(() =>
+      runFirestoreRequest(() =>
         updateDoc(queries.business, { ...profile, updatedAt, serverUpdatedAt: serverTimestamp() }),
       ),
-    async uploadAttachment(request) {
-      const { attachment } = await runRequest(
-        () => callFunction(firebase, 'uploadAttachment', { businessId, ...request }, closing.signal),
-        getCallTimeout('uploadAttachment'),
-      );
-      return attachment;
-    },
+    uploadAttachment: async (request) =>
+      (await runCallable('uploadAttachment', { businessId, ...request }, MAX_TIMEOUT_MS)).attachment,
 
     async getBusiness() {
       const business = await readDocument(queries.business);

@@ -27,16 +27,13 @@ function getCommittedTimeMicros({ clock }: BooksContext): number {
  * The overlap is read once, when nothing more can commit behind the cursor. Reading it on every pull
  * would download a large import again after each edit and each start.
  */
-export function rewindIfOverlapIsDue(
-  progress: CollectionProgress,
-  committedMicros: number,
-): CollectionProgress {
+function rewindIfOverlapIsDue(progress: CollectionProgress, committedMicros: number): CollectionProgress {
   const { cursor, overlapStartMicros } = progress;
   if (cursor === null || overlapStartMicros === null || cursor.timeMicros >= committedMicros) return progress;
   return { cursor: { timeMicros: overlapStartMicros, id: null }, overlapStartMicros: null };
 }
 
-export function advanceProgress(
+function advanceProgress(
   progress: CollectionProgress,
   { timeMicros, id }: PullCursor,
   committedMicros: number,

@@ -11,10 +11,10 @@ import {
   type Voucher,
   type VoucherErrorCode,
 } from '../../domain';
-import { isRecord } from '../../domain/recordSchemas';
 import { isPendingVoucher } from '../../domain/voucher/schema';
 import { countJsonBytes } from '../batches';
 import type { BooksContext } from '../context';
+import { parseRecord } from '../parseRecord';
 import { MAX_VOUCHER_BYTES_PER_CALL } from '../push/sendVouchers';
 
 function findVoucherError(context: BooksContext, voucher: Voucher): VoucherErrorCode | undefined {
@@ -53,10 +53,14 @@ export function assertValidRecord(context: BooksContext, entry: CollectionRecord
   const isCustomer = entry.collection === 'parties' && entry.record.type === 'customer';
   assertPermission(context, isCustomer || collection === 'estimates' ? 'sell' : 'manage');
 
-  if (!canEditRecord(context, getRecord(context.database, collection, record.id) ?? record)) {
+  if (!canEditRecord(context, record)) {
     throw new VoucherError('roleNotAllowed', `${description} belongs to another member`);
   }
-  if (!isRecord(collection, record)) {
+  if (!parseRecord(collection, record)) {
     throw new VoucherError('malformed', `${description} has a missing, unknown or invalid field`);
+  }
+  const storedParty = collection === 'parties' && getRecord(context.database, collection, record.id);
+  if (storedParty && storedParty.type !== record.type) {
+    throw new VoucherError('malformed', `${description} cannot change its type to "${record.type}"`);
   }
 }

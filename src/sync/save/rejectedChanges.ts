@@ -8,6 +8,7 @@ export async function retryRejectedChange(context: BooksContext, key: string): P
   if (!entry) return;
   await outbox.requeueEntry(entry);
   replica.markForRepair();
+  await replica.repairIfNeeded();
   publisher.publishRejectedChanges();
   publisher.publishPendingChanges();
   publisher.publishProfile(profileCache.getProfile());

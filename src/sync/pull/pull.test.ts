@@ -1,0 +1,118 @@
+import times from 'lodash/times';
+
+import { createDevice, startDevice } from '../../../test/simulation/device';
+import { openSimulatedShop } from '../../../test/simulation/shop';
+import { buildItem, buildPendingVoucher, buildSale } from '../../../test/support/builders';
+import { saveStockedItem, sellItem } from '../../../test/sync/actions';
+import { getAccountBalance, getItem, getItemTotals } from '../../database';
+import { OVERLAP_MS } from './pullDocuments';
+
+const MINUTE_MS = 60_000;
+
+function writeItems(server, count) {
+  const items = times(count, () => buildItem());
+  server.writeRecords(
+    'owner',
+    items.map((record) => ({ collection: 'items', record })),
+  );
+  return items;
+}
+
+const postSales = (server, count) =>
+  server.finalizeVouchers(
+    'owner',
+    times(count, () => buildPendingVoucher(buildSale())),
+  );
+
+async function openNewDevice(world) {
+  const device = createDevice(world, 'owner');
+  await world.timeline.waitFor(device.restart());
+  return device;
+}
+
+test('a first sync allows billing before the history, and reports its progress', async () => {
+  const { world, server, advanceTime } = await openSimulatedShop();
+  await postSales(server, 250);
+  const books = (await openNewDevice(world)).getBooks();
+  const stages = new Set();
+  const recordStage = ({ status }) => stages.add(JSON.stringify([status.hasRecords, status.historyProgress]));
+  recordStage(books.store.getState());
+  books.store.subscribe(recordStage);
+
+  await advanceTime(MINUTE_MS);
+
+  expect([...stages].map((stage) => JSON.parse(stage))).toEqual([
+    [false, { loadedCount: 0, totalCount: 0 }],
+    [true, { loadedCount: 0, totalCount: 0 }],
+    [true, { loadedCount: 100, totalCount: 250 }],
+    [true, { loadedCount: 200, totalCount: 250 }],
+    [true, null],
+  ]);
+  expect(getAccountBalance(books.database, 'cash')).toBe(250 * 100_000);
+});
+
+test('an interrupted first sync resumes after the pages that it stored', async () => {
+  const { world, server, waitFor, advanceTime } = await openSimulatedShop();
+  writeItems(server, 1100);
+  const device = await openNewDevice(world);
+  while (getItemTotals(device.getBooks().database).itemCount < 500) await advanceTime(1);
+
+  await waitFor(device.restart());
+  await advanceTime(MINUTE_MS);
+
+  expect(getItemTotals(device.getBooks().database).itemCount).toBe(1100);
+  expect(device.hardware.link.pulledDocumentCount).toBeLessThanOrEqual(1100 + 500);
+});
+
+test('an import is read twice at most, however often the app starts', async () => {
+  const { device, server, link, waitFor, advanceTime } = await openSimulatedShop();
+  writeItems(server, 200);
+
+  for (let startCount = 0; startCount < 10; startCount += 1) {
+    await advanceTime(3 * MINUTE_MS);
+    await waitFor(device.restart());
+  }
+
+  expect(link.pulledDocumentCount).toBe(400);
+});
+
+test('a write that commits behind the cursor arrives with the overlap', async () => {
+  const { books, server, faults, advanceTime } = await openSimulatedShop();
+  writeItems(server, 5);
+  await advanceTime(MINUTE_MS);
+  faults.injectOnce('lateCommit');
+  const [lateItem] = writeItems(server, 1);
+
+  await advanceTime(MINUTE_MS);
+  expect(getItem(books.database, lateItem.id)).toBeNull();
+
+  await advanceTime(OVERLAP_MS);
+  expect(getItem(books.database, lateItem.id)).not.toBeNull();
+});
+
+test("another device's sale raises lowStock, and a first sync does not", async () => {
+  const { world, books, waitFor, advanceTime } = await openSimulatedShop();
+  const item = await waitFor(saveStockedItem(books, { reorderLevelMilli: 9000 }));
+  await advanceTime(MINUTE_MS);
+  const [syncedListener, newListener] = [jest.fn(), jest.fn()];
+  (await startDevice(world, 'owner')).getBooks().subscribe(syncedListener);
+  await waitFor(sellItem(books, item, 1));
+  await advanceTime(MINUTE_MS);
+
+  (await openNewDevice(world)).getBooks().subscribe(newListener);
+  await advanceTime(MINUTE_MS);
+
+  expect(syncedListener.mock.calls).toEqual([[{ type: 'lowStock', itemIds: [item.id] }]]);
+  expect(newListener).not.toHaveBeenCalled();
+});
+
+test('a bulk pull increases the revision less often than once a page', async () => {
+  const { books, server, advanceTime } = await openSimulatedShop();
+  const { revision } = books.store.getState();
+
+  await postSales(server, 600);
+  await advanceTime(MINUTE_MS);
+
+  expect(books.store.getState().revision - revision).toBeGreaterThan(0);
+  expect(books.store.getState().revision - revision).toBeLessThan(6);
+});
