@@ -20,8 +20,9 @@ interface AccountFormSheetProps {
   /** The account to edit. Its group is fixed, and so is a system account's name. */
   account?: Account;
   initialName?: string;
-  /** The groups that a new account may have. The first is preselected. */
+  /** The groups that a new account may have. */
   groups?: readonly AccountGroup[];
+  initialGroup?: AccountGroup;
   onSaved: (account: Account) => void;
   onClose: () => void;
 }
@@ -30,6 +31,7 @@ export function AccountFormSheet({
   account,
   initialName = '',
   groups = ACCOUNT_GROUPS,
+  initialGroup = account?.group ?? groups[0] ?? 'expense',
   onSaved,
   onClose,
 }: AccountFormSheetProps) {
@@ -44,7 +46,6 @@ export function AccountFormSheet({
     .filter((other) => other.id !== id);
   const { saveRecords, errorMessage } = useSaveRecords();
 
-  const initialGroup = account?.group ?? groups[0] ?? 'expense';
   const { control, handleSubmit, setValue } = useForm<AccountFormValues>({
     resolver: yupResolver(createAccountSchema(otherAccounts)),
     defaultValues: {

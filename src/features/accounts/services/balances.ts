@@ -30,3 +30,9 @@ export function describeAccountBalance(group: AccountGroup, balancePaise: number
 export function getNormalSide(group: AccountGroup): Side {
   return group === 'asset' || group === 'expense' ? 'debit' : 'credit';
 }
+
+/** "₹600 Dr · owes you", or "Settled". */
+export function describePartyBalance(balancePaise: number): string {
+  const meaning = i18n.t(`parties.balance.${getBalanceSide(balancePaise)}`);
+  return balancePaise === 0 ? meaning : `${formatRupees(Math.abs(balancePaise))} ${meaning}`;
+}

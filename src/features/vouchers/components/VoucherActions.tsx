@@ -55,7 +55,7 @@ function VoucherMenu({ detail, isOnDetailScreen }: { detail: VoucherDetail; isOn
         tone: 'warning',
         onPress: () => router.push(routes.newReturn(voucher.id)),
       },
-    canChange &&
+    (canChange || (canManage && detail.reversal?.keepsPaymentsAsAdvance)) &&
       cheques.length > 0 && {
         label: t('vouchers.bounce.action'),
         icon: 'alert-circle-outline',

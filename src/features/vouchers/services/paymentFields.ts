@@ -11,6 +11,9 @@ import {
   type PaymentMethod,
 } from '../../../domain';
 
+/** The Income-tax Act prohibits receiving ₹2,00,000 or more in cash from one person in a day. */
+export const CASH_LIMIT_PAISE = 20_000_000;
+
 export interface PaymentValues {
   method: PaymentMethod;
   chequeNo: string;
@@ -18,14 +21,18 @@ export interface PaymentValues {
   reference: string;
 }
 
+export const chequeNoRule = codeRule.required(REQUIRED_MESSAGE);
+
 /** The rules of how money changed hands, shared by receipts, payments and refunds. */
 export const paymentRules = {
   method: mixed<PaymentMethod>().defined(),
   chequeNo: string()
     .defined()
-    .when('method', { is: 'cheque', then: () => codeRule.required(REQUIRED_MESSAGE) }),
+    .when('method', { is: 'cheque', then: () => chequeNoRule }),
   chequeDate: string().defined(),
-  reference: codeRule,
+  reference: string()
+    .defined()
+    .when('method', { is: hasReference, then: () => codeRule }),
 };
 
 export function createPaymentValues(today: CalendarDate, method: PaymentMethod = 'cash'): PaymentValues {

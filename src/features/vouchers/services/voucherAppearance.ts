@@ -1,6 +1,13 @@
 import type { IconName } from '../../../components';
 import type { VoucherSummary } from '../../../database';
-import { formatDate, isBounce, isOverdue, type CalendarDate, type VoucherType } from '../../../domain';
+import {
+  formatDate,
+  isBill,
+  isBounce,
+  isOverdue,
+  type CalendarDate,
+  type VoucherType,
+} from '../../../domain';
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../theme';
 
@@ -35,6 +42,11 @@ export function getStatusBadge(
 
 export function getTypeLabel(voucher: Pick<VoucherSummary, 'type' | 'originalVoucherId'>): string {
   return isBounce(voucher) ? i18n.t('vouchers.bouncedCheque') : i18n.t(`common.voucherTypes.${voucher.type}`);
+}
+
+/** A bill goes by its number, and any other voucher by its type. */
+export function getVoucherTitle(voucher: VoucherSummary): string {
+  return (isBill(voucher) && voucher.number) || getTypeLabel(voucher);
 }
 
 /** "8 Jan", with the year when it differs from today's. */

@@ -1,0 +1,1 @@
+export { AccountLedgerScreen as default } from '../../../src/features/accounts/screens/AccountLedgerScreen';

@@ -1,0 +1,1 @@
+export { PartyDetailScreen as default } from '../../../src/features/parties/screens/PartyDetailScreen';

@@ -1,0 +1,1 @@
+export { PartyEditorScreen as default } from '../../../src/features/parties/screens/PartyEditorScreen';

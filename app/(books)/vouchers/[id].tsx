@@ -1,0 +1,1 @@
+export { VoucherDetailScreen as default } from '../../../src/features/vouchers/screens/VoucherDetailScreen';

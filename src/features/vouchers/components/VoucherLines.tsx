@@ -1,0 +1,71 @@
+import { AmountText, Card, DetailRow, Divider, ListRow, Section } from '../../../components';
+import {
+  formatPercent,
+  formatQty,
+  formatRupees,
+  getStateTaxLabel,
+  isBill,
+  isNote,
+  type Voucher,
+  type VoucherLine,
+} from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { joinDetails } from '../services/voucherAppearance';
+import { LineGroup } from './LineGroup';
+
+function LineRow({ line }: { line: VoucherLine }) {
+  const { t } = useTranslation();
+  const qty = `${formatQty(line.qtyMilli)} ${line.unitLabel}`.trim();
+  const pricing = joinDetails(
+    line.ratePaise > 0 ? `${qty} × ${formatRupees(line.ratePaise)}` : qty,
+    line.discountBps > 0 && t('vouchers.detail.lineDiscount', { percent: formatPercent(line.discountBps) }),
+    line.gstRateBps > 0 && t('vouchers.detail.lineGst', { percent: formatPercent(line.gstRateBps) }),
+  );
+  return (
+    <ListRow
+      title={line.description}
+      subtitle={line.note ? `${pricing}\n${line.note}` : pricing}
+      trailing={line.ratePaise > 0 && <AmountText paise={line.amountPaise} />}
+    />
+  );
+}
+
+function BillTotals({ voucher }: { voucher: Voucher }) {
+  const { t } = useTranslation();
+  const { totals } = voucher;
+  const rows: [label: string, paise: number][] = [
+    [t('vouchers.detail.billDiscount'), voucher.billDiscountPaise],
+    [t(voucher.isGst ? 'vouchers.detail.taxable' : 'vouchers.detail.subtotal'), totals.taxablePaise],
+    ['CGST', totals.cgstPaise],
+    [getStateTaxLabel(voucher.placeOfSupply), totals.sgstPaise],
+    ['IGST', totals.igstPaise],
+    [t('vouchers.detail.roundOff'), totals.roundOffPaise],
+  ];
+  if (totals.taxablePaise === totals.totalPaise && voucher.billDiscountPaise === 0) return null;
+  return (
+    <Card>
+      {rows
+        .filter(([, paise]) => paise !== 0)
+        .map(([label, paise]) => (
+          <DetailRow key={label} label={label}>
+            <AmountText variant="label" format="rupeesWithPaise" paise={paise} />
+          </DetailRow>
+        ))}
+      <Divider />
+      <DetailRow label={t('common.total')}>
+        <AmountText format="rupeesWithPaise" paise={totals.totalPaise} />
+      </DetailRow>
+    </Card>
+  );
+}
+
+export function VoucherLines({ voucher }: { voucher: Voucher }) {
+  const { t } = useTranslation();
+  if (voucher.lines.length === 0) return null;
+  return (
+    <Section title={t('vouchers.detail.items')}>
+      <LineGroup lines={voucher.lines} renderLine={(line, index) => <LineRow key={index} line={line} />} />
+      {(isBill(voucher) || isNote(voucher)) && <BillTotals voucher={voucher} />}
+    </Section>
+  );
+}

@@ -1,0 +1,303 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { getVoucher, getVoucherSummary } from '../../src/database';
+import { addDays, addMonths, createMoneyVoucher, createPayment } from '../../src/domain';
+import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
+import {
+  expectServerToAcceptChanges,
+  getBalance,
+  listVouchersOfType,
+  pressChip,
+  pressTab,
+  saveParty,
+  saveSale,
+  waitForBalance,
+} from '../support/books';
+
+const NOT_ALLOWED_TEXT = 'Your role cannot open this page. Ask the owner if you need it.';
+
+const getPayStatus = (books, sale) => getVoucherSummary(books.database, sale.id).payStatus;
+
+/** A shop with one sale of ₹1,000 to a customer. */
+async function startShopWithSale(saleFields = {}) {
+  const shop = await startShop();
+  const party = await saveParty(shop.books);
+  return { shop, books: shop.books, party, sale: await saveSale(shop.books, { party, ...saleFields }) };
+}
+
+function saveReceipt(books, party, payment) {
+  return books.saveVoucher(
+    createMoneyVoucher(books.createVoucherContext(), 'receipt', { party, payments: [payment] }),
+  );
+}
+
+async function chooseAction(label) {
+  await pressButton('More actions');
+  await pressText(label);
+}
+
+describe('money in and out', () => {
+  it('settles the ticked bill instead of the oldest', async () => {
+    const { shop, books, party, sale } = await startShopWithSale();
+    const laterSale = await saveSale(books, { party });
+    renderApp(shop, `/vouchers/receipt?partyId=${party.id}`);
+
+    fireEvent.press((await screen.findAllByRole('checkbox'))[1]);
+    await pressButton('Save');
+
+    await waitForBalance(books, party.id, 100_000);
+    expect([getPayStatus(books, sale), getPayStatus(books, laterSale)]).toEqual(['unpaid', 'paid']);
+    await expectServerToAcceptChanges(books);
+  });
+
+  it('saves one expense when Save is pressed twice', async () => {
+    const shop = await startShop();
+    renderApp(shop, '/vouchers/payment');
+
+    await pressTab('Expense');
+    await pressButton('Paid for');
+    await pressText('Rent');
+    await fillField('Amount paid', '₹ 1,200.50');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    await waitForBalance(shop.books, 'rent', 120_050);
+    await expectServerToAcceptChanges(shop.books);
+    expect(listVouchersOfType(shop.books, 'payment')).toHaveLength(1);
+  });
+
+  it('shows a missing party and a wrong amount at their fields', async () => {
+    renderApp(await startShop(), '/vouchers/receipt');
+
+    await fillField('Amount received', 'abc');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Choose a party.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter an amount such as 1,200.50.')).toBeOnTheScreen();
+  });
+
+  it('warns when the cash from a party reaches ₹2,00,000 in a day', async () => {
+    const { shop, books, party } = await startShopWithSale();
+    await saveReceipt(books, party, createPayment('cash', 15_000_000));
+    renderApp(shop, `/vouchers/receipt?partyId=${party.id}`);
+
+    await fillField('Amount received', '50000');
+
+    expect(await screen.findByText(/does not allow taking ₹2,00,000/)).toBeOnTheScreen();
+  });
+
+  it('reopens the bill when the cheque that settled it bounces', async () => {
+    const { shop, books, party, sale } = await startShopWithSale();
+    const receipt = await saveReceipt(books, party, {
+      ...createPayment('cheque', 100_000),
+      chequeNo: '000123',
+    });
+    renderApp(shop, `/vouchers/${receipt.id}`);
+
+    await chooseAction('Cheque bounced');
+    await pressButton('Record bounce');
+
+    await waitForBalance(books, 'bank', 0);
+    expect(getPayStatus(books, sale)).toBe('unpaid');
+    await expectServerToAcceptChanges(books);
+  });
+
+  it('posts the fee of a card settlement to Bank Charges', async () => {
+    const shop = await startShop();
+    renderApp(shop, '/vouchers/transfer');
+
+    await pressChip('Card settlement');
+    await fillField('Amount', '1000');
+    await fillField('Bank fee', '20');
+    await pressButton('Save');
+
+    await waitForBalance(shop.books, 'bank', 98_000);
+    expect([getBalance(shop.books, 'card'), getBalance(shop.books, 'bankCharges')]).toEqual([-100_000, 2000]);
+  });
+
+  it('posts a journal line to a party', async () => {
+    const { shop, books, party } = await startShopWithSale();
+    renderApp(shop, '/vouchers/journal');
+
+    await pressButton('Account 1');
+    await pressText('Bank');
+    await fillField('Amount 1', '300');
+    await pressButton('Account 2');
+    await pressButton('Choose a party instead');
+    await pressText('Corner Bakery');
+    await fillField('Amount 2', '300');
+    await pressButton('Save');
+
+    await waitForBalance(books, party.id, 70_000);
+    await expectServerToAcceptChanges(books);
+  });
+});
+
+describe('cancelling', () => {
+  it('keeps the payment of a cancelled bill as an advance', async () => {
+    const { shop, books, party, sale } = await startShopWithSale({
+      payments: [createPayment('cash', 40_000)],
+    });
+    renderApp(shop, `/vouchers/${sale.id}`);
+
+    await chooseAction('Cancel this entry');
+    await fillField('Reason', 'Wrong items');
+    await pressChip('Keep as advance');
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByText('Cancelled by Owner: Wrong items')).toBeOnTheScreen();
+    expect([getBalance(books, party.id), getBalance(books, 'cash')]).toEqual([-40_000, 40_000]);
+    await expectServerToAcceptChanges(books);
+  });
+
+  it('opens a copy of the bill after "Cancel and correct"', async () => {
+    const { shop, books, party, sale } = await startShopWithSale();
+    const app = renderApp(shop, `/vouchers/${sale.id}`);
+
+    await chooseAction('Cancel and correct');
+    await fillField('Reason', 'Wrong rate');
+    await pressButton('Yes, cancel it');
+
+    await waitFor(() => expect(app.getPathnameWithParams()).toBe(`/bill?copyFromId=${sale.id}`));
+    expect(getBalance(books, party.id)).toBe(0);
+  });
+
+  it('warns about a GST bill of an earlier month', async () => {
+    const shop = await startShop();
+    const sale = await saveSale(shop.books, {}, addMonths(shop.books.getToday(), -1));
+    renderApp(shop, `/vouchers/${sale.id}`);
+
+    await chooseAction('Cancel this entry');
+
+    expect(await screen.findByText(/return may have been filed/)).toBeOnTheScreen();
+  });
+
+  it('offers a credit note instead when the books are locked', async () => {
+    const shop = await startShop();
+    const yesterday = addDays(shop.books.getToday(), -1);
+    const sale = await saveSale(shop.books, {}, yesterday);
+    await shop.books.saveProfile({ booksLockedThrough: yesterday });
+    renderApp(shop, `/vouchers/${sale.id}`);
+
+    await chooseAction('Cancel this entry');
+
+    expect(await screen.findByRole('button', { name: 'Make a credit note' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Yes, cancel it' })).toBeNull();
+  });
+});
+
+describe('returns', () => {
+  it('refunds part of a walk-in bill and opens the credit note', async () => {
+    const shop = await startShop();
+    const sale = await saveSale(shop.books);
+    const app = renderApp(shop, `/vouchers/${sale.id}`);
+
+    await chooseAction('Return items');
+    await pressButton('One more Goods');
+    await pressButton('Save credit note');
+
+    await waitForBalance(shop.books, 'cash', 50_000);
+    const [note] = listVouchersOfType(shop.books, 'creditNote');
+    await waitFor(() => expect(app.getPathname()).toBe(`/invoices/${note.id}`));
+    await expectServerToAcceptChanges(shop.books);
+  });
+
+  it('takes a full return off the khata', async () => {
+    const { shop, books, party, sale } = await startShopWithSale();
+    renderApp(shop, `/vouchers/return?billId=${sale.id}`);
+
+    await pressButton('Return everything');
+    await pressButton('Save credit note');
+
+    await waitForBalance(books, party.id, 0);
+    expect(getBalance(books, 'cash')).toBe(0);
+  });
+
+  it('refuses more than was sold', async () => {
+    const { shop, sale } = await startShopWithSale();
+    renderApp(shop, `/vouchers/return?billId=${sale.id}`);
+
+    await fillField('Returned quantity of Goods', '3');
+    await pressButton('Save credit note');
+
+    expect(await screen.findByText('The return is more than what is left on the bill.')).toBeOnTheScreen();
+  });
+});
+
+describe('the voucher list', () => {
+  it('filters by payment status', async () => {
+    const { shop } = await startShopWithSale();
+    renderApp(shop, '/vouchers');
+
+    await pressButton('Status');
+    await pressText('Overdue');
+
+    await waitFor(() => expect(screen.queryByText('Corner Bakery')).toBeNull());
+    expect(screen.getByText('No entry matches these filters.')).toBeOnTheScreen();
+  });
+
+  it('searches by party', async () => {
+    const { shop, books } = await startShopWithSale();
+    await saveSale(books);
+    renderApp(shop, '/vouchers');
+
+    await fillField('Search number, party or note', 'bakery');
+
+    await waitFor(() => expect(screen.queryByText('Walk-in')).toBeNull());
+    expect(screen.getByText('Corner Bakery')).toBeOnTheScreen();
+  });
+});
+
+describe('roles and links', () => {
+  it('lets staff record a receipt with no choice of date or account', async () => {
+    const { shop, books, party } = await startShopWithSale();
+    await expectServerToAcceptChanges(books);
+    const staff = await startMemberDevice(shop, 'staff');
+    renderApp(staff, `/vouchers/receipt?partyId=${party.id}`);
+
+    await pressButton('Full amount ₹1,000');
+    expect(screen.queryByLabelText('Date')).toBeNull();
+    expect(screen.queryByText('Other income')).toBeNull();
+    await pressButton('Save');
+
+    await waitForBalance(books, party.id, 0);
+    const [receipt] = listVouchersOfType(books, 'receipt');
+    expect(getVoucher(books.database, receipt.id).createdByName).toBe('Counter 1');
+  });
+
+  it('refuses staff the links to the owner’s screens', async () => {
+    const app = renderApp(await startMemberDevice(await startShop(), 'staff'), '/vouchers');
+    await screen.findByRole('button', { name: 'New entry' });
+
+    for (const path of [
+      '/vouchers/payment',
+      '/vouchers/journal',
+      '/vouchers/transfer',
+      '/vouchers/return',
+      '/accounts',
+      '/accounts/cash',
+    ]) {
+      router.replace(path);
+      await waitFor(() => expect(app.getPathname()).toBe(path));
+      expect(await screen.findByText(NOT_ALLOWED_TEXT)).toBeOnTheScreen();
+    }
+  });
+
+  it('shows an accountant the postings and no action', async () => {
+    const { shop, books, sale } = await startShopWithSale();
+    await expectServerToAcceptChanges(books);
+    renderApp(await startMemberDevice(shop, 'accountant'), `/vouchers/${sale.id}`);
+
+    expect(await screen.findByText('Debits and credits')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('More actions')).toBeNull();
+    expect(screen.queryByLabelText('Record receipt')).toBeNull();
+  });
+
+  it('shows "Not found" for an unknown voucher', async () => {
+    renderApp(await startShop(), '/vouchers/unknown');
+
+    expect(await screen.findByText('Not found')).toBeOnTheScreen();
+  });
+});
