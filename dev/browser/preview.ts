@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 
 import { getSignInCode } from '../mail/inbox';
+import { waitUntil } from '../node/waitUntil';
 import { PORTS } from '../ports';
 
 export const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
@@ -17,6 +18,19 @@ export const VIEWPORTS = {
 export function launchBrowser(): Promise<Browser> {
   const executablePath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+}
+
+/** Waits for Metro to start and to build the bundle, which takes minutes with an empty cache. */
+export async function waitForPreview(): Promise<void> {
+  const html = await waitUntil(() =>
+    fetch(PREVIEW_URL).then(
+      (response) => response.text(),
+      () => null,
+    ),
+  );
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`The page at ${PREVIEW_URL} has no script element`);
+  await (await fetch(PREVIEW_URL + bundlePath)).arrayBuffer();
 }
 
 /** Opens the preview with empty storage, as a fresh install. */

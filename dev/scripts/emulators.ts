@@ -27,3 +27,7 @@ export function prepareFunctions(): void {
   }
   execSync('npm run --silent build --workspace functions', { stdio: 'inherit' });
 }
+
+export function quoteCommand(commandArguments: string[]): string {
+  return commandArguments.map((argument) => JSON.stringify(argument)).join(' ');
+}

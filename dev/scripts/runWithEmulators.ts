@@ -3,18 +3,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { startMailServer } from '../mail/server';
-import { EMULATOR_ARGUMENTS, OFFLINE_ENVIRONMENT, prepareFunctions } from './emulators';
+import { EMULATOR_ARGUMENTS, OFFLINE_ENVIRONMENT, prepareFunctions, quoteCommand } from './emulators';
 
 async function main(): Promise<void> {
   prepareFunctions();
   const stopMailServer = await startMailServer();
-  const command = process.argv
-    .slice(2)
-    .map((argument) => JSON.stringify(argument))
-    .join(' ');
+  const command = quoteCommand(process.argv.slice(2));
   const firebase = spawn(
     'firebase',
-    ['emulators:exec', ...EMULATOR_ARGUMENTS, '--log-verbosity', 'QUIET', command],
+    ['emulators:exec', ...EMULATOR_ARGUMENTS, '--log-verbosity', 'SILENT', command],
     {
       stdio: 'inherit',
       env: { ...process.env, ...OFFLINE_ENVIRONMENT },

@@ -66,7 +66,7 @@ function ItemForm({ existing, initial }: { existing: ItemRow | null; initial: In
 }
 
 function ItemEditor() {
-  const { id, name, barcode } = useLocalSearchParams<{ id?: string } & InitialItemFields>();
+  const { id, name, barcode } = useLocalSearchParams<{ id?: string; name?: string; barcode?: string }>();
   const existing = useQuery(getItem, id ?? '');
   if (id && !existing) return <NotFoundScreen />;
   return <ItemForm existing={existing} initial={{ name, barcode }} />;
