@@ -15,5 +15,6 @@ export * from './queries/vouchers';
 export * from './queries/voucherSummaries';
 export * from './rows';
 export * from './types';
+export type { WriteResult } from './write/flush';
 export * from './write/records';
 export * from './write/vouchers';

@@ -62,9 +62,9 @@ CREATE TABLE `stockMoves` (
 	`runningQtyMilli` integer NOT NULL,
 	`avgCostMicro` integer,
 	PRIMARY KEY(`itemId`, `sortKey`)
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
-CREATE INDEX `costedStockMoves` ON `stockMoves` (`itemId`,`sortKey`) WHERE "stockMoves"."costMicro" is not null;--> statement-breakpoint
+CREATE INDEX `costedStockMoves` ON `stockMoves` (`itemId`,`sortKey`,`qtyMilli`,`costMicro`,`runningQtyMilli`,`avgCostMicro`) WHERE "stockMoves"."costMicro" is not null;--> statement-breakpoint
 CREATE TABLE `voucherTotals` (
 	`grain` text NOT NULL,
 	`period` text NOT NULL,

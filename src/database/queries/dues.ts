@@ -13,6 +13,9 @@ export type OpenItemSide = 'debit' | 'credit';
 /** The condition of the partial indexes on `openItems`. */
 export const isUnsettled = sql`${openItems.remainingPaise} <> 0`;
 
+/** True for the amount due on a bill. The advance that a cancelled bill can leave is on the other side. */
+export const isBillItem = sql`${openItems.side} = case ${openItems.type} when 'sale' then 1 when 'purchase' then -1 end`;
+
 const autoMatchedAmount = sql<number>`abs(${openItems.unallocatedPaise} - ${openItems.remainingPaise})`;
 
 function matchUnsettled(partyId: string, side: OpenItemSide) {

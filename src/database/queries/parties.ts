@@ -6,7 +6,7 @@ import { openItems, parties, partyBalances, vouchers } from '../schema';
 import { matchSearchTerms, normalizePhone, normalizeText } from '../searchTerms';
 import { defineStatement, matchColumns } from '../statements';
 import type { Database } from '../types';
-import { isUnsettled } from './dues';
+import { isBillItem, isUnsettled } from './dues';
 import { isActiveBill } from './voucherList';
 
 export type PartySort = 'name' | 'highestDue' | 'recent';
@@ -26,14 +26,11 @@ export interface PartyQuery extends PartyFilter, Page {
 
 const balance = sql<number>`coalesce(${partyBalances.balancePaise}, 0)`;
 
-// The payments of a cancelled bill can stay as an advance, which is on the other side and is never due.
-const isBillSide = sql`${openItems.side} = case ${openItems.type} when 'sale' then 1 else -1 end`;
-
 function selectEarliestDueDate(database: Database): SQL<CalendarDate | null> {
   return sql`${database
     .select({ dueDate: openItems.dueDate })
     .from(openItems)
-    .where(and(eq(openItems.partyId, parties.id), isUnsettled, isNotNull(openItems.dueDate), isBillSide))
+    .where(and(eq(openItems.partyId, parties.id), isUnsettled, isNotNull(openItems.dueDate), isBillItem))
     .orderBy(openItems.dueDate)
     .limit(1)}`;
 }

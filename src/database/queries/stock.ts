@@ -10,7 +10,7 @@ import {
 import type { ItemMoveRow, Page, StockLevelRow } from '../rows';
 import { items, stockMoves } from '../schema';
 import { getEndOfDateKey, MOVE_KEY_PREFIX } from '../sortKeys';
-import { defineStatement, matchColumns } from '../statements';
+import { defineStatement, matchAny, matchColumns } from '../statements';
 import { selectStockLevel } from '../stockLevels';
 import type { Database } from '../types';
 import { attachVoucherSummaries } from './voucherSummaries';
@@ -41,7 +41,7 @@ export function listItemMoves(
 const dateParameter = sql.placeholder('date');
 const isThroughDate = lt(stockMoves.sortKey, sql.placeholder('endKey'));
 
-const selectLevels = defineStatement((database) => {
+function selectLevels(database: Database) {
   const laterOpenings = database
     .select({ date: stockMoves.date })
     .from(stockMoves)
@@ -59,10 +59,18 @@ const selectLevels = defineStatement((database) => {
       hasLaterOpening: exists(laterOpenings).mapWith(Boolean),
     })
     .from(items)
+    .orderBy(items.id);
+}
+
+const selectLevelPage = defineStatement((database) =>
+  selectLevels(database)
     .where(gt(items.id, sql.placeholder('afterItemId')))
-    .orderBy(items.id)
-    .limit(sql.placeholder('limit'));
-});
+    .limit(sql.placeholder('limit')),
+);
+
+const selectLevelsByIds = defineStatement((database) =>
+  selectLevels(database).where(matchAny(items.id, sql.placeholder('idsJson'))),
+);
 
 const selectMovesThroughDate = defineStatement((database) =>
   database
@@ -72,11 +80,11 @@ const selectMovesThroughDate = defineStatement((database) =>
     .orderBy(stockMoves.sortKey),
 );
 
-/** Lists the stock level of every item at the end of `date`, in id order. */
-export function listStockLevels(
+function readLevels(
   database: Database,
   date: CalendarDate,
-  { afterItemId = '', limit }: { afterItemId?: string; limit: number },
+  getStatement: typeof selectLevelsByIds,
+  parameters: Record<string, unknown>,
 ): StockLevelRow[] {
   const endKey = MOVE_KEY_PREFIX.other + getEndOfDateKey(date);
   const replayMoves = (itemId: string): StockLevel =>
@@ -84,11 +92,29 @@ export function listStockLevels(
       .all({ itemId, date, endKey })
       .reduce(applyStockChange, EMPTY_STOCK_LEVEL);
 
-  return selectLevels(database)
-    .all({ date, endKey, afterItemId, limit })
+  return getStatement(database)
+    .all({ ...parameters, date, endKey })
     .map(({ itemId, hasLaterOpening, ...runningLevel }) => {
       // Running levels start with the opening stock, which does not count before its own date.
       const level = hasLaterOpening ? replayMoves(itemId) : runningLevel;
       return { itemId, ...level, valuePaise: calculateStockValue(level) };
     });
+}
+
+/** Lists the stock level of every item at the end of `date`, in id order. */
+export function listStockLevels(
+  database: Database,
+  date: CalendarDate,
+  { afterItemId = '', limit }: { afterItemId?: string; limit: number },
+): StockLevelRow[] {
+  return readLevels(database, date, selectLevelPage, { afterItemId, limit });
+}
+
+/** Lists the stock levels of `itemIds` at the end of `date`, in id order. */
+export function listItemStockLevels(
+  database: Database,
+  date: CalendarDate,
+  itemIds: readonly string[],
+): StockLevelRow[] {
+  return readLevels(database, date, selectLevelsByIds, { idsJson: JSON.stringify(itemIds) });
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, ne, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { CalendarDate, DateRange, PayStatus, VoucherType } from '../../domain';
 import type { Page, VoucherSummary } from '../rows';
@@ -8,7 +8,7 @@ import { createPrefixQuery, matchSearchTerms, normalizeText } from '../searchTer
 import { matchDateRange } from '../sortKeys';
 import { isFalse, isTrue } from '../statements';
 import type { Database } from '../types';
-import { isUnsettled } from './dues';
+import { isBillItem, isUnsettled } from './dues';
 import { remainingAmount, selectVoucherSummaries, toVoucherSummary } from './voucherSummaries';
 
 /** 'due' is unpaid or partial. */
@@ -28,19 +28,26 @@ export interface VoucherQuery extends Page {
 
 export const isActiveBill = and(sql`${vouchers.type} in ('sale', 'purchase')`, isFalse(vouchers.isCancelled));
 
+/** Starts from the index of unsettled items, instead of visiting every voucher. */
+function matchUnsettledBills(database: Database, condition?: SQL): SQL {
+  const sortKeys = database
+    .select({ sortKey: openItems.sortKey })
+    .from(openItems)
+    .where(and(isUnsettled, isBillItem, condition));
+  return inArray(vouchers.sortKey, sortKeys);
+}
+
 function matchStatus(database: Database, status: VoucherStatusFilter): SQL | undefined {
-  // The subquery starts from the index of unsettled items instead of visiting every voucher.
-  const unsettledIds = database.select({ id: openItems.voucherId }).from(openItems).where(isUnsettled);
-  const isDue = and(isActiveBill, inArray(vouchers.id, unsettledIds));
+  const billTotal = sql`max(${openItems.debitPaise}, ${openItems.creditPaise})`;
   switch (status) {
     case 'due':
-      return isDue;
+      return matchUnsettledBills(database);
     case 'unpaid':
-      return and(isDue, eq(remainingAmount, vouchers.totalPaise));
+      return matchUnsettledBills(database, eq(remainingAmount, billTotal));
     case 'partial':
-      return and(isDue, lt(remainingAmount, vouchers.totalPaise));
+      return matchUnsettledBills(database, lt(remainingAmount, billTotal));
     case 'paid':
-      return and(isActiveBill, eq(remainingAmount, 0));
+      return and(isActiveBill, not(matchUnsettledBills(database)));
     case 'cancelled':
       return isTrue(vouchers.isCancelled);
   }
@@ -63,14 +70,17 @@ function matchSearch(database: Database, search: string): SQL | undefined {
 /** Lists vouchers, newest first, without the blank copies of a staff replica. */
 export function listVouchers(database: Database, query: VoucherQuery): VoucherSummary[] {
   const { types, range, status, overdueOn, search = '', partyId, createdBy, limit, offset = 0 } = query;
-  return selectVoucherSummaries(database)
+  // Choosing the page before the joins lets SQLite stop at the limit.
+  const pageKeys = database
+    .select({ key: vouchers.key })
+    .from(vouchers)
     .where(
       and(
         isFalse(vouchers.isRedacted),
         types ? inArray(vouchers.type, [...types]) : ne(vouchers.type, 'reversal'),
         range && matchDateRange(vouchers.sortKey, range),
         status && matchStatus(database, status),
-        overdueOn ? and(matchStatus(database, 'due'), lt(vouchers.dueDate, overdueOn)) : undefined,
+        overdueOn ? matchUnsettledBills(database, lt(openItems.dueDate, overdueOn)) : undefined,
         matchSearch(database, search),
         partyId ? eq(vouchers.partyId, partyId) : undefined,
         createdBy ? eq(vouchers.createdBy, createdBy) : undefined,
@@ -78,7 +88,10 @@ export function listVouchers(database: Database, query: VoucherQuery): VoucherSu
     )
     .orderBy(desc(vouchers.sortKey))
     .limit(limit)
-    .offset(offset)
+    .offset(offset);
+  return selectVoucherSummaries(database)
+    .where(inArray(vouchers.key, pageKeys))
+    .orderBy(desc(vouchers.sortKey))
     .all()
     .map(toVoucherSummary);
 }

@@ -4,7 +4,10 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 import type { VoucherType } from '../../domain';
 import { createPostingColumns } from './columns';
 
-/** The moves of vouchers that are neither cancelled nor reversals. */
+/**
+ * The moves of vouchers that are neither cancelled nor reversals. The migration adds WITHOUT ROWID,
+ * which drizzle-kit cannot, so that an item's moves are adjacent on disk.
+ */
 export const stockMoves = sqliteTable(
   'stockMoves',
   {
@@ -22,7 +25,14 @@ export const stockMoves = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.itemId, table.sortKey] }),
     index('costedStockMoves')
-      .on(table.itemId, table.sortKey)
+      .on(
+        table.itemId,
+        table.sortKey,
+        table.qtyMilli,
+        table.costMicro,
+        table.runningQtyMilli,
+        table.avgCostMicro,
+      )
       .where(sql`${table.costMicro} is not null`),
   ],
 );

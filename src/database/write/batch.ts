@@ -19,6 +19,12 @@ export interface ItemChange {
   saleCount: number;
 }
 
+/** Null means that the search index has no row. */
+export interface TermsChange {
+  before: string | null;
+  after: string | null;
+}
+
 export interface PartyChange {
   balancePaise: number;
   /** The change in the sum of the party's `openItems.remainingPaise`. */
@@ -29,6 +35,8 @@ export interface PartyChange {
 export interface Batch {
   database: Database;
   items: Map<string, ItemChange>;
+  /** By docid. */
+  itemTerms: Map<number, TermsChange>;
   parties: Map<string, PartyChange>;
   accountTotals: Map<string, typeof accountTotals.$inferSelect>;
   voucherTotals: Map<string, typeof voucherTotals.$inferSelect>;
@@ -39,6 +47,7 @@ export function createBatch(database: Database): Batch {
   return {
     database,
     items: new Map(),
+    itemTerms: new Map(),
     parties: new Map(),
     accountTotals: new Map(),
     voucherTotals: new Map(),
@@ -46,7 +55,7 @@ export function createBatch(database: Database): Batch {
   };
 }
 
-export function getOrInsert<Value>(map: Map<string, Value>, key: string, initialValue: Value): Value {
+export function getOrInsert<Key, Value>(map: Map<Key, Value>, key: Key, initialValue: Value): Value {
   const value = map.get(key) ?? initialValue;
   map.set(key, value);
   return value;

@@ -2,8 +2,7 @@ import { and, count, eq, max, sql } from 'drizzle-orm';
 
 import { calculateStockValue, type Item, type StockLevel } from '../../domain';
 import { items, voucherLines, vouchers } from '../schema';
-import { itemSearch } from '../schema/search';
-import { createSearchTerms, getItemDocid, normalizeBarcode, normalizeText } from '../searchTerms';
+import { getItemDocid, normalizeBarcode, normalizeText } from '../searchTerms';
 import {
   bindParameter,
   defineDelete,
@@ -14,6 +13,7 @@ import {
 } from '../statements';
 import { selectStockLevel } from '../stockLevels';
 import type { Batch, Direction } from './batch';
+import { writeItemTerms } from './itemSearch';
 import { updateRunningLevels } from './stockMoves';
 import { addBusinessTotal } from './totals';
 
@@ -21,8 +21,6 @@ type StoredItem = typeof items.$inferSelect;
 
 const insertItemRow = defineInsert(items);
 const deleteItemRow = defineDelete(items, items.key);
-const insertSearchRow = defineInsert(itemSearch);
-const deleteSearchRow = defineDelete(itemSearch, itemSearch.docid);
 
 const selectItem = defineStatement((database) => database.select().from(items).where(matchColumns(items.id)));
 
@@ -79,16 +77,12 @@ function addItemTotals(batch: Batch, row: StoredItem, direction: Direction): voi
   if (row.isOutOfStock) addBusinessTotal(batch, 'outOfStockCount', direction);
 }
 
-function createSearchRow(row: StoredItem) {
-  return { docid: getItemDocid(row), terms: createSearchTerms([row.record.name, row.record.sku]) };
-}
-
 /** Deletes the item's record and keeps its moves. Returns the deleted row. */
 export function deleteItem(batch: Batch, id: string): StoredItem | undefined {
   const row = selectItem(batch.database).get({ id });
   if (!row) return undefined;
   deleteItemRow(batch.database, row);
-  deleteSearchRow(batch.database, { docid: getItemDocid(row) });
+  writeItemTerms(batch, row, -1);
   addItemTotals(batch, row, -1);
   return row;
 }
@@ -109,7 +103,7 @@ export function writeItem(batch: Batch, item: Item): void {
     ...calculateFigures(batch, item),
   };
   insertItemRow(database, row);
-  insertSearchRow(database, createSearchRow(row));
+  writeItemTerms(batch, row, 1);
   addItemTotals(batch, row, 1);
 }
 
@@ -135,8 +129,8 @@ export function flushItems(batch: Batch): string[] {
     addItemTotals(batch, previousRow, -1);
     addItemTotals(batch, row, 1);
     if (getItemDocid(row) !== getItemDocid(previousRow)) {
-      deleteSearchRow(database, { docid: getItemDocid(previousRow) });
-      insertSearchRow(database, createSearchRow(row));
+      writeItemTerms(batch, previousRow, -1);
+      writeItemTerms(batch, row, 1);
     }
     if (row.isLowStock && !previousRow.isLowStock) lowStockItemIds.push(id);
   }

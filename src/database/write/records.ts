@@ -8,8 +8,9 @@ import { createSearchTerms, normalizePhone, normalizeText } from '../searchTerms
 import { defineDelete, defineInsert, defineStatement, defineUpsert, matchColumns } from '../statements';
 import type { Database } from '../types';
 import { createBatch, type Batch } from './batch';
+import { flushBatch } from './flush';
 import { deleteItem, writeItem } from './items';
-import { flushTotals, raiseSeriesCounter } from './totals';
+import { raiseSeriesCounter } from './totals';
 
 const writeItemCost = defineUpsert(itemCosts, [itemCosts.id]);
 const writeAccount = defineUpsert(accounts, [accounts.id]);
@@ -86,7 +87,7 @@ export function applyPendingRecords(database: Database, records: readonly Collec
     }
     writeRecord(batch, version);
   }
-  flushTotals(batch);
+  flushBatch(batch);
 }
 
 /** Stores the server's versions. A later local edit stays in place. Call it inside a transaction. */
@@ -104,7 +105,7 @@ export function applyServerRecords(database: Database, records: readonly Collect
       writeMarker(database, { ...key, serverVersion: version });
     }
   }
-  flushTotals(batch);
+  flushBatch(batch);
 }
 
 /** Replaces local edits with the server's versions, or with nothing. Call it inside a transaction. */
@@ -117,7 +118,7 @@ export function discardPendingRecords(database: Database, keys: readonly RecordK
     else deleteRecord(batch, key);
     deleteMarker(database, marker);
   }
-  flushTotals(batch);
+  flushBatch(batch);
 }
 
 export function listPendingRecordKeys(database: Database): RecordKey[] {

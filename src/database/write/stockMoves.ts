@@ -1,4 +1,5 @@
 import { and, between, desc, eq, gt, gte, isNotNull, lt, sql } from 'drizzle-orm';
+import pick from 'lodash/pick';
 
 import { applyStockChange } from '../../domain';
 import { stockMoves } from '../schema';
@@ -40,7 +41,7 @@ const sumQuantitiesInRange = defineStatement((database) => {
     .limit(1);
   const sums = database
     .select({
-      moveRowid: sql`rowid`.as('moveRowid'),
+      sortKey: stockMoves.sortKey,
       sumMilli: sql`sum(${stockMoves.qtyMilli}) over (order by ${stockMoves.sortKey})`.as('sumMilli'),
     })
     .from(stockMoves)
@@ -50,7 +51,7 @@ const sumQuantitiesInRange = defineStatement((database) => {
     .update(stockMoves)
     .set({ runningQtyMilli: sql`coalesce(${previousQty}, 0) + ${sums.sumMilli}` })
     .from(sums)
-    .where(eq(sql`${stockMoves}.rowid`, sums.moveRowid));
+    .where(and(isSameItem, eq(stockMoves.sortKey, sums.sortKey)));
 });
 
 const shiftLaterQuantities = defineStatement((database) =>
@@ -62,7 +63,7 @@ const shiftLaterQuantities = defineStatement((database) =>
 
 const selectLaterCostedMoves = defineStatement((database) =>
   database
-    .select()
+    .select(pick(stockMoves, 'sortKey', 'qtyMilli', 'costMicro', 'runningQtyMilli', 'avgCostMicro'))
     .from(stockMoves)
     .where(and(isSameItem, isCosted, gte(stockMoves.sortKey, firstKey)))
     .orderBy(stockMoves.sortKey),
@@ -92,7 +93,8 @@ function replayAverages(database: Database, itemId: string, first: string): void
   for (const move of moves) {
     const previousLevel = { qtyMilli: move.runningQtyMilli - move.qtyMilli, avgCostMicro };
     avgCostMicro = applyStockChange(previousLevel, move).avgCostMicro;
-    if (avgCostMicro !== move.avgCostMicro) updateAverage(database).run({ ...move, avgCostMicro });
+    if (avgCostMicro !== move.avgCostMicro)
+      updateAverage(database).run({ itemId, sortKey: move.sortKey, avgCostMicro });
   }
 }
 

@@ -6,11 +6,10 @@ import { createVoucherKey, MAX_POSTED_POSITION } from '../sortKeys';
 import { bindParameter, defineStatement, matchColumns } from '../statements';
 import type { Database } from '../types';
 import { createBatch, getItemChange, type Batch, type Direction } from './batch';
-import { flushItems } from './items';
-import { flushParties } from './oldestFirst';
+import { flushBatch, type WriteResult } from './flush';
 import { deleteOpenItems, insertOpenItems } from './openItems';
 import { writeStockMoves } from './stockMoves';
-import { addAccountTotals, addVoucherTotals, flushTotals, raiseSeriesCounter } from './totals';
+import { addAccountTotals, addVoucherTotals, raiseSeriesCounter } from './totals';
 import {
   deleteVoucherRows,
   insertVoucherRows,
@@ -18,11 +17,6 @@ import {
   sumPostingsByAccount,
   type VoucherRow,
 } from './voucherRows';
-
-export interface WriteResult {
-  /** The items that this write took from above their reorder level to it or below. */
-  lowStockItemIds: string[];
-}
 
 const selectVoucherRow = defineStatement((database) =>
   database
@@ -119,13 +113,6 @@ function applyVoucher(batch: Batch, voucher: Voucher): void {
   };
   writeVoucher(batch, row, 1);
   raiseSeriesCounter(database, getDisplayNumber(voucher), isPosted(voucher));
-}
-
-function flushBatch(batch: Batch): WriteResult {
-  const lowStockItemIds = flushItems(batch);
-  flushParties(batch);
-  flushTotals(batch);
-  return { lowStockItemIds };
 }
 
 /**
