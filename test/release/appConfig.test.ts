@@ -7,9 +7,9 @@ const FIREBASE_ENVIRONMENT = {
   EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
 };
 
-function runExpoConfig(environment) {
+function runExpoConfig(environment, flags = []) {
   const options = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
-  return spawnSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+  return spawnSync('npx', ['expo', 'config', '--type', 'introspect', ...flags], {
     encoding: 'utf8',
     env: { ...process.env, ...options, ...FIREBASE_ENVIRONMENT, ...environment },
   });
@@ -22,8 +22,9 @@ let android;
 let ios;
 
 beforeAll(() => {
-  const { status, stdout, stderr } = runExpoConfig({ EAS_BUILD_PROFILE: 'production' });
-  if (status !== 0) throw new Error(`expo config exited with status ${status}: ${stderr}`);
+  const { status, stdout } = runExpoConfig({ EAS_BUILD_PROFILE: 'production' }, ['--json']);
+  if (status !== 0)
+    throw new Error(`expo config exited with status ${status}; run it without --json to see why`);
   config = JSON.parse(stdout);
   ({ android, ios } = config._internal.modResults);
 });

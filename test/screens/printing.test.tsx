@@ -136,8 +136,8 @@ describe('Printers screen', () => {
   it('prints 48 columns after 80 mm paper is chosen', async () => {
     const shop = await openWithPrinter();
 
-    await pressText('80 mm · 3 inch');
-    await screen.findByRole('radio', { name: '80 mm · 3 inch', checked: true });
+    await pressText('80 mm · 3″');
+    await screen.findByRole('radio', { name: '80 mm · 3″', checked: true });
     await pressButton('Test print');
 
     await screen.findByText(/^Sent\./);

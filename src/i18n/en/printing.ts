@@ -14,8 +14,8 @@ export const printing = {
   makeDefault: 'Make default',
   paperWidth: 'Paper width',
   paperWidths: {
-    '58': '58 mm · 2 inch',
-    '80': '80 mm · 3 inch',
+    '58': '58 mm · 2″',
+    '80': '80 mm · 3″',
   },
   test: 'Test print',
   testSent: 'Sent. If the line of stars wraps or stops short, change the paper width.',
@@ -52,7 +52,7 @@ export const printing = {
     pair: 'Pair a new printer',
     pairHint:
       'Not listed? Pair it in the phone’s Bluetooth settings, then search again. The PIN is usually 0000 or 1234.',
-    noneTitle: 'No printers nearby',
+    noneTitle: 'No printers found',
     offTitle: 'Bluetooth is off',
     offMessage: 'Turn Bluetooth on, then search again.',
     deniedTitle: 'Bluetooth is not allowed',

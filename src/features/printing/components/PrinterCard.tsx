@@ -60,7 +60,7 @@ export function PrinterCard({
       <Row gap="md">
         <IconTile name={icon} tone={tone} />
         <Column fills>
-          <Row wraps gap="xs">
+          <Row wraps>
             <Text variant="bodyStrong" numberOfLines={2}>
               {printer.name}
             </Text>
@@ -80,8 +80,6 @@ export function PrinterCard({
       <FieldFrame label={t('printing.paperWidth')}>
         <ChipGroup options={widthOptions} value={printer.widthMm} onChange={onChangeWidth} />
       </FieldFrame>
-      {testResult === 'sent' && <Notice tone="success" message={t('printing.testSent')} />}
-      {testResult === 'failed' && <Notice tone="danger" message={t(`printing.${printer.transport}.help`)} />}
       <Row>
         <Button
           label={t('printing.test')}
@@ -95,6 +93,8 @@ export function PrinterCard({
           <Button label={t('printing.makeDefault')} variant="text" isCompact fills onPress={onMakeDefault} />
         )}
       </Row>
+      {testResult === 'sent' && <Notice tone="success" message={t('printing.testSent')} />}
+      {testResult === 'failed' && <Notice tone="danger" message={t(`printing.${printer.transport}.help`)} />}
     </Card>
   );
 }
