@@ -1,0 +1,50 @@
+import sumBy from 'lodash/sumBy';
+
+import { listAccounts } from '../../../database';
+import { listDayBookVouchers, sumMoney, type ListedVoucher, type Task } from '../../../database/reports';
+import type { ReportContent } from '../model';
+import type { ReportContext } from './context';
+import { createPagedTable, defineColumn } from './tables';
+import { decorateVoucherRow, getPartyLabel } from './voucherTables';
+
+export function* buildDayBook(context: ReportContext): Task<ReportContent> {
+  const { database, range, t } = context;
+  const list = yield* listDayBookVouchers(database, range);
+  const money = yield* sumMoney(database, range, null);
+  const accountNames = new Map(
+    listAccounts(database).map(({ account }) => [account.id, context.getAccountName(account)]),
+  );
+
+  const getName = (voucher: ListedVoucher) =>
+    accountNames.get(voucher.accountId ?? '') ?? getPartyLabel(context, voucher);
+  const column = defineColumn<ListedVoucher>;
+  const columns = [
+    column(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
+    column(t('reports.columns.type'), 'text', 'caption', (voucher) =>
+      t(`common.voucherTypes.${voucher.type}`),
+    ),
+    column(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
+    column(t('reports.columns.particulars'), 'text', 'title', getName),
+    column(t('common.amount'), 'amount', 'primary', (voucher) => Math.abs(voucher.totalPaise)),
+    column(t('reports.columns.madeBy'), 'text', 'csvOnly', (voucher) => voucher.createdByName),
+    column(t('common.note'), 'text', 'csvOnly', (voucher) => voucher.note),
+  ];
+  return {
+    figures: [
+      { label: t('reports.moneyIn'), paise: sumBy(money, (row) => row.inPaise), tone: 'success' },
+      { label: t('reports.moneyOut'), paise: sumBy(money, (row) => row.outPaise), tone: 'danger' },
+    ],
+    tables: [
+      createPagedTable(
+        {
+          id: 'vouchers',
+          title: '',
+          columns,
+          decorateRow: (voucher) => decorateVoucherRow(context, voucher),
+        },
+        { rowCount: list.voucherCount, readPages: list.readPages },
+      ),
+    ],
+    emptyMessage: list.voucherCount === 0 ? t('reports.empty.entries') : undefined,
+  };
+}

@@ -1,0 +1,112 @@
+import {
+  listLateBills,
+  listMissingHsn,
+  listPendingBills,
+  listSalesWithoutGst,
+  type ListedVoucher,
+  type MissingHsn,
+  type Task,
+  type VoucherList,
+} from '../../../database/reports';
+import { formatRupees } from '../../../domain';
+import type { ReportContent, ReportNotice, ReportTable } from '../model';
+import type { ReportContext } from './context';
+import { createPagedTable, createTable, defineColumn } from './tables';
+import { decorateVoucherRow, getPartyLabel } from './voucherTables';
+
+export interface Attention {
+  pending: VoucherList;
+  missingHsn: MissingHsn[];
+  withoutGst: VoucherList;
+  /** Null while the books are not locked. */
+  late: VoucherList | null;
+}
+
+export function* findAttention({ database, range, business }: ReportContext): Task<Attention> {
+  const { booksLockedThrough: lockedThrough, booksLockedAt: lockedAt } = business;
+  return {
+    pending: yield* listPendingBills(database, range),
+    missingHsn: yield* listMissingHsn(database, range),
+    withoutGst: yield* listSalesWithoutGst(database, range),
+    late:
+      lockedThrough === null || lockedAt === null
+        ? null
+        : yield* listLateBills(database, range, { lockedThrough, lockedAt }),
+  };
+}
+
+/** Returns one notice that lists everything in `attention`, or none. */
+export function createAttentionNotices({ t }: ReportContext, attention: Attention): ReportNotice[] {
+  const amount = formatRupees(attention.withoutGst.totals.totalPaise);
+  const counts = [
+    ['pending', attention.pending.voucherCount],
+    ['missingHsn', attention.missingHsn.length],
+    ['withoutGst', attention.withoutGst.voucherCount],
+    ['late', attention.late?.voucherCount ?? 0],
+  ] as const;
+  const sentences = counts
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`reports.attention.${kind}.summary`, { count, amount }));
+  if (sentences.length === 0) return [];
+  return [
+    { tone: 'warning', message: sentences.join('\n'), target: { kind: 'report', name: 'gst-attention' } },
+  ];
+}
+
+function getLabels({ t }: ReportContext, id: keyof Attention) {
+  return {
+    id,
+    title: t(`reports.attention.${id}.title`),
+    description: t(`reports.attention.${id}.description`),
+  };
+}
+
+function createVoucherTable(context: ReportContext, id: keyof Attention, list: VoucherList): ReportTable {
+  const { t } = context;
+  const column = defineColumn<ListedVoucher>;
+  const columns = [
+    column(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
+    column(t('reports.columns.type'), 'text', 'caption', (voucher) =>
+      t(`common.voucherTypes.${voucher.type}`),
+    ),
+    column(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
+    column(t('reports.columns.party'), 'text', 'title', (voucher) => getPartyLabel(context, voucher)),
+    column(t('common.amount'), 'amount', 'primary', (voucher) => voucher.totalPaise),
+  ];
+  return createPagedTable(
+    { ...getLabels(context, id), columns, decorateRow: (voucher) => decorateVoucherRow(context, voucher) },
+    { rowCount: list.voucherCount, readPages: list.readPages },
+  );
+}
+
+function createMissingHsnTable(context: ReportContext, rows: MissingHsn[]): ReportTable {
+  const { t } = context;
+  const column = defineColumn<MissingHsn>;
+  const columns = [
+    column(t('reports.columns.item'), 'text', 'title', (row) => row.description),
+    column(t('reports.columns.lines'), 'count', 'primary', (row) => row.lineCount),
+    column(t('reports.columns.taxable'), 'amount', 'primary', (row) => row.taxablePaise),
+  ];
+  return createTable(
+    {
+      ...getLabels(context, 'missingHsn'),
+      columns,
+      decorateRow: ({ itemId, voucherId }) => ({
+        target: itemId === null ? { kind: 'voucher', id: voucherId } : { kind: 'item', id: itemId },
+      }),
+    },
+    rows,
+  );
+}
+
+export function* buildGstAttention(context: ReportContext): Task<ReportContent> {
+  const { pending, missingHsn, withoutGst, late } = yield* findAttention(context);
+  const tables = [
+    createVoucherTable(context, 'pending', pending),
+    createMissingHsnTable(context, missingHsn),
+    createVoucherTable(context, 'withoutGst', withoutGst),
+    ...(late ? [createVoucherTable(context, 'late', late)] : []),
+  ];
+  const isEmpty = tables.every((table) => table.rowCount === 0);
+  return { tables, hasTabs: true, emptyMessage: isEmpty ? context.t('reports.empty.attention') : undefined };
+}

@@ -1,0 +1,32 @@
+import { getStateName, getStateTaxLabel, sumTaxAmounts, sumTaxes, type TaxAmounts } from '../../../domain';
+import type { ReportColumn, ReportFigure } from '../model';
+import type { ReportContext } from './context';
+import { defineColumn, type ColumnDefinition } from './tables';
+
+/** The taxable value, each tax, and the sum of the taxes. */
+export function defineTaxColumns(
+  { t, business }: ReportContext,
+  summaryRole: ReportColumn['role'] = 'primary',
+): ColumnDefinition<TaxAmounts>[] {
+  const column = defineColumn<TaxAmounts>;
+  return [
+    column(t('reports.columns.taxable'), 'amount', summaryRole, (row) => row.taxablePaise),
+    column('IGST', 'amount', 'detail', (row) => row.igstPaise),
+    column('CGST', 'amount', 'detail', (row) => row.cgstPaise),
+    column(getStateTaxLabel(business.stateCode), 'amount', 'detail', (row) => row.sgstPaise),
+    column('GST', 'amount', 'primary', sumTaxes),
+  ];
+}
+
+/** "27-Maharashtra", as the GST portal writes it. */
+export function formatPlaceOfSupply(stateCode: string): string {
+  return `${stateCode}-${getStateName(stateCode)}`;
+}
+
+export function createTaxFigures({ t }: ReportContext, rows: readonly TaxAmounts[]): ReportFigure[] {
+  const totals = sumTaxAmounts(rows);
+  return [
+    { label: t('reports.columns.taxable'), paise: totals.taxablePaise },
+    { label: 'GST', paise: sumTaxes(totals) },
+  ];
+}

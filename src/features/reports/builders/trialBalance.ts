@@ -1,0 +1,29 @@
+import sumBy from 'lodash/sumBy';
+
+import type { ReportContent } from '../model';
+import type { ReportContext } from './context';
+import { listLedgerAccounts, type LedgerAccount } from './ledgerAccounts';
+import { createTable, defineColumn } from './tables';
+
+export function buildTrialBalance(context: ReportContext): ReportContent {
+  const { t } = context;
+  const accounts = listLedgerAccounts(context);
+  const column = defineColumn<LedgerAccount>;
+  const columns = [
+    column(t('reports.columns.account'), 'text', 'title', (row) => row.name),
+    column(t('reports.columns.opening'), 'balance', 'detail', (row) => row.openingPaise),
+    column(t('reports.columns.periodDebit'), 'amount', 'detail', (row) => row.debitPaise),
+    column(t('reports.columns.periodCredit'), 'amount', 'detail', (row) => row.creditPaise),
+    column(t('reports.columns.debit'), 'amount', 'primary', (row) => Math.max(row.closingPaise, 0)),
+    column(t('reports.columns.credit'), 'amount', 'primary', (row) => Math.max(-row.closingPaise, 0)),
+  ];
+  const decorateRow = ({ target }: LedgerAccount) => ({ target });
+  return {
+    tables: [createTable({ id: 'accounts', title: '', columns, decorateRow }, accounts, t('common.total'))],
+    conclusion:
+      sumBy(accounts, (row) => row.closingPaise) === 0
+        ? { tone: 'success', message: t('reports.accounts.debitsMatch') }
+        : { tone: 'danger', message: t('reports.accounts.mismatch') },
+    emptyMessage: accounts.length === 0 ? t('reports.empty.entries') : undefined,
+  };
+}

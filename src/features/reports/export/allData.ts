@@ -1,0 +1,47 @@
+import { ALL_DATES, iterateVouchers, listRecords, type Database } from '../../../database';
+import { countRecords, countVouchersInRange } from '../../../database/reports';
+import type { Business, Member, RecordCollection } from '../../../domain';
+import type { FileChunk } from '../tasks';
+
+const FORMAT_VERSION = 1;
+const PAGE_SIZE = 100;
+const COLLECTIONS: RecordCollection[] = ['items', 'itemCosts', 'parties', 'accounts', 'estimates'];
+
+function* readRecordPages(database: Database, collection: RecordCollection): Generator<object[]> {
+  let afterId: string | undefined = '';
+  while (afterId !== undefined) {
+    const records: { id: string }[] = listRecords(database, collection, { afterId, limit: PAGE_SIZE });
+    yield records;
+    afterId = records[PAGE_SIZE - 1]?.id;
+  }
+}
+
+/** Yields one JSON object with every record and voucher of the business, one on each line. */
+export function* createDataExportChunks(
+  database: Database,
+  header: { exportedAt: number; business: Business; members: Member[] },
+): Generator<FileChunk> {
+  const totalCount = countRecords(database) + countVouchersInRange(database, ALL_DATES);
+  let doneCount = 0;
+  const createChunk = (text: string) => ({ text, doneCount, totalCount });
+
+  function* createArrayChunks(name: string, pages: Iterable<object[]>) {
+    let separator = '\n';
+    yield createChunk(`,\n"${name}":[`);
+    for (const page of pages) {
+      if (page.length === 0) continue;
+      doneCount += page.length;
+      yield createChunk(separator + page.map((entry) => JSON.stringify(entry)).join(',\n'));
+      separator = ',\n';
+    }
+    yield createChunk(']');
+  }
+
+  yield createChunk(`{"formatVersion":${FORMAT_VERSION}`);
+  for (const [name, value] of Object.entries(header))
+    yield createChunk(`,\n"${name}":${JSON.stringify(value)}`);
+  for (const collection of COLLECTIONS)
+    yield* createArrayChunks(collection, readRecordPages(database, collection));
+  yield* createArrayChunks('vouchers', iterateVouchers(database, ALL_DATES, PAGE_SIZE));
+  yield createChunk('}\n');
+}

@@ -1,0 +1,41 @@
+import memoize from 'lodash/memoize';
+
+import { formatAmount, formatDate, formatPercent, formatQty } from '../../domain';
+import type { CellValue, ReportColumn, ValueKind } from './model';
+
+export const BLANK_CELL = '—';
+
+// Parsing a date costs more than formatting the rest of a row.
+const formatCellDate = memoize((date: string) => formatDate(date));
+
+/** "1,00,000" */
+export function formatCount(count: number): string {
+  return formatQty(count * 1000);
+}
+
+export function isNumeric({ kind }: ReportColumn): boolean {
+  return kind !== 'text' && kind !== 'date';
+}
+
+/** Formats a value for the screen and the PDF. */
+export function formatCell(value: CellValue | undefined, kind: ValueKind): string {
+  if (value === null || value === undefined) return '';
+  if (typeof value === 'string') return kind === 'date' ? formatCellDate(value) : value;
+  switch (kind) {
+    case 'amount':
+      return value === 0 ? BLANK_CELL : formatAmount(value);
+    case 'balance':
+      return value === 0 ? formatAmount(0) : `${formatAmount(Math.abs(value))} ${value > 0 ? 'Dr' : 'Cr'}`;
+    case 'qty':
+      return formatQty(value);
+    case 'rate':
+      return formatPercent(value);
+    default:
+      return formatCount(value);
+  }
+}
+
+/** Returns the column's label, with the rupee sign where its values have none. */
+export function formatHeading({ label, kind }: ReportColumn): string {
+  return kind === 'amount' || kind === 'balance' ? `${label} ₹` : label;
+}

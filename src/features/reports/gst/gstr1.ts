@@ -1,0 +1,77 @@
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+
+import type { Database } from '../../../database';
+import {
+  addToGroup,
+  listDocumentRates,
+  listIssuedSeries,
+  sumSalesByHsn,
+  sumSupplies,
+  TAX_FIELDS,
+  type DocumentRate,
+  type DocumentSection,
+  type IssuedSeries,
+  type SupplyTotals,
+  type Task,
+} from '../../../database/reports';
+import type { DateRange, ZeroRateKind } from '../../../domain';
+import { groupHsnRows, type HsnRow } from './hsn';
+
+export type NilSupplyType = 'INTRB2B' | 'INTRB2C' | 'INTRAB2B' | 'INTRAB2C';
+
+export interface NilRow {
+  supplyType: NilSupplyType;
+  amountsPaise: Record<ZeroRateKind, number>;
+}
+
+/** The content of GSTR-1, for both the report and the JSON file. */
+export interface Gstr1 {
+  supplies: SupplyTotals[];
+  documents: Record<DocumentSection, DocumentRate[]>;
+  b2cs: SupplyTotals[];
+  nil: NilRow[];
+  hsn: { b2b: HsnRow[]; b2c: HsnRow[] };
+  series: IssuedSeries[];
+}
+
+/** Sums `supplies` by the fields in `keyFields`, in their order. Groups that net to zero are dropped. */
+export function groupSupplies(supplies: SupplyTotals[], keyFields: (keyof SupplyTotals)[]): SupplyTotals[] {
+  const groups = new Map<string, SupplyTotals>();
+  for (const supply of supplies) {
+    addToGroup(groups, keyFields.map((field) => supply[field]).join(), supply, TAX_FIELDS);
+  }
+  return sortBy([...groups.values()], keyFields).filter((group) =>
+    TAX_FIELDS.some((field) => group[field] !== 0),
+  );
+}
+
+function getNilSupplyType({ isInterState, hasGstin }: SupplyTotals): NilSupplyType {
+  return `${isInterState ? 'INTR' : 'INTRA'}${hasGstin ? 'B2B' : 'B2C'}`;
+}
+
+function groupNilSupplies(supplies: SupplyTotals[]): NilRow[] {
+  const supplyGroups = Object.values(groupBy(sortBy(supplies, getNilSupplyType), getNilSupplyType));
+  return supplyGroups.flatMap((rows) => {
+    const sumKind = (kind: ZeroRateKind) =>
+      sumBy(rows, (row) => (row.zeroRateKind === kind ? row.taxablePaise : 0));
+    const amountsPaise = { nil: sumKind('nil'), exempt: sumKind('exempt'), nonGst: sumKind('nonGst') };
+    return rows[0] ? { supplyType: getNilSupplyType(rows[0]), amountsPaise } : [];
+  });
+}
+
+export function* calculateGstr1(database: Database, range: DateRange): Task<Gstr1> {
+  const supplies = yield* sumSupplies(database, range);
+  return {
+    supplies,
+    documents: yield* listDocumentRates(database, range),
+    b2cs: groupSupplies(
+      supplies.filter(({ section }) => section === 'b2cs'),
+      ['placeOfSupply', 'gstRateBps', 'isInterState'],
+    ),
+    nil: groupNilSupplies(supplies.filter(({ section }) => section === 'nil')),
+    hsn: groupHsnRows(yield* sumSalesByHsn(database, range)),
+    series: sortBy(yield* listIssuedSeries(database, range), [({ type }) => type !== 'sale', 'series']),
+  };
+}

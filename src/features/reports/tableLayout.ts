@@ -1,0 +1,81 @@
+import sumBy from 'lodash/sumBy';
+
+import { spacing } from '../../theme/tokens';
+import { formatCell, formatHeading } from './formatting';
+import type { ReportColumn, ReportRow, ReportTable } from './model';
+
+export interface PositionedColumn extends ReportColumn {
+  /** The index of the column's value in a row's cells. */
+  index: number;
+}
+
+export interface TableLayout {
+  title: PositionedColumn | undefined;
+  captions: PositionedColumn[];
+  visible: (PositionedColumn & { width: number })[];
+  /** The columns that a row shows when it is tapped. */
+  details: PositionedColumn[];
+  /** True when `details` has a column that is not visible. */
+  hasHiddenColumns: boolean;
+  /** The figures go below the title, because they leave it too little room. */
+  isStacked: boolean;
+}
+
+export const COLUMN_GAP = spacing.sm;
+
+// Widths in points of Inter at the sizes of the figures and the headings.
+const DIGIT_WIDTH = 9.1;
+const PUNCTUATION_WIDTH = 4;
+const HEADING_CHARACTER_WIDTH = 7;
+const MAX_HEADING_WIDTH = 88;
+const MIN_TITLE_WIDTH = { plain: 96, withCaption: 150, besideDetails: 190 };
+
+function estimateFigureWidth(text: string): number {
+  const punctuationCount = text.length - text.replace(/[,. ]/g, '').length;
+  return (text.length - punctuationCount) * DIGIT_WIDTH + punctuationCount * PUNCTUATION_WIDTH + 2;
+}
+
+function estimateColumnWidth(column: PositionedColumn, rows: ReportRow[]): number {
+  const headingWidth = Math.min(formatHeading(column).length * HEADING_CHARACTER_WIDTH, MAX_HEADING_WIDTH);
+  return rows.reduce(
+    (width, row) => Math.max(width, estimateFigureWidth(formatCell(row.cells[column.index], column.kind))),
+    headingWidth,
+  );
+}
+
+/** Chooses the columns that fit `availableWidth` without cutting a figure of `rows` or the total. */
+export function layOutColumns(
+  table: ReportTable,
+  rows: ReportRow[],
+  availableWidth: number,
+  fontScale: number,
+): TableLayout {
+  const columns = table.columns.map((column, index) => ({ ...column, index }));
+  const measuredRows = table.total ? [...rows, table.total] : rows;
+  const details = columns
+    .filter(({ role }) => role === 'primary' || role === 'detail')
+    .map((column) => ({
+      ...column,
+      width: Math.ceil(fontScale * estimateColumnWidth(column, measuredRows)),
+    }));
+  const captions = columns.filter(({ role }) => role === 'caption');
+
+  const leavesRoom = (candidates: typeof details, titleWidth: number) =>
+    sumBy(candidates, ({ width }) => width + COLUMN_GAP) + fontScale * titleWidth <= availableWidth;
+  const figures = details.filter(({ kind }) => kind !== 'text');
+  const visible =
+    [details, figures].find((candidates) => leavesRoom(candidates, MIN_TITLE_WIDTH.besideDetails)) ??
+    details.filter(({ role }) => role === 'primary');
+
+  return {
+    title: columns.find(({ role }) => role === 'title'),
+    captions,
+    visible,
+    details,
+    hasHiddenColumns: visible.length < details.length,
+    isStacked: !leavesRoom(
+      visible,
+      captions.length > 0 ? MIN_TITLE_WIDTH.withCaption : MIN_TITLE_WIDTH.plain,
+    ),
+  };
+}

@@ -1,0 +1,42 @@
+import { runTask, TaskCancelledError } from './tasks';
+
+/** Each step takes 10 ms of the mocked clock. */
+function* runSteps(totalCount, onStep = () => {}) {
+  for (let doneCount = 1; doneCount <= totalCount; doneCount++) {
+    jest.spyOn(performance, 'now').mockReturnValue(doneCount * 10);
+    onStep(doneCount);
+    yield { doneCount, totalCount };
+  }
+  return 'finished';
+}
+
+beforeEach(() => jest.spyOn(performance, 'now').mockReturnValue(0));
+afterEach(() => jest.restoreAllMocks());
+
+it('reports progress after each time slice', async () => {
+  const onProgress = jest.fn();
+
+  await runTask(runSteps(7), { onProgress });
+
+  expect(onProgress.mock.calls.map(([progress]) => progress.doneCount)).toEqual([3, 6]);
+});
+
+it('lets a timer run before a long task finishes', async () => {
+  const events = [];
+  setTimeout(() => events.push('timer'), 0);
+
+  events.push(await runTask(runSteps(7)));
+
+  expect(events).toEqual(['timer', 'finished']);
+});
+
+it('stops when the signal is aborted', async () => {
+  const controller = new AbortController();
+
+  const result = runTask(
+    runSteps(7, () => controller.abort()),
+    { signal: controller.signal },
+  );
+
+  await expect(result).rejects.toThrow(TaskCancelledError);
+});
