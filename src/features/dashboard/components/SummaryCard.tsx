@@ -66,6 +66,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 0,
     marginTop: -SUMMARY_OVERLAP,
     marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
     zIndex: 1,
   },
   // A long amount takes width from its neighbours.

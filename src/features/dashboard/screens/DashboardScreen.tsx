@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { FloatingButton, Grid, Screen, ScrollBody } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useWindowClass } from '../../../theme';
+import { spacing, useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { useMember, usePermission, useQuery, useToday } from '../../session';
 import { DashboardHeader } from '../components/DashboardHeader';
@@ -36,7 +37,7 @@ export function DashboardScreen() {
         )
       }
     >
-      <ScrollBody isFullWidth>
+      <ScrollBody isFullWidth contentStyle={styles.body}>
         <Shortcuts />
         {figures.hasTrade ? (
           <Grid columnCount={isWide ? 2 : 1}>
@@ -50,3 +51,5 @@ export function DashboardScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { paddingTop: spacing.xs, gap: spacing.md } });
