@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getVoucher, listVouchers } from '../../src/database';
+import { createOpeningStock } from '../../src/domain';
+import { fillField, pressButton, pressText } from './app';
+import { buildItem, buildParty } from './builders';
+
+export const SEARCH_LABEL = 'Name, SKU or barcode';
+
+/** Saves an item that sells at ₹100 plus 18%, with 10 in stock at a cost of ₹50. */
+export async function seedItem(books, fields = {}) {
+  const item = buildItem({ ...books.createRecordMetadata(), ...fields });
+  const cost = {
+    ...books.createRecordMetadata(item.id),
+    purchaseRatePaise: 5000,
+    isPurchaseTaxInclusive: false,
+  };
+  await books.saveRecords(
+    [
+      { collection: 'items', record: item },
+      { collection: 'itemCosts', record: cost },
+    ],
+    [createOpeningStock(books.createVoucherContext(), [{ item, qtyMilli: 10_000, ratePaise: 5000 }])],
+  );
+  return item;
+}
+
+export async function seedParty(books, fields = {}) {
+  const party = buildParty({ ...books.createRecordMetadata(), ...fields });
+  await books.saveRecords([{ collection: 'parties', record: party }]);
+  return party;
+}
+
+/** Returns the saved vouchers of `type`, newest first. */
+export function listSavedVouchers({ database }, type = 'sale') {
+  return listVouchers(database, { types: [type], limit: 10 }).map(({ id }) => getVoucher(database, id));
+}
+
+/** Types `text` and Enter, as a keyboard-style scanner does. */
+export async function submitSearch(text) {
+  await fillField(SEARCH_LABEL, text);
+  fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
+}
+
+export async function pickParty(name, buttonName = 'Change customer') {
+  await pressButton(buttonName);
+  await pressText(name);
+}
+
+export const waitForInvoice = () => screen.findByRole('button', { name: 'Next bill' });
