@@ -181,12 +181,13 @@ describe('sharing', () => {
     await waitFor(() => expect(sharing.sendFileByWhatsApp).toHaveBeenCalled());
     view.unmount();
     network.setConnected(true);
+    await waitForEmptyOutbox(shop.books);
     renderApp(shop, `/invoices/${sale.id}`);
 
     await pressButton('Send final invoice');
     await pressText('WhatsApp');
 
-    await waitFor(() => expect(screen.queryByText('Send final invoice')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Send final invoice')).not.toBeOnTheScreen());
     expect(getLastPdfHtml(shop.services)).not.toContain('PROVISIONAL');
   });
 });

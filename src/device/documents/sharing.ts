@@ -7,6 +7,8 @@ import AppShare, { Social } from 'react-native-share';
 
 import type { Sharing } from '../../services/documents';
 
+const PRESENTATION_TIMEOUT_MS = 1500;
+
 const WHATSAPP_APPS = [
   { packageName: 'com.whatsapp.w4b', social: Social.Whatsappbusiness },
   { packageName: 'com.whatsapp', social: Social.Whatsapp },
@@ -20,12 +22,16 @@ async function findInstalledWhatsApp() {
   return null;
 }
 
-export const sharing: Sharing = {
-  shareFile: ({ uri, mimeType, fileName }) => shareAsync(uri, { mimeType, dialogTitle: fileName }),
+/** On iOS a share never settles when the user picks an app and then cancels, so only early errors count. */
+async function waitForPresentation(share: Promise<unknown>): Promise<void> {
+  await Promise.race([share, new Promise((resolve) => setTimeout(resolve, PRESENTATION_TIMEOUT_MS))]);
+}
 
-  async shareText(text) {
-    await Share.share({ message: text });
-  },
+export const sharing: Sharing = {
+  shareFile: ({ uri, mimeType, fileName }) =>
+    waitForPresentation(shareAsync(uri, { mimeType, dialogTitle: fileName })),
+
+  shareText: (text) => waitForPresentation(Share.share({ message: text })),
 
   async sendFileByWhatsApp(mobileNumber, { file, text }) {
     // iOS cannot address a file to a number.

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionSheet, Button, Row } from '../../../components';
@@ -34,12 +34,11 @@ export function DocumentActions({ source, isNewSale = false }: DocumentActionsPr
     setOffersPdf(!(await printDocument()));
   }
 
-  const printOnOpen = useEffectEvent(printOrOfferPdf);
   useEffect(() => {
     if (!isNewSale || !printsAfterSale || hasPrintedOnOpenRef.current) return;
     hasPrintedOnOpenRef.current = true;
-    void printOnOpen();
-  }, [isNewSale, printsAfterSale]);
+    void printOrOfferPdf();
+  });
 
   if (!document) return null;
   const buttonProps = { variant: 'secondary', isCompact: true, style: styles.button } as const;

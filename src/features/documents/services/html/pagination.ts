@@ -1,7 +1,8 @@
 import type { Markup } from './markup';
-import { layOutTable, type Block, type Table } from './table';
+import { layOutTable, type Block, type Table, type TableLayout } from './table';
 
-export type Section = Block | Table;
+/** A caller with a long table can lay it out in steps, and pass the `TableLayout`. */
+export type Section = Block | Table | TableLayout;
 
 /** Spreads `sections` over pages of `pageHeightPx`. A table repeats its column heads on each page. */
 export function paginateSections(
@@ -25,8 +26,7 @@ export function paginateSections(
     remainingPx -= block.heightPx;
   }
 
-  function addTable(table: Table) {
-    const layout = layOutTable(table);
+  function addTable(layout: TableLayout) {
     let pageRows: Block[] = [];
     remainingPx -= layout.headHeightPx;
     for (const row of layout.rows) {
@@ -43,7 +43,8 @@ export function paginateSections(
   }
 
   for (const section of sections) {
-    if ('columns' in section) addTable(section);
+    if ('renderRows' in section) addTable(section);
+    else if ('columns' in section) addTable(layOutTable(section));
     else addBlock(section);
   }
   return pages;
