@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { Column, Header, Row, Screen, ScrollBody, SkeletonRows } from '../../../components';
 import { createStylesHook, spacing, useWindowClass } from '../../../theme';
@@ -42,10 +44,19 @@ function TwoPanes({ editor, footer }: EditorProps & { footer: ReactNode }) {
       </Column>
       <View style={styles.cartPane}>
         <CartList editor={editor} />
-        <View style={[styles.paneFooter, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View style={[styles.paneFooter, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+        </KeyboardStickyView>
       </View>
     </Row>
   );
+}
+
+/** Above a phone's keyboard there is room for the search results or the footer, but not both. */
+function EditorScreen({ editor, footer, ...screenProps }: EditorProps & ComponentProps<typeof Screen>) {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hidesFooter = useStore(editor.viewStore, (state) => isKeyboardVisible && state.search !== '');
+  return <Screen {...screenProps} footer={!hidesFooter && footer} />;
 }
 
 /** The screen that writes a sale, a purchase or an estimate. It does not subscribe to the cart itself. */
@@ -58,7 +69,8 @@ export function BillEditor({ editor, title, actions, onSubmit, canHold = true }:
     </>
   );
   return (
-    <Screen
+    <EditorScreen
+      editor={editor}
       header={<EditorHeader editor={editor} title={title} canHold={canHold} onSubmit={onSubmit} />}
       footer={!isWide && footer}
     >
@@ -72,7 +84,7 @@ export function BillEditor({ editor, title, actions, onSubmit, canHold = true }:
         </>
       )}
       <EditorSheets editor={editor} />
-    </Screen>
+    </EditorScreen>
   );
 }
 

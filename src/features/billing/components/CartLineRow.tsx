@@ -13,9 +13,11 @@ import { updateCart } from '../services/cartStore';
 import { openSheet, type EditorProps } from '../services/editor';
 import { formatLinePrice } from '../services/lineLabels';
 
-/** A longer amount (₹10,000.00) or quantity (1,000) leaves no room for the name beside it. */
-const MAX_INLINE_AMOUNT_PAISE = 999_999;
-const MAX_INLINE_QTY_LENGTH = 5;
+// Longer figures leave no room for the name beside them. A costly item is stacked from its first
+// unit, so that the stepper does not move under the user's finger.
+const MAX_INLINE_RATE_PAISE = 999_999;
+const MAX_INLINE_AMOUNT_PAISE = 9_999_999;
+const MAX_INLINE_QTY_LENGTH = 6;
 
 const STEPPER_HIT_SLOP = { top: 6, bottom: 6, left: 8, right: 8 };
 
@@ -87,6 +89,7 @@ export const CartLineRow = memo(function CartLineRow(props: CartLineRowProps) {
   const { key, input } = line;
   const isStacked =
     isNarrow ||
+    input.ratePaise > MAX_INLINE_RATE_PAISE ||
     amountPaise > MAX_INLINE_AMOUNT_PAISE ||
     formatQty(input.qtyMilli).length > MAX_INLINE_QTY_LENGTH;
 
@@ -139,7 +142,12 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  stackedRow: { flexDirection: 'column', alignItems: 'stretch', paddingBottom: spacing.sm + 2 },
+  stackedRow: {
+    rowGap: spacing.xs,
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingBottom: spacing.sm + 2,
+  },
   description: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   inlineDescription: { flex: 1 },
   figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

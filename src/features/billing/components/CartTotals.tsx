@@ -47,9 +47,9 @@ export function CartTotals({ editor }: EditorProps) {
 
   return (
     <>
-      {warnings.map((warning) => (
-        <WarningLine key={warning} message={t(`billing.warnings.${warning}`)} />
-      ))}
+      {warnings.length > 0 && (
+        <WarningLine message={warnings.map((warning) => t(`billing.warnings.${warning}`)).join('\n')} />
+      )}
       {repeatedBillWarning && <WarningLine message={repeatedBillWarning} />}
       <FieldError error={saveError ?? cartError} />
       <Row gap="md">

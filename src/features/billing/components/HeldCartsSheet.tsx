@@ -47,7 +47,7 @@ function HeldCartRow({ heldCart: { name, heldAt, cart }, onResume, onDelete }: H
   );
 }
 
-export function HeldCartsSheet({ editor }: EditorProps) {
+function HeldCartsForm({ editor }: EditorProps) {
   const { t } = useTranslation();
   const books = useBooks();
   const { cartStore } = editor;
@@ -81,7 +81,7 @@ export function HeldCartsSheet({ editor }: EditorProps) {
   }
 
   return (
-    <Sheet title={t('billing.held.title')} onClose={() => closeSheet(editor)}>
+    <>
       {hasContent && (
         <>
           <TextInput
@@ -116,6 +116,15 @@ export function HeldCartsSheet({ editor }: EditorProps) {
         </Section>
       )}
       {!hasContent && heldCarts.length === 0 && <EmptyState icon="pause" message={t('billing.held.empty')} />}
+    </>
+  );
+}
+
+export function HeldCartsSheet({ editor }: EditorProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('billing.held.title')} onClose={() => closeSheet(editor)}>
+      <HeldCartsForm editor={editor} />
     </Sheet>
   );
 }

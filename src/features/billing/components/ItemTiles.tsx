@@ -60,5 +60,12 @@ export const ItemTiles = memo(function ItemTiles({ editor, columnCount, rowCount
 });
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, justifyContent: 'space-between', padding: spacing.sm + 2 },
+  tile: {
+    flexGrow: 1,
+    gap: 0,
+    justifyContent: 'space-between',
+    paddingVertical: spacing.sm + 2,
+    paddingLeft: spacing.sm + 2,
+    paddingRight: spacing.sm,
+  },
 });

@@ -9,6 +9,7 @@ import { formatDate, formatRupees, getStateName, type CalendarDate } from '../..
 import { useTranslation, type TFunction } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { useBooks, useBusiness, useQuery } from '../../session';
+import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { useCartValue, usePartyRefresh } from '../hooks/useCart';
 import type { Cart } from '../services/cart';
 import { getValidUntil } from '../services/detailsForm';
@@ -49,12 +50,10 @@ export const PartyCard = memo(function PartyCard({ editor }: EditorProps) {
 
   const isPurchase = editor.kind === 'purchase';
   const amount = formatRupees(Math.abs(balancePaise));
-  const subtitle = [
+  const subtitle = joinDetails(
     isPurchase ? party?.gstin : getStateName(placeOfSupply),
     balancePaise !== 0 && t(balancePaise > 0 ? 'billing.party.owesYou' : 'billing.party.youOwe', { amount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <RowGroup>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -14,7 +15,7 @@ import {
 } from '../../../components';
 import { formatDecimal, formatRupees, SCALE, type PaymentMethod } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { createStylesHook, fonts, radius, spacing, type Tone } from '../../../theme';
+import { createStylesHook, fonts, radius, spacing, useTheme, type Tone } from '../../../theme';
 import type { PaymentEntry, PaymentEntryErrors } from '../services/payments';
 
 const METHOD_ICONS: Record<PaymentMethod, { name: IconName; tone: Tone }> = {
@@ -27,7 +28,7 @@ const METHOD_ICONS: Record<PaymentMethod, { name: IconName; tone: Tone }> = {
 
 interface PaymentEntryRowProps {
   entry: PaymentEntry;
-  /** Shown until the user types an amount. */
+  /** Shown as the placeholder, so that typing replaces it without a selection. */
   appliedPaise: number;
   tenderSuggestions: number[];
   errors: PaymentEntryErrors;
@@ -39,7 +40,9 @@ interface PaymentEntryRowProps {
 export function PaymentEntryRow(props: PaymentEntryRowProps) {
   const { entry, appliedPaise, tenderSuggestions, errors, autoFocus, onChange, onSubmit } = props;
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   const method = t(`common.methods.${entry.method}`);
   return (
     <Column gap="sm" style={styles.entry}>
@@ -55,9 +58,12 @@ export function PaymentEntryRow(props: PaymentEntryRowProps) {
             inputMode="decimal"
             selectTextOnFocus
             autoFocus={autoFocus}
-            placeholder="0"
-            value={entry.amount ?? (appliedPaise > 0 ? formatDecimal(appliedPaise, SCALE.paise) : '')}
-            onChangeText={(amount) => onChange({ amount })}
+            placeholder={formatDecimal(appliedPaise, SCALE.paise)}
+            placeholderTextColor={isFocused || appliedPaise === 0 ? colors.textSecondary : colors.text}
+            value={entry.amount ?? ''}
+            onChangeText={(amount) => onChange({ amount: amount === '' ? null : amount })}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             onSubmitEditing={onSubmit}
             style={styles.amount}
           />

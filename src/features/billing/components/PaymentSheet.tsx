@@ -45,8 +45,9 @@ interface PaymentSheetProps {
   onClose: () => void;
 }
 
-export function PaymentSheet(props: PaymentSheetProps) {
-  const { type, totalPaise, party, billDate, initial, saveError, renderPartyPicker, onSave, onClose } = props;
+// A sheet's portal passes props on one commit late, which drops keystrokes, so the state lives inside it.
+function PaymentForm(props: PaymentSheetProps) {
+  const { type, totalPaise, party, billDate, initial, saveError, renderPartyPicker, onSave } = props;
   const { t } = useTranslation();
   const today = useBooks().getToday();
   const copied = typeof initial === 'string' ? null : initial;
@@ -92,11 +93,7 @@ export function PaymentSheet(props: PaymentSheetProps) {
 
   const showsSplitError = splitError === 'overpaid' || (splitError !== null && isSubmitted);
   return (
-    <Sheet
-      title={t(`billing.payment.title.${type}`)}
-      trailing={<AmountText paise={totalPaise} variant="title" />}
-      onClose={onClose}
-    >
+    <>
       <Row wraps>
         {PAYMENT_METHODS.map((method) => (
           <Chip
@@ -147,7 +144,7 @@ export function PaymentSheet(props: PaymentSheetProps) {
         />
       )}
       <FieldError error={showsSplitError ? t(`voucherErrors.${splitError}`) : (saveError ?? undefined)} />
-      {splitError === 'walkInUnpaid' && renderPartyPicker && (
+      {splitError === 'walkInUnpaid' && (isSubmitted || entries.length === 0) && renderPartyPicker && (
         <Button
           variant="secondary"
           icon="person-add-outline"
@@ -157,6 +154,19 @@ export function PaymentSheet(props: PaymentSheetProps) {
       )}
       <Button label={t(`billing.payment.save.${type}`)} onPress={savePayment} />
       {isPickingParty && renderPartyPicker?.(() => setIsPickingParty(false))}
+    </>
+  );
+}
+
+export function PaymentSheet(props: PaymentSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t(`billing.payment.title.${props.type}`)}
+      trailing={<AmountText paise={props.totalPaise} variant="title" />}
+      onClose={props.onClose}
+    >
+      <PaymentForm {...props} />
     </Sheet>
   );
 }

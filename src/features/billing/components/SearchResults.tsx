@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { ListRow, RowGroup, Text, useBottomClearance } from '../../../components';
+import { ListRow, RowGroup, Text } from '../../../components';
 import { searchItems, type ItemRow } from '../../../database';
 import { amountRule, formatRupees, parsePaise } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, spacing } from '../../../theme';
 import { formatItemQty } from '../../items/services/itemText';
 import { usePermission, useQuery } from '../../session';
+import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { useItemEntry } from '../hooks/useItemEntry';
 import { useNewLine } from '../hooks/useNewLine';
 import { createCartItemLine } from '../services/cart';
@@ -26,7 +27,7 @@ function ResultRow({ editor, row, qtyMilli }: EditorProps & { row: ItemRow; qtyM
   const { addItem } = useItemEntry(editor);
   const { item } = row;
   const stock = t('billing.stock.onHand', { stock: formatItemQty(item, row.qtyMilli) });
-  const details = [item.tracksStock && stock, item.sku].filter(Boolean).join(' · ');
+  const details = joinDetails(item.tracksStock && stock, item.sku);
   return (
     <ListRow
       title={item.name}
@@ -95,17 +96,13 @@ function ResultList({ editor, search }: EditorProps & { search: string }) {
 /** Covers its parent while the search has text. The cart stays mounted underneath. */
 export function SearchResults({ editor }: EditorProps) {
   const styles = useStyles();
-  const clearance = useBottomClearance();
   const currentSearch = useStore(editor.viewStore, (state) => state.search.trim());
   // The results may lag, so that the field keeps up with a scanner's keystrokes.
   const search = useDeferredValue(currentSearch);
   if (currentSearch === '' || search === '') return null;
   return (
     <View style={styles.overlay}>
-      <KeyboardAwareScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: clearance.atRest }]}
-      >
+      <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <ResultList editor={editor} search={search} />
       </KeyboardAwareScrollView>
     </View>

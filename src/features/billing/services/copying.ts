@@ -3,6 +3,7 @@ import omit from 'lodash/omit';
 import { getItem, getParty, getVoucherDetail } from '../../../database';
 import type { Database } from '../../../database/types';
 import {
+  calculateTotals,
   getDisplayNumber,
   hasPermission,
   type Bill,
@@ -48,7 +49,7 @@ function copyVoucher(books: Books, emptyCart: Cart, voucher: Voucher): Cart {
     hasPermission(member.role, 'manage') &&
     voucher.date < books.getToday() &&
     voucher.date >= (getEarliestDate(emptyCart, business) ?? '');
-  const hasCustomRoundOff = voucher.type === 'purchase' && voucher.totals.totalPaise % 100 !== 0;
+  const hasCustomRoundOff = voucher.totals.totalPaise !== calculateTotals(voucher.lines).totalPaise;
   return {
     ...copyBill(books.database, emptyCart, voucher),
     date: canKeepDate ? voucher.date : null,

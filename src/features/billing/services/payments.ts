@@ -8,19 +8,18 @@ import {
   amountRule,
   codeRule,
   formatDecimal,
-  parseDecimal,
-  REQUIRED_MESSAGE,
   SCALE,
   sumAmounts,
   type CalendarDate,
   type Payment,
   type PaymentMethod,
 } from '../../../domain';
+import { chequeNoRule, parseTypedPaise } from '../../vouchers/services/paymentFields';
 
 /** One method of a split payment, as typed. */
 export interface PaymentEntry {
   method: PaymentMethod;
-  /** Null until the user types. The last such entry takes whatever the others leave. */
+  /** Null while the field is blank. The last such entry takes whatever the others leave. */
   amount: string | null;
   chequeNo: string;
   chequeDate: CalendarDate | null;
@@ -37,7 +36,7 @@ export interface PaymentSplit {
 
 export type PaymentEntryErrors = Partial<Record<'amount' | 'chequeNo' | 'reference', string>>;
 
-const NOTE_VALUES_PAISE = [1000, 5000, 10_000, 50_000, 200_000];
+const TENDER_STEPS_PAISE = [1000, 5000, 10_000, 50_000, 100_000];
 const MAX_TENDER_SUGGESTIONS = 3;
 
 export function createPaymentEntry(method: PaymentMethod, today: CalendarDate): PaymentEntry {
@@ -56,7 +55,7 @@ export function convertPaymentToEntry({ amountPaise, ...details }: Payment): Pay
 
 /** Invalid text counts as zero here, and `validatePaymentEntry` reports it. */
 function getTypedPaise(entry: PaymentEntry): number {
-  return Math.max(0, parseDecimal(entry.amount ?? '', SCALE.paise) ?? 0);
+  return parseTypedPaise(entry.amount ?? '');
 }
 
 export function splitPayment(entries: readonly PaymentEntry[], totalPaise: number): PaymentSplit {
@@ -102,7 +101,7 @@ export function validatePaymentEntry(entry: PaymentEntry, split: PaymentSplit): 
   const needsChequeNo = entry.method === 'cheque' && getMethodPaise(split, 'cheque') > 0;
   return {
     amount: findRuleError(amountRule, entry.amount ?? ''),
-    chequeNo: findRuleError(needsChequeNo ? codeRule.required(REQUIRED_MESSAGE) : codeRule, entry.chequeNo),
+    chequeNo: findRuleError(needsChequeNo ? chequeNoRule : codeRule, entry.chequeNo),
     reference: findRuleError(codeRule, entry.reference),
   };
 }
@@ -114,7 +113,7 @@ export function findSplitError(split: PaymentSplit, hasParty: boolean): 'overpai
 
 /** Returns the round sums that a customer is likely to hand over for `duePaise`. */
 export function listTenderSuggestions(duePaise: number): number[] {
-  const roundedAmounts = NOTE_VALUES_PAISE.map((notePaise) => Math.ceil(duePaise / notePaise) * notePaise);
+  const roundedAmounts = TENDER_STEPS_PAISE.map((stepPaise) => Math.ceil(duePaise / stepPaise) * stepPaise);
   return uniq(roundedAmounts)
     .filter((paise) => paise > duePaise)
     .slice(0, MAX_TENDER_SUGGESTIONS);

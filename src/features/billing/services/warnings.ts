@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { sumAmounts, type Bill, type LineInput, type Payment } from '../../../domain';
+import { CASH_LIMIT_PAISE } from '../../vouchers/services/paymentFields';
 
 export type SaleWarning = 'missingHsn' | 'missingBuyerDetails' | 'eWayBill';
 
@@ -8,8 +9,6 @@ export type SaleWarning = 'missingHsn' | 'missingBuyerDetails' | 'eWayBill';
 const BUYER_DETAILS_THRESHOLD_PAISE = 5_000_000;
 /** ₹50,000 including tax. */
 const E_WAY_BILL_THRESHOLD_PAISE = 5_000_000;
-/** ₹2,00,000. */
-const CASH_LIMIT_PAISE = 20_000_000;
 
 /** A SAC, the code of a service, starts with 99. A line with no code is goods when it has stock. */
 function isGoodsLine(line: LineInput): boolean {
