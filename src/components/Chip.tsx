@@ -20,12 +20,14 @@ export interface ChoiceProps<Value> {
 interface ChipProps {
   label: string;
   isSelected?: boolean;
+  /** Less padding, and a share of the row's free width. */
+  isCompact?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected = false, icon, role = 'button', onPress }: ChipProps) {
+export function Chip({ label, isSelected = false, isCompact, icon, role = 'button', onPress }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'primaryText' : 'text';
   return (
@@ -34,7 +36,7 @@ export function Chip({ label, isSelected = false, icon, role = 'button', onPress
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={4}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}
     >
       <Text variant="labelStrong" color={color}>
         {label}
@@ -89,6 +91,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compact: { flexGrow: 1, paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },

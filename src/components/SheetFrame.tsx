@@ -1,13 +1,13 @@
 import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../i18n';
 import { createStylesHook, radius, sizes, spacing } from '../theme';
 
-/** True inside a sheet, where text inputs must report their focus to it. */
-export const IsInSheetContext = createContext(false);
+/** The state of the enclosing sheet, or null outside one. */
+export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -36,6 +36,7 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  const [state, setState] = useState<'opening' | 'open'>('opening');
   const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -57,6 +58,7 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
       ref={modalRef}
       // The modal also reports a dismissal after it unmounts, when another sheet may be open.
       onDismiss={() => isMountedRef.current && onClose()}
+      onChange={() => setState('open')}
       stackBehavior="push"
       accessible={false}
       enableDynamicSizing={!isTall}
@@ -68,7 +70,7 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      <IsInSheetContext value>{children}</IsInSheetContext>
+      <SheetStateContext value={state}>{children}</SheetStateContext>
     </BottomSheetModal>
   );
 }

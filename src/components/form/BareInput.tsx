@@ -1,20 +1,54 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, type ComponentType, type Ref } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState, type ComponentType, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStylesHook, fonts, sizes, useTheme } from '../../theme';
-import { IsInSheetContext } from '../SheetFrame';
+import { SheetStateContext } from '../SheetFrame';
 import { MAX_FONT_SCALE } from '../Text';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+const SheetAwareInput = BottomSheetTextInput as ComponentType<BareInputProps>;
+
+function SheetInput({ ref, value, onChangeText, autoFocus, ...props }: BareInputProps) {
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+
+  // A sheet renders in a portal, which delivers a new `value` one commit late. Without a local copy,
+  // React would restore the old text in between and drop fast keystrokes.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  // Focusing while the sheet is still off screen would scroll its container.
+  const isSheetOpen = use(SheetStateContext) === 'open';
+  useEffect(() => {
+    if (autoFocus && isSheetOpen) inputRef.current?.focus();
+  }, [autoFocus, isSheetOpen]);
+
+  return (
+    <SheetAwareInput
+      ref={inputRef}
+      value={text}
+      onChangeText={(typedText) => {
+        setText(typedText);
+        onChangeText?.(typedText);
+      }}
+      {...props}
+    />
+  );
+}
+
 /** A themed text input with no label or border. It works both on a screen and in a sheet. */
 export function BareInput({ style, ...props }: BareInputProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const Input = (use(IsInSheetContext) ? BottomSheetTextInput : TextInput) as ComponentType<BareInputProps>;
+  const Input = use(SheetStateContext) ? SheetInput : TextInput;
   return (
     <Input
       placeholderTextColor={colors.textSecondary}

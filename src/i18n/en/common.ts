@@ -69,6 +69,7 @@ export const common = {
     offline_one: 'Offline – {{count}} change pending',
     offline_other: 'Offline – {{count}} changes pending',
     history: 'Restoring your books, {{done}} of {{total}}. Balances are incomplete.',
+    historyStarting: 'Restoring your books. Balances are incomplete.',
     stale: 'Some changes have waited over a day. Connect to the internet and do not uninstall the app.',
     refused: 'Not synced: {{reason}}',
     restoring: 'Getting your items and parties…',

@@ -71,6 +71,7 @@ export const common: typeof english = {
     offline_one: 'ऑफ़लाइन – {{count}} बदलाव बाकी',
     offline_other: 'ऑफ़लाइन – {{count}} बदलाव बाकी',
     history: 'आपका हिसाब आ रहा है, {{total}} में से {{done}}। बैलेंस अभी अधूरे हैं।',
+    historyStarting: 'आपका हिसाब आ रहा है। बैलेंस अभी अधूरे हैं।',
     stale: 'कुछ बदलाव एक दिन से ज़्यादा से रुके हैं। इंटरनेट से जुड़ें और ऐप न हटाएँ।',
     refused: 'सिंक नहीं हुआ: {{reason}}',
     restoring: 'आपका सामान और पार्टियाँ आ रही हैं…',

@@ -14,7 +14,7 @@ export function formatItemQty(item: Item, qtyMilli: number): string {
   return `${formatQty(qtyMilli)} ${item.unitLabel}`;
 }
 
-export function formatItemRate(item: Item, ratePaise: number): string {
+export function formatItemRate(item: Pick<Item, 'unit' | 'unitLabel'>, ratePaise: number): string {
   return item.unit === 'pcs' ? formatRupees(ratePaise) : `${formatRupees(ratePaise)} / ${item.unitLabel}`;
 }
 
