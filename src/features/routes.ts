@@ -61,5 +61,9 @@ export const routes = {
   businessProfile: '/settings/business',
   printers: '/settings/printers',
   staff: '/settings/staff',
+  inviteStaff: '/settings/invite',
+  /** The vouchers of removed or demoted members that wait for the owner's decision. */
+  heldVouchers: '/settings/review',
   syncStatus: '/settings/sync',
+  deleteAccount: '/settings/delete-account',
 } as const;

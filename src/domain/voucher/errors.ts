@@ -14,6 +14,7 @@ export type VoucherErrorCode =
   | 'booksLocked'
   | 'roleNotAllowed'
   | 'notMember'
+  | 'discardedByOwner'
   | 'originalMissing'
   | 'originalCancelled'
   | 'hasNotes'

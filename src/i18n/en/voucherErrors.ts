@@ -19,6 +19,7 @@ export const voucherErrors = {
   alreadyConverted: 'This estimate is already an invoice.',
   returnExceedsOriginal: 'The return is more than what is left on the bill.',
   awaitingOwner: 'Your role changed, so the owner will review this entry.',
+  discardedByOwner: 'The owner reviewed this entry and discarded it.',
   notImage: 'Only photos can be attached.',
   fileTooLarge: 'A photo can be at most 5 MB.',
   tooManyAttachments: 'An entry can have at most 5 photos.',

@@ -21,6 +21,7 @@ export const voucherErrors: typeof english = {
   alreadyConverted: 'इस एस्टिमेट का बिल बन चुका है।',
   returnExceedsOriginal: 'वापसी बिल में बचे सामान से ज़्यादा है।',
   awaitingOwner: 'आपकी भूमिका बदल गई है, इसलिए यह एंट्री मालिक देखेंगे।',
+  discardedByOwner: 'मालिक ने यह एंट्री देखकर हटा दी है।',
   notImage: 'सिर्फ़ फ़ोटो जोड़ी जा सकती है।',
   fileTooLarge: 'फ़ोटो ज़्यादा से ज़्यादा 5 MB की हो सकती है।',
   tooManyAttachments: 'एक एंट्री में ज़्यादा से ज़्यादा 5 फ़ोटो लग सकती हैं।',

@@ -9,6 +9,7 @@ import { useServices } from '../../../services';
 import { LogoField } from '../../documents/components/LogoField';
 import { useSaveLogo, type Logo } from '../../documents/services/attachments/logo';
 import { useSession, useSessionState } from '../../session';
+import { DeleteAccountButton } from '../../settings/components/DeleteAccountButton';
 import { SheetHost } from '../../shell/SheetHost';
 import { ContactFields, NumberingFields } from '../components/detailFields';
 import { IdentityFields } from '../components/IdentityFields';
@@ -84,6 +85,7 @@ export function BusinessSetupScreen() {
             <ContactFields control={form.control} />
           </Disclosure>
           <Notice tone="neutral" icon="people-outline" message={t('business.staffHint')} />
+          <DeleteAccountButton />
         </ScrollBody>
       </Screen>
     </SheetHost>

@@ -6,6 +6,7 @@ import { useTranslation } from '../../../i18n';
 import { spacing, useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { useMember, usePermission, useQuery, useToday } from '../../session';
+import { HeldVouchersNotice } from '../../settings/components/HeldVouchersNotice';
 import { DashboardHeader } from '../components/DashboardHeader';
 import { FirstSteps } from '../components/FirstSteps';
 import { RevenueChart } from '../components/RevenueChart';
@@ -38,6 +39,7 @@ export function DashboardScreen() {
       }
     >
       <ScrollBody isFullWidth contentStyle={styles.body}>
+        <HeldVouchersNotice />
         <Shortcuts />
         {figures.hasTrade ? (
           <Grid columnCount={isWide ? 2 : 1}>

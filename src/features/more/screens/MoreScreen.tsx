@@ -1,7 +1,6 @@
 import { router, type Href } from 'expo-router';
 
 import {
-  Badge,
   Grid,
   Header,
   IconTile,
@@ -17,7 +16,8 @@ import { hasPermission, type Permission } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass, type Tone } from '../../../theme';
 import { routes } from '../../routes';
-import { useBooksState, useBusiness, useMember } from '../../session';
+import { useBusiness, useMember } from '../../session';
+import { SettingsBadge } from '../../settings/components/SettingsBadge';
 
 interface Link {
   icon: IconName;
@@ -84,7 +84,6 @@ export function MoreScreen() {
   const { isWide } = useWindowClass();
   const { role } = useMember();
   const business = useBusiness();
-  const rejectedCount = useBooksState((state) => state.rejectedChanges.length);
   const isPermitted = ({ permission }: Link) => permission === null || hasPermission(role, permission);
   const entryLinks = ENTRY_LINKS.filter(isPermitted);
 
@@ -106,11 +105,7 @@ export function MoreScreen() {
               title={t(`dashboard.shortcuts.${name}`)}
               subtitle={t(`dashboard.hints.${name}`)}
               leading={<IconTile name={icon} tone={tone} />}
-              trailing={
-                name === 'settings' && rejectedCount > 0 ? (
-                  <Badge tone="danger" label={t('dashboard.notSynced', { count: rejectedCount })} />
-                ) : undefined
-              }
+              trailing={name === 'settings' ? <SettingsBadge /> : undefined}
               onPress={() => router.push(href)}
             />
           ))}

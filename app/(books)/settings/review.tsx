@@ -1,0 +1,1 @@
+export { HeldVouchersScreen as default } from '../../../src/features/settings/screens/HeldVouchersScreen';

@@ -1,0 +1,1 @@
+export { SyncStatusScreen as default } from '../../../src/features/settings/screens/SyncStatusScreen';

@@ -1,0 +1,74 @@
+import { Button, confirmAction, DetailRow, Sheet } from '../../../components';
+import type { Invitation } from '../../../domain';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services';
+import { useBooks, useBusiness } from '../../session';
+import { formatTimestamp } from '../services/timeText';
+import { useServerCall } from '../services/useServerCall';
+import { RoleSummary } from './RoleSummary';
+import { ServerNotice } from './ServerNotice';
+
+interface InvitationSheetProps {
+  invitation: Invitation;
+  onChanged: () => void;
+  onClose: () => void;
+}
+
+export function InvitationSheet({ invitation, onChanged, onClose }: InvitationSheetProps) {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const today = useBooks().getToday();
+  const businessId = useBusiness().id;
+  const { callServer, canCall, errorMessage } = useServerCall();
+  const { email, displayName, role, invitedAt } = invitation;
+
+  function reportSuccess(message: string) {
+    feedback.showToast(message);
+    onChanged();
+    onClose();
+  }
+
+  async function resendInvitation() {
+    if (await callServer('inviteStaff', { businessId, email, displayName, role })) {
+      reportSuccess(t('settings.invitations.sent', { email }));
+    }
+  }
+
+  async function withdrawInvitation() {
+    const isConfirmed = await confirmAction({
+      title: t('settings.invitations.withdrawTitle'),
+      message: t('settings.invitations.withdrawMessage', { email }),
+      confirmLabel: t('settings.invitations.withdrawConfirm'),
+      isDestructive: true,
+    });
+    if (
+      isConfirmed &&
+      (await callServer('updateMember', { businessId, action: 'withdrawInvitation', email }))
+    ) {
+      reportSuccess(t('settings.invitations.withdrawn'));
+    }
+  }
+
+  return (
+    <Sheet title={displayName} onClose={onClose}>
+      <DetailRow label={t('settings.invitations.email')}>{email}</DetailRow>
+      <DetailRow label={t('settings.invitations.invitedOn')}>{formatTimestamp(invitedAt, today)}</DetailRow>
+      <RoleSummary role={role} />
+      <ServerNotice errorMessage={errorMessage} />
+      <Button
+        variant="secondary"
+        icon="mail-outline"
+        label={t('settings.invitations.resend')}
+        isDisabled={!canCall}
+        onPress={resendInvitation}
+      />
+      <Button
+        variant="danger"
+        icon="close-circle-outline"
+        label={t('settings.invitations.withdraw')}
+        isDisabled={!canCall}
+        onPress={withdrawInvitation}
+      />
+    </Sheet>
+  );
+}

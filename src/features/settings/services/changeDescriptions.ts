@@ -1,0 +1,75 @@
+import type { IconName } from '../../../components';
+import {
+  getDisplayNumber,
+  type CollectionRecord,
+  type RecordCollection,
+  type Voucher,
+} from '../../../domain';
+import { i18n } from '../../../i18n';
+import type { Change } from '../../../sync/types';
+import type { Tone } from '../../../theme';
+import { getTypeLabel, joinDetails, VOUCHER_APPEARANCES } from '../../vouchers/services/voucherAppearance';
+
+export interface ChangeDescription {
+  title: string;
+  detail: string;
+  icon: { name: IconName; tone?: Tone };
+}
+
+const RECORD_ICONS: Record<RecordCollection, IconName> = {
+  items: 'cube-outline',
+  itemCosts: 'pricetag-outline',
+  parties: 'person-outline',
+  accounts: 'wallet-outline',
+  estimates: 'document-text-outline',
+};
+
+/** An item and its cost are one thing to the user, so a cost counts only in a change without other records. */
+export function getMainRecords(records: CollectionRecord[]): CollectionRecord[] {
+  const namedRecords = records.filter(({ collection }) => collection !== 'itemCosts');
+  return namedRecords.length > 0 ? namedRecords : records;
+}
+
+function getRecordName({ collection, record }: CollectionRecord): string {
+  if (collection === 'itemCosts') return '';
+  return collection === 'estimates' ? record.number : record.name;
+}
+
+export function describeVoucher(voucher: Voucher): ChangeDescription {
+  const isWalkInSale = voucher.type === 'sale' && voucher.party === null;
+  return {
+    title: joinDetails(getTypeLabel(voucher), isWalkInSale ? i18n.t('common.walkIn') : voucher.party?.name),
+    detail: getDisplayNumber(voucher),
+    icon: VOUCHER_APPEARANCES[voucher.type],
+  };
+}
+
+function describeRecords(records: CollectionRecord[]): ChangeDescription {
+  const [first, ...others] = getMainRecords(records);
+  // The server accepted the records, and refused only their opening vouchers.
+  if (!first)
+    return { title: i18n.t('common.voucherTypes.opening'), detail: '', icon: VOUCHER_APPEARANCES.opening };
+
+  const kind = i18n.t(`settings.changes.kinds.${first.collection}`);
+  const name = joinDetails(kind, getRecordName(first));
+  return {
+    title: others.length > 0 ? i18n.t('settings.changes.andMore', { name, count: others.length }) : name,
+    detail: '',
+    icon: { name: RECORD_ICONS[first.collection] },
+  };
+}
+
+export function describeChange(change: Change): ChangeDescription {
+  switch (change.kind) {
+    case 'voucher':
+      return describeVoucher(change.voucher);
+    case 'records':
+      return describeRecords(change.records);
+    case 'profile':
+      return { title: i18n.t('settings.profile.title'), detail: '', icon: { name: 'storefront-outline' } };
+    case 'attachment': {
+      const kind = change.upload.voucherId === null ? 'logo' : 'proof';
+      return { title: i18n.t(`settings.changes.kinds.${kind}`), detail: '', icon: { name: 'image-outline' } };
+    }
+  }
+}
