@@ -120,6 +120,42 @@ describe('updateMember', () => {
     expect((await readMember(shop.owner)).displayName).toBe('Main counter');
   });
 
+  it('lets a member rename themselves', async () => {
+    const staff = await shop.addMember('staff');
+
+    await shop.call(
+      'updateMember',
+      { action: 'rename', userId: staff.userId, displayName: 'Counter 2' },
+      staff,
+    );
+
+    expect((await readMember(staff)).displayName).toBe('Counter 2');
+  });
+
+  it('refuses a member who changes their own role', async () => {
+    const staff = await shop.addMember('staff');
+
+    const call = shop.call(
+      'updateMember',
+      { action: 'changeRole', userId: staff.userId, role: 'accountant' },
+      staff,
+    );
+
+    expect(await getOutcome(call)).toBe('permission-denied');
+  });
+
+  it('refuses a member who withdraws an invitation', async () => {
+    const staff = await shop.addMember('staff');
+
+    const call = shop.call(
+      'updateMember',
+      { action: 'withdrawInvitation', email: createUniqueEmail() },
+      staff,
+    );
+
+    expect(await getOutcome(call)).toBe('permission-denied');
+  });
+
   it('marks a removed member and deletes their membership', async () => {
     const staff = await shop.addMember('staff');
 

@@ -29,6 +29,7 @@ const BUSINESS_READS = [
   ['attachments/saleProof/chunks/0', [], []],
   ['counters/vouchers', [], []],
   ['revocations/removed', [], []],
+  ['discardedVouchers/sale', [], []],
   ['unknown/document', [], []],
 ];
 

@@ -117,6 +117,7 @@ describe.each([
   '{business}/vouchers',
   '{business}/staffVouchers',
   '{business}/rejectedVouchers',
+  '{business}/discardedVouchers',
   '{business}/attachments',
   '{business}/attachments/proof/chunks',
 ])('server-written collection %s', (template) => {

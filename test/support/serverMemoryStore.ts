@@ -20,6 +20,7 @@ export function createMemoryVoucherStore(business: Business) {
     vouchers: new Map(),
     staffVouchers: new Map(),
     rejectedVouchers: new Map(),
+    discardedVouchers: new Map(),
     parties: new Map(),
     items: new Map(),
     accounts: new Map(),

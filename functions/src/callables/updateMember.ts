@@ -57,13 +57,16 @@ function applyChange(businessId: string, userId: string, change: MemberChange): 
 export const updateMember = defineCallable<'updateMember'>({}, async (request) => {
   const callerId = requireUserId(request);
   const { businessId, action } = parseRequest(request, { businessId: isId, action: isAction });
-  await requireMember(businessId, callerId, 'manage');
 
   if (action === 'withdrawInvitation') {
+    await requireMember(businessId, callerId, 'manage');
     await getInvitationReference(businessId, parseEmail(request)).delete();
-  } else {
-    const { userId } = parseRequest(request, { userId: isId });
-    await applyChange(businessId, userId, parseChange(request, action));
+    return {};
   }
+
+  const { userId } = parseRequest(request, { userId: isId });
+  const isOwnRename = action === 'rename' && userId === callerId;
+  await requireMember(businessId, callerId, isOwnRename ? undefined : 'manage');
+  await applyChange(businessId, userId, parseChange(request, action));
   return {};
 });

@@ -209,6 +209,23 @@ describe('a held voucher', () => {
     expect([ledger.documents.rejectedVouchers.size, ledger.documents.vouchers.size]).toEqual([0, 0]);
   });
 
+  it('is not held again when its creator resends it after a discard', async () => {
+    const { ledger, sale, resolve } = await holdSale();
+    await resolve('discard');
+
+    expect(await ledger.push([sale])).toEqual(['discardedByOwner']);
+    expect(ledger.documents.rejectedVouchers.size).toBe(0);
+  });
+
+  it('is not posted when its reinstated creator resends it after a discard', async () => {
+    const { ledger, sale, resolve } = await holdSale();
+    await resolve('discard');
+    ledger.documents.members.get('staff').removedAt = null;
+
+    expect(await ledger.push([sale])).toEqual(['discardedByOwner']);
+    expect(ledger.documents.vouchers.size).toBe(0);
+  });
+
   it('stays held when its estimate has been converted since', async () => {
     const { ledger, resolve } = await holdSale({ convertedFromEstimateId: 'estimate' });
     await ledger.push([buildSale({ convertedFromEstimateId: 'estimate' })]);

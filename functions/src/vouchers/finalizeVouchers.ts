@@ -22,10 +22,11 @@ async function finalizeInTransaction(
   if (!business) return vouchers.map(({ id }) => createRefusal(id, 'notMember'));
 
   const ids = vouchers.map(({ id }) => id).filter(isId);
-  const [revocations, postedVouchers, heldVouchers] = await Promise.all([
+  const [revocations, postedVouchers, heldVouchers, discardedVouchers] = await Promise.all([
     transaction.getAll('revocations', [userId]),
     transaction.getAll('vouchers', ids),
     transaction.getAll('rejectedVouchers', ids),
+    transaction.getAll('discardedVouchers', ids),
   ]);
   const sender = { userId, member, revocation: revocations.get(userId) };
   const admissions = vouchers.map((voucher) => ({ id: voucher.id, ...admitVoucher(voucher, sender, now) }));
@@ -39,6 +40,7 @@ async function finalizeInTransaction(
     if (storedVoucher && storedVoucher.createdBy !== userId) return createRefusal(id, 'malformed');
     // A resend gets its number whatever has happened to the sender's role since.
     if (storedVoucher && isPosted(storedVoucher)) return createPostedResult(storedVoucher);
+    if (discardedVouchers.has(id)) return createRefusal(id, 'discardedByOwner');
     if (admission.action === 'refuse') return createRefusal(id, admission.code);
 
     const { voucher } = admission;

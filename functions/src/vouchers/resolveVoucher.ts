@@ -28,6 +28,7 @@ export function resolveVoucher(
     if (isPosted(voucher)) return createPostedResult(voucher);
     if (action === 'discard') {
       transaction.delete('rejectedVouchers', voucherId);
+      transaction.set('discardedVouchers', voucherId, { discardedAt: now });
       return null;
     }
 

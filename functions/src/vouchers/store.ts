@@ -10,6 +10,11 @@ export interface Revocation {
   revokedAt: number;
 }
 
+/** Records that the owner discarded a held voucher, so that a resend is refused. Its id is the voucher's. */
+export interface DiscardedVoucher {
+  discardedAt: number;
+}
+
 /** Document types by the name of their collection under a business. */
 export interface BusinessDocuments {
   members: Member;
@@ -18,6 +23,7 @@ export interface BusinessDocuments {
   vouchers: Voucher;
   staffVouchers: Voucher;
   rejectedVouchers: RejectedVoucher;
+  discardedVouchers: DiscardedVoucher;
   parties: Party;
   items: Item;
   accounts: Account;
