@@ -5,7 +5,7 @@ import { openSimulatedShop } from '../../../test/simulation/shop';
 import { buildItem, buildPendingVoucher, buildSale } from '../../../test/support/builders';
 import { saveStockedItem, sellItem } from '../../../test/sync/actions';
 import { getAccountBalance, getItem, getItemTotals } from '../../database';
-import { OVERLAP_MS } from './pullDocuments';
+import { DOCUMENTS_PER_PAGE, OVERLAP_MS } from './pullDocuments';
 
 const MINUTE_MS = 60_000;
 
@@ -61,7 +61,7 @@ test('an interrupted first sync resumes after the pages that it stored', async (
   await advanceTime(MINUTE_MS);
 
   expect(getItemTotals(device.getBooks().database).itemCount).toBe(1100);
-  expect(device.hardware.link.pulledDocumentCount).toBeLessThanOrEqual(1100 + 500);
+  expect(device.hardware.link.pulledDocumentCount).toBeLessThanOrEqual(1100 + DOCUMENTS_PER_PAGE);
 });
 
 test('an import is read twice at most, however often the app starts', async () => {

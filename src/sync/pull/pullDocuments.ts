@@ -11,8 +11,8 @@ import { readProgress, writeProgress, type CollectionProgress } from './progress
 
 /** A write commits within this time of its server timestamp. */
 export const OVERLAP_MS = 10 * 60_000;
-export const DOCUMENTS_PER_PAGE = 500;
-const DOCUMENTS_PER_TRANSACTION = 100;
+export const DOCUMENTS_PER_PAGE = 200;
+const DOCUMENTS_PER_TRANSACTION = 50;
 
 function readCollectionProgress(database: Database, collection: PulledCollection): CollectionProgress {
   return readProgress(database, collection) ?? { cursor: null, overlapStartMicros: null };

@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+
 import { hasPermission, type Business, type CollectionRecord } from '../../domain';
 import type { BooksContext } from '../context';
 import { setMetadata } from '../outbox/changes';
@@ -9,6 +11,8 @@ import { sendIsolatingFailures } from './isolateFailures';
 // An edit must still beat the version that it replaces, which a device with a slightly faster clock
 // may have written. The rules accept up to 5 minutes.
 const MAX_CLOCK_LEAD_MS = 60_000;
+// The rules are evaluated for each document, and the SDK processes a batch without yielding.
+const RECORDS_PER_WRITE = 100;
 
 export interface EditResult<Version> {
   /** The version that the server holds: the edit, a newer one, or null when it is unknown. */
@@ -44,7 +48,7 @@ async function readIfPermitted<Value>(read: () => Promise<Value>): Promise<Value
   }
 }
 
-export function sendRecords(context: BooksContext, edits: CollectionRecord[]): Promise<RecordResult[]> {
+export async function sendRecords(context: BooksContext, edits: CollectionRecord[]): Promise<RecordResult[]> {
   const { transport } = context;
 
   async function writeBatch(batch: CollectionRecord[]): Promise<RecordResult[]> {
@@ -56,13 +60,19 @@ export function sendRecords(context: BooksContext, edits: CollectionRecord[]): P
     return results;
   }
 
-  return sendIsolatingFailures(context, edits, writeBatch, async (edit, error) => {
+  async function resolveFailure(edit: CollectionRecord, error: TransportError): Promise<RecordResult> {
     const { collection, record } = edit;
     const data = await readIfPermitted(() => transport.getRecord(collection, record.id));
     const serverVersion = parseRecord(collection, data);
     const refusal = findRefusal(context, error, record.updatedAt, serverVersion?.record.updatedAt);
     return { edit, serverVersion, refusal };
-  });
+  }
+
+  const recordResults: RecordResult[] = [];
+  for (const batch of chunk(edits, RECORDS_PER_WRITE)) {
+    recordResults.push(...(await sendIsolatingFailures(context, batch, writeBatch, resolveFailure)));
+  }
+  return recordResults;
 }
 
 export async function sendProfile(
