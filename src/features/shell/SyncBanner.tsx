@@ -34,7 +34,7 @@ function useBannerLines(): BannerLine[] {
   if (historyProgress) {
     const counts = { done: historyProgress.loadedCount, total: historyProgress.totalCount };
     lines.push({
-      message: t('common.sync.history', counts),
+      message: counts.total > 0 ? t('common.sync.history', counts) : t('common.sync.historyStarting'),
       icon: 'cloud-download-outline',
       tone: 'primary',
     });
