@@ -21,6 +21,16 @@ export function bindParameter(name: string): SQL {
   return sql`${sql.placeholder(name)}`;
 }
 
+// SQLite compiles a statement again on every run when its limit is a bare parameter, which is how Drizzle
+// writes any limit. Drizzle also accepts an SQL expression there, although its types do not say so.
+const toLimit = (expression: SQL) => expression as SQLWrapper as Placeholder;
+
+/** The limit of a prepared statement that returns one row. */
+export const ONE_ROW = toLimit(sql`1`);
+
+/** The limit of a prepared statement that takes a `limit` parameter. */
+export const LIMIT_PARAMETER = toLimit(sql`+${sql.placeholder('limit')}`);
+
 /** Compares each of `columns` with the parameter that has the column's name. */
 export function matchColumns(...columns: SQLiteColumn[]): SQL | undefined {
   return and(...columns.map((column) => eq(column, sql.placeholder(column.name))));

@@ -7,7 +7,14 @@ import {
   buildReturn,
   buildReversal,
 } from '../../test/support/databaseDrafts';
-import { applyVouchers, getItem, getItemTotals, listItemMoves, listStockLevels } from '.';
+import {
+  applyVouchers,
+  getItem,
+  getItemTotals,
+  listItemMoves,
+  listItemStockLevels,
+  listStockLevels,
+} from '.';
 
 const item = buildItem({ reorderLevelMilli: 5000 });
 let database;
@@ -77,6 +84,14 @@ describe('moves', () => {
       { qtyMilli: 2000, valuePaise: 14_000 },
     ]);
   });
+});
+
+it('listItemStockLevels returns only the given items', () => {
+  saveRecords(database, { items: [buildItem()] });
+  postVouchers(database, buildItemPurchase(item, 2, 70));
+  expect(listItemStockLevels(database, '2026-06-15', [item.id])).toEqual([
+    { itemId: item.id, qtyMilli: 2000, avgCostMicro: 70_000_000, valuePaise: 14_000 },
+  ]);
 });
 
 describe('low stock', () => {

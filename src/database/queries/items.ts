@@ -5,7 +5,15 @@ import type { ItemRow, Page } from '../rows';
 import { itemCosts, items, voucherLines } from '../schema';
 import { itemSearch } from '../schema/search';
 import { createPrefixQuery, ITEM_DOCID_STRIDE, normalizeBarcode, normalizeText } from '../searchTerms';
-import { defineStatement, isFalse, isTrue, matchAny, matchColumns } from '../statements';
+import {
+  defineStatement,
+  isFalse,
+  isTrue,
+  LIMIT_PARAMETER,
+  matchAny,
+  matchColumns,
+  ONE_ROW,
+} from '../statements';
 import type { Database } from '../types';
 
 export type ItemFilter = 'all' | 'low' | 'outOfStock' | 'archived';
@@ -30,8 +38,6 @@ const SORTS = {
   value: [desc(items.valuePaise), items.nameKey],
   oftenSold: [desc(items.saleCount), items.nameKey],
 } satisfies Record<ItemSort, unknown>;
-
-const limitParameter = sql.placeholder('limit');
 
 function selectItems(database: Database) {
   return database
@@ -68,7 +74,7 @@ const defineKeyLookup = (column: typeof items.nameKey | typeof items.skuKey | ty
     selectItems(database)
       .where(and(eq(column, sql.placeholder('key')), ne(items.id, sql.placeholder('exceptId'))))
       .orderBy(items.isArchived, items.id)
-      .limit(1),
+      .limit(ONE_ROW),
   );
 
 const KEY_LOOKUPS = {
@@ -81,17 +87,17 @@ const selectOftenSold = defineStatement((database) =>
   selectItems(database)
     .where(FILTERS.all)
     .orderBy(...SORTS.oftenSold)
-    .limit(limitParameter),
+    .limit(LIMIT_PARAMETER),
 );
 
 const selectByCode = defineStatement((database) =>
   selectItems(database)
     .where(and(FILTERS.all, or(matchColumns(items.barcodeKey), matchColumns(items.skuKey))))
-    .limit(limitParameter),
+    .limit(LIMIT_PARAMETER),
 );
 
 const selectByTerms = defineStatement((database) => {
-  const keys = selectMatchingKeys(database, sql.placeholder('prefixQuery')).limit(limitParameter);
+  const keys = selectMatchingKeys(database, sql.placeholder('prefixQuery')).limit(LIMIT_PARAMETER);
   return selectItems(database)
     .where(and(FILTERS.all, inArray(items.key, keys)))
     .orderBy(...SORTS.oftenSold);
@@ -100,7 +106,7 @@ const selectByTerms = defineStatement((database) => {
 const selectByBarcodePrefix = defineStatement((database) =>
   selectItems(database)
     .where(and(FILTERS.all, matchBarcodePrefix(sql.placeholder('prefix'))))
-    .limit(limitParameter),
+    .limit(LIMIT_PARAMETER),
 );
 
 export function getItem(database: Database, id: string): ItemRow | null {

@@ -4,7 +4,7 @@ import type { CalendarDate, PartyType } from '../../domain';
 import type { Page, PartyRow } from '../rows';
 import { openItems, parties, partyBalances, vouchers } from '../schema';
 import { matchSearchTerms, normalizePhone, normalizeText } from '../searchTerms';
-import { defineStatement, matchColumns } from '../statements';
+import { defineStatement, matchColumns, ONE_ROW } from '../statements';
 import type { Database } from '../types';
 import { isBillItem, isUnsettled } from './dues';
 import { isActiveBill } from './voucherList';
@@ -129,7 +129,7 @@ const defineKeyLookup = (
         ),
       )
       .orderBy(parties.isArchived, parties.id)
-      .limit(1),
+      .limit(ONE_ROW),
   );
 
 const KEY_LOOKUPS = {

@@ -10,7 +10,7 @@ import {
 import type { ItemMoveRow, Page, StockLevelRow } from '../rows';
 import { items, stockMoves } from '../schema';
 import { getEndOfDateKey, MOVE_KEY_PREFIX } from '../sortKeys';
-import { defineStatement, matchAny, matchColumns } from '../statements';
+import { defineStatement, LIMIT_PARAMETER, matchAny, matchColumns } from '../statements';
 import { selectStockLevel } from '../stockLevels';
 import type { Database } from '../types';
 import { attachVoucherSummaries } from './voucherSummaries';
@@ -65,7 +65,7 @@ function selectLevels(database: Database) {
 const selectLevelPage = defineStatement((database) =>
   selectLevels(database)
     .where(gt(items.id, sql.placeholder('afterItemId')))
-    .limit(sql.placeholder('limit')),
+    .limit(LIMIT_PARAMETER),
 );
 
 const selectLevelsByIds = defineStatement((database) =>

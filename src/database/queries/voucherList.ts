@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lt, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, ne, notExists, or, sql, type SQL } from 'drizzle-orm';
 
 import type { CalendarDate, DateRange, PayStatus, VoucherType } from '../../domain';
 import type { Page, VoucherSummary } from '../rows';
@@ -39,6 +39,10 @@ function matchUnsettledBills(database: Database, condition?: SQL): SQL {
 
 function matchStatus(database: Database, status: VoucherStatusFilter): SQL | undefined {
   const billTotal = sql`max(${openItems.debitPaise}, ${openItems.creditPaise})`;
+  const unsettledItem = database
+    .select({ partyId: openItems.partyId })
+    .from(openItems)
+    .where(and(eq(openItems.voucherId, vouchers.id), isUnsettled));
   switch (status) {
     case 'due':
       return matchUnsettledBills(database);
@@ -47,7 +51,7 @@ function matchStatus(database: Database, status: VoucherStatusFilter): SQL | und
     case 'partial':
       return matchUnsettledBills(database, lt(remainingAmount, billTotal));
     case 'paid':
-      return and(isActiveBill, not(matchUnsettledBills(database)));
+      return and(isActiveBill, notExists(unsettledItem));
     case 'cancelled':
       return isTrue(vouchers.isCancelled);
   }

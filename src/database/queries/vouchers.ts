@@ -11,7 +11,7 @@ import {
 import type { VoucherDetail } from '../rows';
 import { seriesCounters, voucherDocuments, vouchers } from '../schema';
 import { getEndOfDateKey } from '../sortKeys';
-import { defineStatement, isFalse, matchColumns } from '../statements';
+import { defineStatement, isFalse, LIMIT_PARAMETER, matchColumns, ONE_ROW } from '../statements';
 import type { Database } from '../types';
 import { listSettlements } from './dues';
 import { getVoucherSummary } from './voucherSummaries';
@@ -37,7 +37,7 @@ const selectPage = defineStatement((database) =>
       and(gt(vouchers.sortKey, sql.placeholder('afterKey')), lt(vouchers.sortKey, sql.placeholder('endKey'))),
     )
     .orderBy(vouchers.sortKey)
-    .limit(sql.placeholder('limit')),
+    .limit(LIMIT_PARAMETER),
 );
 
 const selectOtherConversion = defineStatement((database) =>
@@ -45,7 +45,7 @@ const selectOtherConversion = defineStatement((database) =>
     .select({ id: vouchers.id })
     .from(vouchers)
     .where(and(matchColumns(vouchers.convertedFromEstimateId), ne(vouchers.id, sql.placeholder('id'))))
-    .limit(1),
+    .limit(ONE_ROW),
 );
 
 const selectCounters = defineStatement((database) =>

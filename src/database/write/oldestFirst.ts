@@ -1,7 +1,7 @@
 import { and, desc, ne, sql } from 'drizzle-orm';
 
 import { openItems, partyBalances } from '../schema';
-import { bindParameter, defineStatement, defineUpsert, matchColumns } from '../statements';
+import { bindParameter, defineStatement, defineUpsert, matchColumns, ONE_ROW } from '../statements';
 import type { Database } from '../types';
 import { getPartyChange, type Batch } from './batch';
 import { addBusinessTotal } from './totals';
@@ -18,7 +18,7 @@ const selectOldestUnsettled = defineStatement((database) =>
     .from(openItems)
     .where(and(matchColumns(openItems.partyId), sql`${openItems.remainingPaise} <> 0`))
     .orderBy(openItems.sortKey)
-    .limit(1),
+    .limit(ONE_ROW),
 );
 
 const selectNewestMatched = defineStatement((database) =>
@@ -32,7 +32,7 @@ const selectNewestMatched = defineStatement((database) =>
       ),
     )
     .orderBy(desc(openItems.sortKey))
-    .limit(1),
+    .limit(ONE_ROW),
 );
 
 const updateRemainders = defineStatement((database) =>

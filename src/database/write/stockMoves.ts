@@ -4,7 +4,14 @@ import pick from 'lodash/pick';
 import { applyStockChange } from '../../domain';
 import { stockMoves } from '../schema';
 import { createMoveKey } from '../sortKeys';
-import { bindParameter, defineDelete, defineInsert, defineStatement, matchColumns } from '../statements';
+import {
+  bindParameter,
+  defineDelete,
+  defineInsert,
+  defineStatement,
+  matchColumns,
+  ONE_ROW,
+} from '../statements';
 import type { Database } from '../types';
 import { getItemChange, type Batch, type Direction, type ItemChange, type StoredVoucher } from './batch';
 
@@ -38,7 +45,7 @@ const sumQuantitiesInRange = defineStatement((database) => {
     .from(stockMoves)
     .where(and(isSameItem, lt(stockMoves.sortKey, firstKey)))
     .orderBy(desc(stockMoves.sortKey))
-    .limit(1);
+    .limit(ONE_ROW);
   const sums = database
     .select({
       sortKey: stockMoves.sortKey,
@@ -75,7 +82,7 @@ const selectPreviousAverage = defineStatement((database) =>
     .from(stockMoves)
     .where(and(isSameItem, isCosted, lt(stockMoves.sortKey, firstKey)))
     .orderBy(desc(stockMoves.sortKey))
-    .limit(1),
+    .limit(ONE_ROW),
 );
 
 const updateAverage = defineStatement((database) =>
