@@ -87,6 +87,18 @@ describe('a cash sale', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  it('warns from ₹2,00,000 and still saves', async () => {
+    const shop = await startStockedShop();
+    renderApp(shop, '/bill');
+    await submitSearch('2000*bulb');
+    await pressButton('Cash');
+    await screen.findByText('Cash of ₹2,00,000 or more');
+
+    await pressButton('Save anyway');
+
+    expect(await waitForInvoice()).toBeOnTheScreen();
+  });
+
   it('does not count change as cash', async () => {
     const { books } = await openBillWithItem();
     await pressButton('UPI, card, split');
@@ -433,6 +445,26 @@ describe('an estimate', () => {
 
     await waitForInvoice();
     expect(getRow().status).toBe('converted');
+  });
+
+  it('can be saved as a new bill after the server refuses a second conversion', async () => {
+    const { shop, estimateId } = await startShopWithEstimate();
+    const staff = await startMemberDevice(shop, 'staff');
+    const saveConversion = ({ books }) =>
+      books.saveVoucher(buildSale({ convertedFromEstimateId: estimateId }, books.createVoucherContext()));
+    shop.services.network.setConnected(false);
+    const refusedSale = await saveConversion(shop);
+    await saveConversion(staff);
+    await waitForEmptyOutbox(staff.books);
+    shop.services.network.setConnected(true);
+    await waitFor(() => expect(shop.books.store.getState().rejectedChanges).toHaveLength(1));
+    renderApp(shop, `/bill?copyFromId=${refusedSale.id}`);
+
+    await pressButton('Check payment and save');
+    await pressButton('Save bill');
+
+    await screen.findByRole('heading', { name: /^INV\/\d{4}\/0002$/ });
+    expect(shop.books.store.getState().rejectedChanges).toEqual([]);
   });
 
   it('cannot be edited by staff who did not make it', async () => {

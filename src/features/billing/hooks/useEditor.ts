@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { i18n } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -13,19 +13,19 @@ export function useEditor(kind: CartKind, { partyId, copyFromId }: CartRequest):
   const books = useBooks();
   const { feedback } = useServices();
   const [result, setResult] = useState<{ editor: Editor } | { error: unknown } | null>(null);
-  const reportMissingSource = useEffectEvent(() => feedback.showToast(i18n.t('common.notFound.message')));
 
   useEffect(() => {
     async function loadEditor() {
       const cartStore = await openCartStore(books, kind);
-      if (!(await openRequestedCart(books, cartStore, { partyId, copyFromId }))) reportMissingSource();
+      const isFound = await openRequestedCart(books, cartStore, { partyId, copyFromId });
+      if (!isFound) feedback.showToast(i18n.t('common.notFound.message'));
       return createEditor(cartStore);
     }
     loadEditor().then(
       (editor) => setResult({ editor }),
       (error: unknown) => setResult({ error }),
     );
-  }, [books, kind, partyId, copyFromId]);
+  }, [books, feedback, kind, partyId, copyFromId]);
 
   // The route's error boundary shows a storage failure with Retry.
   if (result && 'error' in result) throw result.error;
