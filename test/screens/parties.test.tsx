@@ -79,7 +79,7 @@ describe('the party list and detail', () => {
 
     await pressChip('Overdue (1)');
 
-    await waitFor(() => expect(screen.queryByText('Green Nursery')).toBeNull());
+    await waitUntil(() => screen.queryByText('Green Nursery') === null);
     expect(screen.getByText('Overdue by 12 days')).toBeOnTheScreen();
   });
 
@@ -106,6 +106,7 @@ describe('the party list and detail', () => {
 
     await pressButton('Send statement');
     await pressButton('Share PDF');
+    await pressText('Other apps');
 
     await waitFor(() => expect(shop.services.pdf.createFile).toHaveBeenCalled());
     expect(shop.services.pdf.createFile.mock.calls[0][0]).toContain('1,000.00');
@@ -140,7 +141,7 @@ describe('accounts', () => {
       await fillField('Opening balance', String(amount));
       await pressButton('Save');
       await waitForBalance(shop.books, 'cash', amount * 100);
-      await waitFor(() => expect(screen.queryByLabelText('Save')).toBeNull());
+      await waitUntil(() => screen.queryByLabelText('Save') === null);
     }
 
     expect(getBalance(shop.books, 'capital')).toBe(-70_000);

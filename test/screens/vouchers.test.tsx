@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { waitUntil } from '../../dev/node/waitUntil';
 import { getVoucher, getVoucherSummary } from '../../src/database';
 import { addDays, addMonths, createMoneyVoucher, createPayment } from '../../src/domain';
 import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
@@ -160,7 +161,8 @@ describe('cancelling', () => {
     await fillField('Reason', 'Wrong rate');
     await pressButton('Yes, cancel it');
 
-    await waitFor(() => expect(app.getPathnameWithParams()).toBe(`/bill?copyFromId=${sale.id}`));
+    await waitFor(() => expect(app.getPathname()).toBe('/bill'));
+    expect(await screen.findByText('Goods')).toBeOnTheScreen();
     expect(getBalance(books, party.id)).toBe(0);
   });
 
@@ -234,7 +236,7 @@ describe('the voucher list', () => {
     await pressButton('Status');
     await pressText('Overdue');
 
-    await waitFor(() => expect(screen.queryByText('Corner Bakery')).toBeNull());
+    await waitUntil(() => screen.queryByText('Corner Bakery') === null);
     expect(screen.getByText('No entry matches these filters.')).toBeOnTheScreen();
   });
 
@@ -245,7 +247,7 @@ describe('the voucher list', () => {
 
     await fillField('Search number, party or note', 'bakery');
 
-    await waitFor(() => expect(screen.queryByText('Walk-in')).toBeNull());
+    await waitUntil(() => screen.queryByText('Walk-in') === null);
     expect(screen.getByText('Corner Bakery')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,5 @@
 export const parties = {
   title: 'Parties',
-  party: 'Party',
   tabs: {
     customer: 'Customers',
     supplier: 'Suppliers',

@@ -2,7 +2,6 @@ import type { parties as english } from '../en/parties';
 
 export const parties: typeof english = {
   title: 'पार्टियाँ',
-  party: 'पार्टी',
   tabs: {
     customer: 'ग्राहक',
     supplier: 'सप्लायर',

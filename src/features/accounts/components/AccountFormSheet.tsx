@@ -108,7 +108,9 @@ export function AccountFormSheet({
               { value: 'credit', label: t('vouchers.accounts.openingCredit') },
             ]}
           />
-          <VoucherDateField control={control} name="openingDate" label={t('vouchers.opening.date')} />
+          {!existing && (
+            <VoucherDateField control={control} name="openingDate" label={t('vouchers.opening.date')} />
+          )}
         </>
       )}
       <FieldError error={errorMessage} />

@@ -5,6 +5,7 @@ import { EmptyState, IconTile, ListRow, PagedList, Text } from '../../../compone
 import { getLedger, type LedgerEntry, type VoucherSummary } from '../../../database';
 import { formatDate, formatRupees, isBill, isBounce, type DateRange } from '../../../domain';
 import { i18n, useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { usePageLimit, useQuery } from '../../session';
 import { useCounterpartyName, VoucherListRow } from '../../vouchers/components/VoucherRow';
 import { getVoucherTitle, joinDetails } from '../../vouchers/services/voucherAppearance';
@@ -24,7 +25,7 @@ function describeVoucher(voucher: VoucherSummary): string {
     return getVoucherTitle(voucher);
   }
   const key = voucher.type === 'receipt' ? 'receivedBy' : 'paidBy';
-  return i18n.t(`vouchers.ledger.${key}`, { method: i18n.t(`common.methods.${method}`) });
+  return i18n.t(`vouchers.ledger.${key}`, { method: i18n.t(`vouchers.ledger.methods.${method}`) });
 }
 
 function LedgerRow({ entry, accountId, normalSide }: LedgerProps & { entry: LedgerEntry }) {
@@ -68,13 +69,14 @@ export function LedgerList({
   const { t } = useTranslation();
   const { limit, loadMore } = usePageLimit(range);
   const { entries, openingPaise } = useQuery(getLedger, ledgerProps.accountId, { range, limit });
+  const { isNarrow } = useWindowClass();
   const isComplete = entries.length < limit;
 
   const openingRow = (
     <ListRow
       title={t('vouchers.ledger.broughtForward')}
       subtitle={formatDate(range.from)}
-      leading={<IconTile name="time-outline" tone="neutral" />}
+      leading={!isNarrow && <IconTile name="time-outline" tone="neutral" />}
       trailing={<Text variant="bodyStrong">{formatBalance(openingPaise)}</Text>}
     />
   );

@@ -20,13 +20,14 @@ import type { Side } from './balances';
 export const openingBalanceRules = {
   openingAmount: amountRule,
   openingSide: mixed<Side>().defined(),
-  openingDate: string().defined(),
+  openingDate: string().nullable().defined(),
 };
 
 export interface OpeningBalanceValues {
   openingAmount: string;
   openingSide: Side;
-  openingDate: CalendarDate;
+  /** Null once an opening balance is posted, because its date is then fixed. */
+  openingDate: CalendarDate | null;
 }
 
 export function toOpeningBalanceValues(
@@ -35,12 +36,12 @@ export function toOpeningBalanceValues(
   today: CalendarDate,
 ): OpeningBalanceValues {
   if (!existing || existing.signedPaise === 0) {
-    return { openingAmount: '', openingSide: defaultSide, openingDate: existing?.date ?? today };
+    return { openingAmount: '', openingSide: defaultSide, openingDate: existing ? null : today };
   }
   return {
     openingAmount: formatDecimal(Math.abs(existing.signedPaise), SCALE.paise),
     openingSide: existing.signedPaise > 0 ? 'debit' : 'credit',
-    openingDate: existing.date,
+    openingDate: null,
   };
 }
 
@@ -53,7 +54,7 @@ interface OpeningBalanceChange {
 
 /** Posted vouchers are never edited, so a changed opening balance posts the difference. */
 export function createOpeningVouchers(
-  books: Pick<Books, 'createVoucherContext'>,
+  books: Books,
   { voucherId, target, existing, values }: OpeningBalanceChange,
 ): VoucherDraft[] {
   const amountPaise = parsePaise(values.openingAmount);
@@ -61,7 +62,10 @@ export function createOpeningVouchers(
   const differencePaise = signedPaise - (existing?.signedPaise ?? 0);
   if (differencePaise === 0) return [];
 
-  const context = books.createVoucherContext({ id: voucherId, date: values.openingDate });
+  const { booksLockedThrough } = books.store.getState().business;
+  const isLocked = existing !== null && booksLockedThrough !== null && existing.date <= booksLockedThrough;
+  const date = values.openingDate ?? (existing && !isLocked ? existing.date : books.getToday());
+  const context = books.createVoucherContext({ id: voucherId, date });
   const note = existing ? i18n.t('vouchers.opening.correction') : '';
   return [{ ...createOpeningBalance(context, target, differencePaise), note }];
 }

@@ -4,11 +4,20 @@ import { Figure, Row } from '../../../components';
 import { getDueTotals } from '../../../database';
 import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { createStylesHook } from '../../../theme';
+import { createStylesHook, useWindowClass } from '../../../theme';
 import { usePermission, useQuery } from '../../session';
 
 function DueTotal({ label, paise }: { label: string; paise: number }) {
-  return <Figure label={label} value={formatRupees(paise)} variant="title" color="onHeader" align="center" />;
+  const { isNarrow } = useWindowClass();
+  return (
+    <Figure
+      label={label}
+      value={formatRupees(paise)}
+      variant={isNarrow ? 'bodyStrong' : 'title'}
+      color="onHeader"
+      align="center"
+    />
+  );
 }
 
 /** Receivables and payables, for the header. Staff see no suppliers, and so no payables. */

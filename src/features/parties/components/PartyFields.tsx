@@ -48,7 +48,7 @@ export function TaxFields({ form: { control, setValue } }: { form: PartyForm }) 
 export function KhataFields({ form: { control } }: { form: PartyForm }) {
   const { t } = useTranslation();
   const canSetOpeningBalance = usePermission('manage');
-  const openingAmount = useWatch({ control, name: 'openingAmount' });
+  const [openingAmount, openingDate] = useWatch({ control, name: ['openingAmount', 'openingDate'] });
   return (
     <>
       {canSetOpeningBalance && (
@@ -72,7 +72,9 @@ export function KhataFields({ form: { control } }: { form: PartyForm }) {
               { value: 'credit', label: t('parties.form.youOwe') },
             ]}
           />
-          <VoucherDateField control={control} name="openingDate" label={t('vouchers.opening.date')} />
+          {openingDate !== null && (
+            <VoucherDateField control={control} name="openingDate" label={t('vouchers.opening.date')} />
+          )}
         </>
       )}
       <TextField

@@ -18,6 +18,7 @@ import {
 import { countParties, listParties, type PartyRow } from '../../../database';
 import { PARTY_TYPES, type CalendarDate, type PartyType } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { usePagedQuery, usePermission, useQuery, useToday } from '../../session';
 import { DueTotals } from '../components/DueTotals';
@@ -28,6 +29,7 @@ const VIEWS = ['highestDue', 'overdue', 'name', 'recent', 'archived'] as const;
 type ListView = (typeof VIEWS)[number];
 
 function PartyListRow({ row, today }: { row: PartyRow; today: CalendarDate }) {
+  const { isNarrow } = useWindowClass();
   const status = getPartyStatus(row, today);
   return (
     <ListRow
@@ -37,7 +39,7 @@ function PartyListRow({ row, today }: { row: PartyRow; today: CalendarDate }) {
           {status.text}
         </Text>
       }
-      leading={<Avatar name={row.party.name} />}
+      leading={!isNarrow && <Avatar name={row.party.name} />}
       trailing={<PartyBalance balancePaise={row.balancePaise} />}
       onPress={() => router.push(routes.party(row.party.id))}
     />

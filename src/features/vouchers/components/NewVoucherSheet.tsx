@@ -30,12 +30,12 @@ export function NewVoucherSheet({ onClose }: { onClose: () => void }) {
   ];
   const ownerActions: SheetAction[] = [
     createAction('purchase', routes.newPurchase()),
-    createAction('payment', routes.newPayment()),
+    // The danger tone would mark this action as destructive.
+    { ...createAction('payment', routes.newPayment()), tone: 'warning' },
     {
       label: t('vouchers.transfer.title'),
       description: t('vouchers.create.transfer'),
       icon: 'business-outline',
-      tone: 'warning',
       onPress: () => router.push(routes.moveMoney),
     },
     createAction('journal', routes.newJournal),

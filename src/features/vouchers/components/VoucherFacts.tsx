@@ -39,7 +39,7 @@ export function VoucherShortcuts({
   hasPrintedCopy: boolean;
 }) {
   const { t } = useTranslation();
-  const { id, party, accountId } = detail.voucher;
+  const { id, type, party, accountId } = detail.voucher;
   const name = useCounterpartyName(detail.summary);
   const accountRoute = accountId === null ? null : routes.account(accountId);
   const ledgerRoute = party ? routes.party(party.id) : accountRoute;
@@ -58,7 +58,7 @@ export function VoucherShortcuts({
       )}
       {hasPrintedCopy && (
         <ListRow
-          title={t('vouchers.detail.viewPaper')}
+          title={t(type === 'sale' ? 'vouchers.detail.viewInvoice' : 'vouchers.detail.viewNote')}
           leading={<IconTile name="document-text-outline" />}
           onPress={() => router.push(routes.invoice(id))}
         />

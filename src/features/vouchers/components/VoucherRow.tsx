@@ -7,6 +7,7 @@ import { getAccount, type VoucherSummary } from '../../../database';
 import type { Database } from '../../../database/types';
 import { formatRupees, isBill } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { getAccountName } from '../../accounts/services/accountNames';
 import { routes } from '../../routes';
 import { useBooks, useQuery } from '../../session';
@@ -29,12 +30,13 @@ interface VoucherListRowProps {
 /** The icon, date, status and link that every row about a voucher has. */
 export function VoucherListRow({ voucher, title, detail, trailing }: VoucherListRowProps) {
   const today = useBooks().getToday();
+  const { isNarrow } = useWindowClass();
   const badge = getStatusBadge(voucher, today);
   return (
     <ListRow
       title={title}
       titleColor={voucher.isCancelled ? 'textSecondary' : undefined}
-      leading={<IconTile {...VOUCHER_APPEARANCES[voucher.type]} />}
+      leading={!isNarrow && <IconTile {...VOUCHER_APPEARANCES[voucher.type]} />}
       subtitle={
         <Row wraps gap="xs">
           <Text variant="caption" color="textSecondary" style={styles.detail}>

@@ -1,6 +1,7 @@
 import type { IconName } from '../../../components';
 import type { VoucherSummary } from '../../../database';
 import {
+  countDaysBetween,
   formatDate,
   isBill,
   isBounce,
@@ -10,6 +11,8 @@ import {
 } from '../../../domain';
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../theme';
+
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 export const VOUCHER_APPEARANCES: Record<VoucherType, { name: IconName; tone: Tone }> = {
   sale: { name: 'receipt-outline', tone: 'primary' },
@@ -49,9 +52,11 @@ export function getVoucherTitle(voucher: VoucherSummary): string {
   return (isBill(voucher) && voucher.number) || getTypeLabel(voucher);
 }
 
-/** "8 Jan", with the year when it differs from today's. */
+/** "8 Jan", with the year when the date is not near `today`. */
 export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  return date.slice(0, 4) === today.slice(0, 4) ? formatDate(date, 'D MMM') : formatDate(date);
+  return Math.abs(countDaysBetween(date, today)) <= MAX_DAYS_WITHOUT_YEAR
+    ? formatDate(date, 'D MMM')
+    : formatDate(date);
 }
 
 /** Joins the parts that are not blank with a middle dot. */
