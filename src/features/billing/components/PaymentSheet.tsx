@@ -94,11 +94,12 @@ function PaymentForm(props: PaymentSheetProps) {
   const showsSplitError = splitError === 'overpaid' || (splitError !== null && isSubmitted);
   return (
     <>
-      <Row wraps>
+      <Row wraps gap="xs">
         {PAYMENT_METHODS.map((method) => (
           <Chip
             key={method}
             role="checkbox"
+            isCompact
             label={t(`common.methods.${method}`)}
             isSelected={hasMethod(method)}
             onPress={() => toggleMethod(method)}

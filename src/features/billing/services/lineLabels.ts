@@ -1,10 +1,10 @@
-import { formatPercent, formatRupees, type LineInput } from '../../../domain';
+import { formatPercent, type LineInput } from '../../../domain';
 import type { TFunction } from '../../../i18n';
+import { formatItemRate } from '../../items/services/itemText';
 
 /** "₹46 / kg", or "₹28" for an item that is counted in pieces. */
-export function formatUnitRate(line: Pick<LineInput, 'ratePaise' | 'unit' | 'unitLabel'>): string {
-  const rate = formatRupees(line.ratePaise);
-  return line.unit === 'pcs' ? rate : `${rate} / ${line.unitLabel}`;
+export function formatUnitRate(line: LineInput): string {
+  return formatItemRate(line, line.ratePaise);
 }
 
 /** "₹110 · 5% off · GST 18%" */
