@@ -1,0 +1,195 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import {
+  createBusiness,
+  createUniqueEmail,
+  inviteMember,
+  signIn,
+  waitForEmptyOutbox,
+} from '../../dev/node/device';
+import { getSignInCode } from '../../dev/mail/inbox';
+import { listVouchers } from '../../src/database';
+import { darkTheme } from '../../src/theme';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  startMemberDevice,
+  startShop,
+  startTestDevice,
+} from '../support/app';
+import { expectToast } from '../support/settings';
+import { saveParty, saveSale } from '../sync/actions';
+
+const pressRadio = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
+
+async function signInThroughScreens(email) {
+  await fillField('E-mail address', email);
+  await pressButton('Send code');
+  await screen.findByText('Enter your code');
+  await fillField('6-digit code', await getSignInCode(email));
+}
+
+const getStoredText = async ({ services: { storage } }) =>
+  JSON.stringify(await storage.multiGet(await storage.getAllKeys()));
+
+describe('preferences', () => {
+  it('changes the language to Hindi', async () => {
+    renderApp(await startShop(), '/settings');
+
+    await pressRadio('हिन्दी');
+
+    expect(await screen.findByText('स्टाफ़ और भूमिकाएँ')).toBeOnTheScreen();
+  });
+
+  it('changes the theme to dark', async () => {
+    renderApp(await startShop(), '/settings');
+
+    await pressRadio('Dark');
+
+    expect(await screen.findByText('Printers')).toHaveStyle({ color: darkTheme.colors.text });
+  });
+});
+
+it('puts the changed display name on the next bill', async () => {
+  const shop = await startShop();
+  renderApp(shop, '/settings');
+
+  await pressButton(shop.email);
+  await fillField('Name', 'Main counter');
+  await pressButton('Save');
+  await screen.findByText('Main counter');
+
+  expect((await saveSale(shop.books)).createdByName).toBe('Main counter');
+});
+
+it('switches to another business and opens its Home', async () => {
+  const [shop, bakery] = await Promise.all([startShop(), startShop({ name: 'Corner Bakery' })]);
+  await inviteMember(bakery, { email: shop.email, role: 'accountant', displayName: 'Accounts' });
+  renderApp(shop, '/settings');
+
+  await pressButton('Switch business');
+  await pressButton('Corner Bakery');
+
+  expect(await screen.findByRole('heading', { name: 'Corner Bakery' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New bill' })).toBeNull();
+});
+
+describe('signing out', () => {
+  it('warns while the outbox is not empty', async () => {
+    const shop = await startShop();
+    shop.services.network.setConnected(false);
+    await saveSale(shop.books);
+    renderApp(shop, '/settings');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^1 change has not reached the server/)).toBeOnTheScreen();
+  });
+
+  it('shows the next user nothing of the previous one', async () => {
+    const [shop, bakeryDevice] = await Promise.all([startShop(), startTestDevice()]);
+    const bakeryEmail = createUniqueEmail();
+    await signIn(bakeryDevice, bakeryEmail);
+    await createBusiness(bakeryDevice, { name: 'Station Bakery' });
+    shop.services.network.setConnected(false);
+    await saveSale(shop.books, { party: await saveParty(shop.books, { name: 'Lakeview Caterers' }) });
+    renderApp(shop, '/settings');
+    await pressButton('Sign out');
+    await pressButton('Sign out anyway');
+    await screen.findByLabelText('E-mail address');
+    shop.services.network.setConnected(true);
+
+    await signInThroughScreens(bakeryEmail);
+
+    await screen.findByRole('heading', { name: 'Station Bakery' });
+    expect(screen.getByLabelText('To collect ₹0')).toBeOnTheScreen();
+    act(() => router.push('/parties'));
+    await screen.findByRole('heading', { name: 'Parties' });
+    act(() => router.push('/settings/sync'));
+    expect(await screen.findByLabelText('Changes pending 0')).toBeOnTheScreen();
+    expect(screen.queryByText(/Lakeview|Sample Stores/, { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe('account deletion', () => {
+  it('refuses an owner who types another name', async () => {
+    renderApp(await startShop(), '/settings/delete-account');
+
+    await fillField('Type “Sample Stores” to confirm', 'Sample');
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText('Type the name exactly as shown.')).toBeOnTheScreen();
+  });
+
+  it('offers the export first', async () => {
+    const shop = await startShop();
+    renderApp(shop, '/settings/delete-account');
+
+    await pressButton('Export all data');
+
+    await waitFor(() =>
+      expect(shop.services.sharing.shareFile).toHaveBeenCalledWith(
+        expect.objectContaining({ mimeType: 'application/json' }),
+      ),
+    );
+  });
+
+  it("deletes an owner's business on the server and on the device", async () => {
+    const shop = await startShop();
+    const businessId = shop.books.store.getState().business.id;
+    await saveSale(shop.books);
+    await waitForEmptyOutbox(shop.books);
+    renderApp(shop, '/settings/delete-account');
+
+    await fillField('Type “Sample Stores” to confirm', 'sample stores ');
+    await pressButton('Delete my account');
+
+    await expectToast(shop, 'Your account was deleted');
+    expect(await getStoredText(shop)).not.toContain(businessId);
+    await signInThroughScreens(shop.email);
+    expect(await screen.findByRole('button', { name: 'Create business' })).toBeOnTheScreen();
+  });
+
+  it("leaves a staff member's bills with the business", async () => {
+    const shop = await startShop();
+    const counter = await startMemberDevice(shop, 'staff');
+    await saveSale(counter.books);
+    renderApp(counter, '/settings/delete-account');
+
+    await pressButton('Delete my account');
+    await pressButton('Delete for good');
+
+    await expectToast(counter, 'Your account was deleted');
+    await shop.books.syncNow();
+    expect(listVouchers(shop.books.database, { limit: 10 })).toMatchObject([{ totalPaise: 100_000 }]);
+  });
+
+  it('is available in Business Setup', async () => {
+    const device = await startTestDevice();
+    await signIn(device, createUniqueEmail());
+    renderApp(device);
+
+    await pressButton('Delete my account');
+    await pressButton('Delete for good');
+
+    await expectToast(device, 'Your account was deleted');
+    expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  });
+});
+
+describe.each(['staff', 'accountant'])('the %s role', (role) => {
+  it("has no link to the owner's settings and cannot open them by deep link", async () => {
+    renderApp(await startMemberDevice(await startShop(), role), '/settings');
+    await screen.findByText('Sync status');
+    expect(screen.queryByText(/Business profile|Staff and roles|Export all data/)).toBeNull();
+
+    for (const path of ['/settings/business', '/settings/staff', '/settings/invite', '/settings/review']) {
+      act(() => router.push(path));
+      expect(await screen.findByText('Not available')).toBeOnTheScreen();
+      await pressButton('Back');
+      await screen.findByText('Sync status');
+    }
+  });
+});

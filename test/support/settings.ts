@@ -1,0 +1,14 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { callFunction } from '../../src/sync/firebase/callFunction';
+
+export function expectToast({ services }, message) {
+  return waitFor(() => expect(services.feedback.showToast).toHaveBeenCalledWith(message));
+}
+
+/** Applies `update` to the user of `memberDevice`, as the owner of `shop`. */
+export function updateMember(shop, memberDevice, update) {
+  const businessId = shop.books.store.getState().business.id;
+  const { userId } = memberDevice.books.store.getState().member;
+  return callFunction(shop.services.firebase, 'updateMember', { businessId, userId, ...update });
+}
