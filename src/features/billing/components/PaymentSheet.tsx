@@ -45,7 +45,6 @@ interface PaymentSheetProps {
   onClose: () => void;
 }
 
-// A sheet's portal passes props on one commit late, which drops keystrokes, so the state lives inside it.
 function PaymentForm(props: PaymentSheetProps) {
   const { type, totalPaise, party, billDate, initial, saveError, renderPartyPicker, onSave } = props;
   const { t } = useTranslation();
