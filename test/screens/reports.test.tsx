@@ -6,6 +6,7 @@ import { createOpeningStock } from '../../src/domain';
 import { useExportAllData } from '../../src/features/reports/hooks/useExportAllData';
 import { BooksContext } from '../../src/features/session';
 import { ServicesContext } from '../../src/services';
+import { getLastPdfHtml } from '../fakes/documents';
 import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
 import { buildItem, buildParty, buildSale } from '../support/builders';
 
@@ -100,20 +101,44 @@ it('sends the statement of the picked party to its WhatsApp number', async () =>
 });
 
 describe('exports', () => {
-  it.each([
-    ['Export PDF', /^Day-Book-[\d-]+\.pdf$/, '>1,000.00<'],
-    ['Export CSV', /^Day-Book-[\d-]+\.csv$/, 'Walk-in,1000,'],
-  ])('shares the Day Book through %s', async (label, fileName, content) => {
+  it('shares the Day Book as a PDF', async () => {
     const shop = await startShopWithSale();
     renderApp(shop, '/reports/day-book');
 
     await openExportSheet('Walk-in');
-    await pressText(label);
+    await pressText('Export PDF');
+
+    await waitFor(() => expect(shop.services.sharing.shareFile).toHaveBeenCalled());
+    expect(getLastPdfHtml(shop.services)).toContain('>1,000.00<');
+  });
+
+  it('shares the Day Book as CSV', async () => {
+    const shop = await startShopWithSale();
+    renderApp(shop, '/reports/day-book');
+
+    await openExportSheet('Walk-in');
+    await pressText('Export CSV');
 
     expect(await readSharedFile(shop)).toEqual({
-      fileName: expect.stringMatching(fileName),
-      text: expect.stringContaining(content),
+      fileName: expect.stringMatching(/^Day-Book-[\d-]+\.csv$/),
+      text: expect.stringContaining('Walk-in,1000,'),
     });
+  });
+
+  it('exports again when a sale is saved during the export', async () => {
+    const shop = await startShopWithSale();
+    shop.services.network.setConnected(false);
+    const { files } = shop.services;
+    jest.spyOn(files, 'writeTemporaryFile').mockImplementationOnce(async () => {
+      await saveSale(shop.books);
+      return 'memory://cache/outdated';
+    });
+    renderApp(shop, '/reports/day-book');
+
+    await openExportSheet('Walk-in');
+    await pressText('Export CSV');
+
+    expect((await readSharedFile(shop)).text).toContain('Money in,2000');
   });
 
   it('says so when the file cannot be written', async () => {

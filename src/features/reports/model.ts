@@ -37,7 +37,11 @@ export type ValueKind = 'text' | 'date' | 'amount' | 'balance' | 'qty' | 'rate' 
 
 export interface ReportColumn {
   label: string;
+  /** Replaces `label` while the 'detail' columns are hidden. */
+  shortLabel?: string;
   kind: ValueKind;
+  /** Marks a sum of other columns, which the PDF omits for room. */
+  isSubtotal?: boolean;
   /**
    * On screen, 'title' and 'caption' columns share the first cell, 'primary' ones always show, and
    * 'detail' ones show where they fit, or else on tap. The PDF omits 'csvOnly' columns.

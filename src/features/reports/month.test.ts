@@ -116,7 +116,7 @@ describe('Party Statement', () => {
   const BAKERY_ROWS = [
     '1 Jun 2026 | Balance brought forward | 500.00 Dr',
     '10 Jun 2026 | Sale | INV/2627/0003 | 1,253.00 | 253.00 | 1,500.00 Dr',
-    '15 Jun 2026 | Money in | RCT/2627/0001 | — | 300.00 | 1,200.00 Dr',
+    '15 Jun 2026 | Payment received | RCT/2627/0001 | — | 300.00 | 1,200.00 Dr',
     'Total | 1,253.00 | 553.00 | 1,200.00 Dr',
   ];
 

@@ -47,7 +47,9 @@ it('has equal debits and credits in the Trial Balance for any range', () =>
     expect(getTotal(report, 'accounts', 'Debits in period')).toBe(
       getTotal(report, 'accounts', 'Credits in period'),
     );
-    expect(getTotal(report, 'accounts', 'Debit')).toBe(getTotal(report, 'accounts', 'Credit'));
+    expect(getTotal(report, 'accounts', 'Closing debit')).toBe(
+      getTotal(report, 'accounts', 'Closing credit'),
+    );
   }));
 
 it('has equal sides in the Balance Sheet for any range', () =>
@@ -107,7 +109,7 @@ it('takes the credit in GSTR-3B that the Input GST accounts received', () =>
       getAccountTotals(database, id, range),
     );
 
-    expect(report.figures[1].paise).toBe(sumBy(accounts, (totals) => totals.debitPaise - totals.creditPaise));
+    expect(report.figures[2].paise).toBe(sumBy(accounts, (totals) => totals.debitPaise - totals.creditPaise));
   }));
 
 it('ages the dues of a past date as they stood on that date', () =>

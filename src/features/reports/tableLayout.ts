@@ -21,14 +21,14 @@ export interface TableLayout {
   isStacked: boolean;
 }
 
-export const COLUMN_GAP = spacing.sm;
+export const COLUMN_GAP = spacing.md;
 
 // Widths in points of Inter at the sizes of the figures and the headings.
 const DIGIT_WIDTH = 9.1;
 const PUNCTUATION_WIDTH = 4;
 const HEADING_CHARACTER_WIDTH = 7;
-const MAX_HEADING_WIDTH = 88;
-const MIN_TITLE_WIDTH = { plain: 96, withCaption: 150, besideDetails: 190 };
+const MAX_HEADING_WIDTH = 82;
+const MIN_TITLE_WIDTH = { plain: 96, withCaption: 136, besideDetails: 190 };
 
 function estimateFigureWidth(text: string): number {
   const punctuationCount = text.length - text.replace(/[,. ]/g, '').length;
@@ -65,7 +65,9 @@ export function layOutColumns(
   const figures = details.filter(({ kind }) => kind !== 'text');
   const visible =
     [details, figures].find((candidates) => leavesRoom(candidates, MIN_TITLE_WIDTH.besideDetails)) ??
-    details.filter(({ role }) => role === 'primary');
+    details
+      .filter(({ role }) => role === 'primary')
+      .map((column) => ({ ...column, label: column.shortLabel ?? column.label }));
 
   return {
     title: columns.find(({ role }) => role === 'title'),

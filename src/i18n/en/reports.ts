@@ -71,6 +71,8 @@ export const reports = {
     billValue: 'Bill value',
     bills: 'Bills',
     closing: 'Closing',
+    closingDebit: 'Closing debit',
+    closingCredit: 'Closing credit',
     credit: 'Credit',
     creditClaimed: 'GST credit claimed',
     debit: 'Debit',
@@ -122,6 +124,8 @@ export const reports = {
     extra: 'Counted {{counted}}. The cash is {{difference}} over.',
   },
   statement: {
+    receipt: 'Payment received',
+    payment: 'Payment made',
     chooseParty: 'Choose party',
     broughtForward: 'Balance brought forward',
     debit: {
@@ -145,7 +149,7 @@ export const reports = {
     upTo90: '61–90 days',
     over90: 'Over 90 days',
     late: '{{age}} late',
-    description: 'Days count from a bill’s due date, or from its own date if it has none.',
+    description: 'Days count from the due date, or else the bill’s date.',
   },
   accounts: {
     customers: 'Customers',

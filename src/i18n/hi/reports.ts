@@ -72,6 +72,8 @@ export const reports: typeof english = {
     billValue: 'बिल की रकम',
     bills: 'बिल',
     closing: 'आख़िर में',
+    closingDebit: 'आख़िरी डेबिट',
+    closingCredit: 'आख़िरी क्रेडिट',
     credit: 'क्रेडिट',
     creditClaimed: 'GST क्रेडिट लिया',
     debit: 'डेबिट',
@@ -123,6 +125,8 @@ export const reports: typeof english = {
     extra: '{{counted}} गिने। नकद {{difference}} ज़्यादा है।',
   },
   statement: {
+    receipt: 'भुगतान मिला',
+    payment: 'भुगतान किया',
     chooseParty: 'पार्टी चुनें',
     broughtForward: 'पिछला बाकी',
     debit: {

@@ -115,9 +115,9 @@ function* buildGstr3b(context: ReportContext): Task<ReportContent> {
   ];
   return {
     figures: [
+      { label: t('reports.gstr3b.toPay'), paise: sumHeads(setOff.cashPaise), tone: 'primary' },
       { label: t('reports.gstr3b.outputTax'), paise: sumTaxes(output) },
       { label: t('reports.gstr3b.inputCredit'), paise: sumTaxes(credit) },
-      { label: t('reports.gstr3b.toPay'), paise: sumHeads(setOff.cashPaise), tone: 'primary' },
     ],
     notices: createAttentionNotices(context, attention),
     tables: [

@@ -1,6 +1,6 @@
 import { getAccountTotals, getRecord, type LedgerEntry } from '../../../database';
 import { countLedgerEntries, readLedgerPages } from '../../../database/reports';
-import { formatRupees, hasPermission, type Party } from '../../../domain';
+import { formatRupees, hasPermission, type Party, type VoucherType } from '../../../domain';
 import type { ReportContent, ReportNotice } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, defineColumn } from './tables';
@@ -8,6 +8,14 @@ import { decorateVoucherRow } from './voucherTables';
 
 /** The opening balance has no voucher. */
 type StatementLine = Partial<LedgerEntry> & Pick<LedgerEntry, 'balancePaise'>;
+
+function getEntryLabelKey(type: VoucherType | undefined) {
+  if (!type) return 'reports.statement.broughtForward';
+  // "Money in" and "Money out" would read backwards to the party.
+  return type === 'receipt' || type === 'payment'
+    ? (`reports.statement.${type}` as const)
+    : (`common.voucherTypes.${type}` as const);
+}
 
 /** Names both sides, because the party reads the statement too. */
 function describeBalance({ t, business }: ReportContext, party: Party, balancePaise: number): ReportNotice {
@@ -34,7 +42,7 @@ export function buildPartyStatement(context: ReportContext): ReportContent {
   const columns = [
     column(t('common.date'), 'date', 'caption', (line) => line.voucher?.date ?? range.from),
     column(t('reports.columns.particulars'), 'text', 'title', ({ voucher }) =>
-      t(voucher ? `common.voucherTypes.${voucher.type}` : 'reports.statement.broughtForward'),
+      t(getEntryLabelKey(voucher?.type)),
     ),
     column(t('reports.columns.number'), 'text', 'caption', (line) => line.voucher?.number ?? null),
     column(

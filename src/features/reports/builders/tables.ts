@@ -13,7 +13,7 @@ export interface TableDefinition<Source> extends Pick<ReportTable, 'id' | 'title
   decorateRow?(source: Source): Omit<ReportRow, 'cells'>;
 }
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 
 export function defineColumn<Source>(
   label: string,
@@ -43,14 +43,16 @@ export function createTotalRow<Column extends ReportColumn>(
 /** Creates a table whose sources stay in the database until a page is read. */
 export function createPagedTable<Source>(
   { decorateRow, ...definition }: TableDefinition<Source>,
-  content: { rowCount: number; readPages(): Iterable<Source[]>; total?: ReportRow },
+  content: { rowCount: number; readPages(): Iterable<readonly Source[]>; total?: ReportRow },
 ): ReportTable {
   const toRow = (source: Source): ReportRow => ({
     cells: definition.columns.map((column) => column.getValue(source)),
     ...decorateRow?.(source),
   });
   function* readPages() {
-    for (const sources of content.readPages()) yield sources.map(toRow);
+    for (const sources of content.readPages()) {
+      for (const page of splitIntoPages(sources)) yield page.map(toRow);
+    }
   }
   return { ...definition, ...content, readPages };
 }
@@ -67,7 +69,7 @@ export function createTable<Source>(
       : null;
   return createPagedTable(definition, {
     rowCount: sources.length,
-    readPages: () => splitIntoPages(sources),
+    readPages: () => [sources],
     total: totalLabel === undefined ? undefined : createTotalRow(totalLabel, definition.columns, sumColumn),
   });
 }

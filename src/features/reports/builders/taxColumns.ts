@@ -14,7 +14,7 @@ export function defineTaxColumns(
     column('IGST', 'amount', 'detail', (row) => row.igstPaise),
     column('CGST', 'amount', 'detail', (row) => row.cgstPaise),
     column(getStateTaxLabel(business.stateCode), 'amount', 'detail', (row) => row.sgstPaise),
-    column('GST', 'amount', 'primary', sumTaxes),
+    { ...column('GST', 'amount', 'primary', sumTaxes), isSubtotal: true },
   ];
 }
 

@@ -14,8 +14,18 @@ export function buildTrialBalance(context: ReportContext): ReportContent {
     column(t('reports.columns.opening'), 'balance', 'detail', (row) => row.openingPaise),
     column(t('reports.columns.periodDebit'), 'amount', 'detail', (row) => row.debitPaise),
     column(t('reports.columns.periodCredit'), 'amount', 'detail', (row) => row.creditPaise),
-    column(t('reports.columns.debit'), 'amount', 'primary', (row) => Math.max(row.closingPaise, 0)),
-    column(t('reports.columns.credit'), 'amount', 'primary', (row) => Math.max(-row.closingPaise, 0)),
+    {
+      ...column(t('reports.columns.closingDebit'), 'amount', 'primary', (row) =>
+        Math.max(row.closingPaise, 0),
+      ),
+      shortLabel: t('reports.columns.debit'),
+    },
+    {
+      ...column(t('reports.columns.closingCredit'), 'amount', 'primary', (row) =>
+        Math.max(-row.closingPaise, 0),
+      ),
+      shortLabel: t('reports.columns.credit'),
+    },
   ];
   const decorateRow = ({ target }: LedgerAccount) => ({ target });
   return {

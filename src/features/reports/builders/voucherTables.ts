@@ -4,9 +4,10 @@ import type { ReportContext } from './context';
 
 export function getPartyLabel(
   { t }: ReportContext,
-  voucher: Pick<ListedVoucher, 'type' | 'partyName'>,
+  voucher: Pick<ListedVoucher, 'type' | 'partyName' | 'note'>,
 ): string {
   if (voucher.partyName) return voucher.partyName;
+  if (voucher.note && (voucher.type === 'journal' || voucher.type === 'adjustment')) return voucher.note;
   return t(
     voucher.type === 'sale' || voucher.type === 'creditNote'
       ? 'common.walkIn'

@@ -8,15 +8,18 @@ import { openTarget } from '../navigation';
 
 const FIGURE_CHARACTER_WIDTH = 10.5;
 
-/** The cards wrap when their amounts do not fit side by side. */
+/** The cards wrap when their amounts do not fit side by side. Of an odd number, the first has its own row. */
 export function ReportFigures({ figures }: { figures: ReportFigure[] }) {
   if (figures.length === 0) return null;
   const characterCount = Math.max(...figures.map(({ paise }) => formatRupees(paise).length));
   const flexBasis = Math.max(characterCount * FIGURE_CHARACTER_WIDTH + 2 * spacing.md, 120);
   return (
     <Row wraps align="stretch">
-      {figures.map(({ label, paise, tone }) => (
-        <Card key={label} style={[styles.figure, { flexBasis }]}>
+      {figures.map(({ label, paise, tone }, index) => (
+        <Card
+          key={label}
+          style={[styles.figure, { flexBasis: index === 0 && figures.length % 2 === 1 ? '100%' : flexBasis }]}
+        >
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>

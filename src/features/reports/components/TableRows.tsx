@@ -24,7 +24,7 @@ function Line({ layout, title, renderCell }: LineProps) {
     return (
       <View style={styles.stack}>
         {title}
-        <View style={styles.line}>{cells}</View>
+        <View style={styles.stackedLine}>{cells}</View>
       </View>
     );
   }
@@ -112,7 +112,9 @@ export function RowLine({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP },
   stack: { gap: spacing.xs },
-  stackedCell: { flexGrow: 1, flexShrink: 1 },
+  // Cells have the same widths in every row, so the headings wrap where the figures do.
+  stackedLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP },
+  stackedCell: { flexGrow: 1, maxWidth: '100%' },
   title: { flex: 1 },
   caption: { flexShrink: 1 },
   figure: { fontVariant: ['tabular-nums'] },

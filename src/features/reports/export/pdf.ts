@@ -5,7 +5,11 @@ import { formatRupeesWithPaise, type Business } from '../../../domain';
 import { lightColors as colors } from '../../../theme/colors';
 import { createLetterhead } from '../../documents/services/html/letterhead';
 import { html } from '../../documents/services/html/markup';
-import { estimateParagraphsHeight, PAGE_WIDTH_PX } from '../../documents/services/html/metrics';
+import {
+  estimateLineCount,
+  estimateParagraphsHeight,
+  PAGE_WIDTH_PX,
+} from '../../documents/services/html/metrics';
 import { renderPages } from '../../documents/services/html/page';
 import { renderParagraphs, splitParagraphs } from '../../documents/services/html/paragraphs';
 import {
@@ -58,6 +62,11 @@ export function exceedsPdfLimit(report: Report): boolean {
   return countRows(report) > MAX_PDF_ROW_COUNT;
 }
 
+/** A description joins the table's heading where both fit one line, and otherwise follows the table. */
+function fitsHeading({ title, description = '' }: ReportTable): boolean {
+  return estimateLineCount(`${title} · ${description}`, PAGE_WIDTH_PX) === 1;
+}
+
 function createTextBlock(text: string, className: 'muted' | 'statement'): Block {
   const paragraphs = splitParagraphs(text);
   return {
@@ -81,7 +90,7 @@ function createFiguresBlock(figures: ReportFigure[]): Block {
 function selectColumns({ columns }: ReportTable) {
   const printed = columns
     .map((column, index) => ({ ...column, index }))
-    .filter(({ role }) => role !== 'csvOnly');
+    .filter(({ role, isSubtotal }) => role !== 'csvOnly' && !isSubtotal);
   const isCrowded = printed.length > 7;
   const isMerged = (column: ReportColumn) =>
     isCrowded && column.role !== 'title' && (column.role === 'caption' || !isNumeric(column));
@@ -89,8 +98,8 @@ function selectColumns({ columns }: ReportTable) {
 }
 
 function toPdfColumn(column: ReportColumn): Column {
-  const label = formatHeading(column);
-  if (isNumeric(column)) return { label, widthPercent: 11, isNumeric: true };
+  const label = formatHeading(column).replace(' ₹', '\u00a0₹');
+  if (isNumeric(column)) return { label, widthPercent: 12, isNumeric: true };
   if (column.role === 'title') return { label, widthPercent: 30 };
   return { label, widthPercent: column.kind === 'date' ? 15 : 22 };
 }
@@ -117,7 +126,9 @@ function* layOutReportTable(table: ReportTable, progress: Progress): Task<TableL
   const longestCells = columns.map(
     (_column, index) => maxBy(rows, ({ cells }) => String(cells[index]).length)?.cells[index] ?? '',
   );
-  const heading = table.title === columns[0]?.label ? undefined : table.title;
+  const heading = [table.title !== columns[0]?.label && table.title, fitsHeading(table) && table.description]
+    .filter(Boolean)
+    .join(' · ');
   const layOutRows = (batch: TableRow[]) =>
     layOutTable({ heading, columns, rows: [{ cells: longestCells }, ...batch] });
 
@@ -148,7 +159,8 @@ export function* renderReportHtml(
     if (figures.length > 0) sections.push(createFiguresBlock(figures));
     for (const table of report.tables.filter(({ rowCount }) => rowCount > 0)) {
       sections.push(yield* layOutReportTable(table, progress));
-      if (table.description) sections.push(createTextBlock(table.description, 'muted'));
+      if (table.description && !fitsHeading(table))
+        sections.push(createTextBlock(table.description, 'muted'));
     }
     if (conclusion) sections.push(createTextBlock(conclusion.message, 'statement'));
   }
@@ -162,7 +174,7 @@ export function* renderReportHtml(
       details: subject ? [subject, period] : [period],
     }),
     sections,
-    footerText: [business.name, title, period].join(' · '),
+    footerText: [title, period, subject ?? business.name].join(' · '),
     styles: STYLES,
   });
 }
