@@ -3,7 +3,14 @@ import { router } from 'expo-router';
 
 import { waitUntil } from '../../dev/node/waitUntil';
 import { getVoucher, getVoucherSummary } from '../../src/database';
-import { addDays, addMonths, createMoneyVoucher, createPayment } from '../../src/domain';
+import {
+  addDays,
+  addMonths,
+  createLine,
+  createMoneyVoucher,
+  createPayment,
+  createPurchase,
+} from '../../src/domain';
 import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
 import {
   expectServerToAcceptChanges,
@@ -50,6 +57,24 @@ describe('money in and out', () => {
     await waitForBalance(books, party.id, 100_000);
     expect([getPayStatus(books, sale), getPayStatus(books, laterSale)]).toEqual(['unpaid', 'paid']);
     await expectServerToAcceptChanges(books);
+  });
+
+  it('forgets the amount typed for a bill that is then unticked', async () => {
+    const { shop, books, party, sale } = await startShopWithSale();
+    const laterSale = await saveSale(books, { party });
+    renderApp(shop, `/vouchers/receipt?partyId=${party.id}&billId=${sale.id}`);
+
+    fireEvent.press((await screen.findAllByRole('checkbox'))[1]);
+    fireEvent.changeText((await screen.findAllByLabelText(/^Amount for/))[0], '250');
+    fireEvent.press(screen.getAllByRole('checkbox')[0]);
+    await waitUntil(() => screen.queryAllByLabelText(/^Amount for/).length === 0);
+    await pressButton('Save');
+
+    await waitForBalance(books, party.id, 100_000);
+    const [receipt] = listVouchersOfType(books, 'receipt');
+    expect(getVoucher(books.database, receipt.id).allocations).toEqual([
+      { voucherId: laterSale.id, amountPaise: 100_000 },
+    ]);
   });
 
   it('saves one expense when Save is pressed twice', async () => {
@@ -215,6 +240,28 @@ describe('returns', () => {
 
     await waitForBalance(books, party.id, 0);
     expect(getBalance(books, 'cash')).toBe(0);
+  });
+
+  it('saves a debit note for a purchase', async () => {
+    const shop = await startShop();
+    const party = await saveParty(shop.books, { type: 'supplier' });
+    const lines = [createLine({ description: 'Goods', qtyMilli: 2000, ratePaise: 50_000 })];
+    const input = {
+      party,
+      lines,
+      isGst: false,
+      billDiscountPaise: 0,
+      payments: [],
+      claimsInputCredit: false,
+    };
+    const purchase = await shop.books.saveVoucher(createPurchase(shop.books.createVoucherContext(), input));
+    renderApp(shop, `/vouchers/return?billId=${purchase.id}`);
+
+    await fillField('Returned quantity of Goods', '0.5');
+    await pressButton('Save debit note');
+
+    await waitForBalance(shop.books, party.id, -75_000);
+    await expectServerToAcceptChanges(shop.books);
   });
 
   it('refuses more than was sold', async () => {

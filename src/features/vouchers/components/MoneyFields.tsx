@@ -7,12 +7,12 @@ import { useTranslation } from '../../../i18n';
 import { AccountInput } from '../../accounts/components/AccountInput';
 import { describePartyBalance } from '../../accounts/services/balances';
 import { PartyInput } from '../../parties/components/PartyInput';
-import { usePermission, useQuery } from '../../session';
+import { useQuery } from '../../session';
 import { getDuePaise, USUAL_PARTY_TYPES, type MoneyType, type MoneyValues } from '../services/moneyForm';
 import { BillChooser } from './BillChooser';
+import { DateAndNoteCard } from './DateAndNoteCard';
 import { CashLimitNotice } from './MoneyNotices';
 import { PaymentFields } from './PaymentFields';
-import { VoucherDateField } from './VoucherDateField';
 
 const ACCOUNT_GROUPS: Record<MoneyType, AccountGroup[]> = {
   receipt: ['income', 'equity', 'liability', 'asset'],
@@ -63,7 +63,6 @@ interface MoneyBodyProps extends MoneyFieldsProps {
 export function MoneyFields({ form, type, party, onPickParty }: MoneyBodyProps) {
   const { t } = useTranslation();
   const { control, formState, setValue } = form;
-  const canChooseDate = usePermission('manage');
   const [counterparty, amount] = useWatch({ control, name: ['counterparty', 'amount'] });
   const balancePaise = useQuery(getAccountBalance, party?.id ?? '');
   const duePaise = getDuePaise(type, balancePaise);
@@ -116,10 +115,7 @@ export function MoneyFields({ form, type, party, onPickParty }: MoneyBodyProps) 
         {party && !isRefund && <DeductionFields form={form} type={type} />}
       </Card>
       {party && <BillChooser key={party.id} form={form} type={type} partyId={party.id} />}
-      <Card>
-        {canChooseDate && <VoucherDateField control={control} name="date" />}
-        <TextField control={control} name="note" isOptional label={t('common.note')} />
-      </Card>
+      <DateAndNoteCard control={control} />
     </>
   );
 }

@@ -4,7 +4,6 @@ import { useFieldArray, useForm, useWatch, type Control } from 'react-hook-form'
 
 import {
   Button,
-  Card,
   FieldError,
   Figure,
   goBack,
@@ -12,15 +11,14 @@ import {
   Row,
   Screen,
   ScrollBody,
-  TextField,
   useLeaveGuard,
 } from '../../../components';
 import { calculateImbalance, createJournal, formatRupees, LIMITS } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { requirePermission, useBooks } from '../../session';
+import { DateAndNoteCard } from '../components/DateAndNoteCard';
 import { JournalLineCard } from '../components/JournalLineCard';
-import { VoucherDateField } from '../components/VoucherDateField';
 import {
   createBalancingLine,
   createBlankLine,
@@ -112,10 +110,7 @@ function JournalForm() {
         ) : (
           <FieldError error={t('voucherErrors.tooManyLines')} />
         )}
-        <Card>
-          <VoucherDateField control={control} name="date" />
-          <TextField control={control} name="note" isOptional label={t('common.note')} />
-        </Card>
+        <DateAndNoteCard control={control} />
       </ScrollBody>
     </Screen>
   );

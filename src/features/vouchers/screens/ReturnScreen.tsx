@@ -16,7 +16,6 @@ import {
   Screen,
   ScrollBody,
   Section,
-  TextField,
   useLeaveGuard,
 } from '../../../components';
 import { getVoucherDetail, type VoucherDetail } from '../../../database';
@@ -24,10 +23,10 @@ import { formatDate, formatDecimal, formatRupees, isBill, SCALE } from '../../..
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { NotFoundScreen, requirePermission, useBooks, useBooksState, useQuery } from '../../session';
+import { DateAndNoteCard } from '../components/DateAndNoteCard';
 import { LineGroup } from '../components/LineGroup';
 import { PaymentFields } from '../components/PaymentFields';
 import { ReturnLineRow } from '../components/ReturnLineRow';
-import { VoucherDateField } from '../components/VoucherDateField';
 import { canReturnItems } from '../services/cancellation';
 import {
   createReturnSchema,
@@ -161,10 +160,11 @@ function ReturnForm({ bill }: { bill: VoucherDetail }) {
           <Button isCompact variant="secondary" label={t('vouchers.return.all')} onPress={returnEverything} />
         </Section>
         <RefundCard control={control} bill={bill} />
-        <Card>
-          <VoucherDateField control={control} name="date" minimum={voucher.date} />
-          <TextField control={control} name="note" isOptional label={t('vouchers.fields.reason')} />
-        </Card>
+        <DateAndNoteCard
+          control={control}
+          minimumDate={voucher.date}
+          noteLabel={t('vouchers.fields.reason')}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -24,7 +24,7 @@ import { AccountInput } from '../../accounts/components/AccountInput';
 import { canHoldMoney } from '../../accounts/services/accountKinds';
 import { getAccountName } from '../../accounts/services/accountNames';
 import { requirePermission, useBooks, useQuery } from '../../session';
-import { VoucherDateField } from '../components/VoucherDateField';
+import { DateAndNoteCard } from '../components/DateAndNoteCard';
 import { parseTypedPaise } from '../services/paymentFields';
 import { toTransfer, TRANSFER_PRESETS, transferSchema, type TransferValues } from '../services/transferForm';
 import { useVoucherEntry } from '../services/useVoucherEntry';
@@ -146,10 +146,7 @@ function TransferForm() {
             hint={t('vouchers.transfer.feeHint')}
           />
         </Card>
-        <Card>
-          <VoucherDateField control={control} name="date" />
-          <TextField control={control} name="note" isOptional label={t('common.note')} />
-        </Card>
+        <DateAndNoteCard control={control} />
       </ScrollBody>
     </Screen>
   );
