@@ -1,4 +1,4 @@
-import { Button, confirmAction, DetailRow, Sheet } from '../../../components';
+import { Button, confirmAction, DetailRow, Sheet, Text } from '../../../components';
 import type { Invitation } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -51,7 +51,7 @@ export function InvitationSheet({ invitation, onChanged, onClose }: InvitationSh
 
   return (
     <Sheet title={displayName} onClose={onClose}>
-      <DetailRow label={t('settings.invitations.email')}>{email}</DetailRow>
+      <Text color="textSecondary">{email}</Text>
       <DetailRow label={t('settings.invitations.invitedOn')}>{formatTimestamp(invitedAt, today)}</DetailRow>
       <RoleSummary role={role} />
       <ServerNotice errorMessage={errorMessage} />

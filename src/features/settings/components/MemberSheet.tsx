@@ -1,4 +1,4 @@
-import { Button, confirmAction, DetailRow, Sheet } from '../../../components';
+import { Button, confirmAction, Sheet, Text } from '../../../components';
 import type { InvitedRole, Member, MemberUpdate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -51,7 +51,7 @@ export function MemberSheet({ member, role, onRename, onClose }: MemberSheetProp
 
   return (
     <Sheet title={name} onClose={onClose}>
-      <DetailRow label={t('settings.invitations.email')}>{member.email}</DetailRow>
+      <Text color="textSecondary">{member.email}</Text>
       <RoleSummary role={role} />
       <ServerNotice errorMessage={errorMessage} />
       <Button
