@@ -9,6 +9,7 @@ export interface DateRange {
 }
 
 export const DAY_MS = 86_400_000;
+export const GST_YEAR_START_MONTH = 4;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const INDIA_UTC_OFFSET_MINUTES = 330;

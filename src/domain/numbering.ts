@@ -1,4 +1,4 @@
-import { getFinancialYear, type CalendarDate } from './dates';
+import { getFinancialYear, GST_YEAR_START_MONTH, type CalendarDate } from './dates';
 import type { BusinessProfile } from './records';
 import type { VoucherType } from './voucher/types';
 
@@ -14,8 +14,6 @@ const FIXED_PREFIXES = {
   reversal: 'REV',
   estimate: 'EST',
 } as const satisfies Record<Exclude<VoucherType, 'sale'> | 'estimate', string>;
-
-const GST_YEAR_START_MONTH = 4;
 
 export const RESERVED_PREFIXES: readonly string[] = Object.values(FIXED_PREFIXES);
 export const INVOICE_PREFIX_PATTERN = /^[A-Z0-9][A-Z0-9-]{0,3}$/;

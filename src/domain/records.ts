@@ -47,6 +47,9 @@ export interface BusinessProfile {
   logoAttachmentId: string | null;
 }
 
+/** The fields of a profile that decide its tax. They are valid only in combination. */
+export const REGISTRATION_FIELDS = ['registration', 'gstin', 'stateCode'] as const;
+
 export interface Business extends BusinessProfile {
   id: string;
   ownerId: string;

@@ -169,8 +169,8 @@ function createNote(context, step, earlier) {
   if (returnedQtysMilli.every((qtyMilli) => qtyMilli === 0)) return null;
 
   const input = { original, earlierNotes, returnedQtysMilli, note: '' };
-  const payments = createPayments(step, original.party, priceReturn(input).totals.totalPaise);
   const date = context.date < original.date ? original.date : context.date;
+  const payments = createPayments(step, original.party, priceReturn(input, date).totals.totalPaise);
   return createReturnNote({ ...context, date }, { ...input, payments });
 }
 

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 
-import type { Item } from '../records';
+import { REGISTRATION_FIELDS, type Item } from '../records';
 import { calculateTotals, type Totals } from '../tax';
 import { derivePostings } from './posting';
 import { deriveStockMoves } from './stockMoves';
@@ -20,6 +20,10 @@ import {
 
 export function createBusinessSnapshot(business: BusinessSnapshot): BusinessSnapshot {
   return pick(business, BUSINESS_SNAPSHOT_FIELDS);
+}
+
+export function hasSameRegistration(first: BusinessSnapshot, second: BusinessSnapshot): boolean {
+  return REGISTRATION_FIELDS.every((field) => first[field] === second[field]);
 }
 
 export function createPartySnapshot(party: PartySnapshot | null): PartySnapshot | null {

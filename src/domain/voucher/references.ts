@@ -1,8 +1,9 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
+import { sumTaxes } from '../tax';
 import type { VoucherErrorCode } from './errors';
-import { getReturnableQtys, getUnreturnedTotal, isNote } from './returns';
+import { getReturnableQtys, getUnreturnedTotal, isGstNote, isNote } from './returns';
 import { createReversal } from './reversal';
 import type { VoucherDraft } from './types';
 
@@ -33,10 +34,12 @@ function validateNote(
   original: VoucherDraft,
   earlierNotes: readonly VoucherDraft[],
 ): VoucherErrorCode[] {
-  const inheritedFields = ['party', 'isGst', 'placeOfSupply', 'isInterState', 'claimsInputCredit'] as const;
+  const inheritedFields = ['party', 'placeOfSupply', 'isInterState', 'claimsInputCredit'] as const;
   const matchesOriginal =
     original.type === (note.type === 'creditNote' ? 'sale' : 'purchase') &&
     note.date >= original.date &&
+    note.isGst === isGstNote(original, note.date) &&
+    (note.isGst || sumTaxes(note.totals) === 0) &&
     isEqual(pick(note, inheritedFields), pick(original, inheritedFields)) &&
     note.lines.every((line) => {
       const originalLine = original.lines[line.originalLineIndex ?? -1];

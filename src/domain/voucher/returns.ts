@@ -1,9 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
+import { getFinancialYear, GST_YEAR_START_MONTH, type CalendarDate } from '../dates';
 import { multiplyByRatio } from '../decimal';
 import { getDisplayNumber } from '../numbering';
-import { calculateTotals, sumTaxes, type TaxAmounts, type Totals } from '../tax';
-import { createDraft } from './draft';
+import { calculateTotals, FULL_PERCENT_BPS, sumTaxes, type TaxAmounts, type Totals } from '../tax';
+import { createDraft, hasSameRegistration } from './draft';
 import { VoucherError } from './errors';
 import type { Payment, Voucher, VoucherContext, VoucherDraft, VoucherLine } from './types';
 
@@ -34,6 +35,35 @@ export function getUnreturnedTotal(original: VoucherDraft, notes: readonly Vouch
   return original.totals.totalPaise - sumBy(notes, (note) => note.totals.totalPaise);
 }
 
+/**
+ * A credit note reduces GST only until 30 November after the financial year of the sale.
+ * Returns that date when `noteDate` is past it, otherwise null.
+ */
+export function findMissedDeadline(bill: VoucherDraft, noteDate: CalendarDate): CalendarDate | null {
+  if (bill.type !== 'sale' || !bill.isGst || bill.business.registration === 'composition') return null;
+  const deadline = `${getFinancialYear(bill.date, GST_YEAR_START_MONTH).to.slice(0, 4)}-11-30`;
+  return noteDate > deadline ? deadline : null;
+}
+
+/** False for a non-GST bill, and for a credit note past its deadline, which is commercial only. */
+export function isGstNote(bill: VoucherDraft, noteDate: CalendarDate): boolean {
+  return bill.isGst && findMissedDeadline(bill, noteDate) === null;
+}
+
+/** Returns `line` with the same amount and no tax. */
+function mergeTaxIntoValue(line: VoucherLine): VoucherLine {
+  const addedTaxBps = line.isTaxInclusive ? 0 : line.gstRateBps;
+  return {
+    ...line,
+    ratePaise: multiplyByRatio(line.ratePaise, FULL_PERCENT_BPS + addedTaxBps, FULL_PERCENT_BPS),
+    gstRateBps: 0,
+    taxablePaise: line.amountPaise,
+    cgstPaise: 0,
+    sgstPaise: 0,
+    igstPaise: 0,
+  };
+}
+
 // Each amount is the rounded cumulative share less earlier notes, so a full return leaves no remainder.
 function priceReturnedLine(line: VoucherLine, qtyMilli: number, earlierLines: VoucherLine[]): VoucherLine {
   const cumulativeQtyMilli = qtyMilli + sumBy(earlierLines, (earlier) => earlier.qtyMilli);
@@ -48,11 +78,17 @@ function priceReturnedLine(line: VoucherLine, qtyMilli: number, earlierLines: Vo
   return { ...line, ...amounts, qtyMilli, amountPaise: amounts.taxablePaise + sumTaxes(amounts) };
 }
 
-export function priceReturn({ original, earlierNotes, returnedQtysMilli }: ReturnInput): {
+export function priceReturn(
+  { original, earlierNotes, returnedQtysMilli }: ReturnInput,
+  noteDate: CalendarDate,
+): {
   lines: VoucherLine[];
   totals: Totals;
 } {
   const returnableQtys = getReturnableQtys(original, earlierNotes);
+  const isGst = isGstNote(original, noteDate);
+  // Commercial notes split an amount differently, so each kind accumulates its own shares.
+  const notesOfSameKind = earlierNotes.filter((note) => note.isGst === isGst);
   const lines = original.lines.flatMap((line, index) => {
     const qtyMilli = returnedQtysMilli[index] ?? 0;
     if (qtyMilli > (returnableQtys[index] ?? 0)) {
@@ -64,7 +100,11 @@ export function priceReturn({ original, earlierNotes, returnedQtysMilli }: Retur
     if (qtyMilli === 0) return [];
     return [
       {
-        ...priceReturnedLine(line, qtyMilli, getReturnedLines(earlierNotes, index)),
+        ...priceReturnedLine(
+          isGst ? line : mergeTaxIntoValue(line),
+          qtyMilli,
+          getReturnedLines(notesOfSameKind, index),
+        ),
         originalLineIndex: index,
       },
     ];
@@ -87,11 +127,13 @@ export function createReturnNote(
 ): VoucherDraft {
   const { original, payments, note } = input;
   return createDraft(context, original.type === 'sale' ? 'creditNote' : 'debitNote', {
-    ...priceReturn(input),
+    ...priceReturn(input, context.date),
+    // A note belongs to the registration that its bill was made under.
+    ...(!hasSameRegistration(context.business, original.business) && { business: original.business }),
     payments,
     note,
     party: original.party,
-    isGst: original.isGst,
+    isGst: isGstNote(original, context.date),
     placeOfSupply: original.placeOfSupply,
     isInterState: original.isInterState,
     claimsInputCredit: original.claimsInputCredit,

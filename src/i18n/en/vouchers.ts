@@ -207,7 +207,7 @@ export const vouchers = {
     refundMethod: 'Refund by',
     reducesDue: '{{amount}} comes off what is still due on this bill.',
     partialRefund: '{{due}} clears what is still due on this bill, so the refund is {{refund}}.',
-    late: 'The last day to reduce GST with a credit note for this bill was {{date}}. Ask your accountant before you put this note in a GST return.',
+    late: 'The last day to reduce GST with a credit note for this bill was {{date}}. This note gives back the full price and carries no GST, so the tax that you paid stays your cost.',
     total: 'Return value',
     save: {
       sale: 'Save credit note',

@@ -19,7 +19,7 @@ import {
   useLeaveGuard,
 } from '../../../components';
 import { getVoucherDetail, type VoucherDetail } from '../../../database';
-import { formatDate, formatDecimal, formatRupees, isBill, SCALE } from '../../../domain';
+import { findMissedDeadline, formatDate, formatDecimal, formatRupees, isBill, SCALE } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { NotFoundScreen, requirePermission, useBooks, useBooksState, useQuery } from '../../session';
@@ -31,7 +31,6 @@ import { canReturnItems } from '../services/cancellation';
 import {
   createReturnSchema,
   createReturnValues,
-  findMissedDeadline,
   hasReturnedLines,
   priceTypedReturn,
   toReturnNote,
@@ -55,8 +54,8 @@ function ReturnHeader({ bill }: { bill: VoucherDetail }) {
 
 function RefundCard({ control, bill }: ReturnPartProps) {
   const { t } = useTranslation();
-  const [lines, isRefunded] = useWatch({ control, name: ['lines', 'isRefunded'] });
-  const { totals, refundablePaise } = priceTypedReturn(bill, lines);
+  const [lines, isRefunded, date] = useWatch({ control, name: ['lines', 'isRefunded', 'date'] });
+  const { totals, refundablePaise } = priceTypedReturn(bill, lines, date);
   const clearedPaise = totals.totalPaise - refundablePaise;
   if (totals.totalPaise === 0) return null;
   if (refundablePaise === 0) {
@@ -90,11 +89,11 @@ function RefundCard({ control, bill }: ReturnPartProps) {
 
 function ReturnTotal({ control, bill, showsError }: ReturnPartProps & { showsError: boolean }) {
   const { t } = useTranslation();
-  const lines = useWatch({ control, name: 'lines' });
+  const [lines, date] = useWatch({ control, name: ['lines', 'date'] });
   return (
     <>
       <DetailRow label={t('vouchers.return.total')}>
-        <AmountText variant="heading" paise={priceTypedReturn(bill, lines).totals.totalPaise} />
+        <AmountText variant="heading" paise={priceTypedReturn(bill, lines, date).totals.totalPaise} />
       </DetailRow>
       {showsError && !hasReturnedLines(lines) && <FieldError error="vouchers.errors.nothingReturned" />}
     </>

@@ -3,7 +3,6 @@ import { array, boolean, number, object, string, type InferType } from 'yup';
 import type { VoucherDetail } from '../../../database';
 import {
   createReturnNote,
-  getFinancialYear,
   getReturnableQtys,
   noteRule,
   parseDecimal,
@@ -16,8 +15,6 @@ import {
   type VoucherDraft,
 } from '../../../domain';
 import { chequeNoRule, createPaymentValues, paymentRules, toPayment } from './paymentFields';
-
-const GST_YEAR_START_MONTH = 4;
 
 type ReturnedBill = Pick<VoucherDetail, 'voucher' | 'notes'> & { summary: { remainingPaise: number } };
 
@@ -38,8 +35,12 @@ const lineSchema = object({
 type ReturnLine = InferType<typeof lineSchema>;
 
 export function createReturnSchema(bill: ReturnedBill) {
-  const needsChequeNo = (method: PaymentMethod, isRefunded: boolean, lines: ReturnLine[]) =>
-    method === 'cheque' && isRefunded && priceTypedReturn(bill, lines).refundablePaise > 0;
+  const needsChequeNo = (
+    method: PaymentMethod,
+    isRefunded: boolean,
+    lines: ReturnLine[],
+    date: CalendarDate,
+  ) => method === 'cheque' && isRefunded && priceTypedReturn(bill, lines, date).refundablePaise > 0;
   return object({
     /** One for each line of the bill. */
     lines: array(lineSchema).defined(),
@@ -47,7 +48,7 @@ export function createReturnSchema(bill: ReturnedBill) {
     ...paymentRules,
     chequeNo: string()
       .defined()
-      .when(['method', 'isRefunded', 'lines'], { is: needsChequeNo, then: () => chequeNoRule }),
+      .when(['method', 'isRefunded', 'lines', 'date'], { is: needsChequeNo, then: () => chequeNoRule }),
     date: string()
       .defined()
       .test('order', 'vouchers.errors.beforeOriginal', (date) => date >= bill.voucher.date),
@@ -74,12 +75,16 @@ export function hasReturnedLines(lines: ReturnLine[]): boolean {
 }
 
 /** Prices the typed quantities. A line above its returnable quantity counts as zero. */
-export function priceTypedReturn({ voucher, notes, summary }: ReturnedBill, lines: ReturnLine[]) {
+export function priceTypedReturn(
+  { voucher, notes, summary }: ReturnedBill,
+  lines: ReturnLine[],
+  date: CalendarDate,
+) {
   const returnedQtysMilli = getReturnableQtys(voucher, notes).map((returnableMilli, index) => {
     const qtyMilli = parseTypedQty(lines[index]?.qty ?? '');
     return qtyMilli <= returnableMilli ? qtyMilli : 0;
   });
-  const priced = priceReturn({ original: voucher, earlierNotes: notes, returnedQtysMilli });
+  const priced = priceReturn({ original: voucher, earlierNotes: notes, returnedQtysMilli }, date);
   // Money that was never paid cannot be refunded, so the note first clears what is due on the bill.
   const refundablePaise = Math.max(0, priced.totals.totalPaise - summary.remainingPaise);
   return { ...priced, refundablePaise };
@@ -90,7 +95,7 @@ export function toReturnNote(
   bill: ReturnedBill,
   values: ReturnValues,
 ): VoucherDraft {
-  const { refundablePaise } = priceTypedReturn(bill, values.lines);
+  const { refundablePaise } = priceTypedReturn(bill, values.lines, context.date);
   return createReturnNote(context, {
     original: bill.voucher,
     earlierNotes: bill.notes,
@@ -98,14 +103,4 @@ export function toReturnNote(
     payments: values.isRefunded && refundablePaise > 0 ? [toPayment(values, refundablePaise)] : [],
     note: values.note,
   });
-}
-
-/**
- * A credit note reduces GST only until 30 November after the financial year of the sale.
- * Returns that date when `noteDate` is past it, otherwise null.
- */
-export function findMissedDeadline(bill: VoucherDraft, noteDate: CalendarDate): CalendarDate | null {
-  if (bill.type !== 'sale' || !bill.isGst) return null;
-  const deadline = `${getFinancialYear(bill.date, GST_YEAR_START_MONTH).to.slice(0, 4)}-11-30`;
-  return noteDate > deadline ? deadline : null;
 }

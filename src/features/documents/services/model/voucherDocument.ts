@@ -46,6 +46,13 @@ function getSaleTitle(sale: Voucher): string {
   return chargesTax(sale) ? 'Tax Invoice' : 'Bill of Supply';
 }
 
+function getVoucherDeclaration(voucher: Voucher): string {
+  if (voucher.type === 'creditNote' && !voucher.isGst && voucher.business.registration === 'regular') {
+    return 'Commercial credit note. No GST is adjusted';
+  }
+  return voucher.type === 'sale' || voucher.type === 'creditNote' ? getDeclaration(voucher) : '';
+}
+
 function formatReference(number: string, date: CalendarDate | null): string {
   return [number, date && formatDate(date)].filter(Boolean).join(', ');
 }
@@ -109,7 +116,7 @@ export function createVoucherDocument(
     date: voucher.date,
     isProvisional: voucher.number === null,
     isCancelled: summary.isCancelled,
-    declaration: isSale || voucher.type === 'creditNote' ? getDeclaration(voucher) : '',
+    declaration: getVoucherDeclaration(voucher),
     partyLabel: labels.party,
     details: listVoucherDetails(input),
     payments: listPaymentRows(voucher, balancePaise),
