@@ -38,9 +38,12 @@ it('a reopened database keeps its content through migrateDatabase', async () => 
   expect(getCursor(database, 'vouchers')).toBe('12');
 });
 
-it('the migrations create stockMoves without a rowid', () => {
-  expect(createTestDatabase().values(sql`select wr from pragma_table_list('stockMoves')`)).toEqual([[1]]);
-});
+it.each(['accountTotals', 'postings', 'stockMoves', 'voucherLines', 'voucherPayments'])(
+  'the migrations create %s without a rowid',
+  (tableName) => {
+    expect(createTestDatabase().values(sql`select wr from pragma_table_list(${tableName})`)).toEqual([[1]]);
+  },
+);
 
 it('the migrations create every column of the schema', () => {
   const database = createTestDatabase();

@@ -30,6 +30,7 @@ import {
   getItemTotals,
   getLedger,
   getParty,
+  getVoucher,
   getVoucherDetail,
   getVoucherReferences,
   listAccountTotals,
@@ -78,6 +79,13 @@ describe('for any history', () => {
         expect([...validateVoucher(voucher), ...validateReferences(voucher, references)]).toEqual([]);
         applyVouchers(database, [voucher]);
       }
+    });
+  });
+
+  it('each voucher is read back unchanged', () => {
+    assertProperty(historyArbitrary, (history) => {
+      const database = buildDatabase(history);
+      expect(history.vouchers.map(({ id }) => getVoucher(database, id))).toEqual(history.vouchers);
     });
   });
 

@@ -41,6 +41,14 @@ export function matchAny(column: SQLWrapper, values: readonly string[] | Placeho
   return sql`${column} in (select value from json_each(${Array.isArray(values) ? JSON.stringify(values) : values}))`;
 }
 
+/**
+ * Like `inArray`, for a `subquery` that can return most of a table. The unary plus makes SQLite scan the
+ * index of the sort order and stop at the limit, instead of reading and sorting every match.
+ */
+export function matchInSortOrder(column: SQLiteColumn, subquery: SQLWrapper): SQL {
+  return sql`+${column} in ${subquery}`;
+}
+
 /** Compares with a literal, because SQLite chooses a partial index before parameters are bound. */
 export function isTrue(column: SQLiteColumn): SQL {
   return sql`${column} = 1`;

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { stockMoves } from './schema';
+import { ONE_ROW } from './statements';
 import type { Database } from './types';
 
 /** Returns the selection of the stock level after the last move of `itemId` that meets `condition`. */
@@ -14,7 +15,7 @@ export function selectStockLevel(database: Database, itemId: SQLWrapper, conditi
       .from(stockMoves)
       .where(and(eq(stockMoves.itemId, itemId), condition, extraCondition))
       .orderBy(desc(stockMoves.sortKey))
-      .limit(1);
+      .limit(ONE_ROW);
     return sql<number>`coalesce(${lastValue}, 0)`;
   };
   return {

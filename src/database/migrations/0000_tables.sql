@@ -6,7 +6,7 @@ CREATE TABLE `accountTotals` (
 	`debitPaise` integer NOT NULL,
 	`creditPaise` integer NOT NULL,
 	PRIMARY KEY(`scope`, `grain`, `period`, `accountId`)
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE INDEX `accountTotalsByAccount` ON `accountTotals` (`accountId`,`grain`,`period`);--> statement-breakpoint
 CREATE TABLE `allocations` (
@@ -136,6 +136,8 @@ CREATE INDEX `itemsByName` ON `items` (`nameKey`);--> statement-breakpoint
 CREATE INDEX `itemsBySku` ON `items` (`skuKey`);--> statement-breakpoint
 CREATE INDEX `itemsByBarcode` ON `items` (`barcodeKey`);--> statement-breakpoint
 CREATE INDEX `itemsBySaleCount` ON `items` ("saleCount" desc,`nameKey`);--> statement-breakpoint
+CREATE INDEX `itemsByQty` ON `items` (`qtyMilli`,`nameKey`);--> statement-breakpoint
+CREATE INDEX `itemsByValue` ON `items` ("valuePaise" desc,`nameKey`);--> statement-breakpoint
 CREATE INDEX `lowStockItems` ON `items` (`nameKey`) WHERE "items"."isLowStock" = 1;--> statement-breakpoint
 CREATE INDEX `outOfStockItems` ON `items` (`nameKey`) WHERE "items"."isOutOfStock" = 1;--> statement-breakpoint
 CREATE INDEX `archivedItems` ON `items` (`nameKey`) WHERE "items"."isArchived" = 1;--> statement-breakpoint
@@ -162,15 +164,14 @@ CREATE TABLE `pendingRecords` (
 );
 --> statement-breakpoint
 CREATE TABLE `postings` (
-	`voucherId` text NOT NULL,
 	`accountId` text NOT NULL,
 	`sortKey` text NOT NULL,
+	`voucherId` text NOT NULL,
 	`debitPaise` integer NOT NULL,
 	`creditPaise` integer NOT NULL,
-	PRIMARY KEY(`voucherId`, `accountId`)
-);
+	PRIMARY KEY(`accountId`, `sortKey`)
+) WITHOUT ROWID;
 --> statement-breakpoint
-CREATE INDEX `postingsByAccount` ON `postings` (`accountId`,`sortKey`,`debitPaise`,`creditPaise`);--> statement-breakpoint
 CREATE TABLE `seriesCounters` (
 	`series` text PRIMARY KEY NOT NULL,
 	`finalCounter` integer NOT NULL,
@@ -183,7 +184,7 @@ CREATE TABLE `voucherDocuments` (
 );
 --> statement-breakpoint
 CREATE TABLE `voucherLines` (
-	`voucherId` text NOT NULL,
+	`voucherKey` integer NOT NULL,
 	`lineIndex` integer NOT NULL,
 	`itemId` text,
 	`accountId` text,
@@ -200,17 +201,17 @@ CREATE TABLE `voucherLines` (
 	`sgstPaise` integer NOT NULL,
 	`igstPaise` integer NOT NULL,
 	`amountPaise` integer NOT NULL,
-	PRIMARY KEY(`voucherId`, `lineIndex`)
-);
+	PRIMARY KEY(`voucherKey`, `lineIndex`)
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE INDEX `voucherLinesByItem` ON `voucherLines` (`itemId`);--> statement-breakpoint
 CREATE TABLE `voucherPayments` (
-	`voucherId` text NOT NULL,
+	`voucherKey` integer NOT NULL,
 	`paymentIndex` integer NOT NULL,
 	`method` text NOT NULL,
 	`amountPaise` integer NOT NULL,
-	PRIMARY KEY(`voucherId`, `paymentIndex`)
-);
+	PRIMARY KEY(`voucherKey`, `paymentIndex`)
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE TABLE `vouchers` (
 	`key` integer PRIMARY KEY NOT NULL,
@@ -230,6 +231,7 @@ CREATE TABLE `vouchers` (
 	`partyName` text NOT NULL,
 	`partyGstin` text NOT NULL,
 	`accountId` text,
+	`registration` text NOT NULL,
 	`isGst` integer NOT NULL,
 	`placeOfSupply` text NOT NULL,
 	`isInterState` integer NOT NULL,
@@ -251,7 +253,8 @@ CREATE TABLE `vouchers` (
 	`supplierBillDate` text,
 	`createdAt` integer NOT NULL,
 	`createdBy` text NOT NULL,
-	`createdByName` text NOT NULL
+	`createdByName` text NOT NULL,
+	`postedAt` integer
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `vouchers_id_unique` ON `vouchers` (`id`);--> statement-breakpoint

@@ -16,7 +16,7 @@ export function getPartyCashTotal(
   const row = database
     .select({ totalPaise: sumIntegers(voucherPayments.amountPaise) })
     .from(vouchers)
-    .innerJoin(voucherPayments, eq(voucherPayments.voucherId, vouchers.id))
+    .innerJoin(voucherPayments, eq(voucherPayments.voucherKey, vouchers.key))
     .where(
       and(
         eq(vouchers.partyId, partyId),

@@ -12,6 +12,7 @@ import {
   LIMIT_PARAMETER,
   matchAny,
   matchColumns,
+  matchInSortOrder,
   ONE_ROW,
 } from '../statements';
 import type { Database } from '../types';
@@ -55,7 +56,7 @@ function selectItems(database: Database) {
 
 function selectMatchingKeys(database: Database, prefixQuery: SQLWrapper | string) {
   return database
-    .select({ key: sql`${itemSearch.docid} % ${sql.raw(String(ITEM_DOCID_STRIDE))}` })
+    .select({ key: sql<number>`${itemSearch.docid} % ${sql.raw(String(ITEM_DOCID_STRIDE))}` })
     .from(itemSearch)
     .where(sql`${itemSearch} match ${prefixQuery}`);
 }
@@ -172,10 +173,10 @@ export function searchItems(database: Database, search: string, limit: number): 
 function matchSearch(database: Database, search: string): SQL | undefined {
   const text = normalizeText(search);
   if (text === '') return undefined;
-  return or(
-    inArray(items.key, selectMatchingKeys(database, createPrefixQuery(text))),
-    eq(items.barcodeKey, normalizeBarcode(text)),
-    matchBarcodePrefix(text),
+  const barcodeKeys = database.select({ key: items.key }).from(items).where(matchBarcodePrefix(text));
+  return matchInSortOrder(
+    items.key,
+    selectMatchingKeys(database, createPrefixQuery(text)).unionAll(barcodeKeys),
   );
 }
 

@@ -22,7 +22,7 @@ export function getOpeningBalance(database: Database, accountOrPartyId: string):
       and(
         eq(vouchers.type, 'opening'),
         eq(vouchers.isCancelled, false),
-        eq(postings.voucherId, vouchers.id),
+        eq(postings.sortKey, vouchers.sortKey),
         eq(postings.accountId, accountOrPartyId),
       ),
     )

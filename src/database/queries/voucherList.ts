@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lt, ne, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, ne, notExists, sql, type SQL } from 'drizzle-orm';
 
 import type { CalendarDate, DateRange, PayStatus, VoucherType } from '../../domain';
 import type { Page, VoucherSummary } from '../rows';
@@ -6,7 +6,7 @@ import { openItems, parties, vouchers } from '../schema';
 import { voucherSearch } from '../schema/search';
 import { createPrefixQuery, matchSearchTerms, normalizeText } from '../searchTerms';
 import { matchDateRange } from '../sortKeys';
-import { isFalse, isTrue } from '../statements';
+import { isFalse, isTrue, matchInSortOrder } from '../statements';
 import type { Database } from '../types';
 import { isBillItem, isUnsettled } from './dues';
 import { remainingAmount, selectVoucherSummaries, toVoucherSummary } from './voucherSummaries';
@@ -68,7 +68,11 @@ function matchSearch(database: Database, search: string): SQL | undefined {
     .select({ id: parties.id })
     .from(parties)
     .where(matchSearchTerms(parties.searchTerms, search));
-  return or(inArray(vouchers.key, matchingKeys), inArray(vouchers.partyId, matchingPartyIds));
+  const partyVoucherKeys = database
+    .select({ key: vouchers.key })
+    .from(vouchers)
+    .where(inArray(vouchers.partyId, matchingPartyIds));
+  return matchInSortOrder(vouchers.key, matchingKeys.unionAll(partyVoucherKeys));
 }
 
 /** Lists vouchers, newest first, without the blank copies of a staff replica. */

@@ -3,7 +3,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { TaxAmounts, VoucherType } from '../../domain';
 import { vouchers } from '../schema';
-import { isFalse, sumIntegers } from '../statements';
+import { isFalse, isTrue, sumIntegers } from '../statements';
 
 export const TAX_FIELDS = ['taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise'] as const;
 
@@ -18,6 +18,19 @@ export function matchTypes(...types: VoucherType[]) {
 
 export const isActiveSale = and(matchTypes('sale', 'creditNote'), isFalse(vouchers.isCancelled));
 export const isActivePurchase = and(matchTypes('purchase', 'debitNote'), isFalse(vouchers.isCancelled));
+
+const bills = alias(vouchers, 'bills');
+const billRegistration = sql`(
+  select ${bills.registration} from ${vouchers} as ${bills}
+  where ${bills.id} = coalesce(${vouchers.originalVoucherId}, ${vouchers.id}))`;
+
+/**
+ * Matches the sales and credit notes of GSTR-1. A composition business's bill is a GST bill without
+ * tax, and must not count as nil-rated after the business turns regular. The tax is tested first,
+ * so that few bills are looked up.
+ */
+export const isInGstReturn = sql`(${isTrue(vouchers.isGst)} and
+  (${vouchers.cgstPaise} + ${vouchers.igstPaise} > 0 or ${billRegistration} is not 'composition'))`;
 
 /** A return counts against the seller of its bill, whoever recorded it. Requires `originals`. */
 export const sellerId = sql<string>`coalesce(${originals.createdBy}, ${vouchers.createdBy})`;

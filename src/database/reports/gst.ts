@@ -8,6 +8,7 @@ import {
   applyNoteSign,
   isActivePurchase,
   isActiveSale,
+  isInGstReturn,
   isOriginal,
   matchTypes,
   originals,
@@ -79,8 +80,8 @@ export interface PurchaseTotals extends TaxAmounts {
   isZeroRated: boolean;
 }
 
-const isGstSale = and(isInWindow, isActiveSale, isTrue(vouchers.isGst));
-const isVoucherLine = eq(voucherLines.voucherId, vouchers.id);
+const isGstSale = and(isInWindow, isActiveSale, isInGstReturn);
+const isVoucherLine = eq(voucherLines.voucherKey, vouchers.key);
 const hasGstin = sql`${vouchers.partyGstin} <> ''`.mapWith(Boolean);
 
 // A note follows its bill. The B2CL threshold fell from ₹2,50,000 to ₹1,00,000 on 1 August 2024.
@@ -239,9 +240,7 @@ const selectIssuedSeries = defineStatement((database) =>
       cancelledCount: sumIntegers(vouchers.isCancelled),
     })
     .from(vouchers)
-    .where(
-      and(isInWindow, matchTypes('sale', 'creditNote'), isTrue(vouchers.isGst), isFalse(vouchers.isPending)),
-    )
+    .where(and(isInWindow, matchTypes('sale', 'creditNote'), isInGstReturn, isFalse(vouchers.isPending)))
     .groupBy(vouchers.series),
 );
 

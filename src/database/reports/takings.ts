@@ -69,7 +69,7 @@ const selectMoneyTotals = defineStatement((database) => {
       outPaise: sumIntegers(sql`iif(${isMoneyIn}, 0, ${voucherPayments.amountPaise})`),
     })
     .from(vouchers)
-    .innerJoin(voucherPayments, eq(voucherPayments.voucherId, vouchers.id))
+    .innerJoin(voucherPayments, eq(voucherPayments.voucherKey, vouchers.key))
     .where(
       and(
         isInWindow,

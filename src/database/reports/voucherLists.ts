@@ -1,4 +1,4 @@
-import { and, count, eq, lte, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, gt, lte, not, sql, type SQL } from 'drizzle-orm';
 
 import {
   calculateTotals,
@@ -7,13 +7,14 @@ import {
   type Totals,
   type VoucherType,
 } from '../../domain';
-import { voucherDocuments, vouchers } from '../schema';
-import { defineStatement, isFalse, isTrue, sumIntegers } from '../statements';
+import { vouchers } from '../schema';
+import { defineStatement, isTrue, sumIntegers } from '../statements';
 import type { Database } from '../types';
 import {
   applyNoteSign,
   isActivePurchase,
   isActiveSale,
+  isInGstReturn,
   isOriginal,
   matchTypes,
   matchUser,
@@ -131,7 +132,6 @@ function defineVoucherList<Parameters extends object | void = void>(condition: S
 }
 
 const affectsGst = matchTypes('sale', 'creditNote', 'purchase', 'debitNote', 'reversal');
-const postedAt = sql`(select ${voucherDocuments.voucher} ->> '$.postedAt' from ${voucherDocuments} where ${eq(voucherDocuments.key, vouchers.key)})`;
 
 /** Every voucher but reversals, whose originals are listed as cancelled. */
 export const listDayBookVouchers = defineVoucherList(not(matchTypes('reversal')));
@@ -140,7 +140,7 @@ export const listSales = defineVoucherList<{ userId: string | null }>(and(isActi
 
 export const listPurchases = defineVoucherList(isActivePurchase);
 
-export const listSalesWithoutGst = defineVoucherList(and(isActiveSale, isFalse(vouchers.isGst)));
+export const listSalesWithoutGst = defineVoucherList(and(isActiveSale, not(isInGstReturn)));
 
 export const listPendingBills = defineVoucherList(and(affectsGst, isTrue(vouchers.isPending)));
 
@@ -149,6 +149,6 @@ export const listLateBills = defineVoucherList<{ lockedThrough: CalendarDate; lo
   and(
     affectsGst,
     lte(vouchers.date, sql.placeholder('lockedThrough')),
-    sql`${postedAt} > ${sql.placeholder('lockedAt')}`,
+    gt(vouchers.postedAt, sql.placeholder('lockedAt')),
   ),
 );

@@ -4,10 +4,7 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 import type { VoucherType } from '../../domain';
 import { createPostingColumns } from './columns';
 
-/**
- * The moves of vouchers that are neither cancelled nor reversals. The migration adds WITHOUT ROWID,
- * which drizzle-kit cannot, so that an item's moves are adjacent on disk.
- */
+/** The moves of vouchers that are neither cancelled nor reversals. */
 export const stockMoves = sqliteTable(
   'stockMoves',
   {

@@ -1,3 +1,6 @@
+// The migration adds WITHOUT ROWID, which drizzle-kit cannot, to accountTotals, postings, stockMoves,
+// voucherLines and voucherPayments. Their rows are then stored once, in primary key order.
+
 export * from './derived';
 export * from './records';
 export * from './vouchers';

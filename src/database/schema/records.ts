@@ -38,6 +38,8 @@ export const items = sqliteTable(
     index('itemsBySku').on(table.skuKey),
     index('itemsByBarcode').on(table.barcodeKey),
     index('itemsBySaleCount').on(sql`${table.saleCount} desc`, table.nameKey),
+    index('itemsByQty').on(table.qtyMilli, table.nameKey),
+    index('itemsByValue').on(sql`${table.valuePaise} desc`, table.nameKey),
     index('lowStockItems')
       .on(table.nameKey)
       .where(sql`${table.isLowStock} = 1`),

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { PaymentMethod, Unit, Voucher, VoucherType, ZeroRateKind } from '../../domain';
+import type { BusinessSnapshot, PaymentMethod, Unit, VoucherType, ZeroRateKind } from '../../domain';
 import { createBooleanColumn, createJsonColumn, createPostingColumns, createTaxColumns } from './columns';
+import { createVoucherColumn } from './voucherColumn';
 
 export const vouchers = sqliteTable(
   'vouchers',
@@ -28,6 +29,8 @@ export const vouchers = sqliteTable(
     partyName: text().notNull(),
     partyGstin: text().notNull(),
     accountId: text(),
+    /** The business's registration when the voucher was made. */
+    registration: text().$type<BusinessSnapshot['registration']>().notNull(),
     isGst: createBooleanColumn(),
     placeOfSupply: text().notNull(),
     isInterState: createBooleanColumn(),
@@ -47,6 +50,7 @@ export const vouchers = sqliteTable(
     createdAt: integer().notNull(),
     createdBy: text().notNull(),
     createdByName: text().notNull(),
+    postedAt: integer(),
   },
   (table) => [
     index('vouchersByPosition').on(table.position),
@@ -70,13 +74,13 @@ export const vouchers = sqliteTable(
 /** Separate from `vouchers`, so that a scan of headers does not read the documents. */
 export const voucherDocuments = sqliteTable('voucherDocuments', {
   key: integer().primaryKey(),
-  voucher: createJsonColumn<Voucher>(),
+  voucher: createVoucherColumn().notNull(),
 });
 
 export const voucherLines = sqliteTable(
   'voucherLines',
   {
-    voucherId: text().notNull(),
+    voucherKey: integer().notNull(),
     lineIndex: integer().notNull(),
     itemId: text(),
     accountId: text(),
@@ -92,7 +96,7 @@ export const voucherLines = sqliteTable(
     amountPaise: integer().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.voucherId, table.lineIndex] }),
+    primaryKey({ columns: [table.voucherKey, table.lineIndex] }),
     index('voucherLinesByItem').on(table.itemId),
   ],
 );
@@ -100,27 +104,24 @@ export const voucherLines = sqliteTable(
 export const voucherPayments = sqliteTable(
   'voucherPayments',
   {
-    voucherId: text().notNull(),
+    voucherKey: integer().notNull(),
     paymentIndex: integer().notNull(),
     method: text().$type<PaymentMethod>().notNull(),
     amountPaise: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.voucherId, table.paymentIndex] })],
+  (table) => [primaryKey({ columns: [table.voucherKey, table.paymentIndex] })],
 );
 
 /** One row for each voucher and account. A cancelled voucher and its reversal both keep theirs. */
 export const postings = sqliteTable(
   'postings',
   {
-    voucherId: text().notNull(),
     accountId: text().notNull(),
     sortKey: text().notNull(),
+    voucherId: text().notNull(),
     ...createPostingColumns(),
   },
-  (table) => [
-    primaryKey({ columns: [table.voucherId, table.accountId] }),
-    index('postingsByAccount').on(table.accountId, table.sortKey, table.debitPaise, table.creditPaise),
-  ],
+  (table) => [primaryKey({ columns: [table.accountId, table.sortKey] })],
 );
 
 /** The highest counter that each number series has used. */

@@ -36,7 +36,7 @@ const selectSaleCount = defineStatement((database) =>
     .where(
       and(
         matchColumns(voucherLines.itemId),
-        eq(vouchers.id, voucherLines.voucherId),
+        eq(vouchers.key, voucherLines.voucherKey),
         eq(vouchers.type, 'sale'),
         isFalse(vouchers.isCancelled),
       ),

@@ -20,12 +20,12 @@ const insertPayment = defineInsert(voucherPayments);
 const insertPosting = defineInsert(postings);
 const insertSearchRow = defineInsert(voucherSearch);
 
+const deletePosting = defineDelete(postings, postings.accountId, postings.sortKey);
 const ROW_DELETES = [
   defineDelete(vouchers, vouchers.key),
   defineDelete(voucherDocuments, voucherDocuments.key),
-  defineDelete(voucherLines, voucherLines.voucherId),
-  defineDelete(voucherPayments, voucherPayments.voucherId),
-  defineDelete(postings, postings.voucherId),
+  defineDelete(voucherLines, voucherLines.voucherKey),
+  defineDelete(voucherPayments, voucherPayments.voucherKey),
   defineDelete(voucherSearch, voucherSearch.docid),
 ];
 
@@ -60,6 +60,7 @@ function createHeader({ voucher, ...storage }: VoucherRow): typeof vouchers.$inf
     partyId: voucher.party?.id ?? null,
     partyName: voucher.party?.name ?? '',
     partyGstin: voucher.party?.gstin ?? '',
+    registration: voucher.business.registration,
     paymentMethods: uniq(voucher.payments.map((payment) => payment.method)),
   };
 }
@@ -79,18 +80,18 @@ function createVoucherTerms(voucher: Voucher): string {
 /** Inserts the rows that copy the voucher's own content. */
 export function insertVoucherRows(database: Database, row: VoucherRow): void {
   const { voucher, key, sortKey } = row;
-  const voucherId = voucher.id;
   insertHeader(database, createHeader(row));
   insertDocument(database, { key, voucher });
   insertSearchRow(database, { docid: key, terms: createVoucherTerms(voucher) });
-  voucher.lines.forEach((line, lineIndex) => insertLine(database, { ...line, voucherId, lineIndex }));
+  voucher.lines.forEach((line, lineIndex) => insertLine(database, { ...line, voucherKey: key, lineIndex }));
   voucher.payments.forEach((payment, paymentIndex) =>
-    insertPayment(database, { ...payment, voucherId, paymentIndex }),
+    insertPayment(database, { ...payment, voucherKey: key, paymentIndex }),
   );
   for (const posting of sumPostingsByAccount(voucher))
-    insertPosting(database, { ...posting, voucherId, sortKey });
+    insertPosting(database, { ...posting, voucherId: voucher.id, sortKey });
 }
 
-export function deleteVoucherRows(database: Database, { voucher, key }: VoucherRow): void {
-  for (const deleteRows of ROW_DELETES) deleteRows(database, { key, docid: key, voucherId: voucher.id });
+export function deleteVoucherRows(database: Database, { voucher, key, sortKey }: VoucherRow): void {
+  for (const deleteRows of ROW_DELETES) deleteRows(database, { key, docid: key, voucherKey: key });
+  for (const { accountId } of voucher.postings) deletePosting(database, { accountId, sortKey });
 }
