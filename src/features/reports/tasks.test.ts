@@ -18,7 +18,7 @@ it('reports progress after each time slice', async () => {
 
   await runTask(runSteps(7), { onProgress });
 
-  expect(onProgress.mock.calls.map(([progress]) => progress.doneCount)).toEqual([3, 6]);
+  expect(onProgress.mock.calls.map(([progress]) => progress.doneCount)).toEqual([2, 4, 6]);
 });
 
 it('lets a timer run before a long task finishes', async () => {

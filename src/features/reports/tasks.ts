@@ -16,8 +16,8 @@ export class TaskCancelledError extends Error {
   }
 }
 
-/** Half of the 50 ms that the UI may wait, which leaves the other half for the step that overruns it. */
-const SLICE_MS = 25;
+/** Well under the 50 ms that the UI may wait, because the last step of a slice overruns it. */
+const SLICE_MS = 15;
 
 /** Returns a function to await between steps. It releases the thread once the time slice is used. */
 function createThrottle({ signal, onProgress }: TaskOptions) {

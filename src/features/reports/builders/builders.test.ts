@@ -91,6 +91,16 @@ describe('GSTR-1', () => {
     expect(['b2cs', 'b2cl'].filter((id) => getTable(report, id).rowCount > 0)).toEqual([section]);
   });
 
+  it('counts a bill from the business’s composition days as billed without GST, not as nil-rated', async () => {
+    const context = buildContext({ business: buildBusiness({ registration: 'composition' }) });
+    postVouchers(database, buildSale({ lines: [buildTaxedLine(100_000)] }, context));
+
+    const report = await buildJuneReport('gstr-1');
+
+    expect(getFigures(report).Taxable).toBe(0);
+    expect(report.notices[0].message).toBe('₹1,000 was billed without GST.');
+  });
+
   it('nets a walk-in return in b2cs', async () => {
     const [original] = postVouchers(
       database,

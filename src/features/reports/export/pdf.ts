@@ -31,7 +31,7 @@ import {
   type ReportTable,
 } from '../model';
 
-/** About 70 pages. The system's PDF renderer holds the whole document in memory. */
+/** 60 to 100 pages. The system's PDF renderer holds the whole document in memory. */
 export const MAX_PDF_ROW_COUNT = 2000;
 
 const LAYOUT_PAGE_SIZE = 20;
