@@ -231,6 +231,7 @@ CREATE TABLE `vouchers` (
 	`partyName` text NOT NULL,
 	`partyGstin` text NOT NULL,
 	`accountId` text,
+	`businessGstin` text NOT NULL,
 	`registration` text NOT NULL,
 	`isGst` integer NOT NULL,
 	`placeOfSupply` text NOT NULL,

@@ -29,7 +29,8 @@ export const vouchers = sqliteTable(
     partyName: text().notNull(),
     partyGstin: text().notNull(),
     accountId: text(),
-    /** The business's registration when the voucher was made. */
+    /** The business's GSTIN and registration when the voucher was made. */
+    businessGstin: text().notNull(),
     registration: text().$type<BusinessSnapshot['registration']>().notNull(),
     isGst: createBooleanColumn(),
     placeOfSupply: text().notNull(),

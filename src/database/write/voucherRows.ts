@@ -60,6 +60,7 @@ function createHeader({ voucher, ...storage }: VoucherRow): typeof vouchers.$inf
     partyId: voucher.party?.id ?? null,
     partyName: voucher.party?.name ?? '',
     partyGstin: voucher.party?.gstin ?? '',
+    businessGstin: voucher.business.gstin,
     registration: voucher.business.registration,
     paymentMethods: uniq(voucher.payments.map((payment) => payment.method)),
   };
