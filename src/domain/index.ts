@@ -3,6 +3,7 @@ export * from './api';
 export * from './dates';
 export * from './decimal';
 export * from './dues';
+export * from './edits';
 export * from './fields';
 export * from './format';
 export * from './gstin';

@@ -1,5 +1,13 @@
 import { confirmAction } from '../../components';
-import { formatDate, VoucherError, type Voucher, type VoucherDraft } from '../../domain';
+import { getRecord } from '../../database';
+import {
+  formatDate,
+  VoucherError,
+  type RecordCollection,
+  type RecordTypes,
+  type Voucher,
+  type VoucherDraft,
+} from '../../domain';
 import { i18n } from '../../i18n';
 import { useServices } from '../../services';
 import type { Books } from '../../sync/types';
@@ -7,6 +15,15 @@ import { useBooks } from './contexts';
 
 export function getSaveErrorMessage(error: unknown): string {
   return error instanceof VoucherError ? i18n.t(`voucherErrors.${error.code}`) : i18n.t('common.saveFailed');
+}
+
+/** Returns the stored version of `record`, which a sync may have replaced since a screen read it. */
+export function getLatestRecord<Collection extends RecordCollection>(
+  books: Books,
+  collection: Collection,
+  record: RecordTypes[Collection],
+): RecordTypes[Collection] {
+  return getRecord(books.database, collection, record.id) ?? record;
 }
 
 /** Asks the user about a device date that looks wrong. Resolves with true when saving may go on. */

@@ -118,7 +118,7 @@ export const billing = {
   cashLimit: {
     title: 'Cash of ₹2,00,000 or more',
     message:
-      'Income-tax law does not allow taking this much cash for one bill. The penalty can equal the amount.',
+      'Income-tax law does not allow taking this much cash for one bill, or from one person in a day. The penalty can equal the amount.',
     confirm: 'Save anyway',
     cancel: 'Change the payment',
   },

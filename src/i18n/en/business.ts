@@ -38,6 +38,14 @@ export const business = {
   booksLockHint: 'Nothing can be entered or cancelled on or before this date. Set it after filing a return.',
   notLocked: 'Not locked',
   unlock: 'Remove the lock',
+  registrationChange: {
+    title: 'Change your GST registration?',
+    checkRates:
+      'New bills will charge GST. Your items start at 0% unless you gave them a rate, so check the GST rate of each.',
+    exportReturns:
+      'The GST reports follow your current registration. Export the returns of your earlier bills before you change it.',
+    confirm: 'Change registration',
+  },
   sections: {
     contact: 'Printed on bills',
     numbering: 'Bill numbers',

@@ -233,6 +233,8 @@ export const vouchers = {
   },
   opening: {
     amount: 'Opening balance',
+    historyIncomplete:
+      'Your books are still being restored to this phone. Set the opening balance when that is done.',
     date: 'Balance as on',
     correction: 'Opening balance corrected',
   },

@@ -232,6 +232,7 @@ export const vouchers: typeof english = {
   },
   opening: {
     amount: 'शुरुआती बाकी',
+    historyIncomplete: 'आपका हिसाब अभी इस फ़ोन पर आ रहा है। पूरा होने पर शुरुआती बाकी डालें।',
     date: 'किस तारीख को',
     correction: 'शुरुआती बाकी सुधारा गया',
   },

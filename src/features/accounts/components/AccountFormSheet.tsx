@@ -1,10 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button, ChipGroup, ChipsField, FieldError, FieldFrame, Sheet, TextField } from '../../../components';
 import { listAccounts } from '../../../database';
 import { getOpeningBalance } from '../../../database/queries/openingBalances';
-import { ACCOUNT_GROUPS, type Account, type AccountGroup } from '../../../domain';
+import { ACCOUNT_GROUPS, getChangedFields, type Account, type AccountGroup } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useBooks, useQuery } from '../../session';
 import { VoucherDateField } from '../../vouchers/components/VoucherDateField';
@@ -46,13 +47,14 @@ export function AccountFormSheet({
     .filter((other) => other.id !== id);
   const { saveRecords, errorMessage } = useSaveRecords();
 
+  const [defaultValues] = useState<AccountFormValues>(() => ({
+    name: account?.name ?? initialName,
+    group: initialGroup,
+    ...toOpeningBalanceValues(existing, getNormalSide(initialGroup), books.getToday()),
+  }));
   const { control, handleSubmit, setValue } = useForm<AccountFormValues>({
     resolver: yupResolver(createAccountSchema(otherAccounts)),
-    defaultValues: {
-      name: account?.name ?? initialName,
-      group: initialGroup,
-      ...toOpeningBalanceValues(existing, getNormalSide(initialGroup), books.getToday()),
-    },
+    defaultValues,
   });
   const [group, openingAmount] = useWatch({ control, name: ['group', 'openingAmount'] });
   const hasOpeningBalance = canHaveOpeningBalance({ id, group });
@@ -64,9 +66,10 @@ export function AccountFormSheet({
   }
 
   async function saveAccount(values: AccountFormValues) {
-    const base = account ?? { ...books.createRecordMetadata(id), isSystem: false };
-    const record: Account = { ...base, name: values.name, group: values.group };
-    const change = { voucherId, target: { accountId: id }, existing, values };
+    const record: Account = account
+      ? { ...account, name: getChangedFields(defaultValues, values).name ?? account.name }
+      : { ...books.createRecordMetadata(id), isSystem: false, name: values.name, group: values.group };
+    const change = { voucherId, target: { accountId: id }, existing, defaultValues, values };
     const openingVouchers = hasOpeningBalance ? createOpeningVouchers(books, change) : [];
     // The server alone writes system accounts.
     const records = record.isSystem ? [] : [{ collection: 'accounts' as const, record }];

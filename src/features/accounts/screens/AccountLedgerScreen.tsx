@@ -16,7 +16,14 @@ import { formatDate, type DateRange } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { DateRangeChips, formatRange, parseRange, useDateRange } from '../../dateRange';
 import { routes } from '../../routes';
-import { NotFoundScreen, requirePermission, usePermission, useQuery } from '../../session';
+import {
+  getLatestRecord,
+  NotFoundScreen,
+  requirePermission,
+  useBooks,
+  usePermission,
+  useQuery,
+} from '../../session';
 import { AccountFormSheet } from '../components/AccountFormSheet';
 import { ArchivedNotice } from '../components/ArchivedNotice';
 import { BalanceHeadline } from '../components/BalanceHeadline';
@@ -56,12 +63,15 @@ function AccountLedger({
   const { t } = useTranslation();
   const canManage = usePermission('manage');
   const dateRange = useDateRange(initialRange ?? 'thisYear');
+  const books = useBooks();
   const { saveRecords, errorMessage } = useSaveRecords();
   const [isEditing, setIsEditing] = useState(false);
   const name = getAccountName(account);
 
   const setArchived = (deleted: boolean) =>
-    saveRecords([{ collection: 'accounts', record: { ...account, deleted } }]);
+    saveRecords([
+      { collection: 'accounts', record: { ...getLatestRecord(books, 'accounts', account), deleted } },
+    ]);
 
   async function archiveAccount() {
     const isConfirmed = await confirmAction({

@@ -49,18 +49,24 @@ interface OpeningBalanceChange {
   voucherId: string;
   target: { party: PartySnapshot } | { accountId: string };
   existing: OpeningBalance | null;
+  /** The values that the form opened with. `existing` may have changed since, through a sync. */
+  defaultValues: OpeningBalanceValues;
   values: OpeningBalanceValues;
+}
+
+function parseSignedPaise({ openingAmount, openingSide }: OpeningBalanceValues): number {
+  const amountPaise = parsePaise(openingAmount);
+  return openingSide === 'debit' ? amountPaise : negate(amountPaise);
 }
 
 /** Posted vouchers are never edited, so a changed opening balance posts the difference. */
 export function createOpeningVouchers(
   books: Books,
-  { voucherId, target, existing, values }: OpeningBalanceChange,
+  { voucherId, target, existing, defaultValues, values }: OpeningBalanceChange,
 ): VoucherDraft[] {
-  const amountPaise = parsePaise(values.openingAmount);
-  const signedPaise = values.openingSide === 'debit' ? amountPaise : negate(amountPaise);
+  const signedPaise = parseSignedPaise(values);
   const differencePaise = signedPaise - (existing?.signedPaise ?? 0);
-  if (differencePaise === 0) return [];
+  if (differencePaise === 0 || signedPaise === parseSignedPaise(defaultValues)) return [];
 
   const { booksLockedThrough } = books.store.getState().business;
   const isLocked = existing !== null && booksLockedThrough !== null && existing.date <= booksLockedThrough;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { CollectionRecord, VoucherDraft } from '../../../domain';
+import { i18n } from '../../../i18n';
 import { useServices } from '../../../services';
 import { confirmDeviceDate, getSaveErrorMessage, useBooks } from '../../session';
 
@@ -14,6 +15,11 @@ export function useSaveRecords() {
     records: CollectionRecord[],
     openingVouchers: VoucherDraft[] = [],
   ): Promise<boolean> {
+    // An opening voucher posts a difference from the books, which are incomplete during a first sync.
+    if (openingVouchers.length > 0 && books.store.getState().status.historyProgress) {
+      setErrorMessage(i18n.t('vouchers.opening.historyIncomplete'));
+      return false;
+    }
     if (openingVouchers.length > 0 && !(await confirmDeviceDate(books))) return false;
     try {
       await books.saveRecords(records, openingVouchers);

@@ -8,6 +8,7 @@ import { createStylesHook, radius } from '../../../theme';
 import { useCartValue } from '../hooks/useCart';
 import { useNewLine } from '../hooks/useNewLine';
 import { openSheet, type EditorProps } from '../services/editor';
+import { calculateBillDiscount } from '../services/pricing';
 import { ActionRow } from './ActionRow';
 
 /** The last rows of the cart's card. */
@@ -16,7 +17,7 @@ export const CartActions = memo(function CartActions({ editor }: EditorProps) {
   const styles = useStyles();
   const { startLine } = useNewLine(editor);
   const hasLines = useCartValue(editor, (cart) => cart.lines.length > 0);
-  const discountPaise = useCartValue(editor, (cart) => cart.billDiscountPaise);
+  const discountPaise = useCartValue(editor, calculateBillDiscount);
   const note = useCartValue(editor, (cart) => cart.note);
 
   return (

@@ -2,33 +2,33 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button, ChipsField, Sheet, TextField } from '../../../components';
-import { formatDecimal, formatRupees, SCALE } from '../../../domain';
+import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useCartValue } from '../hooks/useCart';
 import { useNewLine } from '../hooks/useNewLine';
 import { updateCart } from '../services/cartStore';
-import { calculateDiscount, createDiscountSchema, type DiscountValues } from '../services/discountForm';
+import {
+  applyDiscountValues,
+  createDiscountSchema,
+  createDiscountValues,
+  type DiscountValues,
+} from '../services/discountForm';
 import { closeSheet, type EditorProps } from '../services/editor';
 import { sumDiscountableValue } from '../services/pricing';
 
 export function DiscountSheet({ editor }: EditorProps) {
   const { t } = useTranslation();
   const { startLine } = useNewLine(editor);
-  const discountPaise = useCartValue(editor, (cart) => cart.billDiscountPaise);
   const discountablePaise = useCartValue(editor, sumDiscountableValue);
   const { control, handleSubmit } = useForm<DiscountValues>({
     resolver: yupResolver(createDiscountSchema(discountablePaise)),
-    defaultValues: {
-      unit: 'rupees',
-      discount: discountPaise > 0 ? formatDecimal(discountPaise, SCALE.paise) : '',
-    },
+    defaultValues: createDiscountValues(editor.cartStore.getState().cart),
   });
   const isPercent = useWatch({ control, name: 'unit' }) === 'percent';
 
   const saveDiscount = (onSaved: () => void) =>
     handleSubmit((values) => {
-      const billDiscountPaise = calculateDiscount(values, discountablePaise);
-      updateCart(editor.cartStore, (cart) => ({ ...cart, billDiscountPaise }));
+      updateCart(editor.cartStore, (cart) => applyDiscountValues(cart, values));
       onSaved();
     })();
   const saveAndClose = () => saveDiscount(() => closeSheet(editor));

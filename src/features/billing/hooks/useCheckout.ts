@@ -1,19 +1,31 @@
 import { router } from 'expo-router';
 
 import { confirmAction } from '../../../components';
-import { createPayment, type Payment } from '../../../domain';
+import { createPayment, sumAmounts, type Payment } from '../../../domain';
 import { i18n } from '../../../i18n';
 import { useServices } from '../../../services';
+import type { Books } from '../../../sync/types';
 import { routes } from '../../routes';
 import { useBooks, useSaveVoucher } from '../../session';
+import { reachesCashLimit } from '../../vouchers/services/cashLimit';
+import type { Cart } from '../services/cart';
 import { clearCart } from '../services/cartStore';
 import { closeSheet, openSheet, type Editor, type EditorSheet } from '../services/editor';
 import { createCartVoucher, priceCart, type Settlement } from '../services/pricing';
-import { reachesCashLimit } from '../services/warnings';
 
 /** Resolves with true when the cash received is within the legal limit, or the user accepts it. */
-export async function confirmCashReceipt(payments: readonly Payment[]): Promise<boolean> {
-  if (!reachesCashLimit(payments)) return true;
+export async function confirmCashReceipt(
+  books: Books,
+  cart: Cart,
+  payments: readonly Payment[],
+): Promise<boolean> {
+  const isLimitReached = reachesCashLimit(books.database, {
+    direction: 'receipt',
+    partyId: cart.party?.id ?? null,
+    date: cart.date ?? books.getToday(),
+    cashPaise: sumAmounts(payments.filter((payment) => payment.method === 'cash')),
+  });
+  if (!isLimitReached) return true;
   return confirmAction({
     title: i18n.t('billing.cashLimit.title'),
     message: i18n.t('billing.cashLimit.message'),
@@ -50,7 +62,7 @@ export function useCheckout(editor: Editor) {
       const context = books.createVoucherContext({ id: cart.id, date: cart.date ?? books.getToday() });
       return createCartVoucher(context, cart, books.store.getState().business, settlement);
     };
-    const isConfirmed = kind === 'purchase' || (await confirmCashReceipt(settlement.payments));
+    const isConfirmed = kind === 'purchase' || (await confirmCashReceipt(books, cart, settlement.payments));
     const voucher = isConfirmed ? await saveVoucher(createDraft) : null;
     if (!voucher) return viewStore.setState({ isSaving: false });
 

@@ -32,7 +32,10 @@ export interface Cart {
   party: CartParty | null;
   lines: CartLine[];
   nextLineKey: number;
+  /** A fixed discount. It is 0 while `billDiscountBps` is set. */
   billDiscountPaise: number;
+  /** A percentage of the lines' value, which follows later changes to them. */
+  billDiscountBps: number;
   note: string;
   isGst: boolean | null;
   placeOfSupply: string | null;
@@ -62,6 +65,7 @@ export function createCart(id: string, kind: CartKind): Cart {
     lines: [],
     nextLineKey: 0,
     billDiscountPaise: 0,
+    billDiscountBps: 0,
     note: '',
     isGst: null,
     placeOfSupply: null,
@@ -117,7 +121,7 @@ export function replaceLine(cart: Cart, key: number, input: LineInput): Cart {
 export function removeLine(cart: Cart, key: number): Cart {
   const lines = cart.lines.filter((line) => line.key !== key);
   if (lines.length > 0) return { ...cart, lines };
-  return { ...cart, lines, billDiscountPaise: 0, supplierTotalPaise: null };
+  return { ...cart, lines, billDiscountPaise: 0, billDiscountBps: 0, supplierTotalPaise: null };
 }
 
 /** A line whose quantity falls to zero or below is removed. */

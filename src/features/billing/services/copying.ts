@@ -4,9 +4,11 @@ import { getItem, getParty, getVoucherDetail } from '../../../database';
 import type { Database } from '../../../database/types';
 import {
   calculateTotals,
+  getDefaultPlaceOfSupply,
   getDisplayNumber,
   hasPermission,
   type Bill,
+  type Business,
   type LineInput,
   type Voucher,
   type VoucherLine,
@@ -21,24 +23,36 @@ export interface CartRequest {
   copyFromId?: string;
 }
 
-/** A non-GST bill stores a rate of zero, so the item's rate is restored for a switch to GST. */
-function copyLine(database: Database, line: VoucherLine, isGst: boolean): LineInput {
+/** A bill without tax stores rates of zero, so a line takes its item's rate unless `hasRates` is true. */
+function copyLine(database: Database, line: VoucherLine, hasRates: boolean): LineInput {
   const input = omit(line, 'taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise', 'amountPaise');
-  const item = isGst || line.itemId === null ? null : getItem(database, line.itemId)?.item;
+  const item = hasRates || line.itemId === null ? null : getItem(database, line.itemId)?.item;
   return item ? { ...input, gstRateBps: item.gstRateBps } : input;
 }
 
-/** Returns `cart` with the party, lines and tax choices of `bill`. */
-export function copyBill(database: Database, cart: Cart, bill: Bill & { note: string }): Cart {
+/**
+ * Returns `cart` with the party, lines and tax choices of `bill`. What was a default on `bill` follows
+ * today's default, because the registration of `business` or the party's state may have changed since.
+ */
+export function copyBill(
+  database: Database,
+  business: Business,
+  cart: Cart,
+  bill: Bill & { note: string },
+): Cart {
+  const isPurchase = cart.kind === 'purchase';
+  const { registration, stateCode } = bill.business;
+  const hasRates = bill.isGst && (isPurchase || registration !== 'composition');
+  const earlierDefaultPlace = getDefaultPlaceOfSupply({ ...business, stateCode }, bill.party);
   return {
     ...cart,
     party: bill.party && createCartParty(getParty(database, bill.party.id)?.party ?? bill.party),
-    lines: bill.lines.map((line, key) => ({ key, input: copyLine(database, line, bill.isGst) })),
+    lines: bill.lines.map((line, key) => ({ key, input: copyLine(database, line, hasRates) })),
     nextLineKey: bill.lines.length,
     billDiscountPaise: bill.billDiscountPaise,
     note: bill.note,
-    isGst: bill.isGst,
-    placeOfSupply: bill.placeOfSupply,
+    isGst: isPurchase || registration === business.registration ? bill.isGst : null,
+    placeOfSupply: bill.placeOfSupply === earlierDefaultPlace ? null : bill.placeOfSupply,
   };
 }
 
@@ -51,7 +65,7 @@ function copyVoucher(books: Books, emptyCart: Cart, voucher: Voucher): Cart {
     voucher.date >= (getEarliestDate(emptyCart, business) ?? '');
   const hasCustomRoundOff = voucher.totals.totalPaise !== calculateTotals(voucher.lines).totalPaise;
   return {
-    ...copyBill(books.database, emptyCart, voucher),
+    ...copyBill(books.database, business, emptyCart, voucher),
     date: canKeepDate ? voucher.date : null,
     supplierBillNumber: voucher.supplierBillNumber,
     supplierBillDate: voucher.supplierBillDate,

@@ -1,13 +1,7 @@
 import { object, string, type InferType } from 'yup';
 
-import {
-  amountRule,
-  FULL_PERCENT_BPS,
-  multiplyByRatio,
-  parseBasisPoints,
-  parsePaise,
-  percentRule,
-} from '../../../domain';
+import { amountRule, formatDecimal, parseBasisPoints, parsePaise, percentRule, SCALE } from '../../../domain';
+import type { Cart } from './cart';
 
 /** `discountablePaise` is the value of the lines that share the discount. */
 export function createDiscountSchema(discountablePaise: number) {
@@ -26,7 +20,19 @@ export function createDiscountSchema(discountablePaise: number) {
 
 export type DiscountValues = InferType<ReturnType<typeof createDiscountSchema>>;
 
-export function calculateDiscount({ unit, discount }: DiscountValues, discountablePaise: number): number {
-  if (unit === 'rupees') return parsePaise(discount);
-  return multiplyByRatio(discountablePaise, parseBasisPoints(discount), FULL_PERCENT_BPS);
+export function createDiscountValues({ billDiscountPaise, billDiscountBps }: Cart): DiscountValues {
+  if (billDiscountBps > 0)
+    return { unit: 'percent', discount: formatDecimal(billDiscountBps, SCALE.basisPoints) };
+  return {
+    unit: 'rupees',
+    discount: billDiscountPaise > 0 ? formatDecimal(billDiscountPaise, SCALE.paise) : '',
+  };
+}
+
+export function applyDiscountValues(cart: Cart, { unit, discount }: DiscountValues): Cart {
+  return {
+    ...cart,
+    billDiscountPaise: unit === 'rupees' ? parsePaise(discount) : 0,
+    billDiscountBps: unit === 'percent' ? parseBasisPoints(discount) : 0,
+  };
 }

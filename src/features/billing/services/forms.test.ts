@@ -1,9 +1,10 @@
 import { buildBusiness, buildItem } from '../../../../test/support/builders';
 import { createItemLine } from '../../../domain';
-import { createCart } from './cart';
+import { appendLine, changeQty, createCart } from './cart';
 import { applyDetailsValues, createDetailsSchema, createDetailsValues } from './detailsForm';
-import { calculateDiscount, createDiscountSchema } from './discountForm';
+import { applyDiscountValues, createDiscountSchema, createDiscountValues } from './discountForm';
 import { applyLineValues, calculateQtyForAmount, createLineValues, lineSchema } from './lineForm';
+import { priceCart } from './pricing';
 
 describe('the line form', () => {
   const line = createItemLine(buildItem());
@@ -37,8 +38,21 @@ describe('the line form', () => {
 });
 
 describe('the discount form', () => {
-  it('converts a percentage to rupees', () => {
-    expect(calculateDiscount({ unit: 'percent', discount: '7.5' }, 20_000)).toBe(1500);
+  const cart = appendLine(createCart('cart', 'sale'), createItemLine(buildItem()));
+
+  it.each([
+    ['percent', 1500],
+    ['rupees', 750],
+  ])('gives a discount of 7.5 %s as %i paise after the ₹100 line is doubled', (unit, expectedPaise) => {
+    const doubledCart = changeQty(applyDiscountValues(cart, { unit, discount: '7.5' }), 0, 1000);
+
+    expect(priceCart(doubledCart, buildBusiness()).bill.billDiscountPaise).toBe(expectedPaise);
+  });
+
+  it('shows a percentage again as it was entered', () => {
+    const values = { unit: 'percent', discount: '7.5' };
+
+    expect(createDiscountValues(applyDiscountValues(cart, values))).toEqual(values);
   });
 
   it('refuses more than the lines are worth', () => {

@@ -4,8 +4,10 @@ import {
   calculateLineValue,
   createPurchase,
   createSale,
+  FULL_PERCENT_BPS,
   getDefaultPlaceOfSupply,
   LIMITS,
+  multiplyByRatio,
   pricePurchase,
   priceSale,
   type Bill,
@@ -50,13 +52,19 @@ export function sumDiscountableValue(cart: Cart): number {
   return sumBy(cart.lines, ({ input }) => (input.isCharge ? 0 : calculateLineValue(input)));
 }
 
+export function calculateBillDiscount(cart: Cart): number {
+  return cart.billDiscountBps > 0
+    ? multiplyByRatio(sumDiscountableValue(cart), cart.billDiscountBps, FULL_PERCENT_BPS)
+    : cart.billDiscountPaise;
+}
+
 function createBillInput(cart: Cart, business: Business) {
   return {
     party: cart.party,
     isGst: isGstCart(cart, business),
     placeOfSupply: getPlaceOfSupply(cart, business),
     lines: cart.lines.map((line) => line.input),
-    billDiscountPaise: cart.billDiscountPaise,
+    billDiscountPaise: calculateBillDiscount(cart),
     totalPaise: cart.supplierTotalPaise ?? undefined,
   };
 }

@@ -1,7 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
-import { sumAmounts, type Bill, type LineInput, type Payment } from '../../../domain';
-import { CASH_LIMIT_PAISE } from '../../vouchers/services/paymentFields';
+import type { Bill, LineInput } from '../../../domain';
 
 export type SaleWarning = 'missingHsn' | 'missingBuyerDetails' | 'eWayBill';
 
@@ -28,8 +27,4 @@ export function listSaleWarnings({ party, isGst, lines, totals }: Bill): SaleWar
     ['eWayBill', goodsPaise > E_WAY_BILL_THRESHOLD_PAISE],
   ];
   return checks.filter(([, applies]) => applies).map(([warning]) => warning);
-}
-
-export function reachesCashLimit(payments: readonly Payment[]): boolean {
-  return sumAmounts(payments.filter((payment) => payment.method === 'cash')) >= CASH_LIMIT_PAISE;
 }

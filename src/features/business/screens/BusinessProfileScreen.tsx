@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import {
   Button,
   Card,
+  confirmAction,
   goBack,
   Header,
   Notice,
@@ -14,15 +15,27 @@ import {
   useLeaveGuard,
 } from '../../../components';
 import { getHighestCounters } from '../../../database';
-import { getFirstCounter } from '../../../domain';
-import { useTranslation } from '../../../i18n';
+import { getFirstCounter, hasSameRegistration, type BusinessProfile } from '../../../domain';
+import { i18n, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { LogoField } from '../../documents/components/LogoField';
 import { useLogoDataUri, useSaveLogo, type Logo } from '../../documents/services/attachments/logo';
 import { getSaveErrorMessage, requirePermission, useBooks, useBusiness } from '../../session';
 import { AccountingFields, ContactFields, NumberingFields } from '../components/detailFields';
 import { IdentityFields } from '../components/IdentityFields';
-import { profileSchema, toProfile, toProfileValues } from '../services/profileForm';
+import { profileSchema, toProfileEdit, toProfileValues } from '../services/profileForm';
+
+/** Resolves with true when the change has no effect on items or GST reports, or the user accepts it. */
+async function confirmRegistrationChange(current: BusinessProfile, next: BusinessProfile): Promise<boolean> {
+  const wasRegular = current.registration === 'regular';
+  const involvesGstReturns = wasRegular || next.registration === 'regular';
+  if (!involvesGstReturns || hasSameRegistration(current, next)) return true;
+  return confirmAction({
+    title: i18n.t('business.registrationChange.title'),
+    message: i18n.t(`business.registrationChange.${wasRegular ? 'exportReturns' : 'checkRates'}`),
+    confirmLabel: i18n.t('business.registrationChange.confirm'),
+  });
+}
 
 function BusinessProfileForm() {
   const { t } = useTranslation();
@@ -31,7 +44,11 @@ function BusinessProfileForm() {
   const business = useBusiness();
   const today = books.getToday();
   const [saveError, setSaveError] = useState<string>();
-  const form = useForm({ resolver: yupResolver(profileSchema), defaultValues: toProfileValues(business) });
+  const [initialProfile] = useState(business);
+  const form = useForm({
+    resolver: yupResolver(profileSchema),
+    defaultValues: toProfileValues(initialProfile),
+  });
   const savedLogoUri = useLogoDataUri();
   const savedLogo = savedLogoUri ? { dataUri: savedLogoUri } : null;
   const [changedLogo, setChangedLogo] = useState<Logo | null>();
@@ -48,8 +65,10 @@ function BusinessProfileForm() {
   }
 
   const saveProfile = form.handleSubmit(async (values) => {
+    const edit = toProfileEdit(values, initialProfile, books.getNow());
+    if (!(await confirmRegistrationChange(business, { ...business, ...edit }))) return;
     try {
-      await books.saveProfile(toProfile(values, business, books.getNow()));
+      await books.saveProfile(edit);
       if (changedLogo !== undefined) await saveLogo(books, changedLogo);
       feedback.showToast(t('common.saved'));
       allowLeaving();

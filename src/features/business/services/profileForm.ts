@@ -4,6 +4,7 @@ import { boolean, mixed, number, object, string, type InferType } from 'yup';
 
 import {
   businessGstinRule,
+  getChangedFields,
   getIndiaDate,
   getSeries,
   INVOICE_PREFIX_PATTERN,
@@ -12,6 +13,7 @@ import {
   nameRule,
   normalizeMobileNumber,
   noteRule,
+  REGISTRATION_FIELDS,
   REQUIRED_MESSAGE,
   RESERVED_PREFIXES,
   stateCodeRule,
@@ -20,6 +22,8 @@ import {
   type CalendarDate,
   type Registration,
 } from '../../../domain';
+
+const DEPENDENT_FIELD_GROUPS = [REGISTRATION_FIELDS, ['firstNumberSeries', 'firstNumber']] as const;
 
 const longTextRule = string().trim().defined().max(LIMITS.maxTermsLength, 'business.errors.termsTooLong');
 
@@ -80,6 +84,20 @@ export function toProfile(values: ProfileValues, current: BusinessProfile, now: 
     firstNumberSeries: getInvoiceSeries(profile, getIndiaDate(now)),
     firstNumber: Number(firstNumber),
   };
+}
+
+/** Returns the fields to save for a form that opened with `initial`. Fields that depend on each other change together. */
+export function toProfileEdit(
+  values: ProfileValues,
+  initial: BusinessProfile,
+  now: number,
+): Partial<BusinessProfile> {
+  const profile = toProfile(values, initial, now);
+  const changedFields = getChangedFields(initial, profile);
+  const changedGroups = DEPENDENT_FIELD_GROUPS.filter((fields) =>
+    fields.some((field) => field in changedFields),
+  );
+  return { ...changedFields, ...pick(profile, changedGroups.flat()) };
 }
 
 /** Returns the series of the bills that the business makes by default. */

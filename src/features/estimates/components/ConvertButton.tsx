@@ -24,7 +24,7 @@ export function ConvertButton({ row }: { row: EstimateRow }) {
   const saveVoucher = useSaveVoucher(setError);
 
   async function saveInvoice(cart: Cart, settlement: Settlement) {
-    if (!(await confirmCashReceipt(settlement.payments))) return;
+    if (!(await confirmCashReceipt(books, cart, settlement.payments))) return;
     const voucher = await saveVoucher(() =>
       createCartVoucher(books.createVoucherContext({ id: cart.id }), cart, business, settlement),
     );
@@ -35,7 +35,12 @@ export function ConvertButton({ row }: { row: EstimateRow }) {
 
   async function convertEstimate() {
     setError(null);
-    const cart = createConversionCart(books.database, row.estimate, books.createVoucherContext().id);
+    const cart = createConversionCart(
+      books.database,
+      business,
+      row.estimate,
+      books.createVoucherContext().id,
+    );
     const warnings = listConversionWarnings(books.database, row, cart, business);
     const confirmation = {
       title: t('estimates.convert.checkTitle'),

@@ -21,6 +21,7 @@ import {
   NotFoundScreen,
   requirePermission,
   useBooks,
+  useBusiness,
   useMember,
 } from '../../session';
 import { createEstimateCart, isEstimateActive, saveEstimateCart } from '../services/estimates';
@@ -83,7 +84,10 @@ function NewEstimate({ partyId }: { partyId?: string }) {
 /** Changes stay in memory, so that they never replace a new estimate in progress. */
 function ChangedEstimate({ estimate }: { estimate: Estimate }) {
   const { database } = useBooks();
-  const [editor] = useState(() => createEditor(createCartStore(createEstimateCart(database, estimate))));
+  const business = useBusiness();
+  const [editor] = useState(() =>
+    createEditor(createCartStore(createEstimateCart(database, business, estimate))),
+  );
   const allowLeaving = useLeaveGuard(
     useCartValue(editor, (cart) => cart !== editor.cartStore.getInitialState().cart),
   );

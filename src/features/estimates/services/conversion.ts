@@ -11,9 +11,14 @@ import { formatItemQty } from '../../items/services/itemText';
 const MAX_LISTED_SHORTAGES = 5;
 
 /** Returns the sale that `estimate` becomes, with its party's current details. */
-export function createConversionCart(database: Database, estimate: Estimate, voucherId: string): Cart {
+export function createConversionCart(
+  database: Database,
+  business: Business,
+  estimate: Estimate,
+  voucherId: string,
+): Cart {
   return {
-    ...copyBill(database, createCart(voucherId, 'sale'), estimate),
+    ...copyBill(database, business, createCart(voucherId, 'sale'), estimate),
     convertedFromEstimateId: estimate.id,
   };
 }

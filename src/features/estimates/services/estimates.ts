@@ -1,11 +1,12 @@
 import { getEstimate, type EstimateRow } from '../../../database';
 import type { Database } from '../../../database/types';
-import { canEditRecord, VoucherError, type Estimate, type Member } from '../../../domain';
+import { canEditRecord, VoucherError, type Business, type Estimate, type Member } from '../../../domain';
 import type { Books } from '../../../sync/types';
 import { createCart, type Cart } from '../../billing/services/cart';
 import { copyBill } from '../../billing/services/copying';
 import { getValidUntil } from '../../billing/services/detailsForm';
 import { priceCart } from '../../billing/services/pricing';
+import { getLatestRecord } from '../../session/saving';
 
 /** An expired estimate can still be extended, cancelled or converted. */
 export function isEstimateActive({ status }: EstimateRow): boolean {
@@ -16,9 +17,9 @@ export function canChangeEstimate(member: Member, row: EstimateRow): boolean {
   return isEstimateActive(row) && canEditRecord(member, row.estimate);
 }
 
-export function createEstimateCart(database: Database, estimate: Estimate): Cart {
+export function createEstimateCart(database: Database, business: Business, estimate: Estimate): Cart {
   return {
-    ...copyBill(database, createCart(estimate.id, 'estimate'), estimate),
+    ...copyBill(database, business, createCart(estimate.id, 'estimate'), estimate),
     date: estimate.date,
     estimateKind: estimate.kind,
     validUntil: estimate.validUntil,
@@ -49,5 +50,10 @@ export async function saveEstimateCart(books: Books, cart: Cart): Promise<void> 
 }
 
 export function cancelEstimate(books: Books, estimate: Estimate): Promise<void> {
-  return books.saveRecords([{ collection: 'estimates', record: { ...estimate, isCancelled: true } }]);
+  return books.saveRecords([
+    {
+      collection: 'estimates',
+      record: { ...getLatestRecord(books, 'estimates', estimate), isCancelled: true },
+    },
+  ]);
 }

@@ -2,7 +2,7 @@ import { Button, confirmAction, HeaderButton } from '../../../components';
 import type { ItemRow } from '../../../database';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
-import { getSaveErrorMessage, useBooks } from '../../session';
+import { getLatestRecord, getSaveErrorMessage, useBooks } from '../../session';
 import { findCodeConflict } from '../services/itemForm';
 import { formatItemQty } from '../services/itemText';
 
@@ -11,7 +11,7 @@ function useSetArchived({ item }: ItemRow) {
   const { feedback } = useServices();
   return (deleted: boolean) =>
     books
-      .saveRecords([{ collection: 'items', record: { ...item, deleted } }])
+      .saveRecords([{ collection: 'items', record: { ...getLatestRecord(books, 'items', item), deleted } }])
       .catch((error) => feedback.showToast(getSaveErrorMessage(error)));
 }
 

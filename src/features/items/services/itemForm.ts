@@ -6,7 +6,9 @@ import {
   amountRule,
   codeRule,
   formatDecimal,
+  FULL_PERCENT_BPS,
   hsnRule,
+  multiplyByRatio,
   nameRule,
   parsePaise,
   parseQtyMilli,
@@ -94,10 +96,21 @@ export function toItemValues({ item, cost }: Pick<ItemRow, 'item' | 'cost'>): It
   };
 }
 
+type CreditSettings = Pick<BusinessProfile, 'registration' | 'claimsInputCredit'>;
+
+/** Stock is valued without the tax that the business claims back, as it is on a purchase. */
+function getDefaultOpeningCost(item: Item, cost: ItemCost, business?: CreditSettings): number {
+  const includesClaimedTax =
+    cost.isPurchaseTaxInclusive && business?.registration === 'regular' && business.claimsInputCredit;
+  if (!includesClaimedTax) return cost.purchaseRatePaise;
+  return multiplyByRatio(cost.purchaseRatePaise, FULL_PERCENT_BPS, FULL_PERCENT_BPS + item.gstRateBps);
+}
+
 /** Converts validated `values` to the records to save, and the opening stock when there is any. */
 export function toItemRecords(
   values: ItemValues,
   { id, createdBy, updatedAt, deleted }: RecordMetadata,
+  business?: CreditSettings,
 ): { item: Item; cost: ItemCost; openingStock: StockEntry | null } {
   const metadata = { id, createdBy, updatedAt, deleted };
   const item: Item = {
@@ -121,7 +134,9 @@ export function toItemRecords(
     isPurchaseTaxInclusive: values.isPurchaseTaxInclusive,
   };
   const qtyMilli = values.tracksStock ? parseQtyMilli(values.openingQty) : 0;
-  const ratePaise = parsePaise(values.openingCost || values.purchaseRate);
+  const ratePaise = values.openingCost
+    ? parsePaise(values.openingCost)
+    : getDefaultOpeningCost(item, cost, business);
   return { item, cost, openingStock: qtyMilli > 0 ? { item, qtyMilli, ratePaise } : null };
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { ItemRow } from '../../../database';
-import { createOpeningStock, type Item } from '../../../domain';
+import { createOpeningStock, getChangedFields, type Item } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { confirmDeviceDate, getSaveErrorMessage, useBooks, useBusiness } from '../../session';
@@ -35,17 +35,21 @@ export function useItemForm({ existing, initial, onSaved }: ItemFormOptions) {
   // Fixed ids make a repeated save harmless.
   const [ids] = useState(() => ({ item: createId(), openingVoucher: createId() }));
   const [saveError, setSaveError] = useState<string>();
-  const form = useForm({
-    resolver: yupResolver(itemSchema),
-    defaultValues: existing
+  const [defaultValues] = useState(() =>
+    existing
       ? toItemValues(existing)
       : { ...createBlankItemValues(business), name: initial?.name ?? '', barcode: initial?.barcode ?? '' },
-  });
+  );
+  const form = useForm({ resolver: yupResolver(itemSchema), defaultValues });
 
-  async function saveValues(values: ItemValues) {
+  async function saveValues(typedValues: ItemValues) {
+    const values = existing
+      ? { ...toItemValues(existing), ...getChangedFields(defaultValues, typedValues) }
+      : typedValues;
     const { item, cost, openingStock } = toItemRecords(
       values,
       existing?.item ?? books.createRecordMetadata(ids.item),
+      business,
     );
     const conflict = findCodeConflict(books.database, item);
     if (conflict) {

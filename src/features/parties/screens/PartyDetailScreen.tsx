@@ -12,7 +12,7 @@ import { getBalanceSide, getSideLabel } from '../../accounts/services/balances';
 import { useSaveRecords } from '../../accounts/services/useSaveRecords';
 import { DateRangeButton, useDateRange } from '../../dateRange';
 import { routes } from '../../routes';
-import { NotFoundScreen, useMember, usePermission, useQuery } from '../../session';
+import { getLatestRecord, NotFoundScreen, useBooks, useMember, usePermission, useQuery } from '../../session';
 import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { PartyMenu } from '../components/PartyMenu';
 import { PartyShortcuts } from '../components/PartyShortcuts';
@@ -51,10 +51,13 @@ function PartyDetail({ row }: { row: PartyRow }) {
   const unpaidCount = useQuery(countOpenItems, party.id, billSide);
   const dateRange = useDateRange('thisYear');
   const [view, setView] = useState<'ledger' | 'unpaid'>('ledger');
+  const books = useBooks();
   const { saveRecords, errorMessage } = useSaveRecords();
 
   const setArchived = (deleted: boolean) =>
-    saveRecords([{ collection: 'parties', record: { ...party, deleted } }]);
+    saveRecords([
+      { collection: 'parties', record: { ...getLatestRecord(books, 'parties', party), deleted } },
+    ]);
 
   const listHeader = (
     <>

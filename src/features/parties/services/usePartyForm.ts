@@ -1,11 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { confirmAction } from '../../../components';
 import { findPartyBy } from '../../../database';
 import { getOpeningBalance } from '../../../database/queries/openingBalances';
 import type { Database } from '../../../database/types';
-import { normalizeMobileNumber, type Party, type PartyType } from '../../../domain';
+import { getChangedFields, normalizeMobileNumber, type Party, type PartyType } from '../../../domain';
 import { i18n } from '../../../i18n';
 import {
   createOpeningVouchers,
@@ -56,18 +57,18 @@ export function usePartyForm({ type, party, initialText = '', onSaved }: PartyFo
   const { saveRecords, errorMessage } = useSaveRecords();
 
   const phone = normalizeMobileNumber(initialText);
-  const form: PartyForm = useForm<PartyFormValues>({
-    resolver: yupResolver(partyFormSchema),
-    defaultValues: {
-      ...toPartyValues(party ?? (phone ? { phone } : { name: initialText })),
-      ...toOpeningBalanceValues(existing, type === 'customer' ? 'debit' : 'credit', books.getToday()),
-    },
-  });
+  const [defaultValues] = useState<PartyFormValues>(() => ({
+    ...toPartyValues(party ?? (phone ? { phone } : { name: initialText })),
+    ...toOpeningBalanceValues(existing, type === 'customer' ? 'debit' : 'credit', books.getToday()),
+  }));
+  const form: PartyForm = useForm<PartyFormValues>({ resolver: yupResolver(partyFormSchema), defaultValues });
 
   async function saveParty(values: PartyFormValues) {
-    const record = toParty(values, party ?? { ...books.createRecordMetadata(newPartyId), type });
+    const record = party
+      ? toParty({ ...toPartyValues(party), ...getChangedFields(defaultValues, values) }, party)
+      : toParty(values, { ...books.createRecordMetadata(newPartyId), type });
     if (!(await confirmDuplicate(books.database, record, party))) return;
-    const change = { voucherId, target: { party: record }, existing, values };
+    const change = { voucherId, target: { party: record }, existing, defaultValues, values };
     const openingVouchers = canSetOpeningBalance ? createOpeningVouchers(books, change) : [];
     if (await saveRecords([{ collection: 'parties', record }], openingVouchers)) onSaved(record);
   }

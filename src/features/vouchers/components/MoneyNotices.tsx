@@ -2,11 +2,11 @@ import { useWatch, type Control } from 'react-hook-form';
 
 import { DetailRow, Notice } from '../../../components';
 import { getAccountBalance } from '../../../database';
-import { getPartyCashTotal } from '../../../database/queries/cashReceipts';
-import { formatRupees, type Party, type VoucherType } from '../../../domain';
+import { formatRupees, type Party } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { describePartyBalance } from '../../accounts/services/balances';
 import { useQuery } from '../../session';
+import { reachesCashLimit } from '../services/cashLimit';
 import {
   getDuePaise,
   getTypedTotal,
@@ -14,12 +14,7 @@ import {
   type MoneyType,
   type MoneyValues,
 } from '../services/moneyForm';
-import { CASH_LIMIT_PAISE, parseTypedPaise } from '../services/paymentFields';
-
-const SAME_DIRECTION_TYPES: Record<MoneyType, VoucherType[]> = {
-  receipt: ['receipt', 'sale'],
-  payment: ['payment', 'purchase'],
-};
+import { parseTypedPaise } from '../services/paymentFields';
 
 interface MoneyNoticeProps {
   control: Control<MoneyValues>;
@@ -31,9 +26,14 @@ interface MoneyNoticeProps {
 export function CashLimitNotice({ control, type, party }: MoneyNoticeProps) {
   const { t } = useTranslation();
   const [amount, method, date] = useWatch({ control, name: ['amount', 'method', 'date'] });
-  const earlierPaise = useQuery(getPartyCashTotal, party?.id ?? '', date, SAME_DIRECTION_TYPES[type]);
-  const amountPaise = parseTypedPaise(amount);
-  if (method !== 'cash' || amountPaise === 0 || earlierPaise + amountPaise < CASH_LIMIT_PAISE) return null;
+  const cashPaise = method === 'cash' ? parseTypedPaise(amount) : 0;
+  const isLimitReached = useQuery(reachesCashLimit, {
+    direction: type,
+    partyId: party?.id ?? null,
+    date,
+    cashPaise,
+  });
+  if (!isLimitReached) return null;
   return <Notice tone="warning" message={t(`vouchers.money.${type}.cashLimit`)} />;
 }
 

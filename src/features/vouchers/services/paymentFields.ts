@@ -11,9 +11,6 @@ import {
   type PaymentMethod,
 } from '../../../domain';
 
-/** The Income-tax Act prohibits receiving ₹2,00,000 or more in cash from one person in a day. */
-export const CASH_LIMIT_PAISE = 20_000_000;
-
 export interface PaymentValues {
   method: PaymentMethod;
   chequeNo: string;
