@@ -15,12 +15,9 @@ import { useItemEntry } from '../hooks/useItemEntry';
 import { useNewLine } from '../hooks/useNewLine';
 import { createCartItemLine } from '../services/cart';
 import { openSheet, type EditorProps } from '../services/editor';
-import { isCodeLike, parseSearch } from '../services/itemEntry';
+import { isCodeLike, MAX_SEARCH_RESULTS, parseSearch } from '../services/itemEntry';
 import { formatUnitRate } from '../services/lineLabels';
 import { ActionRow } from './ActionRow';
-
-/** More letters narrow the search faster than scrolling does. */
-const MAX_RESULTS = 15;
 
 function ResultRow({ editor, row, qtyMilli }: EditorProps & { row: ItemRow; qtyMilli: number }) {
   const { t } = useTranslation();
@@ -45,7 +42,7 @@ function ResultList({ editor, search }: EditorProps & { search: string }) {
   const canAddItem = usePermission('manage');
   const { startLine } = useNewLine(editor);
   const { qtyMilli, term } = parseSearch(search);
-  const rows = useQuery(searchItems, term, MAX_RESULTS);
+  const rows = useQuery(searchItems, term, MAX_SEARCH_RESULTS);
   const isBarcode = isCodeLike(term) && /^\d+$/.test(term);
   const amountPaise = !isBarcode && amountRule.isValidSync(term) ? parsePaise(term) : 0;
 

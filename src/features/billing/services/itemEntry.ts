@@ -27,3 +27,6 @@ export function createScanFilter(): (code: string, nowMs: number) => boolean {
     return lastSeenMs === undefined || nowMs - lastSeenMs >= RESCAN_GAP_MS;
   };
 }
+
+/** More letters narrow the search faster than scrolling does. */
+export const MAX_SEARCH_RESULTS = 15;
