@@ -1,0 +1,73 @@
+import { hasOpeningBalance, hasStockMoves } from '../../../database/queries/importMatches';
+import { createOpeningBalance, createOpeningStock, LIMITS, type VoucherDraft } from '../../../domain';
+import type { Books } from '../../../sync/types';
+import { TaskCancelledError, type TaskOptions } from '../../reports/tasks';
+import { countRowsToSave } from './plan';
+import { calculateOpeningValue } from './rows/itemPlanner';
+import type { ImportPlan, RowChange } from './types';
+
+/** Sized so that one save holds the thread for less than 50 ms. Each opening balance is a voucher. */
+const BATCH_SIZES = { items: 25, parties: 8 };
+
+/** The opening stock of a batch is one voucher, so its value must stay within a voucher's limit. */
+function* createBatches({ kind, rows }: ImportPlan): Generator<RowChange[]> {
+  let batch: RowChange[] = [];
+  let batchPaise = 0;
+  for (const { status, change } of rows) {
+    if (!change || status === 'unchanged') continue;
+    const valuePaise =
+      change.opening && 'stock' in change.opening ? calculateOpeningValue(change.opening.stock) : 0;
+    if (batch.length === BATCH_SIZES[kind] || batchPaise + valuePaise > LIMITS.maxAmountPaise) {
+      yield batch;
+      batch = [];
+      batchPaise = 0;
+    }
+    batch.push(change);
+    batchPaise += valuePaise;
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/** Checks the books again, because an earlier attempt or another device may have posted since the plan. */
+function createOpeningVouchers(books: Books, batch: RowChange[]): VoucherDraft[] {
+  const vouchers: VoucherDraft[] = [];
+  const stockEntries = [];
+  for (const { opening } of batch) {
+    if (!opening) continue;
+    if ('stock' in opening) {
+      if (!hasStockMoves(books.database, opening.stock.item.id)) stockEntries.push(opening.stock);
+    } else if (!hasOpeningBalance(books.database, opening.party.id)) {
+      vouchers.push(
+        createOpeningBalance(books.createVoucherContext(), { party: opening.party }, opening.signedPaise),
+      );
+    }
+  }
+  if (stockEntries.length > 0) vouchers.push(createOpeningStock(books.createVoucherContext(), stockEntries));
+  return vouchers;
+}
+
+/**
+ * Saves the new and updated rows. A record and its opening figure are saved together or not at all,
+ * so after an interruption the same plan or file can be imported again.
+ */
+export async function savePlan(
+  books: Books,
+  plan: ImportPlan,
+  { signal, onProgress }: TaskOptions = {},
+): Promise<void> {
+  if (plan.isWaitingForHistory) {
+    throw new Error('plan.isWaitingForHistory is true: plan again once status.historyProgress is null');
+  }
+  const totalCount = countRowsToSave(plan);
+  let doneCount = 0;
+  for (const batch of createBatches(plan)) {
+    if (signal?.aborted) throw new TaskCancelledError();
+    await books.saveRecords(
+      batch.flatMap((change) => change.records),
+      createOpeningVouchers(books, batch),
+    );
+    doneCount += batch.length;
+    onProgress?.({ doneCount, totalCount });
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+}
