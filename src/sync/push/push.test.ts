@@ -153,6 +153,23 @@ test('only the refused record of a change is undone and listed', async () => {
   ]);
 });
 
+test('a stale edit is not refused when reading the newer version fails once', async () => {
+  const { books, server, network, getTime, waitFor, advanceTime } = await openSimulatedShop();
+  network.setConnected(false);
+  const party = await waitFor(saveParty(books));
+  const newerParty = { ...party, name: 'Newer name', updatedAt: getTime() + 1000 };
+  server.writeRecords('owner', [{ collection: 'parties', record: newerParty }]);
+  jest.spyOn(server, 'assertRole').mockImplementationOnce(() => {
+    throw new TransportError('failed', 'Internal error');
+  });
+
+  network.setConnected(true);
+  await advanceTime(MINUTE_MS);
+
+  expect(books.store.getState().rejectedChanges).toEqual([]);
+  expect(getParty(books.database, party.id).party).toEqual(newerParty);
+});
+
 test('the last of several offline edits wins after the clock was set forward', async () => {
   const { books, device, server, network, waitFor, advanceTime } = await openSimulatedShop();
   network.setConnected(false);

@@ -4,7 +4,7 @@ import { hasPermission, type Business, type CollectionRecord } from '../../domai
 import type { BooksContext } from '../context';
 import { setMetadata } from '../outbox/changes';
 import { parseRecord } from '../parseRecord';
-import { isPermanentError, type TransportError } from '../transport';
+import { TransportError } from '../transport';
 import type { Change, RefusalReason } from '../types';
 import { sendIsolatingFailures } from './isolateFailures';
 
@@ -38,12 +38,12 @@ function findRefusal(
   return hasPermission(context.role, 'manage') ? 'malformed' : 'roleNotAllowed';
 }
 
-/** Returns null when the user may not read the document. */
+/** Returns null when the user may not read the document. Any other failure leaves the edit queued. */
 async function readIfPermitted<Value>(read: () => Promise<Value>): Promise<Value | null> {
   try {
     return await read();
   } catch (error) {
-    if (isPermanentError(error)) return null;
+    if (error instanceof TransportError && error.kind === 'denied') return null;
     throw error;
   }
 }
