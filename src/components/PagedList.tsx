@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import isEqualWith from 'lodash/isEqualWith';
+import { isValidElement, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook, radius, spacing, useWindowClass } from '../theme';
@@ -15,6 +16,21 @@ interface PagedListProps<Row> {
   header?: ReactElement | null;
   empty: ReactElement;
 }
+
+/** An element refers to React's whole tree, so one that is passed as a prop is compared by identity. */
+const compareElementProp = (previous: unknown, next: unknown) =>
+  isValidElement(previous) ? previous === next : undefined;
+
+/** Each query returns new row objects, so props are compared by value to skip the rows that did not change. */
+const MemoizedRow = memo(
+  function MemoizedRow({ element }: { element: ReactElement }) {
+    return element;
+  },
+  ({ element: previous }, { element: next }) =>
+    previous.type === next.type &&
+    previous.key === next.key &&
+    isEqualWith(previous.props, next.props, compareElementProp),
+);
 
 /** A virtualised list that fills the body of a `Screen`. */
 export function PagedList<Row>({
@@ -42,7 +58,11 @@ export function PagedList<Row>({
       data={rows}
       numColumns={columnCount}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => <View style={getCellStyle(index)}>{renderRow(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={getCellStyle(index)}>
+          <MemoizedRow element={renderRow(item, index)} />
+        </View>
+      )}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       // Otherwise a row inserted at the top, such as a new bill, is scrolled out of view.
