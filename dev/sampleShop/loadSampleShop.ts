@@ -51,14 +51,22 @@ async function saveStaffSales(email: string, day: TradingDay): Promise<void> {
   await stopDevice(device);
 }
 
-/** Creates the shop on `ownerDevice`, which must be signed in, with `dayCount` days of trade up to today. */
-export async function loadSampleShop(ownerDevice: Device, logins: Logins, dayCount = 365): Promise<void> {
+/**
+ * Creates the shop on `ownerDevice`, which must be signed in. Its history spans `dayCount` days up to
+ * today, with trade on the last of every `dayStep` days.
+ */
+export async function loadSampleShop(
+  ownerDevice: Device,
+  logins: Logins,
+  dayCount = 365,
+  dayStep = 1,
+): Promise<void> {
   const books = await createBusiness(ownerDevice, SAMPLE_PROFILE);
   const today = books.getToday();
   const openingDate = addDays(today, 1 - dayCount);
   const shop = { books, records: await saveSampleRecords(books, openingDate), random: createRandom(1) };
 
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+  for (let dayIndex = dayStep - 1; dayIndex < dayCount; dayIndex += dayStep) {
     await saveTradingDay({ ...shop, date: addDays(openingDate, dayIndex) }, dayIndex);
   }
   await saveRecentEvents({ ...shop, date: today });

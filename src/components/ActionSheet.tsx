@@ -32,6 +32,7 @@ export function ActionSheet({
             titleColor={action.tone === 'danger' ? 'danger' : undefined}
             subtitle={action.description}
             leading={<IconTile name={action.icon} tone={action.tone} />}
+            trailing={null}
             onPress={() => {
               onClose();
               action.onPress();

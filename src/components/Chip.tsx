@@ -52,18 +52,25 @@ export function ChipGroup<Value>({
   value,
   onChange,
   scrolls,
-}: ChoiceProps<Value> & { scrolls?: boolean }) {
+  isCompact,
+}: ChoiceProps<Value> & { scrolls?: boolean; isCompact?: boolean }) {
   const styles = useStyles();
   const chips = options.map((option) => (
     <Chip
       key={String(option.value)}
       role="radio"
+      isCompact={isCompact}
       label={option.label}
       isSelected={option.value === value}
       onPress={() => onChange(option.value)}
     />
   ));
-  if (!scrolls) return <Row wraps>{chips}</Row>;
+  if (!scrolls)
+    return (
+      <Row wraps style={isCompact && styles.compactGroup}>
+        {chips}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal
@@ -91,7 +98,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  compact: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  compact: { flexGrow: 1, paddingHorizontal: spacing.xs + 2 },
+  compactGroup: { columnGap: spacing.xs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },

@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../i18n';
-import { sizes, spacing, useTheme } from '../theme';
+import { sizes, spacing, useTheme, useWindowClass } from '../theme';
 import { HeaderButton } from './IconButton';
 import { Column, Row } from './layout';
 import { goBack } from './navigation';
@@ -31,7 +31,7 @@ interface HeaderProps {
   isRoot?: boolean;
   /** Controls to the right of the title. */
   actions?: ReactNode;
-  /** Tabs, search or totals below the title. */
+  /** Tabs, search or totals. They go below the title, or beside it in landscape. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -39,14 +39,19 @@ interface HeaderProps {
 export function Header({ title, subtitle, isRoot, actions, children, style }: HeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isLandscape, isShort } = useWindowClass();
+  const controls = Children.toArray(children);
+  const isInline = isLandscape && controls.length > 0;
+  const actionRow = actions ? <Row>{actions}</Row> : null;
   const padding = {
     paddingTop: insets.top + spacing.sm,
+    paddingBottom: isShort ? spacing.sm : spacing.lg,
     paddingLeft: insets.left + spacing.lg,
     paddingRight: insets.right + spacing.lg,
   };
   return (
-    <BrandGradient style={[styles.header, padding, style]}>
-      <Row gap="md" style={styles.titleRow}>
+    <BrandGradient style={[styles.header, isInline && styles.inlineHeader, padding, style]}>
+      <Row gap="md" style={[styles.titleRow, isInline && styles.inlineTitleRow]}>
         {!isRoot && <HeaderButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
         <Column fills>
           <Text variant="heading" color="onHeader" role="heading" numberOfLines={2}>
@@ -58,14 +63,20 @@ export function Header({ title, subtitle, isRoot, actions, children, style }: He
             </Text>
           ) : null}
         </Column>
-        {actions ? <Row>{actions}</Row> : null}
+        {!isInline && actionRow}
       </Row>
-      {children}
+      {Children.map(controls, (control) => (
+        <View style={isInline && styles.inlineControl}>{control}</View>
+      ))}
+      {isInline && actionRow}
     </BrandGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.lg, gap: spacing.md },
+  header: { gap: spacing.md },
   titleRow: { minHeight: sizes.touchTarget },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
+  inlineTitleRow: { flex: 2 },
+  inlineControl: { flex: 3 },
 });

@@ -47,7 +47,7 @@ export function SegmentedControl<Value>({
 const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radius.pill, backgroundColor: colors.headerInset },
   segment: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  regular: { flexGrow: 1, flexShrink: 1, minHeight: 36, paddingHorizontal: spacing.sm },
+  regular: { flexGrow: 1, flexShrink: 1, minHeight: 36, minWidth: 64, paddingHorizontal: spacing.sm },
   compact: { minHeight: 32, minWidth: 48, paddingHorizontal: spacing.md - 2 },
   selected: { backgroundColor: colors.onHeader },
 }));

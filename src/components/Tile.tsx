@@ -41,7 +41,13 @@ export function Tile({
   return (
     <Card onPress={onPress} style={styles.tile}>
       <IconTile name={icon} tone={tone} />
-      <Text variant="captionStrong" align="center">
+      {/* With at most one line for each word, a large font shrinks instead of splitting a word. */}
+      <Text
+        variant="captionStrong"
+        align="center"
+        numberOfLines={label.split(' ').length}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
     </Card>

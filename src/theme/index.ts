@@ -32,8 +32,26 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-/** `isNarrow` is also true when a large font leaves as little room as a narrow window does. */
-export function useWindowClass(): { isWide: boolean; isNarrow: boolean } {
-  const { width, fontScale } = useWindowDimensions();
-  return { isWide: width >= sizes.wideWindow, isNarrow: width / fontScale < sizes.narrowWindow };
+interface WindowClass {
+  isWide: boolean;
+  /** Also true when a large font leaves as little room as a narrow window does. */
+  isNarrow: boolean;
+  isShort: boolean;
+  /** Wide and not short. A phone on its side is wide too. */
+  isTablet: boolean;
+  /** False for a phone's split screen, which is wider than it is tall but has no width to spare. */
+  isLandscape: boolean;
+}
+
+export function useWindowClass(): WindowClass {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isWide = width >= sizes.wideWindow;
+  const isShort = height < sizes.shortWindow;
+  return {
+    isWide,
+    isNarrow: width / fontScale < sizes.narrowWindow,
+    isShort,
+    isTablet: isWide && !isShort,
+    isLandscape: width > height && width >= sizes.maxFormWidth,
+  };
 }

@@ -8,6 +8,8 @@ export const sizes = {
   wideWindow: 768,
   /** Below this window width, dense rows stack. */
   narrowWindow: 360,
+  /** Below this window height, which is a phone on its side, bars and footers keep to one row. */
+  shortWindow: 480,
   maxFormWidth: 640,
   /** Bottom padding that keeps a list's last row clear of the floating button. */
   floatingButtonClearance: 88,
@@ -23,6 +25,14 @@ export const fonts = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+} as const;
+
+/** The weight of each font, for text that is set in the system font instead. */
+export const fontWeights = {
+  [fonts.regular]: '400',
+  [fonts.medium]: '500',
+  [fonts.semibold]: '600',
+  [fonts.bold]: '700',
 } as const;
 
 export const textVariants = {

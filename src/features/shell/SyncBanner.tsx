@@ -61,6 +61,8 @@ export function SyncBanner({ children }: { children: ReactNode }) {
             {
               backgroundColor: colors[TONES[tone].background],
               paddingTop: spacing.sm + (index === 0 ? insets.top : 0),
+              paddingLeft: insets.left + spacing.lg,
+              paddingRight: insets.right + spacing.lg,
             },
           ]}
         >
@@ -78,6 +80,6 @@ export function SyncBanner({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  line: { paddingBottom: spacing.sm },
   message: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, renderWithErrorBoundary, Text, Touchable } from '../../components';
 import { useTranslation } from '../../i18n';
-import { createStylesHook, radius, spacing } from '../../theme';
+import { createStylesHook, radius, sizes, spacing, useWindowClass } from '../../theme';
 
 const TABS = [
   { name: 'index', icon: 'home' },
@@ -17,6 +17,7 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isShort } = useWindowClass();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }) => {
@@ -28,7 +29,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            style={[styles.tab, isShort && styles.shortTab]}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
@@ -70,6 +71,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, maxWidth: 144, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  shortTab: { minHeight: sizes.touchTarget, flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
   // Android drops the radius of a view whose background appears later, unless it clips.
   indicator: {
     width: 56,

@@ -13,6 +13,7 @@ import type { EditorProps } from '../services/editor';
 import { isTaxedCart } from '../services/pricing';
 import { CartActions } from './CartActions';
 import { CartLineRow } from './CartLineRow';
+import { GstSwitch } from './GstSwitch';
 import { ItemTiles } from './ItemTiles';
 import { PartyCard } from './PartyCard';
 
@@ -27,6 +28,7 @@ const CartHeader = memo(function CartHeader({ editor }: EditorProps) {
   return (
     <Column gap="md" style={lineCount > 0 ? styles.headerAboveLines : styles.header}>
       {sourceNumber !== undefined && <Notice message={t('billing.correcting', { number: sourceNumber })} />}
+      {isNarrow && <GstSwitch editor={editor} />}
       <PartyCard editor={editor} />
       {!isWide && !isScanning && <ItemTiles editor={editor} columnCount={isNarrow ? 2 : 3} rowCount={2} />}
       {lineCount > 0 && (

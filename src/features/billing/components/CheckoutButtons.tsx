@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Button, Column, Row } from '../../../components';
 import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { usePricedCart } from '../hooks/useCart';
 import { useCheckout } from '../hooks/useCheckout';
 import type { EditorProps } from '../services/editor';
@@ -12,6 +13,7 @@ const MAX_LABELLED_PAISE = 9_999_999;
 
 export function CheckoutButtons({ editor }: EditorProps) {
   const { t } = useTranslation();
+  const { isNarrow, isShort } = useWindowClass();
   const { cart, bill } = usePricedCart(editor);
   const { saveCashBill, startPayment } = useCheckout(editor);
   const isSaving = useStore(editor.viewStore, (state) => state.isSaving);
@@ -23,10 +25,13 @@ export function CheckoutButtons({ editor }: EditorProps) {
   }
 
   const showsAmount = totalPaise > 0 && totalPaise <= MAX_LABELLED_PAISE;
+  // A party adds "Pay later". In a small window, a second row of buttons would crowd out the cart.
+  const isCondensed = cart.party !== null && (isNarrow || isShort);
   const cashButton = (
     <Button
-      fills={!cart.party}
-      icon="cash-outline"
+      fills={!cart.party || isCondensed}
+      isCompact={isCondensed}
+      icon={isCondensed ? undefined : 'cash-outline'}
       label={
         showsAmount
           ? t('billing.payment.cash', { amount: formatRupees(totalPaise) })
@@ -45,10 +50,20 @@ export function CheckoutButtons({ editor }: EditorProps) {
       onPress={() => startPayment({ method: 'upi' })}
     />
   );
+  const laterButton = cart.party && (
+    <Button
+      fills
+      isCompact
+      variant="secondary"
+      label={t('billing.payment.later')}
+      onPress={() => startPayment({ method: null })}
+    />
+  );
 
-  if (!cart.party) {
+  if (!cart.party || isCondensed) {
     return (
       <Row align="stretch">
+        {laterButton}
         {splitButton}
         {cashButton}
       </Row>
@@ -57,13 +72,7 @@ export function CheckoutButtons({ editor }: EditorProps) {
   return (
     <Column gap="sm">
       <Row align="stretch">
-        <Button
-          fills
-          isCompact
-          variant="secondary"
-          label={t('billing.payment.later')}
-          onPress={() => startPayment({ method: null })}
-        />
+        {laterButton}
         {splitButton}
       </Row>
       {cashButton}

@@ -1,34 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge, Header, HeaderButton, SegmentedControl } from '../../../components';
+import { Badge, Header, HeaderButton } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
-import { useBusiness } from '../../session';
-import { useCartValue } from '../hooks/useCart';
-import { updateCart } from '../services/cartStore';
 import { openSheet, type EditorProps } from '../services/editor';
-import { isGstCart } from '../services/pricing';
+import { GstSwitch } from './GstSwitch';
 import { ItemSearchField } from './ItemSearchField';
-
-function GstSwitch({ editor, isCompact }: EditorProps & { isCompact: boolean }) {
-  const { t } = useTranslation();
-  const business = useBusiness();
-  const isGst = useCartValue(editor, (cart) => isGstCart(cart, business));
-  const registration = editor.kind === 'purchase' ? null : business.registration;
-  if (registration === 'composition') return null;
-
-  function handleChange(value: boolean) {
-    if (value && !isGst && registration === 'unregistered') openSheet(editor, { name: 'registration' });
-    else updateCart(editor.cartStore, (cart) => ({ ...cart, isGst: value }));
-  }
-
-  const options = [
-    { value: true, label: t('billing.gst') },
-    { value: false, label: t('billing.nonGst') },
-  ];
-  return <SegmentedControl isCompact={isCompact} options={options} value={isGst} onChange={handleChange} />;
-}
 
 function HoldButton({ editor }: EditorProps) {
   const { t } = useTranslation();
@@ -59,13 +37,12 @@ export function EditorHeader({ editor, title, canHold, onSubmit }: EditorHeaderP
   const { isNarrow } = useWindowClass();
   const actions = (
     <>
-      {!isNarrow && <GstSwitch editor={editor} isCompact />}
+      {!isNarrow && <GstSwitch editor={editor} isInHeader />}
       {canHold && <HoldButton editor={editor} />}
     </>
   );
   return (
     <Header title={title} actions={actions}>
-      {isNarrow && <GstSwitch editor={editor} isCompact={false} />}
       <ItemSearchField editor={editor} onSubmitEmpty={onSubmit} />
     </Header>
   );

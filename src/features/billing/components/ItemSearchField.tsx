@@ -1,12 +1,11 @@
-import { useEffect, useRef } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton, SearchField } from '../../../components';
+import { HardwareKeyInput, IconButton, SearchField } from '../../../components';
 import { LIMITS } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
-import { useWindowClass } from '../../../theme';
 import { useCameraAccess } from '../../scanning/useCameraAccess';
 import { useItemEntry } from '../hooks/useItemEntry';
 import type { EditorProps } from '../services/editor';
@@ -42,21 +41,24 @@ function ScanButton({ editor }: EditorProps) {
 /** Enter adds the best match and keeps the focus. Enter on an empty field calls `onSubmitEmpty`. */
 export function ItemSearchField({ editor, onSubmitEmpty }: EditorProps & { onSubmitEmpty: () => void }) {
   const { t } = useTranslation();
-  const { isWide } = useWindowClass();
   const { cartStore, viewStore } = editor;
   const { submitSearch } = useItemEntry(editor);
   const search = useStore(viewStore, (state) => state.search);
-  const hasSheet = useStore(viewStore, (state) => state.sheet !== null);
-  const inputRef = useRef<TextInput>(null);
+  const lines = useStore(cartStore, (state) => state.cart.lines);
   const lastEnterMsRef = useRef(0);
 
-  // A keyboard or scanner types only into a focused field, but focus also opens a phone's keyboard.
-  useEffect(() => {
-    const expectsKeyboard = cartStore.getState().usesKeyboard ?? isWide;
-    if (expectsKeyboard && !hasSheet && !viewStore.getState().isSaving) inputRef.current?.focus();
-  }, [cartStore, viewStore, hasSheet, isWide]);
+  // The input keeps the focus while a sheet opens and while the bill is saved.
+  function acceptsKeys() {
+    const { sheet, isSaving } = viewStore.getState();
+    return sheet === null && !isSaving;
+  }
+
+  function handleChangeText(text: string) {
+    if (acceptsKeys()) viewStore.setState({ search: text });
+  }
 
   function handleSubmit() {
+    if (!acceptsKeys()) return;
     const isRepeated = Date.now() - lastEnterMsRef.current < REPEATED_ENTER_MS;
     // A scanner types faster than React renders, so `search` may lack the last characters.
     const text = viewStore.getState().search;
@@ -65,18 +67,23 @@ export function ItemSearchField({ editor, onSubmitEmpty }: EditorProps & { onSub
     lastEnterMsRef.current = Date.now();
   }
 
+  const inputProps = {
+    value: search,
+    maxLength: LIMITS.maxNameLength,
+    onChangeText: handleChangeText,
+    onSubmitEditing: handleSubmit,
+  };
   return (
-    <SearchField
-      ref={inputRef}
-      value={search}
-      placeholder={t('billing.search.placeholder')}
-      maxLength={LIMITS.maxNameLength}
-      returnKeyType="go"
-      submitBehavior="submit"
-      blurOnSubmit={false}
-      onChangeText={(text) => viewStore.setState({ search: text })}
-      onSubmitEditing={handleSubmit}
-      trailing={<ScanButton editor={editor} />}
-    />
+    <>
+      <SearchField
+        {...inputProps}
+        placeholder={t('billing.search.placeholder')}
+        returnKeyType="go"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        trailing={<ScanButton editor={editor} />}
+      />
+      <HardwareKeyInput {...inputProps} refocusKey={lines} />
+    </>
   );
 }

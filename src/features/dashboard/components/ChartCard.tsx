@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Row, Text } from '../../../components';
-import { fonts, spacing, useTheme } from '../../../theme';
+import { fonts, spacing, useTheme, useWindowClass } from '../../../theme';
 
-export const CHART_HEIGHT = 164;
+const CHART_HEIGHTS = { phone: 164, tablet: 300 };
 
 export function useChartTheme() {
   const { colors } = useTheme();
@@ -25,11 +25,12 @@ interface ChartCardProps {
   trailing: ReactNode;
   /** The values of the selected period. */
   caption: ReactNode;
-  renderChart: (width: number) => ReactNode;
+  renderChart: (width: number, height: number) => ReactNode;
 }
 
 export function ChartCard({ title, trailing, caption, renderChart }: ChartCardProps) {
   const [width, setWidth] = useState(0);
+  const height = useWindowClass().isTablet ? CHART_HEIGHTS.tablet : CHART_HEIGHTS.phone;
   return (
     <Card style={styles.card}>
       <Row justify="space-between" wraps>
@@ -38,8 +39,8 @@ export function ChartCard({ title, trailing, caption, renderChart }: ChartCardPr
         </Text>
         {trailing}
       </Row>
-      <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        {width > 0 && renderChart(width)}
+      <View style={[styles.chart, { height }]} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        {width > 0 && renderChart(width, height)}
       </View>
       <Row aria-live="polite" gap="md" wraps justify="space-between">
         {caption}
@@ -50,5 +51,5 @@ export function ChartCard({ title, trailing, caption, renderChart }: ChartCardPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, flexGrow: 1 },
-  chart: { height: CHART_HEIGHT, marginHorizontal: -spacing.sm, overflow: 'hidden' },
+  chart: { marginHorizontal: -spacing.sm, overflow: 'hidden' },
 });

@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import { formatRange } from '../../dateRange';
 import { calculateWeeklyChangePercent, type WeekRevenue } from '../services/dashboardFigures';
 import { formatAxisAmount } from '../services/formatAxisAmount';
-import { CHART_HEIGHT, ChartCard, useChartTheme } from './ChartCard';
+import { ChartCard, useChartTheme } from './ChartCard';
 
 function ChangeBadge({ percent }: { percent: number }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function RevenueChart({ weeks }: { weeks: WeekRevenue[] }) {
     <ChartCard
       title={t('dashboard.revenueTrend')}
       trailing={changePercent !== null && <ChangeBadge percent={changePercent} />}
-      renderChart={(width) => (
+      renderChart={(width, height) => (
         <LineChart
           accessibilityLabel={t('dashboard.revenueTrend')}
           data={weeks.map((week) => ({
@@ -41,7 +41,7 @@ export function RevenueChart({ weeks }: { weeks: WeekRevenue[] }) {
           xKey="label"
           yKey="revenuePaise"
           width={width}
-          height={CHART_HEIGHT}
+          height={height}
           theme={chartTheme}
           area
           showDots={false}

@@ -8,7 +8,7 @@ import { useTranslation } from '../../../i18n';
 import { radius, useTheme } from '../../../theme';
 import type { DashboardFigures } from '../services/dashboardFigures';
 import { formatAxisAmount } from '../services/formatAxisAmount';
-import { CHART_HEIGHT, ChartCard, useChartTheme } from './ChartCard';
+import { ChartCard, useChartTheme } from './ChartCard';
 
 export function TradeChart({
   months,
@@ -43,14 +43,14 @@ export function TradeChart({
     <ChartCard
       title={t('dashboard.lastTwelveMonths')}
       trailing={<Row gap="md">{legend}</Row>}
-      renderChart={(width) => (
+      renderChart={(width, height) => (
         <BarChart
           accessibilityLabel={t('dashboard.lastTwelveMonths')}
           data={months.map((month) => ({ ...month, label: formatDate(`${month.month}-01`, 'MMM') }))}
           xKey="label"
           series={series}
           width={width}
-          height={CHART_HEIGHT}
+          height={height}
           theme={chartTheme}
           yDomain={{ includeZero: true, nice: true }}
           yTickCount={3}

@@ -1,14 +1,14 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
-import { Button, Header, Screen, ScrollBody } from '../../../components';
+import { Column, Header, Row, Screen, ScrollBody } from '../../../components';
 import { getVoucherSummary } from '../../../database';
 import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { routes } from '../../routes';
 import { NotFoundScreen, usePermission, useQuery } from '../../session';
 import { VoucherActionsButton } from '../../vouchers/components/VoucherActions';
 import { DocumentActions } from '../components/DocumentActions';
 import { DocumentPreview } from '../components/DocumentPreview';
+import { NextBillButton } from '../components/NextBillButton';
 import { ProofsCard } from '../components/ProofsCard';
 import { StatusNotice } from '../components/StatusNotice';
 import { isPrintableVoucher } from '../services/model/voucherDocument';
@@ -16,6 +16,7 @@ import { isPrintableVoucher } from '../services/model/voucherDocument';
 export function InvoiceScreen() {
   const { t } = useTranslation();
   const { id, justSaved } = useLocalSearchParams<{ id: string; justSaved?: string }>();
+  const { isShort } = useWindowClass();
   const canSell = usePermission('sell');
   const voucher = useQuery(getVoucherSummary, String(id));
   if (!voucher || voucher.isRedacted || !isPrintableVoucher(voucher)) return <NotFoundScreen />;
@@ -24,6 +25,14 @@ export function InvoiceScreen() {
   const isJustSaved = justSaved === 'true';
   const isSale = voucher.type === 'sale';
   const partyName = voucher.partyName || t(isSale ? 'common.walkIn' : `common.voucherTypes.${voucher.type}`);
+  const nextBillButton = isSale && canSell && (
+    <Button
+      isCompact={isShort}
+      label={t('documents.nextBill')}
+      icon="add"
+      onPress={() => router.dismissTo(routes.newBill())}
+    />
+  );
 
   return (
     <Screen
@@ -38,13 +47,7 @@ export function InvoiceScreen() {
       footer={
         <>
           <DocumentActions source={source} isNewSale={isSale && isJustSaved} />
-          {isSale && canSell && (
-            <Button
-              label={t('documents.nextBill')}
-              icon="add"
-              onPress={() => router.dismissTo(routes.newBill())}
-            />
-          )}
+          {isSale && canSell && <NextBillButton acceptsKeys={isJustSaved} />}
         </>
       }
     >

@@ -1,13 +1,15 @@
-import { Card, DetailRow } from '../../../components';
+import { Card, DetailRow, Figure, Grid } from '../../../components';
 import type { ItemRow } from '../../../database';
 import { formatPercent, MICRO_PER_PAISA, multiplyByRatio } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { usePermission } from '../../session';
 import { formatItemQty, formatItemRate } from '../services/itemText';
 
 export function ItemFacts({ row }: { row: ItemRow }) {
   const { t } = useTranslation();
   const canViewCosts = usePermission('viewBooks');
+  const { isWide } = useWindowClass();
   const { item, cost } = row;
 
   function describeRate(ratePaise: number, isTaxInclusive: boolean) {
@@ -37,17 +39,26 @@ export function ItemFacts({ row }: { row: ItemRow }) {
     },
     { label: t('items.fields.hsn'), value: item.hsn },
     { label: t('items.fields.barcode'), value: item.barcode },
-  ];
+  ].filter((fact) => fact.value !== '');
 
+  if (isWide) {
+    return (
+      <Card>
+        <Grid columnCount={4}>
+          {facts.map((fact) => (
+            <Figure key={fact.label} variant="bodyStrong" {...fact} />
+          ))}
+        </Grid>
+      </Card>
+    );
+  }
   return (
     <Card>
-      {facts
-        .filter((fact) => fact.value !== '')
-        .map((fact) => (
-          <DetailRow key={fact.label} label={fact.label}>
-            {fact.value}
-          </DetailRow>
-        ))}
+      {facts.map((fact) => (
+        <DetailRow key={fact.label} label={fact.label}>
+          {fact.value}
+        </DetailRow>
+      ))}
     </Card>
   );
 }

@@ -13,7 +13,7 @@ import {
   type SheetAction,
 } from '../../../components';
 import { getItemTotals, listItems } from '../../../database';
-import { formatRupees } from '../../../domain';
+import { formatRupees, roundToRupee } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { usePagedQuery, usePermission, useQuery } from '../../session';
@@ -63,7 +63,8 @@ export function ItemListScreen() {
   }
 
   const subtitle = [t('items.count', { count: totals.itemCount })];
-  if (canViewCosts) subtitle.push(t('items.stockWorth', { amount: formatRupees(totals.stockValuePaise) }));
+  if (canViewCosts)
+    subtitle.push(t('items.stockWorth', { amount: formatRupees(roundToRupee(totals.stockValuePaise)) }));
 
   return (
     <Screen

@@ -108,22 +108,22 @@ function StockAdjustmentForm() {
       }
     >
       <ScrollBody>
-        <PressableInput
-          label={t('items.adjustment.item')}
-          placeholder={t('items.adjustment.chooseItem')}
-          text={row?.item.name ?? ''}
-          error={formState.errors.itemId?.message}
-          onPress={() => setIsPickerOpen(true)}
-        />
-        <TextField
-          control={control}
-          name="qty"
-          kind="decimal"
-          label={t(mode === 'count' ? 'items.adjustment.countedQty' : 'items.adjustment.qty')}
-          suffix={row?.item.unitLabel}
-        />
-        {row && (
-          <Card>
+        <Card>
+          <PressableInput
+            label={t('items.adjustment.item')}
+            placeholder={t('items.adjustment.chooseItem')}
+            text={row?.item.name ?? ''}
+            error={formState.errors.itemId?.message}
+            onPress={() => setIsPickerOpen(true)}
+          />
+          <TextField
+            control={control}
+            name="qty"
+            kind="decimal"
+            label={t(mode === 'count' ? 'items.adjustment.countedQty' : 'items.adjustment.qty')}
+            suffix={row?.item.unitLabel}
+          />
+          {row && (
             <Row>
               <Figure
                 variant="heading"
@@ -142,30 +142,32 @@ function StockAdjustmentForm() {
                 }
               />
             </Row>
-          </Card>
-        )}
-        {mode === 'in' && (
-          <TextField
-            control={control}
-            name="rate"
-            kind="amount"
-            label={t('items.fields.openingCost')}
-            hint={t('items.adjustment.rateHint')}
-            isOptional
-          />
-        )}
-        <TextField control={control} name="reason" label={t('items.adjustment.reason')} />
-        <Row wraps>
-          {SUGGESTED_REASONS[mode]
-            .map((key) => t(`items.adjustment.reasons.${key}`))
-            .map((reason) => (
-              <Chip
-                key={reason}
-                label={reason}
-                onPress={() => setValue('reason', reason, { shouldValidate: true })}
-              />
-            ))}
-        </Row>
+          )}
+          {mode === 'in' && (
+            <TextField
+              control={control}
+              name="rate"
+              kind="amount"
+              label={t('items.fields.openingCost')}
+              hint={t('items.adjustment.rateHint')}
+              isOptional
+            />
+          )}
+        </Card>
+        <Card>
+          <TextField control={control} name="reason" label={t('items.adjustment.reason')} />
+          <Row wraps>
+            {SUGGESTED_REASONS[mode]
+              .map((key) => t(`items.adjustment.reasons.${key}`))
+              .map((reason) => (
+                <Chip
+                  key={reason}
+                  label={reason}
+                  onPress={() => setValue('reason', reason, { shouldValidate: true })}
+                />
+              ))}
+          </Row>
+        </Card>
       </ScrollBody>
       {isPickerOpen && (
         <ItemPickerSheet

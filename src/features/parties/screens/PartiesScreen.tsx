@@ -10,6 +10,7 @@ import {
   HeaderButton,
   ListRow,
   PagedList,
+  RowGroup,
   Screen,
   SearchField,
   SegmentedControl,
@@ -29,9 +30,9 @@ const VIEWS = ['highestDue', 'overdue', 'name', 'recent', 'archived'] as const;
 type ListView = (typeof VIEWS)[number];
 
 function PartyListRow({ row, today }: { row: PartyRow; today: CalendarDate }) {
-  const { isNarrow } = useWindowClass();
+  const { isNarrow, isWide } = useWindowClass();
   const status = getPartyStatus(row, today);
-  return (
+  const listRow = (
     <ListRow
       title={row.party.name}
       subtitle={
@@ -44,6 +45,7 @@ function PartyListRow({ row, today }: { row: PartyRow; today: CalendarDate }) {
       onPress={() => router.push(routes.party(row.party.id))}
     />
   );
+  return isWide ? <RowGroup>{listRow}</RowGroup> : listRow;
 }
 
 interface EmptyPartiesProps {
@@ -83,6 +85,7 @@ function EmptyParties({ type, view, search, canAdd }: EmptyPartiesProps) {
 
 export function PartiesScreen() {
   const { t } = useTranslation();
+  const { isWide } = useWindowClass();
   const today = useToday();
   const canViewSuppliers = usePermission('viewBooks');
   const parameters = useLocalSearchParams<{ type?: string }>();
@@ -153,6 +156,7 @@ export function PartiesScreen() {
       }
     >
       <PagedList
+        appearance={isWide ? 'cards' : 'grouped'}
         header={
           hasNoParties && !hasArchived ? null : (
             <ChipGroup

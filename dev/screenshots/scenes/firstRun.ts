@@ -1,0 +1,64 @@
+import { getSignInCode } from '../../mail/inbox';
+import { createUniqueEmail } from '../../node/device';
+import type { Scene } from '../scene';
+import { ALL_VARIANTS, PHONE_VARIANTS } from '../variants';
+
+const EMPTY_SCREENS = [
+  'items',
+  'parties',
+  'vouchers',
+  'estimates',
+  'bill',
+  'reports/day-book',
+  'reports/gstr-1',
+  'settings/staff',
+  'settings/review',
+];
+
+export const FIRST_RUN_SCENES: Scene[] = [
+  {
+    name: 'sign-in',
+    user: null,
+    async run(app) {
+      const email = createUniqueEmail();
+      await app.captureState('email', ALL_VARIANTS);
+      await app.pressButton('Send code');
+      await app.captureState('email-error');
+
+      await app.fillField('E-mail address', email);
+      await app.pressButton('Send code');
+      await app.waitForText('Enter your code');
+      const code = await getSignInCode(email);
+      await app.fillField('6-digit code', code === '482913' ? '482914' : '482913');
+      await app.waitForText(/^That code is wrong/);
+      await app.captureState('wrong-code', PHONE_VARIANTS);
+
+      await app.fillField('6-digit code', code);
+      await app.waitForText('Set up your business');
+      await app.captureState('setup', ALL_VARIANTS);
+      await app.pressButton('Create business');
+      await app.captureState('setup-error');
+      await app.pressButton('State');
+      await app.captureState('setup-states');
+    },
+  },
+  {
+    name: 'empty',
+    user: 'newOwner',
+    async run(app) {
+      await app.captureState('home', ALL_VARIANTS);
+
+      for (const name of EMPTY_SCREENS) {
+        await app.openPath(`/${name}`);
+        await app.captureState(name.replace('/', '-'));
+      }
+
+      await app.openPath('/bill');
+      await app.pressText('GST');
+      await app.captureState('gst-registration');
+      await app.closeSheet();
+      await app.openPath('/no-such-page');
+      await app.captureState('not-found');
+    },
+  },
+];

@@ -1,0 +1,17 @@
+import { BILLING_SCENES } from './billing';
+import { BOOKS_SCENES } from './books';
+import { FIRST_RUN_SCENES } from './firstRun';
+import { LARGE_VALUE_SCENES } from './largeValues';
+import { REPORT_SCENES } from './reports';
+import { ROLE_SCENES } from './roles';
+import { SETTINGS_SCENES } from './settings';
+
+export const SCENES = [
+  ...FIRST_RUN_SCENES,
+  ...BOOKS_SCENES,
+  ...BILLING_SCENES,
+  ...REPORT_SCENES,
+  ...SETTINGS_SCENES,
+  ...ROLE_SCENES,
+  ...LARGE_VALUE_SCENES,
+];
