@@ -1,24 +1,56 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { File } from 'expo-file-system';
-import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import memoize from 'lodash/memoize';
+import {
+  defaultDatabaseDirectory,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
+import attempt from 'lodash/attempt';
 
 import type { DatabaseProvider } from '../services/databases';
 
-const getFileName = (name: string) => `${name}.db`;
+const getDatabaseFile = (fileName: string) => new File(`file://${defaultDatabaseDirectory}`, fileName);
+
+/**
+ * Makes `connection` prepare each SQL text once, and returns a function that finalizes the statements.
+ * Drizzle prepares a statement for each query and never finalizes it, which leaks native memory.
+ */
+function cacheStatements(connection: SQLiteDatabase): () => void {
+  const statements = new Map<string, SQLiteStatement>();
+  const prepareStatement = connection.prepareSync.bind(connection);
+  connection.prepareSync = (source) => {
+    const statement = statements.get(source) ?? prepareStatement(source);
+    statements.set(source, statement);
+    return statement;
+  };
+  // finalizeSync frees a statement whose last run failed, and then throws that run's error again.
+  return () => statements.forEach((statement) => attempt(() => statement.finalizeSync()));
+}
 
 export const databases: DatabaseProvider = {
   async open(name) {
-    const connection = await openDatabaseAsync(getFileName(name));
+    // By default, closing also finalizes the statements that FTS owns. SQLite then frees them a second
+    // time and the process crashes: https://github.com/expo/expo/issues/38168
+    const connection = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false });
     // A commit lost to a power cut is restored from the outbox or the server, so NORMAL is safe.
     await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
-    // Drizzle prepares a statement for each query and never finalizes it, which leaks native memory.
-    connection.prepareSync = memoize(connection.prepareSync.bind(connection));
-    return { database: drizzle(connection), close: () => connection.closeSync() };
+    const finalizeStatements = cacheStatements(connection);
+    return {
+      database: drizzle(connection),
+      close() {
+        finalizeStatements();
+        connection.closeSync();
+      },
+    };
   },
   async delete(name) {
     // deleteDatabaseAsync throws for a missing file.
-    const file = new File(`file://${defaultDatabaseDirectory}`, getFileName(name));
-    if (file.exists) await deleteDatabaseAsync(getFileName(name));
+    if (getDatabaseFile(name).exists) await deleteDatabaseAsync(name);
+    // It also ignores the write-ahead log, which holds recent rows after the process was killed.
+    for (const logFile of [`${name}-wal`, `${name}-shm`].map(getDatabaseFile)) {
+      if (logFile.exists) logFile.delete();
+    }
   },
 };
