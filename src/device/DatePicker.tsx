@@ -1,5 +1,8 @@
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Button, Sheet } from '../components';
@@ -10,32 +13,46 @@ import { useTheme } from '../theme';
 
 const getIndiaNoon = (date: CalendarDate) => new Date(`${date}T12:00:00+05:30`);
 
-export function DatePicker({ title, value, minimum, maximum, onPick, onCancel }: DatePickerProps) {
-  const { t } = useTranslation();
-  const { isDark } = useTheme();
-  const [date, setDate] = useState(() => getIndiaNoon(value));
-  const sharedProps = {
-    value: date,
+function getPickerOptions({ value, minimum, maximum }: DatePickerProps) {
+  return {
+    value: getIndiaNoon(value),
     timeZoneName: 'Asia/Kolkata',
     minimumDate: minimum ? getIndiaNoon(minimum) : undefined,
     maximumDate: maximum ? getIndiaNoon(maximum) : undefined,
   };
+}
 
-  if (Platform.OS === 'android') {
-    const handleDialogResult = (event: DateTimePickerEvent, pickedDate?: Date) =>
-      event.type === 'set' && pickedDate ? onPick(getIndiaDate(pickedDate.getTime())) : onCancel();
-    return <DateTimePicker {...sharedProps} onChange={handleDialogResult} />;
-  }
+/** Opens the dialog once. The library's component would reset the user's selection on each render. */
+export function DateDialog(props: DatePickerProps) {
+  const [options] = useState(() => getPickerOptions(props));
+  const handleResult = useEffectEvent((event: DateTimePickerEvent, pickedDate?: Date) => {
+    if (event.type === 'set' && pickedDate) props.onPick(getIndiaDate(pickedDate.getTime()));
+    else props.onCancel();
+  });
 
+  useEffect(() => {
+    DateTimePickerAndroid.open({ ...options, onChange: (event, date) => handleResult(event, date) });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [options]);
+
+  return null;
+}
+
+function DateSheet(props: DatePickerProps) {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const [date, setDate] = useState(props.value);
   return (
-    <Sheet title={title} onClose={onCancel}>
+    <Sheet title={props.title} onClose={props.onCancel}>
       <DateTimePicker
-        {...sharedProps}
+        {...getPickerOptions({ ...props, value: date })}
         display="inline"
         themeVariant={isDark ? 'dark' : 'light'}
-        onChange={(_event, pickedDate) => pickedDate && setDate(pickedDate)}
+        onChange={(_event, pickedDate) => pickedDate && setDate(getIndiaDate(pickedDate.getTime()))}
       />
-      <Button label={t('common.done')} onPress={() => onPick(getIndiaDate(date.getTime()))} />
+      <Button label={t('common.done')} onPress={() => props.onPick(date)} />
     </Sheet>
   );
 }
+
+export const DatePicker = Platform.OS === 'android' ? DateDialog : DateSheet;
