@@ -100,7 +100,8 @@ const config: ExpoConfig = {
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a debugging screen that a deep link could open in a release.
+    ['expo-router', { sitemap: false }],
     'expo-mail-composer',
     [
       'expo-build-properties',

@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, SplashScreen } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { AppProviders } from './features/shell/AppProviders';
@@ -8,6 +8,9 @@ import { createSession } from './sync/session';
 import { FONT_ASSETS } from './theme/fontAssets';
 
 const routeModules = require.context('../app');
+
+// RootLayout hides it. It would otherwise give way to a blank window while the preferences load.
+void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }) {
   const [session] = useState(() => createSession(services));

@@ -44,6 +44,7 @@ export function createPreviewServices(): Services {
       subscribeToTaps: () => () => {},
     },
     scanner,
+    setNativeTheme: () => {},
     storage: AsyncStorage,
     systemLanguage: navigator.language.slice(0, 2),
   };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 
 import type { Services } from '../services';
 import { contacts } from './contacts';
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
     network,
     notifications,
     scanner,
+    setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     storage: AsyncStorage,
     systemLanguage: getLocales()[0]?.languageCode ?? 'en',
   };

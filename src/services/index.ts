@@ -33,6 +33,8 @@ export interface Services extends DocumentServices, PrintingServices {
   systemLanguage: string;
   /** Returns a random UUID. */
   createId(): string;
+  /** Sets the theme of what the system draws for the app, such as date dialogs and menus. */
+  setNativeTheme(theme: 'system' | 'light' | 'dark'): void;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -25,6 +25,7 @@ export function createTestServices() {
       requestPermission: jest.fn().mockResolvedValue('granted'),
       Viewfinder: (props) => <View testID="viewfinder" {...props} />,
     },
+    setNativeTheme: jest.fn(),
     systemLanguage: 'en',
   };
 }

@@ -57,6 +57,16 @@ it('opens the dashboard after a restart without a network', async () => {
   expect(await screen.findByText('Sample Stores')).toBeOnTheScreen();
 });
 
+it('applies the chosen theme to native dialogs', async () => {
+  const shop = await startShop();
+  renderApp(shop);
+
+  await pressButton('Use dark theme');
+
+  await screen.findByLabelText('Use light theme');
+  expect(shop.services.setNativeTheme).toHaveBeenLastCalledWith('dark');
+});
+
 it('keeps the chosen theme after a restart', async () => {
   const shop = await startShop();
   const { unmount } = renderApp(shop);

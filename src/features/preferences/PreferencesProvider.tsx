@@ -9,7 +9,7 @@ import { createPreferencesStore, PreferencesContext } from './store';
 
 /** Applies the stored theme and language. It renders nothing until they are read, to avoid a flash. */
 export function PreferencesProvider({ children }: { children: ReactNode }) {
-  const { storage, systemLanguage } = useServices();
+  const { storage, systemLanguage, setNativeTheme } = useServices();
   const [store] = useState(() => createPreferencesStore(storage));
   const [isLoaded, setIsLoaded] = useState(false);
   const { theme, language } = useStore(store);
@@ -23,6 +23,10 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
     const requestedLanguage = language === 'system' ? systemLanguage : language;
     void i18n.changeLanguage(LANGUAGES.find((code) => code === requestedLanguage) ?? 'en');
   }, [language, systemLanguage]);
+
+  useEffect(() => {
+    setNativeTheme(theme);
+  }, [setNativeTheme, theme]);
 
   const isDark = (theme === 'system' ? systemTheme : theme) === 'dark';
   return (

@@ -1,5 +1,6 @@
-import { Stack } from 'expo-router';
+import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 
 import { renderWithErrorBoundary } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -36,6 +37,10 @@ function RootNavigator() {
 }
 
 export function RootLayout() {
+  useEffect(() => {
+    void SplashScreen.hideAsync();
+  }, []);
+
   return (
     <>
       <StatusBar style="light" />
