@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../i18n';
 import { createStylesHook, radius, sizes, spacing } from '../theme';
+import { ModalContainer, useRegisterSheet } from './sheetModality';
 
 /** The state of the enclosing sheet, or null outside one. */
 export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
@@ -38,11 +39,14 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
   const isMountedRef = useRef(false);
   const [state, setState] = useState<'opening' | 'open'>('opening');
   const closeSheet = useEffectEvent(onClose);
+  useRegisterSheet(state === 'open');
 
   useEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
-    Keyboard.dismiss();
-    modalRef.current?.present();
+    // With a hardware keyboard, Android would move the focus to the Back button, where Enter presses it.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
@@ -50,6 +54,8 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
     return () => {
       isMountedRef.current = false;
       subscription.remove();
+      // Unmounting alone leaves the sheet in its portal when its opening animation has not started.
+      modal?.dismiss();
     };
   }, []);
 
@@ -66,6 +72,7 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
+      containerComponent={ModalContainer}
       style={{ marginHorizontal: Math.max(0, (width - sizes.maxFormWidth) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}

@@ -14,8 +14,9 @@ export const routes = {
   home: '/',
   more: '/more',
 
-  /** `copyFromId` starts from the lines and payments of a cancelled voucher. */
-  newBill: (parameters?: { partyId?: string; copyFromId?: string }) => createHref('/bill', parameters),
+  /** `copyFromId` starts from the lines and payments of a cancelled voucher. `search` adds its match. */
+  newBill: (parameters?: { partyId?: string; copyFromId?: string; search?: string }) =>
+    createHref('/bill', parameters),
   newPurchase: (parameters?: { partyId?: string; copyFromId?: string }) =>
     createHref('/purchase', parameters),
   /** The printable document of a sale, credit note or debit note. */

@@ -129,6 +129,34 @@ describe('a cash sale', () => {
   });
 });
 
+describe('a hardware scanner', () => {
+  const findKeyInput = () => screen.findByTestId('hardware-key-input', { includeHiddenElements: true });
+
+  async function scanCode(code) {
+    const input = await findKeyInput();
+    fireEvent.changeText(input, code);
+    fireEvent(input, 'submitEditing', { nativeEvent: { text: code } });
+  }
+
+  it('adds an item without a tap on the search field', async () => {
+    renderApp(await startStockedShop(), '/bill');
+
+    await scanCode(BARCODE);
+
+    expect(await screen.findByText('Cash ₹118')).toBeOnTheScreen();
+  });
+
+  it('starts the next bill with an item that is scanned on the invoice', async () => {
+    await openBillWithItem();
+    await pressButton('Cash ₹118');
+    await waitForInvoice();
+
+    await scanCode(`2*${BARCODE}`);
+
+    expect(await screen.findByText('Cash ₹236')).toBeOnTheScreen();
+  });
+});
+
 describe('payment', () => {
   it('shows a UPI code for the part that cash leaves', async () => {
     await openBillWithItem({ upiId: 'sample@bank' });

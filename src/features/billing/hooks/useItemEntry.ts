@@ -37,7 +37,7 @@ export function useItemEntry(editor: Editor) {
     if (!result) return reportFailure(t('voucherErrors.tooManyLines'));
 
     const { cart, lineKey } = result;
-    cartStore.setState({ cart, usesKeyboard: method === 'keyboard' });
+    cartStore.setState({ cart });
     // Scrolling after a tile press would move the tiles from under the user's finger.
     viewStore.setState({ search: '', revealedLine: method === 'tile' ? null : { key: lineKey } });
     feedback.vibrate('tap');

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useTranslation } from '../../../i18n';
 import { requirePermission } from '../../session';
@@ -6,10 +7,21 @@ import { BillEditor, LoadingEditor } from '../components/BillEditor';
 import { CheckoutButtons } from '../components/CheckoutButtons';
 import { useCheckout } from '../hooks/useCheckout';
 import { useEditor } from '../hooks/useEditor';
-import type { EditorProps } from '../services/editor';
+import { useItemEntry } from '../hooks/useItemEntry';
+import type { Editor, EditorProps } from '../services/editor';
+
+/** Adds the item that was scanned on the previous bill's invoice. */
+function useSearchParameter(editor: Editor): void {
+  const search = useLocalSearchParams().search?.toString();
+  const submitSearch = useEffectEvent(useItemEntry(editor).submitSearch);
+  useEffect(() => {
+    if (search) submitSearch(search);
+  }, [search]);
+}
 
 function VoucherEditor({ editor, title }: EditorProps & { title: string }) {
   const { startPayment } = useCheckout(editor);
+  useSearchParameter(editor);
   return (
     <BillEditor
       editor={editor}

@@ -16,8 +16,6 @@ export interface HeldCart {
 export interface CartState {
   cart: Cart;
   heldCarts: HeldCart[];
-  /** Whether the last item was added with Enter. Null before the first item. */
-  usesKeyboard: boolean | null;
 }
 
 export type CartStore = StoreApi<CartState>;
@@ -34,7 +32,7 @@ export function createEmptyCart(books: Books, kind: CartKind): Cart {
 
 /** Returns a store that lives in memory only. */
 export function createCartStore(cart: Cart, heldCarts: HeldCart[] = []): CartStore {
-  return createStore<CartState>(() => ({ cart, heldCarts, usesKeyboard: null }));
+  return createStore<CartState>(() => ({ cart, heldCarts }));
 }
 
 export function updateCart(store: CartStore, getNextCart: (cart: Cart) => Cart): void {
