@@ -4,6 +4,7 @@ import { Column, Header, Row, Screen, ScrollBody } from '../../../components';
 import { getVoucherSummary } from '../../../database';
 import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { NotFoundScreen, usePermission, useQuery } from '../../session';
 import { VoucherActionsButton } from '../../vouchers/components/VoucherActions';
 import { DocumentActions } from '../components/DocumentActions';
@@ -25,14 +26,7 @@ export function InvoiceScreen() {
   const isJustSaved = justSaved === 'true';
   const isSale = voucher.type === 'sale';
   const partyName = voucher.partyName || t(isSale ? 'common.walkIn' : `common.voucherTypes.${voucher.type}`);
-  const nextBillButton = isSale && canSell && (
-    <Button
-      isCompact={isShort}
-      label={t('documents.nextBill')}
-      icon="add"
-      onPress={() => router.dismissTo(routes.newBill())}
-    />
-  );
+  const nextBillButton = isSale && canSell && <NextBillButton acceptsKeys={isJustSaved} />;
 
   return (
     <Screen
@@ -46,8 +40,13 @@ export function InvoiceScreen() {
       }
       footer={
         <>
-          <DocumentActions source={source} isNewSale={isSale && isJustSaved} />
-          {isSale && canSell && <NextBillButton acceptsKeys={isJustSaved} />}
+          <Row align="flex-end">
+            <Column fills gap="sm">
+              <DocumentActions source={source} isNewSale={isSale && isJustSaved} />
+            </Column>
+            {isShort && nextBillButton}
+          </Row>
+          {!isShort && nextBillButton}
         </>
       }
     >
