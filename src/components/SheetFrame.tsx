@@ -57,6 +57,7 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
       // Unmounting alone leaves the sheet in its portal when its opening animation has not started.
       modal?.dismiss();
     };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
   }, []);
 
   return (

@@ -33,6 +33,7 @@ export function DateDialog(props: DatePickerProps) {
   useEffect(() => {
     DateTimePickerAndroid.open({ ...options, onChange: (event, date) => handleResult(event, date) });
     return () => void DateTimePickerAndroid.dismiss('date');
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
   }, [options]);
 
   return null;

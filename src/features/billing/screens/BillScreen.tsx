@@ -16,6 +16,7 @@ function useSearchParameter(editor: Editor): void {
   const submitSearch = useEffectEvent(useItemEntry(editor).submitSearch);
   useEffect(() => {
     if (search) submitSearch(search);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
   }, [search]);
 }
 
