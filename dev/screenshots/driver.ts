@@ -52,7 +52,10 @@ export function createDriver(page: Page, sceneName: string) {
     pressFirstRow: (text: string | RegExp) =>
       clickAndWait(page.getByRole('button').filter({ hasText: text, visible: true }).first()),
 
-    fillField: (label: string, text: string) => findField(label).fill(text),
+    async fillField(label: string, text: string): Promise<void> {
+      await findField(label).fill(text);
+      await waitForStablePage();
+    },
 
     async submitField(label: string, text: string): Promise<void> {
       await findField(label).fill(text);

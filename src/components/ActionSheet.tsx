@@ -1,4 +1,4 @@
-import type { Tone } from '../theme';
+import type { ColorName, Tone } from '../theme';
 import { RowGroup } from './Card';
 import { IconTile, type IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -9,6 +9,8 @@ export interface SheetAction {
   description?: string;
   icon: IconName;
   tone?: Tone;
+  /** Overrides the label's colour, which is red for the danger tone. */
+  labelColor?: ColorName;
   onPress: () => unknown;
 }
 
@@ -29,7 +31,7 @@ export function ActionSheet({
           <ListRow
             key={action.label}
             title={action.label}
-            titleColor={action.tone === 'danger' ? 'danger' : undefined}
+            titleColor={action.labelColor ?? (action.tone === 'danger' ? 'danger' : 'text')}
             subtitle={action.description}
             leading={<IconTile name={action.icon} tone={action.tone} />}
             trailing={null}

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, TONES, useTheme, type ColorName, type Tone } from '../theme';
+import { TONES, useTheme, type ColorName, type Tone } from '../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -18,6 +18,9 @@ export function Icon({
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }
 
+/** Gives the default tile the radius of a control. */
+const TILE_RADIUS_RATIO = 0.3;
+
 /** An icon on a tinted square. */
 export function IconTile({
   name,
@@ -31,7 +34,15 @@ export function IconTile({
   const { colors } = useTheme();
   return (
     <View
-      style={[styles.tile, { width: size, height: size, backgroundColor: colors[TONES[tone].background] }]}
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * TILE_RADIUS_RATIO,
+          backgroundColor: colors[TONES[tone].background],
+        },
+      ]}
     >
       <Icon name={name} size={size / 2} color={TONES[tone].foreground} />
     </View>
@@ -39,5 +50,5 @@ export function IconTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
+  tile: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '../../i18n';
-import type { ChoiceProps } from '../Chip';
+import { RowGroup } from '../Card';
+import type { ChoiceProps, Option } from '../Chip';
 import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 import { SearchField } from '../SearchField';
-import { ListSheet } from '../Sheet';
+import { ListSheet, Sheet } from '../Sheet';
 import { EmptyState } from '../states';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -61,27 +62,36 @@ export function OptionSheet<Value>({
   const matches = options.filter((option) =>
     option.label.toLowerCase().includes(search.trim().toLowerCase()),
   );
+
+  const renderOption = (option: Option<Value>) => (
+    <ListRow
+      key={String(option.value)}
+      title={option.label}
+      trailing={option.value === value && <Icon name="checkmark-circle" color="primary" />}
+      onPress={() => {
+        onClose();
+        onChange(option.value);
+      }}
+    />
+  );
+
+  if (options.length < MIN_OPTIONS_FOR_SEARCH) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <RowGroup>{options.map(renderOption)}</RowGroup>
+      </Sheet>
+    );
+  }
   return (
     <ListSheet
       title={title}
       onClose={onClose}
       header={
-        options.length >= MIN_OPTIONS_FOR_SEARCH && (
-          <SearchField isMuted value={search} onChangeText={setSearch} placeholder={t('common.search')} />
-        )
+        <SearchField isMuted value={search} onChangeText={setSearch} placeholder={t('common.search')} />
       }
       rows={matches}
       getKey={(option) => String(option.value)}
-      renderRow={(option) => (
-        <ListRow
-          title={option.label}
-          trailing={option.value === value && <Icon name="checkmark-circle" color="primary" />}
-          onPress={() => {
-            onClose();
-            onChange(option.value);
-          }}
-        />
-      )}
+      renderRow={renderOption}
       empty={<EmptyState icon="search" message={t('common.noResults', { search })} />}
     />
   );

@@ -69,12 +69,13 @@ export function ChipsField<Values extends FieldValues>({
   control,
   name,
   options,
+  isCompact,
   ...props
-}: ChoiceFieldProps<Values>) {
+}: ChoiceFieldProps<Values> & { isCompact?: boolean }) {
   const { value, onChange, error } = useInputProps({ control, name });
   return (
     <FieldFrame error={error} {...props}>
-      <ChipGroup options={options} value={value} onChange={onChange} />
+      <ChipGroup isCompact={isCompact} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }

@@ -2,7 +2,16 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
-import { Button, ChipsField, FieldError, Notice, Sheet, Text, TextField } from '../../../components';
+import {
+  Button,
+  ChipsField,
+  DetailRow,
+  FieldError,
+  Notice,
+  Sheet,
+  Text,
+  TextField,
+} from '../../../components';
 import type { VoucherDetail } from '../../../database';
 import {
   canKeepPaymentsAsAdvance,
@@ -60,9 +69,12 @@ function CancelForm({ detail, isCorrection, onClose }: CancelSheetProps) {
     defaultValues: { reason: '', keepsPaymentsAsAdvance: false },
   });
 
-  const paymentOptions = [{ value: false, label: t('vouchers.cancel.moneyReturned') }];
-  if (canKeepPaymentsAsAdvance(voucher))
-    paymentOptions.push({ value: true, label: t('vouchers.cancel.keepAsAdvance') });
+  const hasPaymentToUndo = isBill(voucher) && voucher.payments.length > 0 && !isCorrection;
+  const paidAmount = formatRupees(sumAmounts(voucher.payments));
+  const paymentOptions = [
+    { value: false, label: t('vouchers.cancel.moneyReturned') },
+    { value: true, label: t('vouchers.cancel.keepAsAdvance') },
+  ];
 
   async function cancelVoucher(values: CancellationValues) {
     if (!(await saveEntry(voucher.date, (context) => createReversal(context, voucher, values)))) return;
@@ -81,11 +93,14 @@ function CancelForm({ detail, isCorrection, onClose }: CancelSheetProps) {
         <Notice message={t('vouchers.cancel.laterPayments', { amount: formatRupees(settledPaise) })} />
       )}
       <TextField control={control} name="reason" label={t('vouchers.fields.reason')} />
-      {isBill(voucher) && voucher.payments.length > 0 && !isCorrection && (
+      {hasPaymentToUndo && !canKeepPaymentsAsAdvance(voucher) && (
+        <DetailRow label={t('vouchers.cancel.moneyReturned')}>{paidAmount}</DetailRow>
+      )}
+      {hasPaymentToUndo && canKeepPaymentsAsAdvance(voucher) && (
         <ChipsField
           control={control}
           name="keepsPaymentsAsAdvance"
-          label={t('vouchers.cancel.paidQuestion', { amount: formatRupees(sumAmounts(voucher.payments)) })}
+          label={t('vouchers.cancel.paidQuestion', { amount: paidAmount })}
           options={paymentOptions}
         />
       )}
@@ -104,7 +119,7 @@ export function CancelSheet(props: CancelSheetProps) {
   const blockerMessages = {
     locked: t('vouchers.cancel.locked', { date: booksLockedThrough && formatDate(booksLockedThrough) }),
     hasNotes: t('voucherErrors.hasNotes'),
-    hasBounces: t('vouchers.cancel.hasBounces'),
+    hasBounces: t('voucherErrors.hasBounces'),
   };
   return (
     <Sheet title={t('vouchers.cancel.title', { number: detail.summary.number })} onClose={onClose}>

@@ -30,15 +30,15 @@ export function NewVoucherSheet({ onClose }: { onClose: () => void }) {
   ];
   const ownerActions: SheetAction[] = [
     createAction('purchase', routes.newPurchase()),
-    // The danger tone would mark this action as destructive.
-    { ...createAction('payment', routes.newPayment()), tone: 'warning' },
+    // A red label would mark this action as destructive.
+    { ...createAction('payment', routes.newPayment()), labelColor: 'text' },
     {
       label: t('vouchers.transfer.title'),
       description: t('vouchers.create.transfer'),
-      icon: 'business-outline',
+      icon: 'swap-horizontal',
       onPress: () => router.push(routes.moveMoney),
     },
-    createAction('journal', routes.newJournal),
+    { ...createAction('journal', routes.newJournal), icon: 'book-outline' },
   ];
   return (
     <ActionSheet

@@ -17,6 +17,7 @@ export function PaymentFields<Values extends PaymentValues>(props: {
   return (
     <>
       <ChipsField
+        isCompact
         control={control}
         name="method"
         label={props.label}

@@ -25,7 +25,7 @@ function LineRow({ line }: { line: VoucherLine }) {
     <ListRow
       title={line.description}
       subtitle={line.note ? `${pricing}\n${line.note}` : pricing}
-      trailing={line.ratePaise > 0 && <AmountText paise={line.amountPaise} />}
+      trailing={line.ratePaise > 0 && <AmountText format="rupeesWithPaise" paise={line.amountPaise} />}
     />
   );
 }

@@ -76,11 +76,13 @@ export function VoucherRow({ voucher }: { voucher: VoucherSummary }) {
       detail={voucher.number}
       trailing={
         <>
-          <AmountText
-            paise={voucher.totalPaise}
-            color={voucher.isCancelled ? 'textSecondary' : 'text'}
-            style={voucher.isCancelled && styles.cancelled}
-          />
+          {voucher.type !== 'adjustment' && (
+            <AmountText
+              paise={voucher.totalPaise}
+              color={voucher.isCancelled ? 'textSecondary' : 'text'}
+              style={voucher.isCancelled && styles.cancelled}
+            />
+          )}
           <Text variant="caption" color="textSecondary" align="right">
             {isPartlyPaid
               ? t('vouchers.dueAmount', { amount: formatRupees(voucher.remainingPaise) })
