@@ -17,6 +17,7 @@ export * from './stock';
 export * from './tax';
 export * from './upi';
 export * from './voucher/bills';
+export * from './voucher/bounces';
 export * from './voucher/draft';
 export * from './voucher/errors';
 export * from './voucher/money';

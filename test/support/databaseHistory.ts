@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   addDays,
   createAdjustment,
+  createBounce,
   createItemLine,
   createJournal,
   createLine,
@@ -21,6 +22,7 @@ import {
   isBill,
   isBounce,
   isNote,
+  listUnbouncedCheques,
   PAYMENT_METHODS,
   priceReturn,
   type Business,
@@ -83,7 +85,7 @@ export const stepArbitrary = fc.record({
   dayIndex: fc.nat({ max: LAST_DAY_INDEX }),
   partyIndex: indexArbitrary,
   targetIndex: indexArbitrary,
-  method: fc.constantFrom(...PAYMENT_METHODS),
+  method: fc.constantFrom(...PAYMENT_METHODS, 'cheque', 'cheque'),
   amountPaise: fc.integer({ min: 100, max: 300_000 }),
   paidPercent: fc.constantFrom(0, 0, 40, 100),
   isGst: fc.constantFrom(true, true, true, false),
@@ -106,6 +108,8 @@ const isCancelled = (earlier, voucher) =>
   getDependents(earlier, voucher).some(({ type }) => type === 'reversal');
 const getActive = (earlier, candidates) => candidates.filter((voucher) => !isCancelled(earlier, voucher));
 const getActiveNotes = (earlier, bill) => getActive(earlier, getDependents(earlier, bill).filter(isNote));
+const getActiveBounces = (earlier, voucher) =>
+  getActive(earlier, getDependents(earlier, voucher).filter(isBounce));
 
 function createPayments(step, party, totalPaise) {
   const paidPaise = party ? Math.floor((totalPaise * step.paidPercent) / 100) : totalPaise;
@@ -174,21 +178,22 @@ function createNote(context, step, earlier) {
   return createReturnNote({ ...context, date }, { ...input, payments });
 }
 
-function createBounce(context, step, earlier) {
-  const canBounce = (voucher) =>
-    voucher.party && voucher.payments.length > 0 && !isNote(voucher) && !isBounce(voucher);
+function createChequeBounce(context, step, earlier) {
+  const listCheques = (voucher) => listUnbouncedCheques(voucher, getActiveBounces(earlier, voucher));
+  const canBounce = (voucher) => voucher.party && listCheques(voucher).length > 0;
   const original = pickAt(getActive(earlier, earlier.filter(canBounce)), step.targetIndex);
   if (!original) return null;
-  const type = original.type === 'sale' || original.type === 'receipt' ? 'payment' : 'receipt';
-  return createMoneyVoucher(context, type, {
-    party: original.party,
-    payments: original.payments,
-    originalVoucherId: original.id,
+  const date = context.date < original.date ? original.date : context.date;
+  return createBounce({ ...context, date }, original, {
+    cheque: listCheques(original)[0],
+    party: null,
+    note: '',
   });
 }
 
 function createCancellation(context, step, earlier) {
-  const canCancel = (voucher) => voucher.type !== 'reversal' && getActiveNotes(earlier, voucher).length === 0;
+  const canCancel = (voucher) =>
+    voucher.type !== 'reversal' && getActive(earlier, getDependents(earlier, voucher)).length === 0;
   const original = pickAt(getActive(earlier, earlier.filter(canCancel)), step.targetIndex);
   const options = { reason: 'Entered twice', keepsPaymentsAsAdvance: step.usesVariant };
   return original ? createReversal(context, original, options) : null;
@@ -209,7 +214,7 @@ const DRAFT_FACTORIES = {
   receipt: (context, step, earlier) => createSettlement(context, step, earlier, 'receipt'),
   payment: (context, step, earlier) => createSettlement(context, step, earlier, 'payment'),
   note: createNote,
-  bounce: createBounce,
+  bounce: createChequeBounce,
   reversal: createCancellation,
   journal: (context, { partyIndex, targetIndex, amountPaise }) => {
     const targets = [...PARTIES, { id: 'otherExpenses' }];

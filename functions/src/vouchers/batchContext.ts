@@ -1,4 +1,4 @@
-import { isNote, isSystemAccountId, type Party, type Voucher } from '../../../src/domain';
+import { isSystemAccountId, type Party, type Voucher } from '../../../src/domain';
 import type { BusinessTransaction, Counters } from './store';
 
 /** One document holds every counter, so all the postings of a business are serialized on it. */
@@ -25,10 +25,10 @@ async function loadLinkedVouchers(
     transaction.findVouchers('originalVoucherId', originalIds),
     transaction.findVouchers('convertedFromEstimateId', estimateIds),
   ]);
-  const noteIds = dependents.filter(isNote).map((note) => note.id);
-  const noteReversals = await transaction.findVouchers('originalVoucherId', noteIds);
+  const dependentIds = dependents.map((dependent) => dependent.id);
+  const dependentReversals = await transaction.findVouchers('originalVoucherId', dependentIds);
 
-  const linkedVouchers = [...originals.values(), ...dependents, ...conversions, ...noteReversals];
+  const linkedVouchers = [...originals.values(), ...dependents, ...conversions, ...dependentReversals];
   return new Map(linkedVouchers.map((voucher) => [voucher.id, voucher]));
 }
 

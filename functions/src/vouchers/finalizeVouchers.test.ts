@@ -1,4 +1,5 @@
 import {
+  createBounce,
   createItemLine,
   createMoneyVoucher,
   createPayment,
@@ -17,8 +18,8 @@ import {
 import { createLedger } from '../../../test/support/serverLedger';
 
 const buildSaleOn = (date) => buildSale({}, buildContext({ date }));
-const buildReversal = (original) =>
-  createReversal(buildContext(), original, { reason: 'Mistake', keepsPaymentsAsAdvance: false });
+const buildReversal = (original, keepsPaymentsAsAdvance = false) =>
+  createReversal(buildContext(), original, { reason: 'Mistake', keepsPaymentsAsAdvance });
 const buildReturn = (original) =>
   createReturnNote(buildContext(), {
     original: buildPendingVoucher(original),
@@ -157,6 +158,56 @@ describe.each([
     const notes = [buildReturn(sale), buildReturn(sale), buildReturn(sale)];
 
     expect(await getLastOutcome([sale, ...notes])).toBe('returnExceedsOriginal');
+  });
+
+  describe('a cheque', () => {
+    const cheques = ['000001', '000002'].map((chequeNo) => ({
+      ...createPayment('cheque', 50_000),
+      chequeNo,
+    }));
+    const chequeSale = buildSale({ party: buildParty(), payments: cheques });
+    const buildBounce = (cheque = cheques[0]) =>
+      createBounce(buildContext(), chequeSale, { cheque, party: null, note: '' });
+
+    it('cannot bounce twice', async () => {
+      expect(await getLastOutcome([chequeSale, buildBounce(), buildBounce()])).toBe('alreadyBounced');
+    });
+
+    it('can bounce after another cheque of the bill', async () => {
+      expect(await getLastOutcome([chequeSale, buildBounce(), buildBounce(cheques[1])])).toBe(
+        'PAY/2627/0002',
+      );
+    });
+
+    it('can bounce again once its bounce is cancelled', async () => {
+      const bounce = buildBounce();
+
+      expect(await getLastOutcome([chequeSale, bounce, buildReversal(bounce), buildBounce()])).toBe(
+        'PAY/2627/0002',
+      );
+    });
+
+    it('cannot bounce on a cancelled bill', async () => {
+      expect(await getLastOutcome([chequeSale, buildReversal(chequeSale), buildBounce()])).toBe(
+        'originalCancelled',
+      );
+    });
+
+    it('can bounce after it is kept as an advance', async () => {
+      expect(await getLastOutcome([chequeSale, buildReversal(chequeSale, true), buildBounce()])).toBe(
+        'PAY/2627/0001',
+      );
+    });
+
+    it('blocks the cancellation of its bill after it bounces', async () => {
+      expect(await getLastOutcome([chequeSale, buildBounce(), buildReversal(chequeSale)])).toBe('hasBounces');
+    });
+
+    it('cannot bounce for another amount', async () => {
+      expect(await getLastOutcome([chequeSale, buildBounce({ ...cheques[0], amountPaise: 1 })])).toBe(
+        'malformed',
+      );
+    });
   });
 
   it('refuses a second conversion of an estimate', async () => {

@@ -2,6 +2,7 @@ import {
   formatFinalNumber,
   getFirstCounter,
   getSeries,
+  isBounce,
   isNote,
   isSystemAccountId,
   redactForStaff,
@@ -87,14 +88,16 @@ export class VoucherBatch {
 
   private getReferences({ originalVoucherId, convertedFromEstimateId }: Voucher): VoucherReferences {
     const vouchers = [...this.context.linkedVouchers.values()];
-    const isCancelled = (id: string | null) =>
-      vouchers.some((other) => other.type === 'reversal' && other.originalVoucherId === id);
+    const findReversal = (id: string | null) =>
+      vouchers.find((other) => other.type === 'reversal' && other.originalVoucherId === id) ?? null;
+    const activeDependents = vouchers.filter(
+      (other) => other.originalVoucherId === originalVoucherId && findReversal(other.id) === null,
+    );
     return {
       original: vouchers.find((other) => other.id === originalVoucherId) ?? null,
-      isOriginalCancelled: isCancelled(originalVoucherId),
-      notes: vouchers.filter(
-        (other) => isNote(other) && other.originalVoucherId === originalVoucherId && !isCancelled(other.id),
-      ),
+      reversal: findReversal(originalVoucherId),
+      notes: activeDependents.filter(isNote),
+      bounces: activeDependents.filter(isBounce),
       isEstimateConverted: vouchers.some(
         (other) => other.type === 'sale' && other.convertedFromEstimateId === convertedFromEstimateId,
       ),

@@ -97,8 +97,9 @@ export function getVoucherReferences(database: Database, draft: VoucherDraft): V
   const otherDependents = dependents.filter((voucher) => voucher.id !== id);
   return {
     original: originalVoucherId === null ? null : getVoucher(database, originalVoucherId),
-    isOriginalCancelled: otherDependents.some(isReversal),
+    reversal: otherDependents.find(isReversal) ?? null,
     notes: otherDependents.filter(isNote),
+    bounces: otherDependents.filter(isBounce),
     isEstimateConverted: selectOtherConversion(database).get({ id, convertedFromEstimateId }) !== undefined,
   };
 }

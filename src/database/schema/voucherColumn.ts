@@ -115,6 +115,7 @@ const voucherCodec = createObjectCodec<Voucher>({
     creditPaise: null,
   }),
   stockMoves: createListCodec<StockMove>({ itemId: null, qtyMilli: null, costMicro: null }),
+  deliveryAddress: null,
 });
 
 export const createVoucherColumn = customType<{ data: Voucher; driverData: string }>({

@@ -37,6 +37,7 @@ interface Settlement {
 
 export interface SaleInput extends SaleBillInput, Settlement {
   convertedFromEstimateId?: string | null;
+  deliveryAddress?: string;
 }
 
 export interface PurchaseInput extends PurchaseBillInput, Settlement {
@@ -57,6 +58,11 @@ export function getDefaultPlaceOfSupply(
   party: PartySnapshot | null,
 ): string {
   return business.isServedAtPremises ? business.stateCode : getPartyStateCode(party, business);
+}
+
+/** A SAC, the code of a service, starts with 99. A line with no code is goods when it has stock. */
+export function isGoodsLine(line: LineInput): boolean {
+  return line.hsn === '' ? line.tracksStock : !line.hsn.startsWith('99');
 }
 
 export function canClaimInputCredit(
@@ -111,6 +117,7 @@ export function createSale(context: VoucherContext, input: SaleInput): VoucherDr
     dueDate: input.dueDate,
     note: input.note,
     convertedFromEstimateId: input.convertedFromEstimateId,
+    deliveryAddress: input.deliveryAddress,
   });
 }
 

@@ -98,6 +98,7 @@ export function createEmptyDraft(context: VoucherContext, type: VoucherType): Vo
     originalDate: null,
     keepsPaymentsAsAdvance: false,
     convertedFromEstimateId: null,
+    deliveryAddress: '',
     supplierBillNumber: '',
     supplierBillDate: null,
     claimsInputCredit: false,

@@ -18,6 +18,8 @@ export type VoucherErrorCode =
   | 'originalMissing'
   | 'originalCancelled'
   | 'hasNotes'
+  | 'hasBounces'
+  | 'alreadyBounced'
   | 'alreadyConverted'
   | 'returnExceedsOriginal';
 

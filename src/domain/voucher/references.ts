@@ -1,19 +1,24 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
+import { isBounce } from '../dues';
 import { sumTaxes } from '../tax';
+import { createBounce, listUnbouncedCheques } from './bounces';
 import type { VoucherErrorCode } from './errors';
 import { getReturnableQtys, getUnreturnedTotal, isGstNote, isNote } from './returns';
 import { createReversal } from './reversal';
-import type { VoucherDraft } from './types';
+import type { Payment, VoucherDraft } from './types';
 
 /** What the books already hold about the voucher and the estimate that a new voucher names. */
 export interface VoucherReferences {
   /** The voucher named by `originalVoucherId`. */
   original: VoucherDraft | null;
-  isOriginalCancelled: boolean;
+  /** The reversal that cancels `original`. */
+  reversal: VoucherDraft | null;
   /** The credit or debit notes against `original` that are not cancelled. */
   notes: readonly VoucherDraft[];
+  /** The bounces of the cheques of `original` that are not cancelled. */
+  bounces: readonly VoucherDraft[];
   /** True when another sale names `convertedFromEstimateId`. */
   isEstimateConverted: boolean;
 }
@@ -21,9 +26,11 @@ export interface VoucherReferences {
 function validateReversal(
   reversal: VoucherDraft,
   original: VoucherDraft,
-  notes: readonly VoucherDraft[],
+  { notes, bounces }: VoucherReferences,
 ): VoucherErrorCode[] {
   if (notes.length > 0) return ['hasNotes'];
+  // A bounce has already reversed its cheque, which the cancellation would reverse again.
+  if (bounces.length > 0) return ['hasBounces'];
   const expected = createReversal(reversal, original, { ...reversal, reason: reversal.note });
   const mirrorsOriginal = isEqual({ ...reversal, ...expected }, reversal);
   return original.type !== 'reversal' && mirrorsOriginal ? [] : ['malformed'];
@@ -54,15 +61,33 @@ function validateNote(
   return exceedsOriginal ? ['returnExceedsOriginal'] : [];
 }
 
+function validateBounce(
+  bounce: VoucherDraft,
+  original: VoucherDraft,
+  earlierBounces: readonly VoucherDraft[],
+): VoucherErrorCode[] {
+  const isBouncedCheque = (cheque: Payment) => isEqual([cheque], bounce.payments);
+  const cheque = listUnbouncedCheques(original, []).find(isBouncedCheque);
+  const expected =
+    cheque && createBounce(bounce, original, { cheque, party: bounce.party, note: bounce.note });
+  if (!expected || !isEqual({ ...bounce, ...expected }, bounce) || bounce.date < original.date)
+    return ['malformed'];
+  return listUnbouncedCheques(original, earlierBounces).some(isBouncedCheque) ? [] : ['alreadyBounced'];
+}
+
 /** Checks a voucher against the earlier vouchers that it depends on. */
 export function validateReferences(voucher: VoucherDraft, references: VoucherReferences): VoucherErrorCode[] {
   if (voucher.convertedFromEstimateId !== null && references.isEstimateConverted) return ['alreadyConverted'];
-  if (voucher.type !== 'reversal' && !isNote(voucher)) return [];
+  if (voucher.type !== 'reversal' && !isNote(voucher) && !isBounce(voucher)) return [];
 
-  const { original, notes } = references;
+  const { original, reversal, notes, bounces } = references;
   if (original === null) return ['originalMissing'];
-  if (references.isOriginalCancelled) return ['originalCancelled'];
-  return voucher.type === 'reversal'
-    ? validateReversal(voucher, original, notes)
-    : validateNote(voucher, original, notes);
+  // A cheque that was kept as an advance is still in the books, so it can still bounce.
+  const bouncesAdvance = isBounce(voucher) && reversal?.keepsPaymentsAsAdvance;
+  if (reversal !== null && !bouncesAdvance) return ['originalCancelled'];
+
+  if (isBounce(voucher)) return validateBounce(voucher, original, bounces);
+  return isNote(voucher)
+    ? validateNote(voucher, original, notes)
+    : validateReversal(voucher, original, references);
 }

@@ -169,6 +169,7 @@ export const isPendingVoucher = createObjectGuard<Voucher>({
   originalDate: allowNull(isDate),
   keepsPaymentsAsAdvance: isBoolean,
   convertedFromEstimateId: allowNull(isId),
+  deliveryAddress: isNoteText,
   supplierBillNumber: isNameText,
   supplierBillDate: allowNull(isDate),
   claimsInputCredit: isBoolean,

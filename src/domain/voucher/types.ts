@@ -137,6 +137,8 @@ export interface VoucherDraft extends Bill {
   /** On the reversal of a bill: its payments stay with the party instead of being returned. */
   keepsPaymentsAsAdvance: boolean;
   convertedFromEstimateId: string | null;
+  /** On a sale, where the goods go when that is not the party's address. */
+  deliveryAddress: string;
   supplierBillNumber: string;
   supplierBillDate: CalendarDate | null;
   claimsInputCredit: boolean;

@@ -14,7 +14,7 @@ import {
   validateVoucher,
 } from '..';
 
-const NO_REFERENCES = { original: null, isOriginalCancelled: false, notes: [], isEstimateConverted: false };
+const NO_REFERENCES = { original: null, reversal: null, notes: [], bounces: [], isEstimateConverted: false };
 
 const buildThreeItemSale = () =>
   buildPostedVoucher(

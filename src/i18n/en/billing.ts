@@ -102,6 +102,8 @@ export const billing = {
     claimCreditHint: 'When off, the GST is part of the cost.',
     placeOfSupply: 'Place of supply',
     placeOfSupplyHint: 'Another state is charged IGST.',
+    deliveryAddress: 'Delivery address',
+    deliveryAddressHint: 'Only if the goods go somewhere other than the customer’s address.',
   },
   totals: {
     empty: 'Search, scan or tap an item',

@@ -1,6 +1,8 @@
 export const documents = {
   printThermal: 'Print thermal',
   pdf: 'PDF',
+  allCopies: 'PDF with all copies',
+  allCopiesHint: 'The original, and the copies for the transporter and for you',
   nextBill: 'Next bill',
   previewLabel: 'Preview of {{number}}',
   scrollHint: 'Long bill. Scroll inside the page to see all of it.',

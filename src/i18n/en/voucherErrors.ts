@@ -16,6 +16,8 @@ export const voucherErrors = {
   originalMissing: 'The original entry is not in the books.',
   originalCancelled: 'The original entry is already cancelled.',
   hasNotes: 'This bill has a return. Cancel the return first.',
+  hasBounces: 'A bounced cheque is recorded against this entry. Cancel that first.',
+  alreadyBounced: 'This cheque is already recorded as bounced.',
   alreadyConverted: 'This estimate is already an invoice.',
   returnExceedsOriginal: 'The return is more than what is left on the bill.',
   awaitingOwner: 'Your role changed, so the owner will review this entry.',

@@ -167,7 +167,6 @@ export const vouchers = {
     earlierMonth:
       'This GST bill is from an earlier month, and that month’s return may have been filed. If so, record a return instead of cancelling.',
     locked: 'The books are locked through {{date}}, so this entry cannot be cancelled.',
-    hasBounces: 'A bounced cheque is recorded against this entry. Cancel that first.',
     offerNote: {
       sale: 'Make a credit note',
       purchase: 'Make a debit note',

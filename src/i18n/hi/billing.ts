@@ -104,6 +104,8 @@ export const billing: typeof english = {
     claimCreditHint: 'बंद होने पर GST लागत में जुड़ता है।',
     placeOfSupply: 'सप्लाई की जगह',
     placeOfSupplyHint: 'दूसरे राज्य पर IGST लगता है।',
+    deliveryAddress: 'डिलीवरी का पता',
+    deliveryAddressHint: 'सिर्फ़ तब, जब माल ग्राहक के पते के अलावा कहीं और जाए।',
   },
   totals: {
     empty: 'सामान खोजें, स्कैन करें या चुनें',

@@ -3,6 +3,8 @@ import type { documents as english } from '../en/documents';
 export const documents: typeof english = {
   printThermal: 'थर्मल प्रिंट',
   pdf: 'PDF',
+  allCopies: 'सभी कॉपियों की PDF',
+  allCopiesHint: 'मूल बिल, और ट्रांसपोर्टर व आपकी कॉपी',
   nextBill: 'अगला बिल',
   previewLabel: '{{number}} का प्रीव्यू',
   scrollHint: 'बिल लंबा है। पूरा देखने के लिए पेज के अंदर स्क्रॉल करें।',

@@ -18,6 +18,8 @@ export const voucherErrors: typeof english = {
   originalMissing: 'मूल एंट्री हिसाब में नहीं है।',
   originalCancelled: 'मूल एंट्री पहले ही रद्द हो चुकी है।',
   hasNotes: 'इस बिल की वापसी दर्ज है। पहले वापसी रद्द करें।',
+  hasBounces: 'इस एंट्री पर बाउंस चेक दर्ज है। पहले उसे रद्द करें।',
+  alreadyBounced: 'यह चेक पहले ही बाउंस दर्ज है।',
   alreadyConverted: 'इस एस्टिमेट का बिल बन चुका है।',
   returnExceedsOriginal: 'वापसी बिल में बचे सामान से ज़्यादा है।',
   awaitingOwner: 'आपकी भूमिका बदल गई है, इसलिए यह एंट्री मालिक देखेंगे।',

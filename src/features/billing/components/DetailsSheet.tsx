@@ -124,6 +124,16 @@ export function DetailsSheet({ editor }: EditorProps) {
           options={STATE_OPTIONS}
         />
       )}
+      {editor.kind === 'sale' && (
+        <TextField
+          control={control}
+          name="deliveryAddress"
+          label={t('billing.details.deliveryAddress')}
+          hint={t('billing.details.deliveryAddressHint')}
+          isOptional
+          multiline
+        />
+      )}
       <TextField control={control} name="note" label={t('common.note')} isOptional multiline />
       <Button label={t('common.done')} onPress={saveDetails} />
     </Sheet>

@@ -39,6 +39,7 @@ export interface Cart {
   note: string;
   isGst: boolean | null;
   placeOfSupply: string | null;
+  deliveryAddress: string;
   /** Null is the day of saving, so a cart left overnight bills today. */
   date: CalendarDate | null;
   /** The cancelled or refused voucher that this cart corrects. */
@@ -69,6 +70,7 @@ export function createCart(id: string, kind: CartKind): Cart {
     note: '',
     isGst: null,
     placeOfSupply: null,
+    deliveryAddress: '',
     date: null,
     source: null,
     convertedFromEstimateId: null,

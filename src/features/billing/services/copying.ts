@@ -67,6 +67,7 @@ function copyVoucher(books: Books, emptyCart: Cart, voucher: Voucher): Cart {
   return {
     ...copyBill(books.database, business, emptyCart, voucher),
     date: canKeepDate ? voucher.date : null,
+    deliveryAddress: voucher.deliveryAddress,
     supplierBillNumber: voucher.supplierBillNumber,
     supplierBillDate: voucher.supplierBillDate,
     supplierTotalPaise: hasCustomRoundOff ? voucher.totals.totalPaise : null,

@@ -45,6 +45,7 @@ export function createDetailsSchema(cart: Cart, business: Business, today: Calen
       .test('notFuture', 'voucherErrors.futureDate', (date) => date <= today)
       .test('notLocked', 'voucherErrors.booksLocked', (date) => date >= earliestDate),
     placeOfSupply: string().defined(),
+    deliveryAddress: noteRule,
     note: noteRule,
     supplierBillNumber: codeRule,
     supplierBillDate: string()
@@ -70,6 +71,7 @@ export function createDetailsValues(cart: Cart, business: Business, today: Calen
   return {
     date: cart.date ?? today,
     placeOfSupply: getPlaceOfSupply(cart, business),
+    deliveryAddress: cart.deliveryAddress,
     note: cart.note,
     supplierBillNumber: cart.supplierBillNumber,
     supplierBillDate: cart.supplierBillDate,

@@ -93,7 +93,11 @@ export function createCartVoucher(
 ): VoucherDraft {
   const input = { ...createBillInput(cart, business), ...settlement, note: cart.note };
   if (cart.kind !== 'purchase') {
-    return createSale(context, { ...input, convertedFromEstimateId: cart.convertedFromEstimateId });
+    return createSale(context, {
+      ...input,
+      convertedFromEstimateId: cart.convertedFromEstimateId,
+      deliveryAddress: cart.deliveryAddress,
+    });
   }
   return createPurchase(context, {
     ...input,

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
-import type { Bill, LineInput } from '../../../domain';
+import { isGoodsLine, type Bill } from '../../../domain';
 
 export type SaleWarning = 'missingHsn' | 'missingBuyerDetails' | 'eWayBill';
 
@@ -8,11 +8,6 @@ export type SaleWarning = 'missingHsn' | 'missingBuyerDetails' | 'eWayBill';
 const BUYER_DETAILS_THRESHOLD_PAISE = 5_000_000;
 /** ₹50,000 including tax. */
 const E_WAY_BILL_THRESHOLD_PAISE = 5_000_000;
-
-/** A SAC, the code of a service, starts with 99. A line with no code is goods when it has stock. */
-function isGoodsLine(line: LineInput): boolean {
-  return line.hsn === '' ? line.tracksStock : !line.hsn.startsWith('99');
-}
 
 /** Returns the GST rules that `bill` may break. None of them stops it from being saved. */
 export function listSaleWarnings({ party, isGst, lines, totals }: Bill): SaleWarning[] {

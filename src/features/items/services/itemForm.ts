@@ -99,9 +99,9 @@ export function toItemValues({ item, cost }: Pick<ItemRow, 'item' | 'cost'>): It
 type CreditSettings = Pick<BusinessProfile, 'registration' | 'claimsInputCredit'>;
 
 /** Stock is valued without the tax that the business claims back, as it is on a purchase. */
-function getDefaultOpeningCost(item: Item, cost: ItemCost, business?: CreditSettings): number {
+function getDefaultOpeningCost(item: Item, cost: ItemCost, business: CreditSettings): number {
   const includesClaimedTax =
-    cost.isPurchaseTaxInclusive && business?.registration === 'regular' && business.claimsInputCredit;
+    cost.isPurchaseTaxInclusive && business.registration === 'regular' && business.claimsInputCredit;
   if (!includesClaimedTax) return cost.purchaseRatePaise;
   return multiplyByRatio(cost.purchaseRatePaise, FULL_PERCENT_BPS, FULL_PERCENT_BPS + item.gstRateBps);
 }
@@ -110,7 +110,7 @@ function getDefaultOpeningCost(item: Item, cost: ItemCost, business?: CreditSett
 export function toItemRecords(
   values: ItemValues,
   { id, createdBy, updatedAt, deleted }: RecordMetadata,
-  business?: CreditSettings,
+  business: CreditSettings,
 ): { item: Item; cost: ItemCost; openingStock: StockEntry | null } {
   const metadata = { id, createdBy, updatedAt, deleted };
   const item: Item = {

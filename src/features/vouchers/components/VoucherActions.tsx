@@ -5,11 +5,12 @@ import { useState } from 'react';
 import { ActionSheet, HeaderButton, type SheetAction } from '../../../components';
 import { getVoucher, getVoucherDetail, type VoucherDetail } from '../../../database';
 import type { Database } from '../../../database/types';
-import { isBill } from '../../../domain';
+import { isBill, listUnbouncedCheques } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useDocumentDelivery } from '../../documents/services/invoice/useDocumentDelivery';
+import { isTaxInvoice } from '../../documents/services/model/voucherDocument';
 import { routes } from '../../routes';
 import { usePermission, useQuery } from '../../session';
-import { listUnbouncedCheques } from '../services/bounces';
 import { canReturnItems } from '../services/cancellation';
 import { getCopyRoute, getSettlementRoute } from '../services/voucherLinks';
 import { BounceSheet } from './BounceSheet';
@@ -30,6 +31,7 @@ function VoucherMenu({ detail, isOnDetailScreen }: { detail: VoucherDetail; isOn
   const canChange = canManage && !summary.isCancelled && voucher.type !== 'reversal';
   const bounceIds = detail.bounces.map((bounce) => bounce.id);
   const cheques = listUnbouncedCheques(voucher, useQuery(getVouchers, bounceIds));
+  const { openAllCopies } = useDocumentDelivery({ voucherId: voucher.id });
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -46,6 +48,13 @@ function VoucherMenu({ detail, isOnDetailScreen }: { detail: VoucherDetail; isOn
         icon: 'cash-outline',
         tone: 'success',
         onPress: () => router.push(getSettlementRoute(voucher)),
+      },
+    !isOnDetailScreen &&
+      isTaxInvoice(voucher) && {
+        label: t('documents.allCopies'),
+        description: t('documents.allCopiesHint'),
+        icon: 'documents-outline',
+        onPress: openAllCopies,
       },
     canChange &&
       canReturnItems(detail) && {

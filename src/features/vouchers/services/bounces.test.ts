@@ -1,6 +1,6 @@
 import { buildContext, buildParty, buildSale } from '../../../../test/support/builders';
-import { createMoneyVoucher, createPayment } from '../../../domain';
-import { createBounce, createBounceSchema, listUnbouncedCheques } from './bounces';
+import { createBounce, createMoneyVoucher, createPayment, listUnbouncedCheques } from '../../../domain';
+import { createBounceSchema } from './bounces';
 import { findCancellationBlocker } from './cancellation';
 
 const buildCheque = (chequeNo) => ({ ...createPayment('cheque', 50_000), chequeNo });

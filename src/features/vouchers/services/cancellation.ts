@@ -26,7 +26,6 @@ export function findCancellationBlocker(
 ): CancellationBlocker | null {
   if (booksLockedThrough !== null && voucher.date <= booksLockedThrough) return 'locked';
   if (notes.length > 0) return 'hasNotes';
-  // The bounce has already reversed the cheque, which the cancellation would reverse again.
   return bounces.length > 0 ? 'hasBounces' : null;
 }
 

@@ -41,11 +41,10 @@ function renderHtmlDocument(content: PageContent, bodyClass: string, pages: Mark
     </html>`.toString();
 }
 
-/** Returns numbered A4 pages. They are split here because iOS does not reliably repeat a `<thead>`. */
-export function renderPages(content: PageContent): string {
+function renderNumberedPages(content: PageContent): Markup[] {
   const { header, sections, continuationHeader, footerText } = content;
   const bodies = paginateSections([header, ...sections], PAGE_HEIGHT_PX, continuationHeader);
-  const pages = bodies.map((body, index) => {
+  return bodies.map((body, index) => {
     const pageNumber = `Page ${index + 1} of ${bodies.length}`;
     return renderPage(
       content,
@@ -56,7 +55,14 @@ export function renderPages(content: PageContent): string {
       </footer>`,
     );
   });
-  return renderHtmlDocument(content, 'paged', pages);
+}
+
+/**
+ * Returns numbered A4 pages. They are split here because iOS does not reliably repeat a `<thead>`.
+ * Each of `furtherCopies` starts again at page 1, and uses the title and styles of `content`.
+ */
+export function renderPages(content: PageContent, ...furtherCopies: PageContent[]): string {
+  return renderHtmlDocument(content, 'paged', [content, ...furtherCopies].flatMap(renderNumberedPages));
 }
 
 /** Returns the same content as one page of any length and width, for a screen. */

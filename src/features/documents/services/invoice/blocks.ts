@@ -38,8 +38,9 @@ export function createContinuationHeader({ title, number, date }: PrintableDocum
   };
 }
 
-export function createPartyBlock({ party, partyLabel, details }: PrintableDocument): Block {
-  const partyLines = [...listContactLines(party), party.state].filter(Boolean);
+export function createPartyBlock({ party, partyLabel, deliveryAddress, details }: PrintableDocument): Block {
+  const deliveryLines = deliveryAddress ? splitParagraphs(`Deliver to: ${deliveryAddress}`) : [];
+  const partyLines = [...listContactLines(party), party.state, ...deliveryLines].filter(Boolean);
   const detailLines = details.map(({ label, value }) => `${label} ${value}`);
   return createColumnsBlock(
     {

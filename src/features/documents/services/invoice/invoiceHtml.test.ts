@@ -11,7 +11,7 @@ import {
 import { listTextLines } from '../../../../../test/support/htmlText';
 import { createLine } from '../../../../domain';
 import { createVoucherDocument } from '../model/voucherDocument';
-import { renderPdfHtml, renderPreviewHtml } from './invoiceHtml';
+import { renderAllCopiesHtml, renderPdfHtml, renderPreviewHtml } from './invoiceHtml';
 
 const registeredParty = buildParty({ gstin: '27AAACR5055K1Z7', address: '4 Station Road' });
 
@@ -163,4 +163,20 @@ describe('pagination', () => {
 
     expect(termPages.map((page) => page.includes('No returns'))).toEqual([true, true]);
   });
+});
+
+it('prints the delivery address', () => {
+  const html = renderInvoice({ sale: { deliveryAddress: 'Godown 2\nRing Road' } });
+
+  expect(listTextLines(html).join('|')).toContain('Deliver to: Godown 2|Ring Road');
+});
+
+it('prints each copy on its own page with its caption', () => {
+  const pages = splitPages(renderAllCopiesHtml(buildDocument(), null));
+
+  expect(pages.map((lines) => lines.find((line) => / for /.test(line)))).toEqual([
+    'Original for recipient',
+    'Duplicate for transporter',
+    'Triplicate for supplier',
+  ]);
 });

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import { formatDate } from '../../../../domain';
 import { createLetterhead } from '../html/letterhead';
 import { renderContinuousPage, renderPages, type PageContent } from '../html/page';
@@ -27,11 +29,20 @@ function getWatermark({ isCancelled, isProvisional }: PrintableDocument): string
   return isProvisional ? 'Provisional' : undefined;
 }
 
-function createPageContent(document: PrintableDocument, logoDataUri: string | null): PageContent {
+function createPageContent(
+  document: PrintableDocument,
+  logoDataUri: string | null,
+  copyCaption = document.copyCaptions[0],
+): PageContent {
   const { business, title, number, date, lines, tax } = document;
   return {
     title: `${title} ${number}`,
-    header: createLetterhead({ business, logoDataUri, title, details: [number, formatDate(date)] }),
+    header: createLetterhead({
+      business,
+      logoDataUri,
+      title,
+      details: compact([number, formatDate(date), copyCaption]),
+    }),
     continuationHeader: createContinuationHeader(document),
     sections: [
       ...listBanners(document),
@@ -52,6 +63,14 @@ function createPageContent(document: PrintableDocument, logoDataUri: string | nu
 
 export function renderPdfHtml(document: PrintableDocument, logoDataUri: string | null): string {
   return renderPages(createPageContent(document, logoDataUri));
+}
+
+/** Returns the original, then each further copy on its own pages. */
+export function renderAllCopiesHtml(document: PrintableDocument, logoDataUri: string | null): string {
+  const furtherCopies = document.copyCaptions
+    .slice(1)
+    .map((caption) => createPageContent(document, logoDataUri, caption));
+  return renderPages(createPageContent(document, logoDataUri), ...furtherCopies);
 }
 
 export function renderPreviewHtml(document: PrintableDocument, logoDataUri: string | null): string {

@@ -6,7 +6,7 @@ import { readStoredLogo } from '../attachments/logo';
 import { getDocument } from '../model/queries';
 import type { DocumentSource, PrintableDocument } from '../model/types';
 import { useSharePdf, type PdfRequest } from '../sharing/useSharePdf';
-import { renderPdfHtml } from './invoiceHtml';
+import { renderAllCopiesHtml, renderPdfHtml } from './invoiceHtml';
 import { createShareMessage } from './shareMessage';
 import { useProvisionalDelivery } from './useProvisionalDelivery';
 
@@ -32,12 +32,16 @@ export function useDocumentDelivery(source: DocumentSource) {
     return isDelivered;
   }
 
-  function createPdfRequest(document: PrintableDocument, logoDataUri: string | null): PdfRequest {
+  function createPdfRequest(
+    document: PrintableDocument,
+    logoDataUri: string | null,
+    renderHtml = renderPdfHtml,
+  ): PdfRequest {
     // The party's record has the current number, which may be newer than the one on the bill.
     const party = document.partyId === null ? null : getRecord(books.database, 'parties', document.partyId);
     return {
       fileName: `${document.title} ${document.number}`,
-      html: renderPdfHtml(document, logoDataUri),
+      html: renderHtml(document, logoDataUri),
       message: createShareMessage(document),
       recipient: { phone: party?.phone ?? document.party.phone, email: party?.email },
     };
@@ -53,6 +57,8 @@ export function useDocumentDelivery(source: DocumentSource) {
     hasProvisionalCopy,
     printDocument: () => deliverDocument(printReceipt),
     openDocument: () => deliverDocument((document, logo) => openPdf(createPdfRequest(document, logo))),
+    openAllCopies: () =>
+      deliverDocument((document, logo) => openPdf(createPdfRequest(document, logo, renderAllCopiesHtml))),
     shareDocument: () => deliverDocument(sendToParty),
   };
 }

@@ -49,6 +49,24 @@ describe('title', () => {
   });
 });
 
+describe('copies', () => {
+  it.each([
+    [
+      'goods',
+      { lines: [buildLine({ hsn: '8539' })] },
+      ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier'],
+    ],
+    [
+      'services',
+      { lines: [buildLine({ hsn: '9987' })] },
+      ['Original for recipient', 'Duplicate for supplier'],
+    ],
+    ['a non-GST bill', { isGst: false }, []],
+  ])('for %s', (_case, sale, expectedCaptions) => {
+    expect(buildDocument({ sale }).copyCaptions).toEqual(expectedCaptions);
+  });
+});
+
 describe('tax', () => {
   it('lists CGST and SGST within the state', () => {
     expect(buildDocument().totalRows).toEqual([

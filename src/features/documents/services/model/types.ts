@@ -57,6 +57,8 @@ export interface PrintableDocument {
   kind: DocumentKind;
   /** "Tax Invoice", "Bill of Supply", "Credit Note" and so on. */
   title: string;
+  /** The caption of each copy of a tax invoice, the original first. Empty on any other document. */
+  copyCaptions: string[];
   number: string;
   date: CalendarDate;
   isProvisional: boolean;
@@ -69,6 +71,7 @@ export interface PrintableDocument {
   party: DocumentParty;
   /** Null for a walk-in customer, an unnamed supplier or an account. */
   partyId: string | null;
+  deliveryAddress: string;
   /** Place of supply, reverse charge, due date, original bill, provisional reference and the like. */
   details: LabelledText[];
   /** Empty on a receipt or payment. */

@@ -2,6 +2,7 @@ import type { VoucherSummary } from '../../../../database/rows';
 import {
   formatDate,
   getDisplayNumber,
+  isGoodsLine,
   isNote,
   sumAmounts,
   type BusinessProfile,
@@ -39,6 +40,18 @@ export function isPrintableVoucher<Subject extends Pick<Voucher, 'type'>>(
   voucher: Subject,
 ): voucher is Subject & { type: PrintableType } {
   return Object.hasOwn(LABELS, voucher.type);
+}
+
+export function isTaxInvoice(voucher: Voucher): boolean {
+  return voucher.type === 'sale' && voucher.business.gstin !== '' && chargesTax(voucher);
+}
+
+/** Rule 48 requires three copies of an invoice for goods, and two of one for services. */
+function listCopyCaptions(voucher: Voucher): string[] {
+  if (!isTaxInvoice(voucher)) return [];
+  return voucher.lines.some(isGoodsLine)
+    ? ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier']
+    : ['Original for recipient', 'Duplicate for supplier'];
 }
 
 function getSaleTitle(sale: Voucher): string {
@@ -112,12 +125,14 @@ export function createVoucherDocument(
     id: voucher.id,
     kind: voucher.type,
     title: isSale ? getSaleTitle(voucher) : labels.title,
+    copyCaptions: listCopyCaptions(voucher),
     number,
     date: voucher.date,
     isProvisional: voucher.number === null,
     isCancelled: summary.isCancelled,
     declaration: getVoucherDeclaration(voucher),
     partyLabel: labels.party,
+    deliveryAddress: voucher.deliveryAddress,
     details: listVoucherDetails(input),
     payments: listPaymentRows(voucher, balancePaise),
     balancePaise,

@@ -38,6 +38,7 @@ function createTitleRows(document: PrintableDocument): ReceiptRow[] {
   const { party } = document;
   return compact([
     createCenteredRow(document.title.toUpperCase(), 'bold'),
+    document.copyCaptions[0] && createCenteredRow(document.copyCaptions[0]),
     document.isCancelled && createCenteredRow('CANCELLED', 'large'),
     document.isProvisional && createCenteredRow('** PROVISIONAL **', 'bold'),
     document.declaration && createCenteredRow(document.declaration),
@@ -45,6 +46,7 @@ function createTitleRows(document: PrintableDocument): ReceiptRow[] {
     party.name && createTextRow(`${document.partyLabel}: ${party.name}`),
     ...getContactLines(party).map((line) => createTextRow(line)),
     document.partyId !== null && party.state && createTextRow('State', party.state),
+    ...(document.deliveryAddress ? createParagraphRows(`Deliver to: ${document.deliveryAddress}`) : []),
     ...document.details.map(({ label, value }) => createTextRow(label, value)),
   ]);
 }
