@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -46,6 +46,11 @@ export function ItemSearchField({ editor, onSubmitEmpty }: EditorProps & { onSub
   const search = useStore(viewStore, (state) => state.search);
   const lines = useStore(cartStore, (state) => state.cart.lines);
   const lastEnterMsRef = useRef(0);
+
+  // A scan on the previous invoice may have opened this screen, with its second line break still to come.
+  useEffect(() => {
+    lastEnterMsRef.current = Date.now();
+  }, []);
 
   // The input keeps the focus while a sheet opens and while the bill is saved.
   function acceptsKeys() {
