@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { getAccountBalance, getItem, getParty, getVoucher } from '../../src/database';
-import { getRejectedVouchers } from '../../src/sync/firebase/rejectedVouchers';
 import { buildProfile, callFunction, signInUser } from '../support/server';
+import { readCollection } from '../support/serverData';
 import { saveParty, saveSale, saveStockedItem, sellItem } from './actions';
 import { createDevice, disposeDevices, openShop, signInDevice, waitForState } from './devices';
 
 afterEach(disposeDevices);
 
-async function waitForRejectedVoucherIds({ firebase }, businessId) {
+async function waitForRejectedVoucherIds(businessId) {
   for (let attempt = 0; attempt < 300; attempt += 1) {
-    const rejectedVouchers = await getRejectedVouchers(firebase, businessId);
+    const rejectedVouchers = await readCollection(`businesses/${businessId}/rejectedVouchers`);
     if (rejectedVouchers.length > 0) return rejectedVouchers.map(({ voucher }) => voucher.id);
     await new Promise((resolve) => setTimeout(resolve, 200));
   }
@@ -83,14 +83,14 @@ test('the offline bill of a removed member reaches the owner, who posts it', asy
   staffDevice.network.setConnected(true);
 
   await waitForState(staffDevice.session.store, ({ phase }) => phase === 'needsBusiness');
-  expect(await waitForRejectedVoucherIds(device, businessId)).toEqual([sale.id]);
+  expect(await waitForRejectedVoucherIds(businessId)).toEqual([sale.id]);
   await callFunction('resolveRejectedVoucher', { businessId, voucherId: sale.id, action: 'post' }, owner);
   await device.sync();
   expect(getParty(device.books.database, party.id).balancePaise).toBe(100_000);
 });
 
 test('a member who was removed while signed out delivers their bill at the next sign-in', async () => {
-  const { owner, businessId, device, addMember } = await openShop();
+  const { owner, businessId, addMember } = await openShop();
   const staff = await addMember('staff');
   const staffDevice = await signInDevice(staff);
   staffDevice.network.setConnected(false);
@@ -102,7 +102,7 @@ test('a member who was removed while signed out delivers their bill at the next 
   await staffDevice.session.signIn(staff.customToken);
 
   expect(staffDevice.session.store.getState().phase).toBe('needsBusiness');
-  expect(await waitForRejectedVoucherIds(device, businessId)).toEqual([sale.id]);
+  expect(await waitForRejectedVoucherIds(businessId)).toEqual([sale.id]);
 });
 
 test('each business of a user has its own books', async () => {
