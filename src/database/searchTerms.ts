@@ -1,5 +1,6 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import { normalizeMobileNumber } from '../domain';
@@ -12,6 +13,7 @@ const TERM_PATTERN = /\d+|[a-z\u00c0-\u00d6\u00d8-\u0963\u0966-\u1fff\u2c00-\ud7
 const IGNORED_CHARACTERS = /[\u200b-\u200f'’]/g;
 
 const MAX_QUERY_TERMS = 12;
+const MAX_INDEXED_QUERY_TERMS = 2;
 
 /** Returns the form in which names and codes are compared and sorted. */
 export function normalizeText(text: string): string {
@@ -39,11 +41,23 @@ export function createSearchTerms(texts: readonly string[]): string {
 
 const splitQueryTerms = (search: string) => splitTerms(search).slice(0, MAX_QUERY_TERMS);
 
+const joinPrefixes = (terms: string[]) => terms.map((term) => `${term}*`).join(' ');
+
 /** Returns the FTS query for rows that have each term of `search` as a prefix. '' matches no row. */
 export function createPrefixQuery(search: string): string {
-  return splitQueryTerms(search)
-    .map((term) => `${term}*`)
-    .join(' ');
+  return joinPrefixes(splitQueryTerms(search));
+}
+
+/**
+ * FTS4 walks the whole list of rows of each term, and a short prefix has the longest list. So only the
+ * longest terms go into `prefixQuery`, and the few rows that it matches are checked for `otherTerms`.
+ */
+export function splitPrefixQuery(search: string): { prefixQuery: string; otherTerms: string[] } {
+  const terms = sortBy(splitQueryTerms(search), (term) => -term.length);
+  return {
+    prefixQuery: joinPrefixes(terms.slice(0, MAX_INDEXED_QUERY_TERMS)),
+    otherTerms: terms.slice(MAX_INDEXED_QUERY_TERMS),
+  };
 }
 
 /** The equivalent of `createPrefixQuery` for a small table. Returns no condition for a blank `search`. */

@@ -24,3 +24,6 @@ export function* splitIntoBatches<Value>(values: Iterable<Value>, limits: BatchL
   }
   if (batch.length > 0) yield batch;
 }
+
+/** Bounds one SQLite transaction of vouchers, so that the UI can run between them. A line is about 550 bytes. */
+export const VOUCHER_TRANSACTION_LIMITS: BatchLimits = { maxCount: 10, maxBytes: 30_000 };

@@ -51,6 +51,10 @@ describe('searchItems', () => {
     },
   );
 
+  it('requires every term, however many are typed', () => {
+    expect([search('basmati rice 5 g'), search('basmati rice 5 k')]).toEqual([[rice], []]);
+  });
+
   it('leaves out archived items', () => {
     expect([...search('bran'), ...search('OLD')]).toEqual([]);
   });
@@ -131,6 +135,7 @@ describe('with stock', () => {
     [{}, [rice, flour, lentils]],
     [{ offset: 2 }, [lentils]],
     [{ filter: 'low' }, [rice]],
+    [{ filter: 'low', sort: 'value' }, [rice]],
     [{ filter: 'outOfStock' }, [lentils]],
     [{ filter: 'archived', search: 'rice' }, [archived]],
     [{ search: '8901' }, [rice]],

@@ -4,7 +4,13 @@ import uniqBy from 'lodash/uniqBy';
 import type { ItemRow, Page } from '../rows';
 import { itemCosts, items, voucherLines } from '../schema';
 import { itemSearch } from '../schema/search';
-import { createPrefixQuery, ITEM_DOCID_STRIDE, normalizeBarcode, normalizeText } from '../searchTerms';
+import {
+  createPrefixQuery,
+  ITEM_DOCID_STRIDE,
+  normalizeBarcode,
+  normalizeText,
+  splitPrefixQuery,
+} from '../searchTerms';
 import {
   defineStatement,
   isFalse,
@@ -54,11 +60,11 @@ function selectItems(database: Database) {
     .leftJoin(itemCosts, eq(itemCosts.id, items.id));
 }
 
-function selectMatchingKeys(database: Database, prefixQuery: SQLWrapper | string) {
+function selectMatchingKeys(database: Database, prefixQuery: SQLWrapper | string, condition?: SQL) {
   return database
     .select({ key: sql<number>`${itemSearch.docid} % ${sql.raw(String(ITEM_DOCID_STRIDE))}` })
     .from(itemSearch)
-    .where(sql`${itemSearch} match ${prefixQuery}`);
+    .where(and(sql`${itemSearch} match ${prefixQuery}`, condition));
 }
 
 /** The second range finds a 12-digit barcode, whose key has a leading zero. */
@@ -98,7 +104,11 @@ const selectByCode = defineStatement((database) =>
 );
 
 const selectByTerms = defineStatement((database) => {
-  const keys = selectMatchingKeys(database, sql.placeholder('prefixQuery')).limit(LIMIT_PARAMETER);
+  const hasOtherTerms = sql`not exists (select 1 from json_each(${sql.placeholder('otherTermsJson')})
+    where instr(' ' || ${itemSearch.terms}, ' ' || value) = 0)`;
+  const keys = selectMatchingKeys(database, sql.placeholder('prefixQuery'), hasOtherTerms).limit(
+    LIMIT_PARAMETER,
+  );
   return selectItems(database)
     .where(and(FILTERS.all, inArray(items.key, keys)))
     .orderBy(...SORTS.oftenSold);
@@ -156,7 +166,12 @@ export function searchItems(database: Database, search: string, limit: number): 
   if (text === '') return listOftenSoldItems(database, limit);
 
   const codeRows = selectByCode(database).all({ barcodeKey: normalizeBarcode(text), skuKey: text, limit });
-  const termRows = selectByTerms(database).all({ prefixQuery: createPrefixQuery(text), limit });
+  const { prefixQuery, otherTerms } = splitPrefixQuery(text);
+  const termRows = selectByTerms(database).all({
+    prefixQuery,
+    otherTermsJson: JSON.stringify(otherTerms),
+    limit,
+  });
   const otherRows =
     termRows.length < limit ? selectByBarcodePrefix(database).all({ prefix: text, limit }) : [];
   const rows: ItemRow[] = uniqBy([...codeRows, ...termRows, ...otherRows], (row) => row.item.id).slice(
@@ -180,10 +195,16 @@ function matchSearch(database: Database, search: string): SQL | undefined {
   );
 }
 
+/** The index of each filter is in name order. In another order, testing the filter would read every item. */
+function matchFilter(database: Database, filter: ItemFilter, sort: ItemSort): SQL {
+  if (filter === 'all' || sort === 'name') return FILTERS[filter];
+  return matchInSortOrder(items.key, database.select({ key: items.key }).from(items).where(FILTERS[filter]));
+}
+
 export function listItems(database: Database, query: ItemQuery): ItemRow[] {
   const { filter = 'all', sort = 'name', search = '', limit, offset = 0 } = query;
   return selectItems(database)
-    .where(and(FILTERS[filter], matchSearch(database, search)))
+    .where(and(matchFilter(database, filter, sort), matchSearch(database, search)))
     .orderBy(...SORTS[sort], items.key)
     .limit(limit)
     .offset(offset)

@@ -1,15 +1,13 @@
-import chunk from 'lodash/chunk';
-
 import { applyVouchers } from '../../database';
 import type { Database } from '../../database/types';
 import type { PostedVoucher } from '../../domain';
+import { splitIntoBatches, VOUCHER_TRANSACTION_LIMITS } from '../batches';
 import type { BooksContext } from '../context';
 import { yieldToEventLoop } from '../runtime/scheduler';
 import { removeSupersededRejections } from '../save/rejectedChanges';
 import { readProgress, writeProgress } from './progress';
 
 export const VOUCHERS_PER_PAGE = 100;
-const VOUCHERS_PER_TRANSACTION = 25;
 
 /** Returns the sequence through which the replica has every voucher. A push result never advances it. */
 export function getPulledSequence(database: Database): number {
@@ -34,7 +32,7 @@ async function storeVouchers(context: BooksContext, vouchers: PostedVoucher[]) {
 export async function pullVoucherPage(context: BooksContext): Promise<number> {
   const { database, replica, transport, scheduler } = context;
   const page = await transport.getVouchers(getPulledSequence(database), VOUCHERS_PER_PAGE);
-  for (const [index, vouchers] of chunk(page, VOUCHERS_PER_TRANSACTION).entries()) {
+  for (const [index, vouchers] of [...splitIntoBatches(page, VOUCHER_TRANSACTION_LIMITS)].entries()) {
     if (index > 0) await yieldToEventLoop(scheduler);
     await replica.runExclusive(() => storeVouchers(context, vouchers));
   }

@@ -5,12 +5,13 @@ import {
   removePendingVouchers,
 } from '../../database';
 import { LIMITS, type Voucher } from '../../domain';
-import { splitIntoBatches } from '../batches';
+import { splitIntoBatches, VOUCHER_TRANSACTION_LIMITS } from '../batches';
 import type { BooksContext } from '../context';
 import { getRecordKey, getRecords, getVouchers } from '../outbox/changes';
 import type { PendingEntry } from '../outbox/entryStore';
 import type { Outbox } from '../outbox/outbox';
 import { redactForRole } from '../replica';
+import { yieldToEventLoop } from '../runtime/scheduler';
 import type { Change } from '../types';
 import { sendProfile, sendRecords, type RecordResult } from './sendEdits';
 import { MAX_VOUCHER_BYTES_PER_CALL, sendVouchers, type VoucherResult } from './sendVouchers';
@@ -56,10 +57,13 @@ async function pushVoucherBatch(context: BooksContext, batchSize: number) {
   const [entries = []] = splitIntoBatches(iterateLeadingVoucherEntries(context.outbox), limits);
   const vouchers = entries.flatMap(({ change }) => getVouchers(change));
   const voucherResults = await sendVouchers(context, vouchers);
-  const results = entries.map((entry, index) =>
-    createEntryResult(entry, voucherResults[index]?.refusal ?? null),
-  );
-  await settleEntries(context, results, () => storeResults(context, [], voucherResults));
+  for (const resultBatch of splitIntoBatches(voucherResults, VOUCHER_TRANSACTION_LIMITS)) {
+    const entryResults = entries
+      .splice(0, resultBatch.length)
+      .map((entry, index) => createEntryResult(entry, resultBatch[index]?.refusal ?? null));
+    await settleEntries(context, entryResults, () => storeResults(context, [], resultBatch));
+    if (entries.length > 0) await yieldToEventLoop(context.scheduler);
+  }
 }
 
 async function pushRecords(context: BooksContext, entry: PendingEntry) {
