@@ -19,7 +19,7 @@ export interface BooksPublisher {
   /** Publishes the pending count. */
   publishPendingChanges(): void;
   publishRejectedChanges(): void;
-  /** Publishes `profile` with the latest pending edit of the business applied. */
+  /** Publishes `profile` with the pending edits of the business applied. */
   publishProfile(profile: ServerProfile): void;
   increaseRevision(): void;
   emitEvent(event: BooksEvent): void;
@@ -40,9 +40,7 @@ export function createBooksPublisher({ user, role, outbox, ...initial }: Publish
   function deriveProfileState({ business, members }: ServerProfile) {
     let currentBusiness = business;
     for (const { change } of outbox.pending.values()) {
-      if (change.kind === 'profile' && change.updatedAt > currentBusiness.updatedAt) {
-        currentBusiness = { ...business, ...change.profile, updatedAt: change.updatedAt };
-      }
+      if (change.kind === 'profile') currentBusiness = { ...currentBusiness, ...change.fields };
     }
     const displayName = members.find((member) => member.userId === user.userId)?.displayName ?? user.email;
     // The role is the one that the replica was built for. The session reopens the books when it changes.

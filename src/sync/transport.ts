@@ -88,7 +88,7 @@ export interface Transport {
   finalizeVouchers(vouchers: Voucher[]): Promise<Callables['finalizeInvoiceNumber']['response']>;
   /** Writes all of `records` or none. */
   writeRecords(records: CollectionRecord[]): Promise<void>;
-  writeProfile(profile: BusinessProfile, updatedAt: number): Promise<void>;
+  writeProfile(fields: Partial<BusinessProfile>, updatedAt: number): Promise<void>;
   uploadAttachment(
     request: Omit<Callables['uploadAttachment']['request'], 'businessId'>,
   ): Promise<Attachment>;

@@ -91,7 +91,7 @@ export function createDraftBuilders(
       Math.max(0, Math.min(qtyMilli, 1500)),
     );
     const input = { original, earlierNotes, returnedQtysMilli };
-    const { totalPaise } = priceReturn(input).totals;
+    const { totalPaise } = priceReturn(input, date).totals;
     const payments = original.party || totalPaise <= 0 ? [] : [pickPayment(totalPaise)];
     return createReturnNote(context, { ...input, payments, note: 'Returned' });
   }

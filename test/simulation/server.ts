@@ -142,9 +142,9 @@ export function createServer(
       records.forEach(({ collection, record }) => collections[collection].set(record.id, { ...record }));
       commitWrite();
     },
-    writeProfile(userId: string, profile: BusinessProfile, updatedAt: number) {
+    writeProfile(userId: string, fields: Partial<BusinessProfile>, updatedAt: number) {
       assertAllowed(getRole(userId) === 'owner' && isLatestEdit(updatedAt, state.business));
-      state.business = { ...state.business, ...profile, updatedAt };
+      state.business = { ...state.business, ...fields, updatedAt };
       commitWrite();
     },
     uploadAttachment(userId: string, id: string, voucherId: string | null) {

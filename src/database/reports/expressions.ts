@@ -19,18 +19,11 @@ export function matchTypes(...types: VoucherType[]) {
 export const isActiveSale = and(matchTypes('sale', 'creditNote'), isFalse(vouchers.isCancelled));
 export const isActivePurchase = and(matchTypes('purchase', 'debitNote'), isFalse(vouchers.isCancelled));
 
-const bills = alias(vouchers, 'bills');
-const billRegistration = sql`(
-  select ${bills.registration} from ${vouchers} as ${bills}
-  where ${bills.id} = coalesce(${vouchers.originalVoucherId}, ${vouchers.id}))`;
+/** A composition business's bill is a GST bill without tax, and must not count as nil-rated. */
+export const isRegularGst = sql`(${isTrue(vouchers.isGst)} and ${vouchers.registration} = 'regular')`;
 
-/**
- * Matches the sales and credit notes of GSTR-1. A composition business's bill is a GST bill without
- * tax, and must not count as nil-rated after the business turns regular. The tax is tested first,
- * so that few bills are looked up.
- */
-export const isInGstReturn = sql`(${isTrue(vouchers.isGst)} and
-  (${vouchers.cgstPaise} + ${vouchers.igstPaise} > 0 or ${billRegistration} is not 'composition'))`;
+/** Matches the vouchers that the business made under the `gstin` parameter. */
+export const matchesGstin = eq(vouchers.businessGstin, sql.placeholder('gstin'));
 
 /** A return counts against the seller of its bill, whoever recorded it. Requires `originals`. */
 export const sellerId = sql<string>`coalesce(${originals.createdBy}, ${vouchers.createdBy})`;

@@ -8,8 +8,9 @@ import {
   applyNoteSign,
   isActivePurchase,
   isActiveSale,
-  isInGstReturn,
   isOriginal,
+  isRegularGst,
+  matchesGstin,
   matchTypes,
   originals,
   sumNetTaxes,
@@ -24,6 +25,11 @@ import { addToGroup, isInWindow, scanWindows } from './windows';
 export const DOCUMENT_SECTIONS = ['b2b', 'b2cl', 'cdnr', 'cdnur'] as const;
 export type DocumentSection = (typeof DOCUMENT_SECTIONS)[number];
 export type SupplySection = DocumentSection | 'b2cs' | 'nil';
+
+/** A return covers one GSTIN, so it leaves out the vouchers that were made under another. */
+export interface GstPeriod extends DateRange {
+  gstin: string;
+}
 
 export interface SupplyTotals extends TaxAmounts {
   section: SupplySection;
@@ -80,6 +86,7 @@ export interface PurchaseTotals extends TaxAmounts {
   isZeroRated: boolean;
 }
 
+const isInGstReturn = and(isRegularGst, matchesGstin);
 const isGstSale = and(isInWindow, isActiveSale, isInGstReturn);
 const isVoucherLine = eq(voucherLines.voucherKey, vouchers.key);
 const hasGstin = sql`${vouchers.partyGstin} <> ''`.mapWith(Boolean);
@@ -118,10 +125,10 @@ const selectSupplies = defineStatement((database) =>
     .groupBy(...Object.values(SUPPLY_KEY)),
 );
 
-export function* sumSupplies(database: Database, range: DateRange): Task<SupplyTotals[]> {
+export function* sumSupplies(database: Database, period: GstPeriod): Task<SupplyTotals[]> {
   const groups = new Map<string, SupplyTotals>();
-  yield* scanWindows(database, range, (window) => {
-    for (const row of selectSupplies(database).all(window)) {
+  yield* scanWindows(database, period, (window) => {
+    for (const row of selectSupplies(database).all({ ...window, gstin: period.gstin })) {
       const key = [
         row.section,
         row.hasGstin,
@@ -161,11 +168,12 @@ const selectDocumentRates = defineStatement((database) =>
 /** Lists each section's documents oldest first, with one row for each rate. */
 export function* listDocumentRates(
   database: Database,
-  range: DateRange,
+  period: GstPeriod,
 ): Task<Record<DocumentSection, DocumentRate[]>> {
   const sections: Record<DocumentSection, DocumentRate[]> = { b2b: [], b2cl: [], cdnr: [], cdnur: [] };
-  yield* scanWindows(database, range, (window) => {
-    for (const row of selectDocumentRates(database).all(window)) sections[row.section].push(row);
+  yield* scanWindows(database, period, (window) => {
+    for (const row of selectDocumentRates(database).all({ ...window, gstin: period.gstin }))
+      sections[row.section].push(row);
   });
   return sections;
 }
@@ -192,10 +200,10 @@ const selectHsnTotals = defineStatement((database) =>
     .groupBy(...Object.values(HSN_KEY)),
 );
 
-export function* sumSalesByHsn(database: Database, range: DateRange): Task<HsnTotals[]> {
+export function* sumSalesByHsn(database: Database, period: GstPeriod): Task<HsnTotals[]> {
   const groups = new Map<string, HsnTotals>();
-  yield* scanWindows(database, range, (window) => {
-    for (const row of selectHsnTotals(database).all(window)) {
+  yield* scanWindows(database, period, (window) => {
+    for (const row of selectHsnTotals(database).all({ ...window, gstin: period.gstin })) {
       const key = [row.hasGstin, row.hsn, row.unit, row.gstRateBps, row.unitLabel];
       addToGroup(groups, key.join(), row, ['qtyMilli', ...TAX_FIELDS]);
     }
@@ -219,10 +227,10 @@ const selectMissingHsn = defineStatement((database) =>
 );
 
 /** Lists the items, and the descriptions of lines without an item, that were sold without an HSN. */
-export function* listMissingHsn(database: Database, range: DateRange): Task<MissingHsn[]> {
+export function* listMissingHsn(database: Database, period: GstPeriod): Task<MissingHsn[]> {
   const groups = new Map<string, MissingHsn>();
-  yield* scanWindows(database, range, (window) => {
-    for (const row of selectMissingHsn(database).all(window)) {
+  yield* scanWindows(database, period, (window) => {
+    for (const row of selectMissingHsn(database).all({ ...window, gstin: period.gstin })) {
       addToGroup(groups, row.itemId ?? row.description, row, ['lineCount', 'taxablePaise']);
     }
   });
@@ -245,10 +253,10 @@ const selectIssuedSeries = defineStatement((database) =>
 );
 
 /** Summarises the final numbers of GST bills and their credit notes, cancelled ones included. */
-export function* listIssuedSeries(database: Database, range: DateRange): Task<IssuedSeries[]> {
+export function* listIssuedSeries(database: Database, period: GstPeriod): Task<IssuedSeries[]> {
   const groups = new Map<string, IssuedSeries>();
-  yield* scanWindows(database, range, (window) => {
-    for (const row of selectIssuedSeries(database).all(window)) {
+  yield* scanWindows(database, period, (window) => {
+    for (const row of selectIssuedSeries(database).all({ ...window, gstin: period.gstin })) {
       addToGroup(groups, row.series, row, ['issuedCount', 'cancelledCount']);
       const group = groups.get(row.series) ?? row;
       group.firstCounter = Math.min(group.firstCounter, row.firstCounter);
@@ -268,14 +276,14 @@ const selectPurchaseTotals = defineStatement((database) =>
     .select({ ...PURCHASE_KEY, ...sumNetTaxes(voucherLines) })
     .from(vouchers)
     .innerJoin(voucherLines, isVoucherLine)
-    .where(and(isInWindow, isActivePurchase, isTrue(vouchers.isGst)))
+    .where(and(isInWindow, isActivePurchase, isTrue(vouchers.isGst), matchesGstin))
     .groupBy(...Object.values(PURCHASE_KEY)),
 );
 
-export function* sumGstPurchases(database: Database, range: DateRange): Task<PurchaseTotals[]> {
+export function* sumGstPurchases(database: Database, period: GstPeriod): Task<PurchaseTotals[]> {
   const groups = new Map<string, PurchaseTotals>();
-  yield* scanWindows(database, range, (window) => {
-    for (const row of selectPurchaseTotals(database).all(window)) {
+  yield* scanWindows(database, period, (window) => {
+    for (const row of selectPurchaseTotals(database).all({ ...window, gstin: period.gstin })) {
       addToGroup(groups, [row.claimsInputCredit, row.isZeroRated].join(), row, TAX_FIELDS);
     }
   });

@@ -1,4 +1,4 @@
-import { and, count, gt, lte, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, gt, lte, not, or, sql, type SQL } from 'drizzle-orm';
 
 import {
   calculateTotals,
@@ -14,8 +14,9 @@ import {
   applyNoteSign,
   isActivePurchase,
   isActiveSale,
-  isInGstReturn,
   isOriginal,
+  isRegularGst,
+  matchesGstin,
   matchTypes,
   matchUser,
   originals,
@@ -71,7 +72,8 @@ const LISTED_COLUMNS = {
   supplierBillNumber: vouchers.supplierBillNumber,
   supplierBillDate: vouchers.supplierBillDate,
   originalVoucherId: vouchers.originalVoucherId,
-  originalNumber: vouchers.originalNumber,
+  // A note stores the number that its bill had at the time, which may have been provisional.
+  originalNumber: sql<string>`iif(${vouchers.originalNumber} = '', '', coalesce(${originals.number}, ${vouchers.originalNumber}))`,
   createdByName: vouchers.createdByName,
   isGst: vouchers.isGst,
   isPending: vouchers.isPending,
@@ -140,7 +142,16 @@ export const listSales = defineVoucherList<{ userId: string | null }>(and(isActi
 
 export const listPurchases = defineVoucherList(isActivePurchase);
 
-export const listSalesWithoutGst = defineVoucherList(and(isActiveSale, not(isInGstReturn)));
+// A commercial credit note has no GST, but the bill that it returns has.
+const returnsGstBill = sql`${originals.isGst} is 1 and ${originals.registration} is 'regular'`;
+
+export const listSalesWithoutGst = defineVoucherList(
+  and(isActiveSale, not(isRegularGst), sql`not (${returnsGstBill})`),
+);
+
+export const listBillsOfOtherGstin = defineVoucherList<{ gstin: string }>(
+  and(or(isActiveSale, isActivePurchase), isRegularGst, not(matchesGstin)),
+);
 
 export const listPendingBills = defineVoucherList(and(affectsGst, isTrue(vouchers.isPending)));
 

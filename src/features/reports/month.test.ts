@@ -291,7 +291,7 @@ describe('GST', () => {
   });
 
   it('writes GSTR-1 in the portal’s shape', async () => {
-    const gstr1 = await runTask(calculateGstr1(database, JUNE));
+    const gstr1 = await runTask(calculateGstr1(database, { ...JUNE, gstin: buildBusiness().gstin }));
     const json = await runTask(createGstr1Json(gstr1, '27AAPFU0939F1ZV', '062026'));
 
     const buildTax = (rt, txval, iamt, camt) => ({ rt, txval, iamt, camt, samt: camt, csamt: 0 });

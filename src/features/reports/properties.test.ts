@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
+import { buildBusiness } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/database';
 import { HISTORY_RANGE, historyArbitrary } from '../../../test/support/databaseHistory';
 import { buildTestReport, getFigures, getTotal, readTableRows, STAFF } from '../../../test/support/reports';
@@ -86,7 +87,9 @@ it('agrees in the Stock Summary with the items list of the range’s last day', 
 
 it('agrees to the paisa between GSTR-1’s sections, its HSN table and the Output GST accounts', () =>
   checkProperty(async (database, range) => {
-    const { documents, b2cs, nil, hsn } = await runTask(calculateGstr1(database, range));
+    const { documents, b2cs, nil, hsn } = await runTask(
+      calculateGstr1(database, { ...range, gstin: buildBusiness().gstin }),
+    );
     const sections = sumTaxAmounts([...Object.values(documents).flat(), ...b2cs]);
     sections.taxablePaise += sumBy(nil.flatMap((row) => Object.values(row.amountsPaise)));
     const getNetCredit = (accountId) => {

@@ -258,6 +258,13 @@ export const reports = {
       summary_one: '{{amount}} was billed without GST.',
       summary_other: '{{amount}} was billed without GST.',
     },
+    otherGstin: {
+      title: 'Another GSTIN',
+      description:
+        'These were made under an earlier GSTIN and belong in its returns, so they are not in these figures.',
+      summary_one: '{{count}} entry was made under another GSTIN.',
+      summary_other: '{{count}} entries were made under another GSTIN.',
+    },
     late: {
       title: 'Arrived after locking',
       description:

@@ -258,6 +258,12 @@ export const reports: typeof english = {
       summary_one: '{{amount}} की बिक्री बिना GST के हुई।',
       summary_other: '{{amount}} की बिक्री बिना GST के हुई।',
     },
+    otherGstin: {
+      title: 'दूसरा GSTIN',
+      description: 'ये पुराने GSTIN से बने थे और उसी के रिटर्न में जाएँगे, इसलिए इन आँकड़ों में नहीं हैं।',
+      summary_one: '{{count}} एंट्री दूसरे GSTIN से बनी थी।',
+      summary_other: '{{count}} एंट्री दूसरे GSTIN से बनी थीं।',
+    },
     late: {
       title: 'लॉक के बाद आए',
       description: 'ये ऑफ़लाइन बने और हिसाब लॉक होने के बाद सिंक हुए। हो सकता है भरे हुए रिटर्न में ये न हों।',

@@ -95,9 +95,9 @@ export function createFirebaseTransport(
         }
         return batch.commit();
       }),
-    writeProfile: (profile, updatedAt) =>
+    writeProfile: (fields, updatedAt) =>
       runFirestoreRequest(() =>
-        updateDoc(queries.business, { ...profile, updatedAt, serverUpdatedAt: serverTimestamp() }),
+        updateDoc(queries.business, { ...fields, updatedAt, serverUpdatedAt: serverTimestamp() }),
       ),
     uploadAttachment: async (request) =>
       (await runCallable('uploadAttachment', { businessId, ...request }, MAX_TIMEOUT_MS)).attachment,

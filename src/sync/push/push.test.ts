@@ -210,3 +210,23 @@ test('waitForFinalNumber returns the provisional bill at once when offline', asy
 
   expect(await books.waitForFinalNumber(sale.id, 3000)).toEqual(sale);
 });
+
+test.each([
+  ['earlier', -MINUTE_MS],
+  ['later', MINUTE_MS],
+])(
+  "an offline profile edit merges with another device's %s edit of another field",
+  async (_order, offsetMs) => {
+    const { books, server, network, waitFor, advanceTime } = await openSimulatedShop();
+    await advanceTime(2 * MINUTE_MS);
+    network.setConnected(false);
+    await waitFor(books.saveProfile({ terms: 'No returns' }));
+    server.writeProfile('owner', { upiId: 'shop@bank' }, books.getNow() + offsetMs);
+
+    network.setConnected(true);
+    await advanceTime(MINUTE_MS);
+
+    expect(server.state.business).toMatchObject({ terms: 'No returns', upiId: 'shop@bank' });
+    expect(books.store.getState().business).toEqual(server.state.business);
+  },
+);

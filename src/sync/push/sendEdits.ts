@@ -75,25 +75,21 @@ export async function sendRecords(context: BooksContext, edits: CollectionRecord
   return recordResults;
 }
 
+/** An edit of the profile is never stale: of two edits of one field, the one sent last wins. */
 export async function sendProfile(
   context: BooksContext,
   change: Extract<Change, { kind: 'profile' }>,
 ): Promise<EditResult<Business>> {
-  const { transport, profileCache } = context;
+  const { transport, clock } = context;
 
-  async function writeProfile(): Promise<EditResult<Business>[]> {
-    const updatedAt = clampUpdatedAt(context, change.updatedAt);
-    await transport.writeProfile(change.profile, updatedAt);
-    const serverVersion = { ...profileCache.getProfile().business, ...change.profile, updatedAt };
-    return [{ serverVersion, refusal: null }];
+  async function writeProfile(): Promise<(RefusalReason | null)[]> {
+    const { updatedAt } = await transport.getBusiness();
+    await transport.writeProfile(change.fields, Math.max(clock.getNow(), updatedAt + 1));
+    return [null];
   }
 
-  const [result] = await sendIsolatingFailures(context, [change], writeProfile, async (_change, error) => {
-    const serverVersion = await readIfPermitted(() => transport.getBusiness());
-    return {
-      serverVersion,
-      refusal: findRefusal(context, error, change.updatedAt, serverVersion?.updatedAt),
-    };
-  });
-  return result as EditResult<Business>;
+  const [refusal = null] = await sendIsolatingFailures(context, [change], writeProfile, (_change, error) =>
+    error.kind === 'denied' ? 'malformed' : 'serverError',
+  );
+  return { serverVersion: await readIfPermitted(() => transport.getBusiness()), refusal };
 }

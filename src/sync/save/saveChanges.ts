@@ -1,4 +1,3 @@
-import defaults from 'lodash/defaults';
 import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
@@ -112,18 +111,17 @@ export async function saveRecords(
 }
 
 export async function saveProfile(context: BooksContext, fields: Partial<BusinessProfile>): Promise<void> {
-  const { publisher, profileCache, clock } = context;
+  const { publisher, profileCache } = context;
   assertPermission(context, 'manage');
   const { business } = publisher.store.getState();
-  const profile = pick(defaults({}, fields, business), PROFILE_FIELDS);
-  if (!isBusinessProfile(profile)) {
+  if (!isBusinessProfile({ ...pick(business, PROFILE_FIELDS), ...fields })) {
     throw new VoucherError(
       'malformed',
       `fields has an invalid value among ${Object.keys(fields).join(', ')}`,
     );
   }
-  const updatedAt = Math.max(clock.getNow(), business.updatedAt + 1);
-  await enqueueChange(context, { kind: 'profile', profile, updatedAt });
+  if (Object.keys(fields).length === 0) return;
+  await enqueueChange(context, { kind: 'profile', fields });
   publisher.publishProfile(profileCache.getProfile());
 }
 

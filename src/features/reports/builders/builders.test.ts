@@ -38,9 +38,26 @@ beforeEach(() => {
 const buildJuneReport = (name, fields) => buildTestReport(name, database, JUNE, fields);
 const buildTaxedLine = (ratePaise, fields = {}) =>
   createLine({ description: 'Goods', hsn: '8539', gstRateBps: 1800, ratePaise, ...fields });
+const buildFullReturn = (original) =>
+  createReturnNote(buildContext(), {
+    original,
+    earlierNotes: [],
+    returnedQtysMilli: [1000],
+    payments: [],
+    note: '',
+  });
 
 it.each(REPORT_NAMES)('gives %s an empty message in a new shop', async (name) => {
   expect((await buildJuneReport(name)).emptyMessage).toEqual(expect.any(String));
+});
+
+it('names the final number of a bill that was provisional when it was returned', async () => {
+  const sale = buildSale({ party: buildParty() });
+  postVouchers(database, sale, buildFullReturn(buildPendingVoucher(sale)));
+
+  const [, noteRow] = readTableRows(await buildJuneReport('sales-register'), 'bills');
+
+  expect(noteRow.cells).toContain('INV/2627/0001');
 });
 
 describe('opening stock of 50,000 entered in the middle of the year', () => {
@@ -99,6 +116,37 @@ describe('GSTR-1', () => {
 
     expect(getFigures(report).Taxable).toBe(0);
     expect(report.notices[0].message).toBe('₹1,000 was billed without GST.');
+  });
+
+  it('leaves out a bill from before the business registered', async () => {
+    const context = buildContext({ business: buildBusiness({ registration: 'unregistered', gstin: '' }) });
+    postVouchers(database, buildSale({ lines: [buildTaxedLine(100_000)] }, context));
+
+    expect(getFigures(await buildJuneReport('gstr-1')).Taxable).toBe(0);
+  });
+
+  it('leaves out and reports a bill of an earlier GSTIN', async () => {
+    const context = buildContext({ business: buildBusiness({ gstin: '29AAGCB7383J1Z4', stateCode: '29' }) });
+    postVouchers(database, buildSale({ lines: [buildTaxedLine(100_000)] }, context));
+
+    const report = await buildJuneReport('gstr-1');
+
+    expect(getFigures(report).Taxable).toBe(0);
+    expect(report.notices[0].message).toBe('1 entry was made under another GSTIN.');
+  });
+
+  it('leaves out a credit note that is past its deadline', async () => {
+    const sale = buildSale(
+      { party: buildParty(), lines: [buildTaxedLine(100_000)] },
+      buildContext({ date: '2025-03-31' }),
+    );
+    const [original] = postVouchers(database, sale);
+    postVouchers(database, buildFullReturn(original));
+
+    const report = await buildJuneReport('gstr-1');
+
+    expect(getFigures(report).Taxable).toBe(0);
+    expect(report.notices).toEqual([]);
   });
 
   it('nets a walk-in return in b2cs', async () => {

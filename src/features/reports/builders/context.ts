@@ -1,4 +1,5 @@
 import type { Database } from '../../../database';
+import type { GstPeriod } from '../../../database/reports';
 import type { Account, Business, DateRange, Member } from '../../../domain';
 import type { TFunction } from '../../../i18n';
 
@@ -20,6 +21,10 @@ export interface ReportContext extends ReportParameters {
   members: Member[];
   t: TFunction;
   getAccountName(account: Account): string;
+}
+
+export function getGstPeriod({ range, business }: ReportContext): GstPeriod {
+  return { ...range, gstin: business.gstin };
 }
 
 /** `savedName` is the name that the user had on their vouchers. */

@@ -1,4 +1,5 @@
 import {
+  listBillsOfOtherGstin,
   listLateBills,
   listMissingHsn,
   listPendingBills,
@@ -10,7 +11,7 @@ import {
 } from '../../../database/reports';
 import { formatRupees } from '../../../domain';
 import type { ReportContent, ReportNotice, ReportTable } from '../model';
-import type { ReportContext } from './context';
+import { getGstPeriod, type ReportContext } from './context';
 import { createPagedTable, createTable, defineColumn } from './tables';
 import { decorateVoucherRow, getPartyLabel } from './voucherTables';
 
@@ -18,16 +19,19 @@ export interface Attention {
   pending: VoucherList;
   missingHsn: MissingHsn[];
   withoutGst: VoucherList;
+  otherGstin: VoucherList;
   /** Null while the books are not locked. */
   late: VoucherList | null;
 }
 
-export function* findAttention({ database, range, business }: ReportContext): Task<Attention> {
+export function* findAttention(context: ReportContext): Task<Attention> {
+  const { database, range, business } = context;
   const { booksLockedThrough: lockedThrough, booksLockedAt: lockedAt } = business;
   return {
     pending: yield* listPendingBills(database, range),
-    missingHsn: yield* listMissingHsn(database, range),
+    missingHsn: yield* listMissingHsn(database, getGstPeriod(context)),
     withoutGst: yield* listSalesWithoutGst(database, range),
+    otherGstin: yield* listBillsOfOtherGstin(database, range, { gstin: business.gstin }),
     late:
       lockedThrough === null || lockedAt === null
         ? null
@@ -42,6 +46,7 @@ export function createAttentionNotices({ t }: ReportContext, attention: Attentio
     ['pending', attention.pending.voucherCount],
     ['missingHsn', attention.missingHsn.length],
     ['withoutGst', attention.withoutGst.voucherCount],
+    ['otherGstin', attention.otherGstin.voucherCount],
     ['late', attention.late?.voucherCount ?? 0],
   ] as const;
   const sentences = counts
@@ -100,11 +105,12 @@ function createMissingHsnTable(context: ReportContext, rows: MissingHsn[]): Repo
 }
 
 export function* buildGstAttention(context: ReportContext): Task<ReportContent> {
-  const { pending, missingHsn, withoutGst, late } = yield* findAttention(context);
+  const { pending, missingHsn, withoutGst, otherGstin, late } = yield* findAttention(context);
   const tables = [
     createVoucherTable(context, 'pending', pending),
     createMissingHsnTable(context, missingHsn),
     createVoucherTable(context, 'withoutGst', withoutGst),
+    ...(otherGstin.voucherCount > 0 ? [createVoucherTable(context, 'otherGstin', otherGstin)] : []),
     ...(late ? [createVoucherTable(context, 'late', late)] : []),
   ];
   const isEmpty = tables.every((table) => table.rowCount === 0);

@@ -19,7 +19,7 @@ import {
 import { groupSupplies } from '../gst/gstr1';
 import { calculateSetOff, TAX_HEADS, type HeadAmounts, type SetOff, type TaxHead } from '../gst/setOff';
 import type { ReportContent, ReportTable } from '../model';
-import type { ReportContext } from './context';
+import { getGstPeriod, type ReportContext } from './context';
 import { createAttentionNotices, findAttention } from './gstAttention';
 import { createAmountTable, createTable, defineColumn, type AmountLine } from './tables';
 import { defineTaxColumns, formatPlaceOfSupply } from './taxColumns';
@@ -98,9 +98,9 @@ function createPaymentTable({ t, business }: ReportContext, setOff: SetOff): Rep
 }
 
 function* buildGstr3b(context: ReportContext): Task<ReportContent> {
-  const { database, range, t } = context;
-  const supplies = yield* sumSupplies(database, range);
-  const purchases = yield* sumGstPurchases(database, range);
+  const { database, t } = context;
+  const supplies = yield* sumSupplies(database, getGstPeriod(context));
+  const purchases = yield* sumGstPurchases(database, getGstPeriod(context));
   const attention = yield* findAttention(context);
 
   const [zeroRated, taxed] = partition(purchases, (row) => row.isZeroRated);

@@ -9,7 +9,7 @@ import {
 import { formatFinalNumber, sumTaxAmounts, ZERO_RATE_KINDS, type TaxAmounts } from '../../../domain';
 import { calculateGstr1, type Gstr1, type NilRow } from '../gst/gstr1';
 import type { ReportContent, ReportTable } from '../model';
-import type { ReportContext } from './context';
+import { getGstPeriod, type ReportContext } from './context';
 import { createAttentionNotices, findAttention } from './gstAttention';
 import { createHsnTables } from './hsnSummary';
 import { createTable, defineColumn } from './tables';
@@ -129,7 +129,7 @@ function createSeriesTable({ t }: ReportContext, rows: IssuedSeries[]): ReportTa
 }
 
 export function* buildGstr1(context: ReportContext): Task<ReportContent> {
-  const gstr1 = yield* calculateGstr1(context.database, context.range);
+  const gstr1 = yield* calculateGstr1(context.database, getGstPeriod(context));
   const attention = yield* findAttention(context);
   const isEmpty = gstr1.supplies.length === 0 && gstr1.series.length === 0;
   return {

@@ -1,7 +1,7 @@
 import { sumSalesByHsn, type Task } from '../../../database/reports';
 import { groupHsnRows, type HsnRow } from '../gst/hsn';
 import type { ReportContent, ReportTable } from '../model';
-import type { ReportContext } from './context';
+import { getGstPeriod, type ReportContext } from './context';
 import { createTable, defineColumn } from './tables';
 import { createTaxFigures, defineTaxColumns } from './taxColumns';
 
@@ -34,7 +34,7 @@ export function createHsnTables(context: ReportContext, hsn: Record<'b2b' | 'b2c
 }
 
 export function* buildHsnSummary(context: ReportContext): Task<ReportContent> {
-  const totals = yield* sumSalesByHsn(context.database, context.range);
+  const totals = yield* sumSalesByHsn(context.database, getGstPeriod(context));
   return {
     figures: createTaxFigures(context, totals),
     tables: createHsnTables(context, groupHsnRows(totals)),

@@ -12,11 +12,12 @@ import {
   TAX_FIELDS,
   type DocumentRate,
   type DocumentSection,
+  type GstPeriod,
   type IssuedSeries,
   type SupplyTotals,
   type Task,
 } from '../../../database/reports';
-import type { DateRange, ZeroRateKind } from '../../../domain';
+import type { ZeroRateKind } from '../../../domain';
 import { groupHsnRows, type HsnRow } from './hsn';
 
 export type NilSupplyType = 'INTRB2B' | 'INTRB2C' | 'INTRAB2B' | 'INTRAB2C';
@@ -61,17 +62,17 @@ function groupNilSupplies(supplies: SupplyTotals[]): NilRow[] {
   });
 }
 
-export function* calculateGstr1(database: Database, range: DateRange): Task<Gstr1> {
-  const supplies = yield* sumSupplies(database, range);
+export function* calculateGstr1(database: Database, period: GstPeriod): Task<Gstr1> {
+  const supplies = yield* sumSupplies(database, period);
   return {
     supplies,
-    documents: yield* listDocumentRates(database, range),
+    documents: yield* listDocumentRates(database, period),
     b2cs: groupSupplies(
       supplies.filter(({ section }) => section === 'b2cs'),
       ['placeOfSupply', 'gstRateBps', 'isInterState'],
     ),
     nil: groupNilSupplies(supplies.filter(({ section }) => section === 'nil')),
-    hsn: groupHsnRows(yield* sumSalesByHsn(database, range)),
-    series: sortBy(yield* listIssuedSeries(database, range), [({ type }) => type !== 'sale', 'series']),
+    hsn: groupHsnRows(yield* sumSalesByHsn(database, period)),
+    series: sortBy(yield* listIssuedSeries(database, period), [({ type }) => type !== 'sale', 'series']),
   };
 }

@@ -93,7 +93,7 @@ export function useReportExport() {
         const pendingBills = await runTask(listPendingBills(database, range), options);
         if (pendingBills.voucherCount > 0)
           throw new ExportRefusedError(i18n.t('reports.export.jsonNeedsSync'));
-        const gstr1 = await runTask(calculateGstr1(database, range), options);
+        const gstr1 = await runTask(calculateGstr1(database, { ...range, gstin }), options);
         const json = await runTask(createGstr1Json(gstr1, gstin, returnPeriod), options);
         return writeFile([{ text: JSON.stringify(json), doneCount: 1, totalCount: 1 }]);
       }),
