@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'in.tarazu.app';
+/** The stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#2563EB';
 
 const FIREBASE_VARIABLES = [
@@ -79,6 +81,7 @@ const config: ExpoConfig = {
   locales: { hi: './assets/locales/hi.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -89,6 +92,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     // A restored backup would duplicate the device's number suffix and replay an old outbox.
     allowBackup: false,
     adaptiveIcon: {
