@@ -1,16 +1,8 @@
-import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, max, ne, sql } from 'drizzle-orm';
 
-import {
-  isBounce,
-  isNote,
-  type DateRange,
-  type Voucher,
-  type VoucherDraft,
-  type VoucherReferences,
-} from '../../domain';
+import { isBounce, isNote, type Voucher, type VoucherDraft, type VoucherReferences } from '../../domain';
 import type { VoucherDetail } from '../rows';
 import { seriesCounters, voucherDocuments, vouchers } from '../schema';
-import { getEndOfDateKey } from '../sortKeys';
 import { defineStatement, isFalse, LIMIT_PARAMETER, matchColumns, ONE_ROW } from '../statements';
 import type { Database } from '../types';
 import { listSettlements } from './dues';
@@ -18,7 +10,7 @@ import { getVoucherSummary } from './voucherSummaries';
 
 function selectDocuments(database: Database) {
   return database
-    .select({ voucher: voucherDocuments.voucher, sortKey: vouchers.sortKey })
+    .select({ voucher: voucherDocuments.voucher, key: vouchers.key })
     .from(vouchers)
     .innerJoin(voucherDocuments, eq(voucherDocuments.key, vouchers.key));
 }
@@ -33,10 +25,8 @@ const selectDependents = defineStatement((database) =>
 
 const selectPage = defineStatement((database) =>
   selectDocuments(database)
-    .where(
-      and(gt(vouchers.sortKey, sql.placeholder('afterKey')), lt(vouchers.sortKey, sql.placeholder('endKey'))),
-    )
-    .orderBy(vouchers.sortKey)
+    .where(and(gt(vouchers.key, sql.placeholder('afterKey')), lte(vouchers.key, sql.placeholder('lastKey'))))
+    .orderBy(vouchers.key)
     .limit(LIMIT_PARAMETER),
 );
 
@@ -112,14 +102,31 @@ export function getHighestCounters(
   return selectCounters(database).get({ series }) ?? { finalCounter: 0, provisionalCounter: 0 };
 }
 
-/** Yields pages of every voucher in `range`, oldest first. No statement stays open between pages. */
-export function* iterateVouchers(database: Database, range: DateRange, pageSize = 200): Generator<Voucher[]> {
-  let afterKey = range.from;
+/** Returns the key of the voucher that was stored last, or 0. A voucher keeps its key when it is posted. */
+export function getLastVoucherKey(database: Database): number {
+  return (
+    database
+      .select({ value: max(vouchers.key) })
+      .from(vouchers)
+      .get()?.value ?? 0
+  );
+}
+
+/**
+ * Yields pages of the vouchers through `lastKey`, in the order in which they were stored. No statement
+ * stays open between pages, and a voucher that is posted in between is still yielded exactly once.
+ */
+export function* iterateVouchers(
+  database: Database,
+  lastKey: number,
+  pageSize: number,
+): Generator<Voucher[]> {
+  let afterKey = 0;
   for (;;) {
-    const rows = selectPage(database).all({ afterKey, endKey: getEndOfDateKey(range.to), limit: pageSize });
+    const rows = selectPage(database).all({ afterKey, lastKey, limit: pageSize });
     const lastRow = rows[rows.length - 1];
     if (!lastRow) return;
     yield rows.map((row) => row.voucher);
-    afterKey = lastRow.sortKey;
+    afterKey = lastRow.key;
   }
 }

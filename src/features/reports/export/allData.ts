@@ -1,4 +1,4 @@
-import { ALL_DATES, iterateVouchers, listRecords, type Database } from '../../../database';
+import { ALL_DATES, getLastVoucherKey, iterateVouchers, listRecords, type Database } from '../../../database';
 import { countRecords, countVouchersInRange } from '../../../database/reports';
 import type { Business, Member, RecordCollection } from '../../../domain';
 import type { FileChunk } from '../tasks';
@@ -16,11 +16,15 @@ function* readRecordPages(database: Database, collection: RecordCollection): Gen
   }
 }
 
-/** Yields one JSON object with every record and voucher of the business, one on each line. */
+/**
+ * Yields one JSON object with every record and voucher of the business, one on each line. Sync goes on
+ * meanwhile, so the vouchers are those stored at the start, whose records are all in the file.
+ */
 export function* createDataExportChunks(
   database: Database,
   header: { exportedAt: number; business: Business; members: Member[] },
 ): Generator<FileChunk> {
+  const lastVoucherKey = getLastVoucherKey(database);
   const totalCount = countRecords(database) + countVouchersInRange(database, ALL_DATES);
   let doneCount = 0;
   const createChunk = (text: string) => ({ text, doneCount, totalCount });
@@ -42,6 +46,6 @@ export function* createDataExportChunks(
     yield createChunk(`,\n"${name}":${JSON.stringify(value)}`);
   for (const collection of COLLECTIONS)
     yield* createArrayChunks(collection, readRecordPages(database, collection));
-  yield* createArrayChunks('vouchers', iterateVouchers(database, ALL_DATES, PAGE_SIZE));
+  yield* createArrayChunks('vouchers', iterateVouchers(database, lastVoucherKey, PAGE_SIZE));
   yield createChunk('}\n');
 }

@@ -1,10 +1,11 @@
 import times from 'lodash/times';
 import { parse } from 'papaparse';
 
-import { buildBusiness } from '../../../../test/support/builders';
-import { createTestDatabase } from '../../../../test/support/database';
+import { buildBusiness, buildPendingVoucher, buildSale } from '../../../../test/support/builders';
+import { createTestDatabase, postVouchers } from '../../../../test/support/database';
 import { createJuneShop, JUNE } from '../../../../test/support/reportMonth';
 import { buildTestReport, OWNER } from '../../../../test/support/reports';
+import { applyVouchers } from '../../../database';
 import { createAmountTable } from '../builders/tables';
 import { REPORT_NAMES } from '../model';
 import { runTask } from '../tasks';
@@ -112,6 +113,35 @@ describe('export of all data', () => {
       4,
       18,
     ]);
+  });
+
+  /** Runs `write` after the first page of vouchers. Returns the ids of the exported vouchers. */
+  function exportDuringWrite(shopDatabase, write) {
+    let text = '';
+    for (const chunk of createDataExportChunks(shopDatabase, header)) {
+      text += chunk.text;
+      if (chunk.doneCount === 100) write();
+    }
+    return JSON.parse(text).vouchers.map((voucher) => voucher.id);
+  }
+
+  it('has a pending bill that is posted during the export', () => {
+    const shopDatabase = createTestDatabase();
+    const sales = times(101, () => buildSale());
+    applyVouchers(shopDatabase, sales.map(buildPendingVoucher));
+
+    const ids = exportDuringWrite(shopDatabase, () => postVouchers(shopDatabase, ...sales));
+
+    expect(ids).toEqual(sales.map((sale) => sale.id));
+  });
+
+  it('leaves out a bill that arrives during the export', () => {
+    const shopDatabase = createTestDatabase();
+    const sales = postVouchers(shopDatabase, ...times(101, () => buildSale()));
+
+    const ids = exportDuringWrite(shopDatabase, () => postVouchers(shopDatabase, buildSale()));
+
+    expect(ids).toEqual(sales.map((sale) => sale.id));
   });
 
   it('is valid JSON for an empty shop', () => {
