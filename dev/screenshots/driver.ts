@@ -65,9 +65,6 @@ export function createDriver(page: Page, sceneName: string) {
 
     waitForText: (text: string | RegExp) => findText(text).waitFor(),
 
-    scrollToText: (text: string | RegExp) =>
-      findText(text).evaluate((element) => element.scrollIntoView({ block: 'center' })),
-
     /** Presses the backdrop above the sheet, because not every sheet has a close button. */
     async closeSheet(): Promise<void> {
       await page.mouse.click(4, 4);

@@ -5,9 +5,14 @@ import {
   createOpeningBalance,
   createOpeningStock,
   createPayment,
+  createSale,
+  type CalendarDate,
+  type Item,
+  type Party,
+  type PartyType,
 } from '../../src/domain';
 import { callFunction } from '../../src/sync/firebase/callFunction';
-import { buildItem, buildParty, buildSale } from '../../test/support/builders';
+import type { Books } from '../../src/sync/types';
 import {
   createBusiness,
   createUniqueEmail,
@@ -22,8 +27,55 @@ import {
 
 const CRORE_PAISE = 1_000_000_000;
 
+const STATE_CODE = '27';
+
+function createItem(books: Books): Item {
+  return {
+    ...books.createRecordMetadata(),
+    name: 'Ultra HD video wall, 220 inch, with wall mount and soundbar',
+    sku: '',
+    barcode: '',
+    unit: 'pcs',
+    unitLabel: 'pcs',
+    saleRatePaise: 0.125 * CRORE_PAISE,
+    isSaleTaxInclusive: false,
+    gstRateBps: 1800,
+    zeroRateKind: 'nil',
+    hsn: '',
+    tracksStock: true,
+    reorderLevelMilli: null,
+  };
+}
+
+function createParty(books: Books, type: PartyType, name: string): Party {
+  return {
+    ...books.createRecordMetadata(),
+    type,
+    name,
+    phone: '',
+    email: '',
+    gstin: '27AAPFU0939F1ZV',
+    stateCode: STATE_CODE,
+    address: '',
+    creditDays: null,
+  };
+}
+
+async function saveCreditSale(books: Books, item: Item, party: Party, date: CalendarDate): Promise<void> {
+  const sale = createSale(books.createVoucherContext({ date }), {
+    party,
+    isGst: true,
+    lines: [createItemLine(item, { qtyMilli: 45_000 })],
+    billDiscountPaise: 0,
+    placeOfSupply: STATE_CODE,
+    payments: [],
+    dueDate: addDays(date, 15),
+  });
+  await books.saveVoucher(sale);
+}
+
 /** A member sells offline and is then demoted, so the sale waits for the owner's review. */
-async function saveHeldSale(ownerDevice: Device): Promise<void> {
+async function saveHeldSale(ownerDevice: Device, item: Item, customer: Party): Promise<void> {
   const email = createUniqueEmail();
   await inviteMember(ownerDevice, { email, role: 'staff', displayName: 'Evening counter at the back gate' });
   const device = await startDevice();
@@ -32,7 +84,7 @@ async function saveHeldSale(ownerDevice: Device): Promise<void> {
   const { business, member } = books.store.getState();
 
   device.services.network.setConnected(false);
-  await books.saveVoucher(buildSale({}, books.createVoucherContext()));
+  await saveCreditSale(books, item, customer, books.getToday());
   await callFunction(ownerDevice.services.firebase, 'updateMember', {
     businessId: business.id,
     userId: member.userId,
@@ -51,22 +103,13 @@ export async function loadWholesaler(device: Device): Promise<void> {
     upiId: 'sample@bank',
   });
   const today = books.getToday();
-  const item = buildItem({
-    ...books.createRecordMetadata(),
-    name: 'Ultra HD video wall, 220 inch, with wall mount and soundbar',
-    saleRatePaise: 0.125 * CRORE_PAISE,
-    hsn: '',
-  });
-  const customer = buildParty({
-    ...books.createRecordMetadata(),
-    name: 'Park School Canteen and Hostel Mess Cooperative Society',
-    gstin: '27AAPFU0939F1ZV',
-  });
-  const supplier = buildParty({
-    ...books.createRecordMetadata(),
-    type: 'supplier',
-    name: 'Western Display Panels and Components Manufacturing Company',
-  });
+  const item = createItem(books);
+  const customer = createParty(books, 'customer', 'Park School Canteen and Hostel Mess Cooperative Society');
+  const supplier = createParty(
+    books,
+    'supplier',
+    'Western Display Panels and Components Manufacturing Company',
+  );
   await books.saveRecords(
     [
       { collection: 'items', record: item },
@@ -81,17 +124,14 @@ export async function loadWholesaler(device: Device): Promise<void> {
     ],
   );
 
-  for (const date of [addDays(today, -30), today]) {
-    const lines = [createItemLine(item, { qtyMilli: 45_000 })];
-    const sale = { party: customer, lines, payments: [], dueDate: addDays(date, 15) };
-    await books.saveVoucher(buildSale(sale, books.createVoucherContext({ date })));
-  }
+  await saveCreditSale(books, item, customer, addDays(today, -30));
+  await saveCreditSale(books, item, customer, today);
   const payments = [{ ...createPayment('cheque', 2.5 * CRORE_PAISE), chequeNo: '004512' }];
   await books.saveVoucher(
     createMoneyVoucher(books.createVoucherContext(), 'receipt', { party: customer, payments }),
   );
   await waitForEmptyOutbox(books);
 
-  await saveHeldSale(device);
+  await saveHeldSale(device, item, customer);
   await inviteMember(device, { email: createUniqueEmail(), role: 'staff', displayName: 'Counter 2' });
 }

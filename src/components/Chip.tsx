@@ -98,7 +98,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  compact: { flexGrow: 1, paddingHorizontal: spacing.xs + 2 },
+  // The limit stops a chip that wraps alone from filling its row.
+  compact: { flexGrow: 1, maxWidth: '45%', paddingHorizontal: spacing.xs + 2 },
   compactGroup: { columnGap: spacing.xs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },

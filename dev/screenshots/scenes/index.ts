@@ -1,6 +1,7 @@
 import { BILLING_SCENES } from './billing';
 import { BOOKS_SCENES } from './books';
 import { FIRST_RUN_SCENES } from './firstRun';
+import { IMPORT_SCENES } from './importing';
 import { LARGE_VALUE_SCENES } from './largeValues';
 import { REPORT_SCENES } from './reports';
 import { ROLE_SCENES } from './roles';
@@ -12,6 +13,7 @@ export const SCENES = [
   ...BILLING_SCENES,
   ...REPORT_SCENES,
   ...SETTINGS_SCENES,
+  ...IMPORT_SCENES,
   ...ROLE_SCENES,
   ...LARGE_VALUE_SCENES,
 ];

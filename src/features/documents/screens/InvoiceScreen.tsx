@@ -40,7 +40,7 @@ export function InvoiceScreen() {
       }
       footer={
         <>
-          <Row align="flex-end">
+          <Row align="stretch">
             <Column fills gap="sm">
               <DocumentActions source={source} isNewSale={isSale && isJustSaved} />
             </Column>

@@ -1,0 +1,42 @@
+import type { Driver } from '../driver';
+import type { Scene } from '../scene';
+import { ALL_VARIANTS, PHONE_VARIANTS } from '../variants';
+
+const PRICE_LIST_ROWS = [
+  'Item name,SKU,Unit,Sale rate,Purchase rate,GST rate,Opening stock',
+  'Mango pickle 500 g,PKL-500,pcs,180,130,5,24',
+  'Groundnut oil,OIL-GN,ltr,210,172,5,40',
+  'Basmati rice,RICE-01,kg,125,89,5,',
+  'Jaggery,JAG-01,kg,sixty,48,0,10',
+];
+
+async function chooseFile(app: Driver, name: string, content: string): Promise<void> {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('Choose a file');
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+export const IMPORT_SCENES: Scene[] = [
+  {
+    name: 'import',
+    user: 'owner',
+    async run(app) {
+      await app.openPath('/import');
+      await app.captureState('start', ALL_VARIANTS);
+
+      await chooseFile(app, 'prices.csv', PRICE_LIST_ROWS.join('\n'));
+      await app.waitForText('Match the columns');
+      await app.captureState('columns', PHONE_VARIANTS);
+
+      await app.pressButton('Check the rows');
+      await app.waitForText('Check and import');
+      await app.captureState('preview', ALL_VARIANTS);
+      await app.pressText('Problems');
+      await app.captureState('problems');
+
+      await app.pressButton(/^Import \d/);
+      await app.waitForText('See your items');
+      await app.captureState('result', PHONE_VARIANTS);
+    },
+  },
+];
