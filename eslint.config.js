@@ -6,6 +6,9 @@ const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 const SHIPPED_DIRECTORIES = ['./index.ts', './app', './src', './functions/src'];
 const UI_DIRECTORIES = ['./src/features', './src/components', './src/theme', './src/i18n'];
 
+const WHOLE_LODASH = { name: 'lodash', message: 'Import lodash/<function>.' };
+const PLATFORM_PACKAGES = ['react*', 'expo*', 'firebase*', '@react*', '@expo*'];
+
 const importZones = [
   { target: SHIPPED_DIRECTORIES, from: ['./dev', './test', './bench'] },
   { target: ['./src/!(device)/**', './src/*.tsx', './app', './dev', './functions'], from: './src/device/**' },
@@ -14,7 +17,11 @@ const importZones = [
   { target: './src/domain', from: './src', except: ['./domain'] },
   { target: './src/database', from: './src', except: ['./database', './domain'] },
   { target: './src/sync', from: UI_DIRECTORIES },
-  { target: './src/components', from: ['./src/features', './src/sync', './src/database'] },
+  {
+    target: ['./src/components', './src/theme', './src/i18n'],
+    from: ['./src/features', './src/sync', './src/database'],
+  },
+  { target: ['./src/services', './src/device'], from: ['./src/features', './src/sync'] },
 ];
 
 module.exports = defineConfig([
@@ -42,16 +49,14 @@ module.exports = defineConfig([
   {
     files: ['{app,src}/**/*.{ts,tsx}'],
     rules: {
-      'no-restricted-imports': [
-        'error',
-        { paths: [{ name: 'lodash', message: 'Import lodash/<function>.' }] },
-      ],
+      'no-restricted-imports': ['error', { paths: [WHOLE_LODASH] }],
     },
   },
   {
-    files: ['src/domain/**'],
+    // These options replace the previous block's, so they repeat its restriction.
+    files: ['src/{domain,database}/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'firebase*', '@react*', '@expo*'] }],
+      'no-restricted-imports': ['error', { paths: [WHOLE_LODASH], patterns: PLATFORM_PACKAGES }],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
