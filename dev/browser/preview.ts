@@ -6,7 +6,7 @@ import { getSignInCode } from '../mail/inbox';
 import { waitUntil } from '../node/waitUntil';
 import { PORTS } from '../ports';
 
-export const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
+const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },

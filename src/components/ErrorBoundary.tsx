@@ -15,7 +15,7 @@ function FailedScreen({ onRetry }: { onRetry: () => void }) {
 }
 
 /** Replaces a screen that throws while rendering, and leaves the other screens usable. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError() {

@@ -17,7 +17,7 @@ export function hasPermission(role: Role, permission: Permission): boolean {
 }
 
 /** True for the vouchers that staff may create: sales and plain customer receipts. */
-export function isCounterVoucher(voucher: VoucherDraft): boolean {
+function isCounterVoucher(voucher: VoucherDraft): boolean {
   if (voucher.type === 'sale') return voucher.party?.type !== 'supplier';
   return (
     voucher.type === 'receipt' && voucher.party?.type === 'customer' && voucher.originalVoucherId === null

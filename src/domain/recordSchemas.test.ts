@@ -1,10 +1,9 @@
-import { buildBusiness } from '../../test/support/builders';
 import {
   INVALID_PROFILE_FIELDS,
   INVALID_RECORD_FIELDS,
   RECORD_BUILDERS,
 } from '../../test/support/serverRecords';
-import { isBusiness, isBusinessProfile, isRecord } from './recordSchemas';
+import { isBusinessProfile, isRecord } from './recordSchemas';
 import { createDefaultProfile } from './records';
 
 describe('isRecord', () => {
@@ -30,16 +29,14 @@ describe('isRecord', () => {
   });
 });
 
-describe('business shapes', () => {
-  it('accepts the default profile', () => {
-    expect(isBusinessProfile(createDefaultProfile('Corner Bakery', '29'))).toBe(true);
-  });
+describe('isBusinessProfile', () => {
+  const profile = createDefaultProfile('Corner Bakery', '29');
 
-  it('accepts a business', () => {
-    expect(isBusiness(buildBusiness())).toBe(true);
+  it('accepts the default profile', () => {
+    expect(isBusinessProfile(profile)).toBe(true);
   });
 
   it.each(INVALID_PROFILE_FIELDS)('rejects an invalid %s (case %#)', (field, value) => {
-    expect(isBusiness(buildBusiness({ [field]: value }))).toBe(false);
+    expect(isBusinessProfile({ ...profile, [field]: value })).toBe(false);
   });
 });

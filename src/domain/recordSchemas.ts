@@ -4,7 +4,6 @@ import {
   ACCOUNT_GROUPS,
   type Account,
   type Attachment,
-  type Business,
   type BusinessProfile,
   type Estimate,
   type Item,
@@ -68,13 +67,6 @@ const PROFILE_SHAPE: Shape<BusinessProfile> = {
 export const PROFILE_FIELDS = Object.keys(PROFILE_SHAPE) as (keyof BusinessProfile)[];
 
 export const isBusinessProfile = createObjectGuard(PROFILE_SHAPE);
-
-export const isBusiness = createObjectGuard<Business>({
-  ...PROFILE_SHAPE,
-  id: isId,
-  ownerId: isId,
-  updatedAt: isTimestamp,
-});
 
 export const isAttachment = createObjectGuard<Attachment>({
   id: isId,

@@ -1,6 +1,5 @@
 const sharedColors = {
   onHeader: '#FFFFFF',
-  onHeaderSecondary: '#F1F5F9',
   /** A round button on the header gradient. */
   headerControl: 'rgba(255, 255, 255, 0.16)',
   /** A track or tile on the header gradient. */

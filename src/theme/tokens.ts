@@ -22,7 +22,6 @@ export const shadows = {
 
 export const fonts = {
   regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const;
@@ -30,7 +29,6 @@ export const fonts = {
 /** The weight of each font, for text that is set in the system font instead. */
 export const fontWeights = {
   [fonts.regular]: '400',
-  [fonts.medium]: '500',
   [fonts.semibold]: '600',
   [fonts.bold]: '700',
 } as const;

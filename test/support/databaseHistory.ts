@@ -68,7 +68,7 @@ const PARTIES = [...CUSTOMERS, ...SUPPLIERS];
 const indexArbitrary = fc.nat({ max: 999 });
 
 /** The random choices for one voucher. Each factory reads those that it needs. */
-export const stepArbitrary = fc.record({
+const stepArbitrary = fc.record({
   kind: fc.constantFrom(
     ...['sale', 'sale', 'sale', 'purchase', 'purchase', 'receipt', 'receipt', 'payment', 'note', 'note'],
     ...[
@@ -244,11 +244,7 @@ const DRAFT_FACTORIES = {
 };
 
 /** Returns the voucher that `step` describes, or null when `earlier` has no voucher that it could name. */
-export function createStepDraft(
-  context: VoucherContext,
-  step,
-  earlier: PostedVoucher[],
-): VoucherDraft | null {
+function createStepDraft(context: VoucherContext, step, earlier: PostedVoucher[]): VoucherDraft | null {
   return DRAFT_FACTORIES[step.kind](context, step, earlier);
 }
 

@@ -24,7 +24,7 @@ export interface TestUser {
   idToken: string;
 }
 
-export class CallableError extends Error {
+class CallableError extends Error {
   /** As the client SDK spells it, without the "functions/" prefix. */
   code: string;
   reason: CallableErrorReason | undefined;
@@ -63,7 +63,7 @@ export function createUniqueEmail(): string {
 }
 
 /** Requests a code, reads it from the inbox and exchanges it for a custom token. */
-export async function requestCustomToken(email: string): Promise<string> {
+async function requestCustomToken(email: string): Promise<string> {
   await callFunction('requestCode', { email });
   const response = await callFunction('verifyCode', { email, code: await getSignInCode(email) });
   if (response.status !== 'verified')

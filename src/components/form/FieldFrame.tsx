@@ -19,7 +19,7 @@ export interface FieldFrameProps {
 }
 
 /** Translates a validation rule's message. Text that is not a translation key is returned unchanged. */
-export function translateError(error: string): string {
+function translateError(error: string): string {
   return i18n.exists(error) ? i18n.t(error, { defaultValue: error, ...LIMITS }) : error;
 }
 

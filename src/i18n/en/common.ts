@@ -10,7 +10,6 @@ export const common = {
   continue: 'Continue',
   date: 'Date',
   done: 'Done',
-  edit: 'Edit',
   amount: 'Amount',
   total: 'Total',
   note: 'Note',

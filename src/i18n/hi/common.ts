@@ -12,7 +12,6 @@ export const common: typeof english = {
   continue: 'आगे बढ़ें',
   date: 'तारीख़',
   done: 'हो गया',
-  edit: 'बदलाव करें',
   amount: 'रकम',
   total: 'कुल',
   note: 'नोट',

@@ -2,8 +2,8 @@ const ESC = 0x1b;
 const FS = 0x1c;
 const GS = 0x1d;
 const LINE_FEED = 0x0a;
-export const CHARACTER_WIDTH_DOTS = 12;
-export const PAPER_WIDTHS_DOTS = { 58: 384, 80: 576 };
+const CHARACTER_WIDTH_DOTS = 12;
+const PAPER_WIDTHS_DOTS = { 58: 384, 80: 576 };
 
 /**
  * Decodes one job into the lines and images that a printer would produce. It throws on an unknown or

@@ -41,7 +41,7 @@ export function getAccountAppearance(account: Account): { name: IconName; tone: 
   return { ...appearance, name: (account.isSystem && ACCOUNT_ICONS[account.id]) || appearance.name };
 }
 
-export function isPaymentMethodAccount(account: Pick<Account, 'id'>): boolean {
+function isPaymentMethodAccount(account: Pick<Account, 'id'>): boolean {
   return Object.values<string>(METHOD_ACCOUNT_IDS).includes(account.id);
 }
 
