@@ -1,6 +1,8 @@
 /** Number of decimal digits held by each integer unit. */
 export const SCALE = { paise: 2, basisPoints: 2, milli: 3 } as const;
 
+export const ONE_UNIT_MILLI = 1000;
+
 const UNIT_SYMBOLS = /^(?:₹|rs\.?|inr)\s*|\s*(?:%|\/-)$/gi;
 // Commas must form Indian or Western digit groups, so the ambiguous "1,5" is rejected.
 const DECIMAL_PATTERN = /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/;

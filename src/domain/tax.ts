@@ -133,7 +133,7 @@ export interface InvoiceInput {
   }[];
 }
 
-/** Calculates a bill from decimal strings, as a form holds them. */
+/** Runs `priceLines` and `calculateTotals` on decimal strings, the form that published examples have. */
 export function calculateInvoice(input: InvoiceInput): InvoiceAmounts {
   const prices = input.lines.map((line) => ({
     qtyMilli: parseQtyMilli(line.qty),

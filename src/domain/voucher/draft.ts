@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 
+import { ONE_UNIT_MILLI } from '../decimal';
 import { REGISTRATION_FIELDS, type Item } from '../records';
 import { calculateTotals, type Totals } from '../tax';
 import { derivePostings } from './posting';
@@ -51,7 +52,7 @@ export function createLine(fields: Partial<LineInput> & Pick<LineInput, 'descrip
     tracksStock: false,
     accountId: null,
     originalLineIndex: null,
-    qtyMilli: 1000,
+    qtyMilli: ONE_UNIT_MILLI,
     ratePaise: 0,
     discountBps: 0,
     gstRateBps: 0,

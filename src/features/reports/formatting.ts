@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import { formatAmount, formatDate, formatPercent, formatQty } from '../../domain';
+import { formatAmount, formatDate, formatPercent, formatQty, ONE_UNIT_MILLI } from '../../domain';
 import type { CellValue, ReportColumn, ValueKind } from './model';
 
 export const BLANK_CELL = '—';
@@ -10,7 +10,7 @@ const formatCellDate = memoize((date: string) => formatDate(date));
 
 /** "1,00,000" */
 export function formatCount(count: number): string {
-  return formatQty(count * 1000);
+  return formatQty(count * ONE_UNIT_MILLI);
 }
 
 export function isNumeric({ kind }: ReportColumn): boolean {

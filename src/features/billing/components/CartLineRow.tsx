@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { AmountText, Icon, Text, Touchable } from '../../../components';
 import { getItem } from '../../../database';
-import { formatQty } from '../../../domain';
+import { formatQty, ONE_UNIT_MILLI } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, radius, sizes, spacing } from '../../../theme';
 import { formatItemQty } from '../../items/services/itemText';
 import { useQuery } from '../../session';
-import { changeQty, ONE_UNIT_MILLI, type CartLine } from '../services/cart';
+import { changeQty, type CartLine } from '../services/cart';
 import { updateCart } from '../services/cartStore';
 import { openSheet, type EditorProps } from '../services/editor';
 import { formatLinePrice } from '../services/lineLabels';

@@ -1,9 +1,10 @@
 import { findItemByCode, searchItems, type ItemRow } from '../../../database';
+import { ONE_UNIT_MILLI } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { formatItemQty } from '../../items/services/itemText';
 import { useBooks } from '../../session';
-import { addItemLine, createCartItemLine, ONE_UNIT_MILLI, sumStockQtys } from '../services/cart';
+import { addItemLine, createCartItemLine, sumStockQtys } from '../services/cart';
 import { openSheet, type Editor } from '../services/editor';
 import { isCodeLike, parseSearch } from '../services/itemEntry';
 

@@ -14,8 +14,6 @@ import {
 
 export type CartKind = 'sale' | 'purchase' | 'estimate';
 
-export const ONE_UNIT_MILLI = 1000;
-
 export interface CartLine {
   /** Identifies the line while other lines are added and removed. */
   key: number;

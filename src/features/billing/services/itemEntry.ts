@@ -1,5 +1,4 @@
-import { LIMITS, parseDecimal, SCALE } from '../../../domain';
-import { ONE_UNIT_MILLI } from './cart';
+import { LIMITS, ONE_UNIT_MILLI, parseDecimal, SCALE } from '../../../domain';
 
 /** A barcode must leave the camera's view for this long before it counts as a new scan. */
 const RESCAN_GAP_MS = 1000;

@@ -10,6 +10,7 @@ import {
   LIMITS,
   nameRule,
   noteRule,
+  ONE_UNIT_MILLI,
   parseBasisPoints,
   parseDecimal,
   parsePaise,
@@ -20,7 +21,6 @@ import {
   SCALE,
   type LineInput,
 } from '../../../domain';
-import { ONE_UNIT_MILLI } from './cart';
 
 type PriceTexts = Record<'qty' | 'rate' | 'discountPct', string>;
 

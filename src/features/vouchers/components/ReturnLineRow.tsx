@@ -6,14 +6,13 @@ import {
   formatQty,
   formatRupees,
   multiplyByRatio,
+  ONE_UNIT_MILLI,
   SCALE,
   type VoucherLine,
 } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, fonts, radius, spacing } from '../../../theme';
 import { parseTypedQty, type ReturnValues } from '../services/returnForm';
-
-const ONE_UNIT_MILLI = 1000;
 
 interface ReturnLineRowProps {
   control: Control<ReturnValues>;
