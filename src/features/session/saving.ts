@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { confirmAction } from '../../components';
 import { getRecord } from '../../database';
 import {
@@ -12,6 +14,13 @@ import { i18n } from '../../i18n';
 import { useServices } from '../../services';
 import type { Books } from '../../sync/types';
 import { useBooks } from './contexts';
+
+/** An id that is fixed for the life of a form, so that submitting twice saves one document. */
+export function useStableId(): string {
+  const { createId } = useServices();
+  const [id] = useState(createId);
+  return id;
+}
 
 export function getSaveErrorMessage(error: unknown): string {
   return error instanceof VoucherError ? i18n.t(`voucherErrors.${error.code}`) : i18n.t('common.saveFailed');

@@ -15,8 +15,7 @@ import {
   type OpeningBalanceValues,
 } from '../../accounts/services/openingBalance';
 import { useSaveRecords } from '../../accounts/services/useSaveRecords';
-import { useBooks, usePermission, useQuery } from '../../session';
-import { useStableId } from '../../vouchers/services/useVoucherEntry';
+import { useBooks, usePermission, useQuery, useStableId } from '../../session';
 import { partySchema, toParty, toPartyValues, type PartyValues } from './partySchema';
 
 export type PartyFormValues = PartyValues & OpeningBalanceValues;

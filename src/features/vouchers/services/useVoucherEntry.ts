@@ -1,15 +1,7 @@
 import { useState } from 'react';
 
 import type { CalendarDate, Voucher, VoucherContext, VoucherDraft } from '../../../domain';
-import { useServices } from '../../../services';
-import { useBooks, usePermission, useSaveVoucher } from '../../session';
-
-/** An id that is fixed for the life of a form, so that submitting twice saves one document. */
-export function useStableId(): string {
-  const { createId } = useServices();
-  const [id] = useState(createId);
-  return id;
-}
+import { useBooks, usePermission, useSaveVoucher, useStableId } from '../../session';
 
 /** Saves the one voucher of a form. `saveEntry` resolves with null when nothing was saved. */
 export function useVoucherEntry() {
