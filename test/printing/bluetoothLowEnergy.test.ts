@@ -2,6 +2,7 @@ import { NativeModules } from 'react-native';
 
 import { bluetoothLowEnergyTransport } from '../../src/device/printing/bluetoothLowEnergy';
 import { sendJob } from '../../src/features/printing/services/sendJob';
+import { runWithAllTimers } from './support/timers';
 
 // The library's own JavaScript runs, over a stand-in for its native module.
 jest.mock('react-native', () => ({ NativeModules: { BleManager: {} } }));
@@ -18,12 +19,6 @@ function setCharacteristic(characteristic, properties) {
     { service: '18f0', characteristic, properties },
   ];
   nativeModule.retrieveServices = createNativeMethod(null, { characteristics });
-}
-
-async function runWithAllTimers(operation) {
-  const result = operation.catch((error) => error);
-  await jest.runAllTimersAsync();
-  return result;
 }
 
 const findPrinters = () => runWithAllTimers(bluetoothLowEnergyTransport.findPrinters());

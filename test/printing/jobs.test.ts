@@ -2,18 +2,13 @@ import { printRows } from '../../src/features/printing/services/printRows';
 import { createTextRow } from '../../src/features/printing/services/receipt/rows';
 import { CHUNK_BYTES, CHUNK_TIMEOUT_MS, sendJob } from '../../src/features/printing/services/sendJob';
 import { createFakePrintingServices, createRecordingTransport, getPrintedText } from '../fakes/printing';
+import { runWithAllTimers } from './support/timers';
 
 const ADDRESS = '66:22:B3:5C:91:E4';
 const PRINTER = { id: 'printer', name: 'Counter printer', transport: 'bt', address: ADDRESS, widthMm: 58 };
 const BYTES = Uint8Array.from({ length: 2 * CHUNK_BYTES + 5 }, (_, index) => index % 251);
 
 const createPendingPromise = () => new Promise(() => {});
-
-async function runWithAllTimers(job) {
-  const result = job.catch((error) => error);
-  await jest.runAllTimersAsync();
-  return result;
-}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
