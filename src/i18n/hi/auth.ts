@@ -2,7 +2,7 @@ import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
   tagline: 'आपकी दुकान के बिल, स्टॉक और खाता',
-  emailTitle: 'साइन इन करें या खाता बनाएँ',
+  emailTitle: 'साइन इन करें या अकाउंट बनाएँ',
   emailHint: 'हम आपको ई-मेल पर 6 अंकों का कोड भेजेंगे। पासवर्ड याद रखने की ज़रूरत नहीं।',
   emailLabel: 'ई-मेल पता',
   sendCode: 'कोड भेजें',

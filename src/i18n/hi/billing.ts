@@ -41,7 +41,7 @@ export const billing: typeof english = {
   stock: {
     onHand: 'स्टॉक में {{stock}}',
     onlyLeft: 'स्टॉक में सिर्फ़ {{stock}}',
-    none: 'स्टॉक में नहीं',
+    none: 'स्टॉक खत्म',
     belowZero: '{{name}}: स्टॉक {{stock}} है, शून्य से नीचे चला जाएगा।',
   },
   line: {
@@ -109,8 +109,8 @@ export const billing: typeof english = {
   },
   totals: {
     empty: 'सामान खोजें, स्कैन करें या चुनें',
-    withGst: 'टैक्सेबल {{taxable}} · GST {{tax}}',
-    withIgst: 'टैक्सेबल {{taxable}} · IGST {{tax}}',
+    withGst: 'टैक्स योग्य {{taxable}} · GST {{tax}}',
+    withIgst: 'टैक्स योग्य {{taxable}} · IGST {{tax}}',
     roundOff: 'राउंड-ऑफ़ {{amount}}',
   },
   warnings: {
@@ -180,6 +180,6 @@ export const billing: typeof english = {
     qrCode: 'UPI QR कोड',
     scanToPay: '{{amount}} देने के लिए स्कैन करें',
     checkArrival: 'सेव करने से पहले देख लें कि पैसा आ गया है।',
-    missingId: 'यहाँ QR कोड दिखाने के लिए सेटिंग में दुकान की UPI id जोड़ें।',
+    missingId: 'यहाँ QR कोड दिखाने के लिए सेटिंग में दुकान की UPI आईडी जोड़ें।',
   },
 };

@@ -35,8 +35,8 @@ export const business: typeof english = {
   servedAtPremisesHint: 'रेस्टोरेंट और सैलून के लिए: ग्राहक कहीं का भी हो, बिल आपके राज्य का बनेगा।',
   claimsInputCredit: 'खरीद पर GST क्रेडिट लें',
   claimsInputCreditHint: 'हर खरीद पर इसे बदल सकते हैं।',
-  booksLock: 'हिसाब इस तारीख़ तक लॉक',
-  booksLockHint: 'इस तारीख़ तक कोई एंट्री बन या रद्द नहीं होगी। रिटर्न भरने के बाद इसे लगाएँ।',
+  booksLock: 'हिसाब इस तारीख तक लॉक',
+  booksLockHint: 'इस तारीख तक कोई एंट्री बन या रद्द नहीं होगी। रिटर्न भरने के बाद इसे लगाएँ।',
   notLocked: 'लॉक नहीं है',
   unlock: 'लॉक हटाएँ',
   registrationChange: {

@@ -10,7 +10,7 @@ export const common: typeof english = {
   clear: 'हटाएँ',
   close: 'बंद करें',
   continue: 'आगे बढ़ें',
-  date: 'तारीख़',
+  date: 'तारीख',
   done: 'हो गया',
   amount: 'रकम',
   total: 'कुल',
@@ -55,8 +55,8 @@ export const common: typeof english = {
   confirmDate: {
     title: 'क्या आज {{date}} है?',
     message:
-      'इस फ़ोन की तारीख़ पिछली बार ऑनलाइन दिखी तारीख़ से अलग लग रही है। गलत तारीख़ से बिल गलत दिन में चला जाएगा।',
-    confirm: 'हाँ, तारीख़ सही है',
+      'इस फ़ोन की तारीख पिछली बार ऑनलाइन दिखी तारीख से अलग लग रही है। गलत तारीख से बिल गलत दिन में चला जाएगा।',
+    confirm: 'हाँ, तारीख सही है',
     cancel: 'नहीं, पहले ठीक करनी है',
   },
   tabs: {
@@ -119,8 +119,8 @@ export const common: typeof english = {
     lastMonth: 'पिछला महीना',
     thisYear: 'यह साल',
     lastYear: 'पिछला साल',
-    custom: 'तारीख़ चुनें',
-    title: 'तारीख़ें चुनें',
+    custom: 'तारीख चुनें',
+    title: 'तारीखें चुनें',
     from: 'कब से',
     to: 'कब तक',
     span: '{{from}} से {{to}}',

@@ -103,7 +103,7 @@ export const parties: typeof english = {
   },
   detail: {
     sendReminder: 'याद दिलाएँ',
-    sendStatement: 'हिसाब भेजें',
+    sendStatement: 'खाता भेजें',
     call: 'कॉल करें',
     callFailed: 'इस डिवाइस से कॉल नहीं हो सकती।',
     ledger: 'खाता',
