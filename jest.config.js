@@ -2,7 +2,7 @@ const EMULATOR_SUITES = ['rules', 'functions', 'sync'];
 
 // These packages publish ES modules only.
 const TRANSFORMED_PACKAGES =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|@point-of-sale|jose';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|@point-of-sale|jose|saxen';
 
 function createNodeProject(displayName, testMatch) {
   return {
