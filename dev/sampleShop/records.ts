@@ -20,7 +20,7 @@ const COST_TO_PRICE_RATIO = 0.74;
 export const getCostPaise = (item: Item) =>
   Math.round((item.saleRatePaise * COST_TO_PRICE_RATIO) / 100) * 100;
 
-/** Saves the items and parties, with stock and money in hand on `openingDate`. */
+/** Saves the items and parties, with opening stock and cash on `openingDate`. */
 export async function saveSampleRecords(books: Books, openingDate: CalendarDate): Promise<SampleRecords> {
   const items = SAMPLE_ITEMS.map(([name, sku, unit, saleRupees, gstPercent, hsn], index): Item => ({
     ...books.createRecordMetadata(),

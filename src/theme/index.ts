@@ -39,7 +39,7 @@ interface WindowClass {
   isShort: boolean;
   /** Wide and not short. A phone on its side is wide too. */
   isTablet: boolean;
-  /** False for a phone's split screen, which is wider than it is tall but has no width to spare. */
+  /** False for a phone's split screen, which is wider than it is tall but is too narrow. */
   isLandscape: boolean;
 }
 

@@ -147,7 +147,7 @@ export function createDevice(world: World, userId: string) {
       return state.phase === 'ready' && !process.status.hasCrashed ? state.books : null;
     },
     kill: () => process.killProcess(),
-    /** Kills the process without warning and starts the app, signing in when it asks to. */
+    /** Kills the process without a shutdown and starts the app, signing in if it is signed out. */
     async restart() {
       process.killProcess();
       process = launchProcess(world, hardware);

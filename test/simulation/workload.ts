@@ -18,7 +18,7 @@ import type { World } from './world';
 
 const PAGE = { limit: 100 };
 
-/** What the users were told and what they decided, which the invariants are checked against. */
+/** The save results and user decisions that the invariants are checked against. */
 export interface History {
   /** Vouchers whose save resolved, by id. */
   saved: Map<string, { device: Device; draft: VoucherDraft }>;

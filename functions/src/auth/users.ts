@@ -10,7 +10,7 @@ async function findUser(email: string): Promise<UserRecord | undefined> {
 }
 
 // A client can put any address on its own account through the Auth API, which leaves it unverified.
-// Only `getOrCreateUserId` marks an address as verified, so only such an account may stand for it.
+// Only `getOrCreateUserId` marks an address as verified, so only such an account is accepted as its owner.
 
 export async function findVerifiedUserId(email: string): Promise<string | null> {
   const user = await findUser(email);

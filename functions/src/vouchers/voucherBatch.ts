@@ -78,7 +78,7 @@ export class VoucherBatch {
     this.transaction.set('counters', COUNTERS_ID, this.context.counters);
   }
 
-  /** Roles and redaction trust `partyType`, so it must agree with what `id` really names. */
+  /** Roles and redaction depend on `partyType`, so it must match the record that `id` identifies. */
   private isValidTarget(id: string, partyType: PartyType | null): boolean {
     const { parties, accountIds } = this.context;
     if (isSystemAccountId(id) || accountIds.has(id)) return partyType === null;

@@ -6,7 +6,7 @@ import { useBooks, useBooksState } from './contexts';
 
 const PAGE_SIZE = 40;
 
-/** The database's revision. It stands still on a covered screen, so that saving a bill queries nothing there. */
+/** The database's revision. It does not update on an unfocused screen, so that saving a bill queries nothing there. */
 export function useRevision(): number {
   const isFocused = useIsFocused();
   const currentRevision = useBooksState((state) => (isFocused ? state.revision : null));

@@ -15,7 +15,7 @@ import { useServices } from '../../services';
 import type { Books } from '../../sync/types';
 import { useBooks } from './contexts';
 
-/** An id that is fixed for the life of a form, so that submitting twice saves one document. */
+/** An id that is constant while a form is mounted, so that submitting twice saves one document. */
 export function useStableId(): string {
   const { createId } = useServices();
   const [id] = useState(createId);
@@ -35,7 +35,7 @@ export function getLatestRecord<Collection extends RecordCollection>(
   return getRecord(books.database, collection, record.id) ?? record;
 }
 
-/** Asks the user about a device date that looks wrong. Resolves with true when saving may go on. */
+/** Asks the user about a device date that looks wrong. Resolves with true when saving may continue. */
 export async function confirmDeviceDate(books: Books): Promise<boolean> {
   if (!books.needsDateConfirmation()) return true;
   const isConfirmed = await confirmAction({

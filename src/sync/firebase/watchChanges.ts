@@ -3,7 +3,7 @@ import { onSnapshot, type Query, type QuerySnapshot, type SnapshotMetadata } fro
 import type { ChangeListener, PulledCollection, PulledDocument, Unsubscribe } from '../transport';
 import { toPulledDocument, type BusinessQueries } from './queries';
 
-/** Without this option, no event tells when the server confirms a cached or pending snapshot. */
+/** Without this option, no event fires when the server confirms a cached or pending snapshot. */
 export const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 export function isFromServer({ metadata }: { metadata: SnapshotMetadata }): boolean {

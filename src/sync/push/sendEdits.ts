@@ -26,7 +26,7 @@ function clampUpdatedAt({ clock }: BooksContext, updatedAt: number): number {
   return Math.min(updatedAt, clock.getNow() + MAX_CLOCK_LEAD_MS);
 }
 
-/** The rules deny a stale edit like a forbidden one. Only the server's version tells them apart. */
+/** The rules deny a stale edit like a forbidden one. Only the server's version distinguishes them. */
 function findRefusal(
   context: BooksContext,
   error: TransportError,

@@ -33,7 +33,7 @@ function LedgerRow({ entry, accountId, normalSide }: LedgerProps & { entry: Ledg
   const { voucher, debitPaise, creditPaise } = entry;
   const name = useCounterpartyName(voucher);
   const isCounterparty = voucher.partyId === accountId || voucher.accountId === accountId;
-  // A bill that was paid on the spot has both sides. The row shows the bill, and the payment beside its date.
+  // A bill with its own payment has both sides. The row shows the bill, and the payment beside its date.
   const paidPaise = isBill(voucher) && isCounterparty ? Math.min(debitPaise, creditPaise) : 0;
   const netPaise = normalSide === 'debit' ? debitPaise - creditPaise : creditPaise - debitPaise;
   const changePaise = netPaise + paidPaise;

@@ -25,7 +25,7 @@ export function CheckoutButtons({ editor }: EditorProps) {
   }
 
   const showsAmount = totalPaise > 0 && totalPaise <= MAX_LABELLED_PAISE;
-  // A party adds "Pay later". In a small window, a second row of buttons would crowd out the cart.
+  // A party adds "Pay later". In a small window, a second row of buttons would leave too little height for the cart.
   const isCondensed = cart.party !== null && (isNarrow || isShort);
   const cashButton = (
     <Button

@@ -6,7 +6,7 @@ import { updateCart } from '../services/cartStore';
 import { openSheet, type EditorProps } from '../services/editor';
 import { isGstCart } from '../services/pricing';
 
-/** It sits in the header, except in a narrow window, where it scrolls with the cart. */
+/** It is rendered in the header, except in a narrow window, where it scrolls with the cart. */
 export function GstSwitch({ editor, isInHeader }: EditorProps & { isInHeader?: boolean }) {
   const { t } = useTranslation();
   const business = useBusiness();

@@ -30,7 +30,7 @@ export function createEmptyCart(books: Books, kind: CartKind): Cart {
   return createCart(books.createVoucherContext().id, kind);
 }
 
-/** Returns a store that lives in memory only. */
+/** Returns a store that is not persisted. */
 export function createCartStore(cart: Cart, heldCarts: HeldCart[] = []): CartStore {
   return createStore<CartState>(() => ({ cart, heldCarts }));
 }

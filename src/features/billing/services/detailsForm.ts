@@ -83,7 +83,7 @@ export function createDetailsValues(cart: Cart, business: Business, today: Calen
   };
 }
 
-/** A date or place of supply that equals its default goes on following the default. */
+/** A date or place of supply that equals its default continues to follow the default. */
 export function applyDetailsValues(
   cart: Cart,
   { date, placeOfSupply, supplierTotal, ...values }: DetailsValues,

@@ -6,7 +6,7 @@ import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { useBusiness, usePermission, useQuery } from '../../session';
 
-/** Takes the place of the charts until the shop has a sale or a purchase. */
+/** Replaces the charts until the shop has a sale or a purchase. */
 export function FirstSteps({ hasItems }: { hasItems: boolean }) {
   const { t } = useTranslation();
   const { upiId } = useBusiness();

@@ -7,7 +7,7 @@ import type { ImportDraft } from '../services/importFlow';
 import { describeProblem, shortenText } from '../services/messages';
 import type { PlannedRow, RowChange } from '../services/types';
 
-/** `figure` and its `caption` stand at the right of the row. */
+/** `figure` and its `caption` are rendered at the right of the row. */
 function summarizeChange({ subject, opening }: RowChange) {
   if ('party' in subject) {
     const { party } = subject;

@@ -3,7 +3,7 @@ import { unparse } from 'papaparse';
 import { i18n } from '../../../i18n';
 import { FIELDS, type Field, type ImportKind } from './fields';
 
-/** These columns are read from other apps' files, but would only crowd a new sheet. */
+/** These columns are read from other apps' files, but the template omits them as redundant. */
 const OMITTED_FIELDS: Field[] = [
   'openingCost',
   'isSaleTaxInclusive',

@@ -34,7 +34,7 @@ export function ItemListScreen() {
   const { t } = useTranslation();
   const canManage = usePermission('manage');
   const canViewCosts = usePermission('viewBooks');
-  // The filter lives in the route, so that Home can open this tab on the low-stock items.
+  // The filter is a route parameter, so that Home can open this tab on the low-stock items.
   const parameters = useLocalSearchParams<{ filter?: string }>();
   const filter = FILTERS.find((value) => value === parameters.filter) ?? 'all';
   const setFilter = (value: ItemFilter) => router.setParams({ filter: value });

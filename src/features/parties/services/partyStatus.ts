@@ -3,7 +3,7 @@ import { countDaysBetween, type CalendarDate } from '../../../domain';
 import { i18n } from '../../../i18n';
 import { formatShortDate } from '../../vouchers/services/voucherAppearance';
 
-/** The one line that says where a party's khata stands. */
+/** Returns the status line of a party: overdue, due, in advance, or its last bill. */
 export function getPartyStatus(row: PartyRow, today: CalendarDate): { text: string; isOverdue: boolean } {
   const { party, balancePaise, earliestDueDate, lastBillDate } = row;
   if (earliestDueDate !== null && earliestDueDate < today) {

@@ -131,7 +131,7 @@ function* buildGstr3b(context: ReportContext): Task<ReportContent> {
   };
 }
 
-/** A composition business pays a flat rate on its turnover. The app does not know which rate applies. */
+/** A composition business pays a flat rate on its turnover. The profile does not store which rate applies. */
 function* buildCompositionTax({ database, range, t }: ReportContext): Task<ReportContent> {
   const sales = yield* listSales(database, range, { userId: null });
   const turnoverPaise = sales.totals.taxablePaise;

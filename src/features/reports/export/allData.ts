@@ -17,7 +17,7 @@ function* readRecordPages(database: Database, collection: RecordCollection): Gen
 }
 
 /**
- * Yields one JSON object with every record and voucher of the business, one on each line. Sync goes on
+ * Yields one JSON object with every record and voucher of the business, one on each line. Sync continues
  * meanwhile, so the vouchers are those stored at the start, whose records are all in the file.
  */
 export function* createDataExportChunks(

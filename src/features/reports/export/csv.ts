@@ -12,7 +12,7 @@ import {
 } from '../model';
 import type { FileChunk } from '../tasks';
 
-/** Without it, Excel reads the file in a legacy code page and garbles Hindi. */
+/** Without it, Excel reads the file in a legacy code page and decodes Hindi wrongly. */
 const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 /** Papa Parse's own pattern misses a formula that has a line break in it. */

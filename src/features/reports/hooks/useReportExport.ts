@@ -19,7 +19,7 @@ import { ExportRefusedError, useExportRunner } from './useExportRunner';
 
 const MAX_ATTEMPT_COUNT = 3;
 
-/** Sync goes on during an export. Starting again after a write keeps the rows and their totals in agreement. */
+/** Sync continues during an export. Starting again after a write keeps the rows and their totals in agreement. */
 async function readConsistently<Result>(books: Books, readResult: () => Promise<Result>): Promise<Result> {
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     const { revision } = books.store.getState();

@@ -24,7 +24,7 @@ const RECORD_ICONS: Record<RecordCollection, IconName> = {
   estimates: 'document-text-outline',
 };
 
-/** An item and its cost are one thing to the user, so a cost counts only in a change without other records. */
+/** An item and its cost are one record to the user, so a cost counts only in a change without other records. */
 export function getMainRecords(records: CollectionRecord[]): CollectionRecord[] {
   const namedRecords = records.filter(({ collection }) => collection !== 'itemCosts');
   return namedRecords.length > 0 ? namedRecords : records;

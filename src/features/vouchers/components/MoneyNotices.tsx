@@ -37,7 +37,7 @@ export function CashLimitNotice({ control, type, party }: MoneyNoticeProps) {
   return <Notice tone="warning" message={t(`vouchers.money.${type}.cashLimit`)} />;
 }
 
-/** Where the party's khata will stand after saving. */
+/** The party's balance after saving. */
 export function BalancePreview({ control, type, party }: MoneyNoticeProps & { party: Party }) {
   const { t } = useTranslation();
   const [amount, deductionAmount] = useWatch({ control, name: ['amount', 'deductionAmount'] });

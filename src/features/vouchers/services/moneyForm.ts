@@ -47,7 +47,7 @@ export function getDuePaise(type: MoneyType, balancePaise: number): number {
   return Math.max(0, type === 'receipt' ? balancePaise : -balancePaise);
 }
 
-/** The amount that leaves the party's khata: the money plus the deduction. */
+/** The amount posted to the party: the payment plus the deduction. */
 export function getTypedTotal(values: Pick<MoneyValues, 'amount' | 'deductionAmount'>): number {
   return parseTypedPaise(values.amount) + parseTypedPaise(values.deductionAmount);
 }

@@ -20,7 +20,7 @@ export interface PaymentValues {
 
 export const chequeNoRule = codeRule.required(REQUIRED_MESSAGE);
 
-/** The rules of how money changed hands, shared by receipts, payments and refunds. */
+/** The rules of the payment method fields, shared by receipts, payments and refunds. */
 export const paymentRules = {
   method: mixed<PaymentMethod>().defined(),
   chequeNo: string()

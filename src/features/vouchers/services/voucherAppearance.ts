@@ -47,7 +47,7 @@ export function getTypeLabel(voucher: Pick<VoucherSummary, 'type' | 'originalVou
   return isBounce(voucher) ? i18n.t('vouchers.bouncedCheque') : i18n.t(`common.voucherTypes.${voucher.type}`);
 }
 
-/** A bill goes by its number, and any other voucher by its type. */
+/** Returns the number of a bill, and the type label of any other voucher. */
 export function getVoucherTitle(voucher: VoucherSummary): string {
   return (isBill(voucher) && voucher.number) || getTypeLabel(voucher);
 }

@@ -10,7 +10,7 @@ export interface PageContent {
   /** Tops every page after the first. */
   continuationHeader?: Block;
   sections: readonly Section[];
-  /** Stands beside the page number. */
+  /** Printed beside the page number. */
   footerText?: string;
   watermark?: string;
   /** A `<style>` element. */

@@ -14,7 +14,7 @@ const FINAL_NUMBER_TIMEOUT_MS = 3000;
 
 type Deliver = (document: PrintableDocument, logoDataUri: string | null) => Promise<boolean>;
 
-/** The ways in which a document leaves the app. Each resolves with true when it did. */
+/** The actions that print or share a document. Each resolves with true on success. */
 export function useDocumentDelivery(source: DocumentSource) {
   const services = useServices();
   const books = useBooks();

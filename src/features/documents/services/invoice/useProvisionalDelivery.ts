@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useBooks } from '../../../session';
 import type { PrintableDocument } from '../model/types';
 
-/** Remembers, across restarts, that a named customer holds a bill with its provisional number. */
+/** Persists the fact that a named customer holds a bill with its provisional number. */
 export function useProvisionalDelivery(documentId: string) {
   const { storage } = useBooks();
   const storageKey = `provisionalDelivery/${documentId}`;

@@ -63,7 +63,7 @@ export interface PrintableDocument {
   date: CalendarDate;
   isProvisional: boolean;
   isCancelled: boolean;
-  /** A statement that must stand at the top, such as that of a composition dealer. */
+  /** A statement that must be printed at the top, such as that of a composition dealer. */
   declaration: string;
   business: DocumentParty;
   /** "Bill to", "Supplier", "Received from" or "Paid to". */

@@ -23,7 +23,7 @@ const PLACEHOLDER = /^(?:[-–—]+|n\.?\/?a\.?|null)$/i;
 /** CSV writers protect text from Excel as '=text, '0123 or ="0123". */
 const PROTECTED_TEXT = /^'(?=\s*[=+\-@]|\d+$)([^]*)$|^="(.*)"$/;
 const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|#+)$/;
-/** What another encoding leaves of Hindi or ₹: question marks, U+FFFD, or UTF-8 read as Windows-1252. */
+/** Hindi or ₹ after a wrong encoding: question marks, U+FFFD, or UTF-8 read as Windows-1252. */
 const GARBLED_TEXT = /\?{3}|^\?[?\s]*$|\ufffd|à[¤-·]|Ã[\u00a0-\u00bf]|â[€‚]/;
 /** The second form is the first after Excel has opened and saved it again. */
 const SHORTENED_NUMBER = /^\d(?:[.,]\d+)?e\+\d+$|^\d[.,]\d+e\d+$|^[1-9]\d{5}0{6,}$/i;

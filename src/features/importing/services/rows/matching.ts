@@ -31,7 +31,7 @@ export interface MatchSource<Stored> {
 /** A null `stored` means that the row is a new record. */
 export type Match<Stored> = { stored: Stored | null } | { problem: RowProblem };
 
-/** Excel drops leading zeros, so they do not tell two codes apart. */
+/** Excel drops leading zeros, so they do not distinguish two codes. */
 export function isSameCode(code: string, otherCode: string): boolean {
   return code === otherCode || code.replace(/^0+/, '') === otherCode.replace(/^0+/, '');
 }

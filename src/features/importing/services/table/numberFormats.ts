@@ -19,7 +19,7 @@ export const BUILT_IN_FORMAT_CODES: Record<string, string> = {
   44: '#,##0.00',
 };
 
-/** Excel keeps this many digits, and writes binary rounding noise after them. */
+/** Excel keeps this many digits, and writes binary rounding error after them. */
 const SIGNIFICANT_DIGITS = 15;
 const UNIX_EPOCH_SERIAL = 25_569;
 const LAST_DATE_SERIAL = 2_958_465;
