@@ -36,7 +36,7 @@ export const fillField = (page, label, text) =>
   selectTopmost(page.getByLabel(label, { exact: true })).fill(text);
 
 /** Presses Back until the tabs show, then opens Home. */
-export async function goHome(page) {
+export async function navigateToHome(page) {
   while (!(await page.getByRole('tab', { name: 'Home' }).isVisible())) await clickButton(page, 'Back');
   await clickTab(page, 'Home');
 }
@@ -68,7 +68,7 @@ export async function addCustomer(page) {
   await fillField(page, 'Name', 'Corner Bakery');
   await clickButton(page, 'Save');
   await findText(page, 'Corner Bakery').waitFor();
-  await goHome(page);
+  await navigateToHome(page);
 }
 
 export async function startCustomerBill(page) {

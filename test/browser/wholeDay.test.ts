@@ -9,7 +9,7 @@ import {
   clickTab,
   fillField,
   findText,
-  goHome,
+  navigateToHome,
   openApp,
   setUpShop,
   startCustomerBill,
@@ -35,7 +35,7 @@ async function sellOnCreditAndAcceptReturn(page) {
   await clickButton(page, 'One more LED bulb');
   await clickButton(page, 'Save credit note');
   await page.getByRole('heading', { name: /^CN\/\d{4}\/0001$/ }).waitFor();
-  await goHome(page);
+  await navigateToHome(page);
 }
 
 async function collectPartOfDues(page) {
@@ -46,7 +46,7 @@ async function collectPartOfDues(page) {
   await clickChip(page, 'UPI');
   await clickButton(page, 'Save');
   await findText(page, /^RCT\/\d{4}\/0001$/).waitFor();
-  await goHome(page);
+  await navigateToHome(page);
 }
 
 async function payRent(page) {
@@ -57,7 +57,7 @@ async function payRent(page) {
   await fillField(page, 'Amount paid', '40');
   await clickButton(page, 'Save');
   await page.getByLabel('Amount paid').waitFor({ state: 'detached' });
-  await goHome(page);
+  await navigateToHome(page);
 }
 
 test('a day of trade ends with balanced books and no console errors', async (testContext) => {

@@ -30,7 +30,7 @@ const PAGE = { limit: 1000 };
 const RECORD_COLLECTIONS = ['items', 'itemCosts', 'parties', 'estimates'] as const;
 
 const listPosted = (server: Server) => sortBy([...server.documents.vouchers.values()], 'sequence');
-const countFromOne = (count: number) => times(count, (index) => index + 1);
+const createRangeFromOne = (count: number) => times(count, (index) => index + 1);
 
 /** Clones both sides, because under Jest the arrays from SQLite have another realm's prototype. */
 function assertSameValue(actual: unknown, expected: unknown, message?: string) {
@@ -71,7 +71,7 @@ export function assertServerInvariants(server: Server, history: History) {
   }
   assertSameValue(
     vouchers.map(({ sequence }) => sequence),
-    countFromOne(vouchers.length),
+    createRangeFromOne(vouchers.length),
     'Sequences have a gap',
   );
   const numbersBySeries = groupBy(
@@ -81,7 +81,7 @@ export function assertServerInvariants(server: Server, history: History) {
   for (const [series, numbers] of Object.entries(numbersBySeries)) {
     assertSameValue(
       numbers.map(({ counter }) => counter),
-      countFromOne(numbers.length),
+      createRangeFromOne(numbers.length),
       `Series ${series} has a gap`,
     );
   }

@@ -42,7 +42,7 @@ export interface RunResult {
   violation: unknown;
 }
 
-function disturbDevice({ faults, random, server }: World, { hardware }: Device) {
+function injectDeviceFaults({ faults, random, server }: World, { hardware }: Device) {
   if (faults.shouldInject('wrongClock')) hardware.clockErrorMs = random.pickOne(CLOCK_ERRORS_MS);
   if (faults.shouldInject('roleChange'))
     server.setRole(MEMBER_ID, random.pickOne(['staff', 'staff', 'accountant', null]));
@@ -70,7 +70,7 @@ async function runWorkload(world: World, devices: Device[], history: History) {
 
   for (let actionIndex = 0; actionIndex < ACTIONS_PER_RUN; actionIndex += 1) {
     const { device, performAction } = random.pickOne(users);
-    disturbDevice(world, device);
+    injectDeviceFaults(world, device);
     const books = device.getBooks();
     const processStatus = device.getProcessStatus();
     const { phase } = device.getSession().store.getState();

@@ -101,7 +101,7 @@ const stepArbitrary = fc.record({
   ),
 });
 
-const pickAt = (values, index) => values[index % values.length];
+const getAtWrappedIndex = (values, index) => values[index % values.length];
 const getDependents = (earlier, original) =>
   earlier.filter((other) => other.originalVoucherId === original.id);
 const isCancelled = (earlier, voucher) =>
@@ -117,8 +117,10 @@ function createPayments(step, party, totalPaise) {
 }
 
 function createBill(context, step, createVoucher, candidates) {
-  const party = pickAt(candidates, step.partyIndex);
-  const lines = step.lines.map(({ index, ...price }) => createItemLine(pickAt(ITEMS, index), price));
+  const party = getAtWrappedIndex(candidates, step.partyIndex);
+  const lines = step.lines.map(({ index, ...price }) =>
+    createItemLine(getAtWrappedIndex(ITEMS, index), price),
+  );
   const freight = createLine({
     description: 'Freight',
     hsn: '9965',
@@ -147,7 +149,7 @@ function createSettlement(context, step, earlier, type) {
   const candidates = isReceipt
     ? [...CUSTOMERS, ...CUSTOMERS, SUPPLIERS[0]]
     : [...SUPPLIERS, ...SUPPLIERS, CUSTOMERS[0]];
-  const party = pickAt([...candidates, null], step.partyIndex);
+  const party = getAtWrappedIndex([...candidates, null], step.partyIndex);
   if (!party)
     return createMoneyVoucher(context, type, { accountId: isReceipt ? 'otherIncome' : 'rent', payments });
 
@@ -159,12 +161,15 @@ function createSettlement(context, step, earlier, type) {
     party,
     payments,
     deductions: step.usesVariant ? [deduction] : [],
-    allocations: allocatedLines.map(({ index }) => ({ voucherId: pickAt(bills, index).id, amountPaise })),
+    allocations: allocatedLines.map(({ index }) => ({
+      voucherId: getAtWrappedIndex(bills, index).id,
+      amountPaise,
+    })),
   });
 }
 
 function createNote(context, step, earlier) {
-  const original = pickAt(getActive(earlier, earlier.filter(isBill)), step.targetIndex);
+  const original = getAtWrappedIndex(getActive(earlier, earlier.filter(isBill)), step.targetIndex);
   if (!original) return null;
   const earlierNotes = getActiveNotes(earlier, original);
   const returnedQtysMilli = getReturnableQtys(original, earlierNotes).map((qtyMilli, index) =>
@@ -181,7 +186,7 @@ function createNote(context, step, earlier) {
 function createChequeBounce(context, step, earlier) {
   const listCheques = (voucher) => listUnbouncedCheques(voucher, getActiveBounces(earlier, voucher));
   const canBounce = (voucher) => voucher.party && listCheques(voucher).length > 0;
-  const original = pickAt(getActive(earlier, earlier.filter(canBounce)), step.targetIndex);
+  const original = getAtWrappedIndex(getActive(earlier, earlier.filter(canBounce)), step.targetIndex);
   if (!original) return null;
   const date = context.date < original.date ? original.date : context.date;
   return createBounce({ ...context, date }, original, {
@@ -194,7 +199,7 @@ function createChequeBounce(context, step, earlier) {
 function createCancellation(context, step, earlier) {
   const canCancel = (voucher) =>
     voucher.type !== 'reversal' && getActive(earlier, getDependents(earlier, voucher)).length === 0;
-  const original = pickAt(getActive(earlier, earlier.filter(canCancel)), step.targetIndex);
+  const original = getAtWrappedIndex(getActive(earlier, earlier.filter(canCancel)), step.targetIndex);
   const options = { reason: 'Entered twice', keepsPaymentsAsAdvance: step.usesVariant };
   return original ? createReversal(context, original, options) : null;
 }
@@ -202,7 +207,7 @@ function createCancellation(context, step, earlier) {
 function createStockEntries(step, sign) {
   const stockedItems = ITEMS.filter((item) => item.tracksStock);
   return step.lines.map(({ index, qtyMilli, ratePaise }) => ({
-    item: pickAt(stockedItems, index),
+    item: getAtWrappedIndex(stockedItems, index),
     qtyMilli: sign * qtyMilli,
     ratePaise: sign > 0 ? ratePaise : 0,
   }));
@@ -219,8 +224,8 @@ const DRAFT_FACTORIES = {
   journal: (context, { partyIndex, targetIndex, amountPaise }) => {
     const targets = [...PARTIES, { id: 'otherExpenses' }];
     const postings = [
-      ...createPostings(pickAt(targets, partyIndex), amountPaise),
-      ...createPostings(pickAt(targets, targetIndex), -amountPaise),
+      ...createPostings(getAtWrappedIndex(targets, partyIndex), amountPaise),
+      ...createPostings(getAtWrappedIndex(targets, targetIndex), -amountPaise),
     ];
     return createJournal(context, { postings, note: 'Correction' });
   },
@@ -238,7 +243,7 @@ const DRAFT_FACTORIES = {
   openingBalance: (context, { partyIndex, amountPaise, usesVariant }) =>
     createOpeningBalance(
       context,
-      { party: pickAt(PARTIES, partyIndex) },
+      { party: getAtWrappedIndex(PARTIES, partyIndex) },
       usesVariant ? -amountPaise : amountPaise,
     ),
 };

@@ -47,8 +47,12 @@ const wholesaler = buildParty({
   gstin: '27AAACR5055K1Z7',
 });
 
-const byOwner = (day) => buildContext({ date: `2026-${day}` });
-const byStaff = (day) => ({ ...byOwner(day), createdBy: 'staff', createdByName: 'Counter 1' });
+const buildOwnerContext = (day) => buildContext({ date: `2026-${day}` });
+const buildStaffContext = (day) => ({
+  ...buildOwnerContext(day),
+  createdBy: 'staff',
+  createdByName: 'Counter 1',
+});
 const buildLine = (item, qty, fields = {}) => createItemLine(item, { qtyMilli: qty * 1000, ...fields });
 const buildPayments = (method, rupees) => [createPayment(method, rupees * 100)];
 
@@ -63,20 +67,20 @@ export function createJuneShop() {
     return vouchers.at(-1);
   }
 
-  postVoucher(createOpeningBalance(byOwner('03-20'), { party: bakery }, 50_000));
-  postVoucher(createOpeningBalance(byOwner('05-31'), { accountId: 'cash' }, 1_000_000));
+  postVoucher(createOpeningBalance(buildOwnerContext('03-20'), { party: bakery }, 50_000));
+  postVoucher(createOpeningBalance(buildOwnerContext('05-31'), { accountId: 'cash' }, 1_000_000));
   postVoucher(
-    createOpeningStock(byOwner('05-31'), [
+    createOpeningStock(buildOwnerContext('05-31'), [
       { item: bulb, qtyMilli: 10_000, ratePaise: 5000 },
       { item: television, qtyMilli: 2000, ratePaise: 4_000_000 },
     ]),
   );
   // 200 + 18 + 18 = 236
-  postVoucher(buildSale({ lines: [buildLine(bulb, 2)] }, byOwner('05-31')));
+  postVoucher(buildSale({ lines: [buildLine(bulb, 2)] }, buildOwnerContext('05-31')));
 
   // 900 + 4,000 + 181 + 181 = 5,262. Bulbs now average (8 × 50 + 900) ÷ 20 = 65.
   postVoucher(
-    createPurchase(byOwner('06-02'), {
+    createPurchase(buildOwnerContext('06-02'), {
       party: wholesaler,
       isGst: true,
       lines: [buildLine(bulb, 12, { ratePaise: 7500 }), buildLine(rice, 100, { ratePaise: 4000 })],
@@ -91,7 +95,7 @@ export function createJuneShop() {
   const hotelBill = postVoucher(
     buildSale(
       { party: hotel, placeOfSupply: '29', lines: [buildLine(bulb, 10)], dueDate: '2026-07-05' },
-      byStaff('06-05'),
+      buildStaffContext('06-05'),
     ),
   );
   // 1,050 + 150 + 26.25 + 26.25 + 0.50 round-off = 1,253
@@ -102,7 +106,7 @@ export function createJuneShop() {
         lines: [buildLine(rice, 21), buildLine(milk, 5)],
         payments: buildPayments('upi', 253),
       },
-      byOwner('06-10'),
+      buildOwnerContext('06-10'),
     ),
   );
   // 1,00,000 + 18,000
@@ -114,28 +118,34 @@ export function createJuneShop() {
         lines: [buildLine(television, 2)],
         payments: buildPayments('card', 118_000),
       },
-      byOwner('06-12'),
+      buildOwnerContext('06-12'),
     ),
   );
 
   // 300 + 27 + 27 = 354, then 100 without GST, then a bill of 118 that is cancelled.
-  postVoucher(buildSale({ lines: [buildLine(bulb, 3)] }, byStaff('06-15')));
-  postVoucher(buildSale({ isGst: false, lines: [buildLine(rice, 2)] }, byOwner('06-15')));
-  const mistakenBill = postVoucher(buildSale({ lines: [buildLine(bulb, 1)] }, byStaff('06-15')));
+  postVoucher(buildSale({ lines: [buildLine(bulb, 3)] }, buildStaffContext('06-15')));
+  postVoucher(buildSale({ isGst: false, lines: [buildLine(rice, 2)] }, buildOwnerContext('06-15')));
+  const mistakenBill = postVoucher(buildSale({ lines: [buildLine(bulb, 1)] }, buildStaffContext('06-15')));
   postVoucher(
-    createReversal(byOwner('06-15'), mistakenBill, { reason: 'Mistake', keepsPaymentsAsAdvance: false }),
+    createReversal(buildOwnerContext('06-15'), mistakenBill, {
+      reason: 'Mistake',
+      keepsPaymentsAsAdvance: false,
+    }),
   );
   postVoucher(
-    createMoneyVoucher(byStaff('06-15'), 'receipt', { party: bakery, payments: buildPayments('cash', 300) }),
+    createMoneyVoucher(buildStaffContext('06-15'), 'receipt', {
+      party: bakery,
+      payments: buildPayments('cash', 300),
+    }),
   );
   postVoucher(
-    createMoneyVoucher(byOwner('06-15'), 'payment', {
+    createMoneyVoucher(buildOwnerContext('06-15'), 'payment', {
       accountId: 'rent',
       payments: buildPayments('cash', 1500),
     }),
   );
   postVoucher(
-    createTransfer(byOwner('06-15'), {
+    createTransfer(buildOwnerContext('06-15'), {
       fromAccountId: 'cash',
       toAccountId: 'bank',
       amountPaise: 500_000,
@@ -147,7 +157,7 @@ export function createJuneShop() {
   // 200 + 36 = 236, and 50,000 + 9,000 refunded to the card.
   const postReturn = (day, original, qty, payments) =>
     postVoucher(
-      createReturnNote(byOwner(day), {
+      createReturnNote(buildOwnerContext(day), {
         original,
         earlierNotes: [],
         returnedQtysMilli: [qty * 1000],
@@ -157,7 +167,9 @@ export function createJuneShop() {
     );
   postReturn('06-20', hotelBill, 2, []);
   postReturn('06-22', lodgeBill, 1, buildPayments('card', 59_000));
-  postVoucher(createAdjustment(byOwner('06-25'), [{ item: rice, qtyMilli: -2000, ratePaise: 0 }], 'Spilt'));
+  postVoucher(
+    createAdjustment(buildOwnerContext('06-25'), [{ item: rice, qtyMilli: -2000, ratePaise: 0 }], 'Spilt'),
+  );
 
   const staffDatabase = createTestDatabase();
   saveRecords(staffDatabase, { items, parties: [bakery, hotel, lodge] });

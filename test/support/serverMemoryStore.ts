@@ -27,16 +27,16 @@ export function createMemoryVoucherStore(business: Business) {
   };
 
   function createTransaction(writes: (() => void)[]): BusinessTransaction {
-    async function read<Result>(getResult: () => Result): Promise<Result> {
+    async function runRead<Result>(getResult: () => Result): Promise<Result> {
       if (writes.length > 0) throw new Error(`The transaction read after ${writes.length} writes`);
       return getResult();
     }
     return {
-      getBusiness: () => read(() => state.business),
+      getBusiness: () => runRead(() => state.business),
       getAll: (collection, ids) =>
-        read(() => new Map([...documents[collection]].filter(([id]) => ids.includes(id)))),
+        runRead(() => new Map([...documents[collection]].filter(([id]) => ids.includes(id)))),
       findVouchers: (field, ids) =>
-        read(() =>
+        runRead(() =>
           [...documents.vouchers.values()].filter((voucher) => ids.some((id) => id === voucher[field])),
         ),
       set: (collection, id, document) => writes.push(() => documents[collection].set(id, document)),

@@ -60,11 +60,11 @@ export function layOutColumns(
     }));
   const captions = columns.filter(({ role }) => role === 'caption');
 
-  const leavesRoom = (candidates: typeof details, titleWidth: number) =>
+  const fitsBesideTitle = (candidates: typeof details, titleWidth: number) =>
     sumBy(candidates, ({ width }) => width + COLUMN_GAP) + fontScale * titleWidth <= availableWidth;
   const figures = details.filter(({ kind }) => kind !== 'text');
   const visible =
-    [details, figures].find((candidates) => leavesRoom(candidates, MIN_TITLE_WIDTH.besideDetails)) ??
+    [details, figures].find((candidates) => fitsBesideTitle(candidates, MIN_TITLE_WIDTH.besideDetails)) ??
     details
       .filter(({ role }) => role === 'primary')
       .map((column) => ({ ...column, label: column.shortLabel ?? column.label }));
@@ -75,7 +75,7 @@ export function layOutColumns(
     visible,
     details,
     hasHiddenColumns: visible.length < details.length,
-    isStacked: !leavesRoom(
+    isStacked: !fitsBesideTitle(
       visible,
       captions.length > 0 ? MIN_TITLE_WIDTH.withCaption : MIN_TITLE_WIDTH.plain,
     ),

@@ -28,7 +28,7 @@ export async function sendIsolatingFailures<Value, Result>(
   send: (values: Value[]) => Promise<Result[]>,
   resolveFailure: (value: Value, error: TransportError) => Result | Promise<Result>,
 ): Promise<Result[]> {
-  async function sendAloneAgain(value: Value): Promise<Result[]> {
+  async function retrySingleValue(value: Value): Promise<Result[]> {
     // Neither an outage of the server nor a wrong clock may refuse a valid change.
     await pingServer(connection);
     try {
@@ -47,7 +47,7 @@ export async function sendIsolatingFailures<Value, Result>(
     } catch (error) {
       if (!isPermanentError(error)) throw error;
     }
-    if (batch.length === 1) return sendAloneAgain(firstValue);
+    if (batch.length === 1) return retrySingleValue(firstValue);
     const middleIndex = Math.ceil(batch.length / 2);
     return [
       ...(await sendBatch(batch.slice(0, middleIndex))),

@@ -43,7 +43,7 @@ export function copyBill(
   const isPurchase = cart.kind === 'purchase';
   const { registration, stateCode } = bill.business;
   const hasRates = bill.isGst && (isPurchase || registration !== 'composition');
-  const earlierDefaultPlace = getDefaultPlaceOfSupply({ ...business, stateCode }, bill.party);
+  const earlierDefaultPlaceOfSupply = getDefaultPlaceOfSupply({ ...business, stateCode }, bill.party);
   return {
     ...cart,
     party: bill.party && createCartParty(getParty(database, bill.party.id)?.party ?? bill.party),
@@ -52,7 +52,7 @@ export function copyBill(
     billDiscountPaise: bill.billDiscountPaise,
     note: bill.note,
     isGst: isPurchase || registration === business.registration ? bill.isGst : null,
-    placeOfSupply: bill.placeOfSupply === earlierDefaultPlace ? null : bill.placeOfSupply,
+    placeOfSupply: bill.placeOfSupply === earlierDefaultPlaceOfSupply ? null : bill.placeOfSupply,
   };
 }
 

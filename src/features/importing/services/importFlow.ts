@@ -118,10 +118,10 @@ export function createImportFlow(books: Books, files: FileStore) {
       showStep({ name: 'result', draft, plan });
     } catch (error) {
       if (isDisposed) return;
-      const done = store.getState().work?.progress.doneCount ?? 0;
+      const doneCount = store.getState().work?.progress.doneCount ?? 0;
       const messages = [
         error instanceof TaskCancelledError ? '' : getSaveErrorMessage(error),
-        done > 0 ? i18n.t('importing.progress.stopped', { done, total }) : '',
+        doneCount > 0 ? i18n.t('importing.progress.stopped', { done: doneCount, total }) : '',
       ];
       await checkRows(draft, messages.join(' ').trim() || null);
     }

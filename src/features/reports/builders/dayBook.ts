@@ -17,17 +17,17 @@ export function* buildDayBook(context: ReportContext): Task<ReportContent> {
 
   const getName = (voucher: ListedVoucher) =>
     accountNames.get(voucher.accountId ?? '') ?? getPartyLabel(context, voucher);
-  const column = defineColumn<ListedVoucher>;
+  const createColumn = defineColumn<ListedVoucher>;
   const columns = [
-    column(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
-    column(t('reports.columns.type'), 'text', 'caption', (voucher) =>
+    createColumn(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
+    createColumn(t('reports.columns.type'), 'text', 'caption', (voucher) =>
       t(`common.voucherTypes.${voucher.type}`),
     ),
-    column(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
-    column(t('reports.columns.particulars'), 'text', 'title', getName),
-    column(t('common.amount'), 'amount', 'primary', (voucher) => Math.abs(voucher.totalPaise)),
-    column(t('reports.columns.madeBy'), 'text', 'csvOnly', (voucher) => voucher.createdByName),
-    column(t('common.note'), 'text', 'csvOnly', (voucher) => voucher.note),
+    createColumn(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
+    createColumn(t('reports.columns.particulars'), 'text', 'title', getName),
+    createColumn(t('common.amount'), 'amount', 'primary', (voucher) => Math.abs(voucher.totalPaise)),
+    createColumn(t('reports.columns.madeBy'), 'text', 'csvOnly', (voucher) => voucher.createdByName),
+    createColumn(t('common.note'), 'text', 'csvOnly', (voucher) => voucher.note),
   ];
   return {
     figures: [

@@ -16,24 +16,28 @@ import type { ReportContent, ReportNotice, ReportTable } from '../model';
 import { getUserName, type ReportContext } from './context';
 import { createAmountTable, createTable, defineColumn, sumLines, type AmountLine } from './tables';
 
-const sumIn = (rows: MoneyTotals[]) => sumBy(rows, (row) => row.inPaise);
-const sumOut = (rows: MoneyTotals[]) => sumBy(rows, (row) => row.outPaise);
+const sumMoneyIn = (rows: MoneyTotals[]) => sumBy(rows, (row) => row.inPaise);
+const sumMoneyOut = (rows: MoneyTotals[]) => sumBy(rows, (row) => row.outPaise);
 const filterByMethod = (rows: MoneyTotals[], method: PaymentMethod) =>
   rows.filter((row) => row.method === method);
 const listUsedMethods = (rows: MoneyTotals[]) =>
   PAYMENT_METHODS.filter((method) => rows.some((row) => row.method === method));
 
 function createMethodTable({ t, member }: ReportContext, money: MoneyTotals[]): ReportTable {
-  const column = defineColumn<PaymentMethod>;
+  const createColumn = defineColumn<PaymentMethod>;
   const canOpenAccounts = getVisibleUserId(member) === null;
   return createTable<PaymentMethod>(
     {
       id: 'methods',
       title: t('reports.dayClose.byMethod'),
       columns: [
-        column(t('reports.columns.method'), 'text', 'title', (method) => t(`common.methods.${method}`)),
-        column(t('reports.moneyIn'), 'amount', 'primary', (method) => sumIn(filterByMethod(money, method))),
-        column(t('reports.moneyOut'), 'amount', 'primary', (method) => sumOut(filterByMethod(money, method))),
+        createColumn(t('reports.columns.method'), 'text', 'title', (method) => t(`common.methods.${method}`)),
+        createColumn(t('reports.moneyIn'), 'amount', 'primary', (method) =>
+          sumMoneyIn(filterByMethod(money, method)),
+        ),
+        createColumn(t('reports.moneyOut'), 'amount', 'primary', (method) =>
+          sumMoneyOut(filterByMethod(money, method)),
+        ),
       ],
       decorateRow: (method) => ({
         target: canOpenAccounts ? { kind: 'account', id: METHOD_ACCOUNT_IDS[method] } : undefined,
@@ -52,26 +56,26 @@ function createSellerTable(context: ReportContext, money: MoneyTotals[]): Report
     name: getUserName(context, userId, rows[0]?.userName),
     rows,
   }));
-  const column = defineColumn<(typeof sellers)[number]>;
+  const createColumn = defineColumn<(typeof sellers)[number]>;
   return createTable(
     {
       id: 'sellers',
       title: t('reports.dayClose.bySeller'),
       columns: [
-        column(t('reports.columns.seller'), 'text', 'title', (seller) => seller.name),
+        createColumn(t('reports.columns.seller'), 'text', 'title', (seller) => seller.name),
         ...listUsedMethods(takings).map((method) =>
-          column(
+          createColumn(
             t(`common.methods.${method}`),
             'amount',
             method === 'cash' ? 'primary' : 'detail',
-            (seller) => sumIn(filterByMethod(seller.rows, method)),
+            (seller) => sumMoneyIn(filterByMethod(seller.rows, method)),
           ),
         ),
-        column(t('common.total'), 'amount', 'primary', (seller) => sumIn(seller.rows)),
+        createColumn(t('common.total'), 'amount', 'primary', (seller) => sumMoneyIn(seller.rows)),
       ],
       decorateRow: ({ userId }) => ({ target: { kind: 'report', name: 'sales-register', sellerId: userId } }),
     },
-    sortBy(sellers, (seller) => -sumIn(seller.rows)),
+    sortBy(sellers, (seller) => -sumMoneyIn(seller.rows)),
     t('common.total'),
   );
 }
@@ -79,14 +83,14 @@ function createSellerTable(context: ReportContext, money: MoneyTotals[]): Report
 /** The lines sum to the expected cash: the Cash account's balance, or for staff the cash that they took. */
 function listCashLines({ database, range, member, t }: ReportContext, money: MoneyTotals[]): AmountLine[] {
   const cash = filterByMethod(money, 'cash');
-  const cashIn = { label: t('reports.dayClose.cashIn'), paise: sumIn(cash) };
+  const cashIn = { label: t('reports.dayClose.cashIn'), paise: sumMoneyIn(cash) };
   if (getVisibleUserId(member) !== null) return [cashIn];
 
   const { openingPaise, closingPaise } = getAccountTotals(database, 'cash', range);
   const lines = [
     { label: t('reports.dayClose.openingCash'), paise: openingPaise },
     cashIn,
-    { label: t('reports.dayClose.cashOut'), paise: negate(sumOut(cash)) },
+    { label: t('reports.dayClose.cashOut'), paise: negate(sumMoneyOut(cash)) },
   ];
   const otherPaise = closingPaise - sumLines(lines);
   if (otherPaise !== 0) lines.push({ label: t('reports.dayClose.otherCash'), paise: otherPaise });

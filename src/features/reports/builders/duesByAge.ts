@@ -29,13 +29,13 @@ export function* buildDuesByAge({ database, range, t }: ReportContext): Task<Rep
   });
 
   type AgedParty = (typeof parties)[number];
-  const column = defineColumn<AgedParty>;
+  const createColumn = defineColumn<AgedParty>;
   const columns = [
-    column(t('reports.columns.party'), 'text', 'title', (party) => party.name),
+    createColumn(t('reports.columns.party'), 'text', 'title', (party) => party.name),
     ...AGE_BUCKETS.map((bucket) =>
-      column(t(`reports.dues.${bucket}`), 'amount', 'detail', (party) => party.buckets[bucket]),
+      createColumn(t(`reports.dues.${bucket}`), 'amount', 'detail', (party) => party.buckets[bucket]),
     ),
-    column(t('common.total'), 'amount', 'primary', (party) => party.duePaise),
+    createColumn(t('common.total'), 'amount', 'primary', (party) => party.duePaise),
   ];
 
   function decorateRow({ partyId, buckets }: AgedParty) {

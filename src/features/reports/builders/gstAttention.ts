@@ -24,7 +24,7 @@ export interface Attention {
   late: VoucherList | null;
 }
 
-export function* findAttention(context: ReportContext): Task<Attention> {
+export function* runFilingChecks(context: ReportContext): Task<Attention> {
   const { database, range, business } = context;
   const { booksLockedThrough: lockedThrough, booksLockedAt: lockedAt } = business;
   return {
@@ -68,15 +68,15 @@ function getLabels({ t }: ReportContext, id: keyof Attention) {
 
 function createVoucherTable(context: ReportContext, id: keyof Attention, list: VoucherList): ReportTable {
   const { t } = context;
-  const column = defineColumn<ListedVoucher>;
+  const createColumn = defineColumn<ListedVoucher>;
   const columns = [
-    column(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
-    column(t('reports.columns.type'), 'text', 'caption', (voucher) =>
+    createColumn(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
+    createColumn(t('reports.columns.type'), 'text', 'caption', (voucher) =>
       t(`common.voucherTypes.${voucher.type}`),
     ),
-    column(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
-    column(t('reports.columns.party'), 'text', 'title', (voucher) => getPartyLabel(context, voucher)),
-    column(t('common.amount'), 'amount', 'primary', (voucher) => voucher.totalPaise),
+    createColumn(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
+    createColumn(t('reports.columns.party'), 'text', 'title', (voucher) => getPartyLabel(context, voucher)),
+    createColumn(t('common.amount'), 'amount', 'primary', (voucher) => voucher.totalPaise),
   ];
   return createPagedTable(
     { ...getLabels(context, id), columns, decorateRow: (voucher) => decorateVoucherRow(context, voucher) },
@@ -86,11 +86,11 @@ function createVoucherTable(context: ReportContext, id: keyof Attention, list: V
 
 function createMissingHsnTable(context: ReportContext, rows: MissingHsn[]): ReportTable {
   const { t } = context;
-  const column = defineColumn<MissingHsn>;
+  const createColumn = defineColumn<MissingHsn>;
   const columns = [
-    column(t('reports.columns.item'), 'text', 'title', (row) => row.description),
-    column(t('reports.columns.lines'), 'count', 'primary', (row) => row.lineCount),
-    column(t('reports.columns.taxable'), 'amount', 'primary', (row) => row.taxablePaise),
+    createColumn(t('reports.columns.item'), 'text', 'title', (row) => row.description),
+    createColumn(t('reports.columns.lines'), 'count', 'primary', (row) => row.lineCount),
+    createColumn(t('reports.columns.taxable'), 'amount', 'primary', (row) => row.taxablePaise),
   ];
   return createTable(
     {
@@ -105,7 +105,7 @@ function createMissingHsnTable(context: ReportContext, rows: MissingHsn[]): Repo
 }
 
 export function* buildGstAttention(context: ReportContext): Task<ReportContent> {
-  const { pending, missingHsn, withoutGst, otherGstin, late } = yield* findAttention(context);
+  const { pending, missingHsn, withoutGst, otherGstin, late } = yield* runFilingChecks(context);
   const tables = [
     createVoucherTable(context, 'pending', pending),
     createMissingHsnTable(context, missingHsn),

@@ -20,7 +20,7 @@ import { groupSupplies } from '../gst/gstr1';
 import { calculateSetOff, TAX_HEADS, type HeadAmounts, type SetOff, type TaxHead } from '../gst/setOff';
 import type { ReportContent, ReportTable } from '../model';
 import { getGstPeriod, type ReportContext } from './context';
-import { createAttentionNotices, findAttention } from './gstAttention';
+import { createAttentionNotices, runFilingChecks } from './gstAttention';
 import { createAmountTable, createTable, defineColumn, type AmountLine } from './tables';
 import { defineTaxColumns, formatPlaceOfSupply } from './taxColumns';
 
@@ -74,20 +74,30 @@ function createPaymentTable({ t, business }: ReportContext, setOff: SetOff): Rep
   const headLabels = { igst: 'IGST', cgst: 'CGST', sgst: getStateTaxLabel(business.stateCode) };
   const sumCredit = (head: TaxHead) =>
     sum(TAX_HEADS.map((creditHead) => setOff.paidByCredit[creditHead][head]));
-  const column = defineColumn<TaxHead>;
+  const createColumn = defineColumn<TaxHead>;
   const columns = [
-    column(t('reports.gstr3b.tax'), 'text', 'title', (head) => headLabels[head]),
-    column(t('reports.gstr3b.due'), 'amount', 'primary', (head) => sumCredit(head) + setOff.cashPaise[head]),
+    createColumn(t('reports.gstr3b.tax'), 'text', 'title', (head) => headLabels[head]),
+    createColumn(
+      t('reports.gstr3b.due'),
+      'amount',
+      'primary',
+      (head) => sumCredit(head) + setOff.cashPaise[head],
+    ),
     ...TAX_HEADS.map((creditHead) =>
-      column(
+      createColumn(
         t('reports.gstr3b.paidByCredit', { tax: headLabels[creditHead] }),
         'amount',
         'detail',
         (head) => setOff.paidByCredit[creditHead][head],
       ),
     ),
-    column(t('reports.gstr3b.cash'), 'amount', 'primary', (head) => setOff.cashPaise[head]),
-    column(t('reports.gstr3b.creditLeft'), 'amount', 'detail', (head) => setOff.unusedCreditPaise[head]),
+    createColumn(t('reports.gstr3b.cash'), 'amount', 'primary', (head) => setOff.cashPaise[head]),
+    createColumn(
+      t('reports.gstr3b.creditLeft'),
+      'amount',
+      'detail',
+      (head) => setOff.unusedCreditPaise[head],
+    ),
   ];
   const labels = {
     id: 'payment',
@@ -101,7 +111,7 @@ function* buildGstr3b(context: ReportContext): Task<ReportContent> {
   const { database, t } = context;
   const supplies = yield* sumSupplies(database, getGstPeriod(context));
   const purchases = yield* sumGstPurchases(database, getGstPeriod(context));
-  const attention = yield* findAttention(context);
+  const attention = yield* runFilingChecks(context);
 
   const [zeroRated, taxed] = partition(purchases, (row) => row.isZeroRated);
   const [claimed, unclaimed] = partition(taxed, (row) => row.claimsInputCredit);

@@ -10,7 +10,7 @@ import { formatFinalNumber, sumTaxAmounts, ZERO_RATE_KINDS, type TaxAmounts } fr
 import { calculateGstr1, type Gstr1, type NilRow } from '../gst/gstr1';
 import type { ReportContent, ReportTable } from '../model';
 import { getGstPeriod, type ReportContext } from './context';
-import { createAttentionNotices, findAttention } from './gstAttention';
+import { createAttentionNotices, runFilingChecks } from './gstAttention';
 import { createHsnTables } from './hsnSummary';
 import { createTable, defineColumn } from './tables';
 import { createTaxFigures, defineTaxColumns, formatPlaceOfSupply } from './taxColumns';
@@ -28,10 +28,10 @@ function createSummaryTable(context: ReportContext, { supplies }: Gstr1): Report
     ...getLabels(context, section),
     ...sumTaxAmounts(supplies.filter((supply) => supply.section === section)),
   }));
-  const column = defineColumn<TaxAmounts & ReturnType<typeof getLabels>>;
+  const createColumn = defineColumn<TaxAmounts & ReturnType<typeof getLabels>>;
   const columns = [
-    column(t('reports.columns.section'), 'text', 'title', (row) => row.title),
-    column(t('reports.columns.description'), 'text', 'caption', (row) => row.description),
+    createColumn(t('reports.columns.section'), 'text', 'title', (row) => row.title),
+    createColumn(t('reports.columns.description'), 'text', 'caption', (row) => row.description),
     ...defineTaxColumns(context),
   ];
   return createTable({ id: 'summary', title: t('reports.gst.summary'), columns }, rows, t('common.total'));
@@ -43,24 +43,24 @@ function createDocumentTable(
   rates: DocumentRate[],
 ): ReportTable {
   const { t } = context;
-  const column = defineColumn<DocumentRate>;
-  const billValueColumn = column(
+  const createColumn = defineColumn<DocumentRate>;
+  const billValueColumn = createColumn(
     t('reports.columns.billValue'),
     'amount',
     'csvOnly',
     (row) => row.totalPaise,
   );
   const columns = [
-    column(t('reports.columns.party'), 'text', 'title', (row) => row.partyName || t('common.walkIn')),
-    column('GSTIN', 'text', 'detail', (row) => row.partyGstin),
-    column(t('reports.columns.number'), 'text', 'caption', (row) => row.number),
-    column(t('common.date'), 'date', 'caption', (row) => row.date),
+    createColumn(t('reports.columns.party'), 'text', 'title', (row) => row.partyName || t('common.walkIn')),
+    createColumn('GSTIN', 'text', 'detail', (row) => row.partyGstin),
+    createColumn(t('reports.columns.number'), 'text', 'caption', (row) => row.number),
+    createColumn(t('common.date'), 'date', 'caption', (row) => row.date),
     // A bill with several rates has several rows, so the sum of this column would overstate.
     { ...billValueColumn, isExcludedFromTotal: true },
-    column(t('reports.columns.placeOfSupply'), 'text', 'csvOnly', (row) =>
+    createColumn(t('reports.columns.placeOfSupply'), 'text', 'csvOnly', (row) =>
       formatPlaceOfSupply(row.placeOfSupply),
     ),
-    column(t('reports.columns.rate'), 'rate', 'caption', (row) => row.gstRateBps),
+    createColumn(t('reports.columns.rate'), 'rate', 'caption', (row) => row.gstRateBps),
     ...defineTaxColumns(context),
   ];
   return createTable<DocumentRate>(
@@ -76,12 +76,12 @@ function createDocumentTable(
 
 function createB2csTable(context: ReportContext, rows: SupplyTotals[]): ReportTable {
   const { t } = context;
-  const column = defineColumn<SupplyTotals>;
+  const createColumn = defineColumn<SupplyTotals>;
   const columns = [
-    column(t('reports.columns.placeOfSupply'), 'text', 'title', (row) =>
+    createColumn(t('reports.columns.placeOfSupply'), 'text', 'title', (row) =>
       formatPlaceOfSupply(row.placeOfSupply),
     ),
-    column(t('reports.columns.rate'), 'rate', 'caption', (row) => row.gstRateBps),
+    createColumn(t('reports.columns.rate'), 'rate', 'caption', (row) => row.gstRateBps),
     ...defineTaxColumns(context),
   ];
   const decorateRow = () => ({ target: REGISTER_TARGET });
@@ -90,13 +90,13 @@ function createB2csTable(context: ReportContext, rows: SupplyTotals[]): ReportTa
 
 function createNilTable(context: ReportContext, rows: NilRow[]): ReportTable {
   const { t } = context;
-  const column = defineColumn<NilRow>;
+  const createColumn = defineColumn<NilRow>;
   const columns = [
-    column(t('reports.columns.description'), 'text', 'title', (row) =>
+    createColumn(t('reports.columns.description'), 'text', 'title', (row) =>
       t(`reports.gst.supplyTypes.${row.supplyType}`),
     ),
     ...ZERO_RATE_KINDS.map((kind) =>
-      column(t(`reports.gst.zeroRates.${kind}`), 'amount', 'primary', (row) => row.amountsPaise[kind]),
+      createColumn(t(`reports.gst.zeroRates.${kind}`), 'amount', 'primary', (row) => row.amountsPaise[kind]),
     ),
   ];
   const decorateRow = () => ({ target: REGISTER_TARGET });
@@ -110,15 +110,17 @@ function createSectionTable(context: ReportContext, gstr1: Gstr1, section: Suppl
 }
 
 function createSeriesTable({ t }: ReportContext, rows: IssuedSeries[]): ReportTable {
-  const column = defineColumn<IssuedSeries>;
+  const createColumn = defineColumn<IssuedSeries>;
   const columns = [
-    column(t('reports.columns.type'), 'text', 'title', (row) => t(`common.voucherTypes.${row.type}`)),
-    column(t('common.ranges.from'), 'text', 'caption', (row) =>
+    createColumn(t('reports.columns.type'), 'text', 'title', (row) => t(`common.voucherTypes.${row.type}`)),
+    createColumn(t('common.ranges.from'), 'text', 'caption', (row) =>
       formatFinalNumber(row.series, row.firstCounter),
     ),
-    column(t('common.ranges.to'), 'text', 'caption', (row) => formatFinalNumber(row.series, row.lastCounter)),
-    column(t('reports.columns.issued'), 'count', 'primary', (row) => row.issuedCount),
-    column(t('common.cancelled'), 'count', 'primary', (row) => row.cancelledCount),
+    createColumn(t('common.ranges.to'), 'text', 'caption', (row) =>
+      formatFinalNumber(row.series, row.lastCounter),
+    ),
+    createColumn(t('reports.columns.issued'), 'count', 'primary', (row) => row.issuedCount),
+    createColumn(t('common.cancelled'), 'count', 'primary', (row) => row.cancelledCount),
   ];
   const decorateRow = () => ({ target: REGISTER_TARGET });
   return createTable(
@@ -130,7 +132,7 @@ function createSeriesTable({ t }: ReportContext, rows: IssuedSeries[]): ReportTa
 
 export function* buildGstr1(context: ReportContext): Task<ReportContent> {
   const gstr1 = yield* calculateGstr1(context.database, getGstPeriod(context));
-  const attention = yield* findAttention(context);
+  const attention = yield* runFilingChecks(context);
   const isEmpty = gstr1.supplies.length === 0 && gstr1.series.length === 0;
   return {
     figures: createTaxFigures(context, gstr1.supplies),

@@ -7,13 +7,13 @@ import { createTaxFigures, defineTaxColumns } from './taxColumns';
 
 export function createHsnTables(context: ReportContext, hsn: Record<'b2b' | 'b2c', HsnRow[]>): ReportTable[] {
   const { t } = context;
-  const column = defineColumn<HsnRow>;
+  const createColumn = defineColumn<HsnRow>;
   const columns = [
-    column('HSN', 'text', 'title', (row) => row.hsn || t('reports.gst.noHsn')),
-    column(t('reports.columns.description'), 'text', 'caption', (row) => row.description),
-    column(t('reports.columns.rate'), 'rate', 'caption', (row) => row.gstRateBps),
-    column('UQC', 'text', 'caption', (row) => row.uqc),
-    column(t('reports.columns.qty'), 'qty', 'detail', (row) => row.qtyMilli),
+    createColumn('HSN', 'text', 'title', (row) => row.hsn || t('reports.gst.noHsn')),
+    createColumn(t('reports.columns.description'), 'text', 'caption', (row) => row.description),
+    createColumn(t('reports.columns.rate'), 'rate', 'caption', (row) => row.gstRateBps),
+    createColumn('UQC', 'text', 'caption', (row) => row.uqc),
+    createColumn(t('reports.columns.qty'), 'qty', 'detail', (row) => row.qtyMilli),
     ...defineTaxColumns(context),
   ];
   return (['b2b', 'b2c'] as const).map((buyers) =>

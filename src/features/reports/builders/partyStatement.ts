@@ -38,26 +38,26 @@ export function buildPartyStatement(context: ReportContext): ReportContent {
   const totals = getAccountTotals(database, partyId, range);
   const entryCount = countLedgerEntries(database, partyId, range);
 
-  const column = defineColumn<StatementLine>;
+  const createColumn = defineColumn<StatementLine>;
   const columns = [
-    column(t('common.date'), 'date', 'caption', (line) => line.voucher?.date ?? range.from),
-    column(t('reports.columns.particulars'), 'text', 'title', ({ voucher }) =>
+    createColumn(t('common.date'), 'date', 'caption', (line) => line.voucher?.date ?? range.from),
+    createColumn(t('reports.columns.particulars'), 'text', 'title', ({ voucher }) =>
       t(getEntryLabelKey(voucher?.type)),
     ),
-    column(t('reports.columns.number'), 'text', 'caption', (line) => line.voucher?.number ?? null),
-    column(
+    createColumn(t('reports.columns.number'), 'text', 'caption', (line) => line.voucher?.number ?? null),
+    createColumn(
       t(`reports.statement.debit.${party.type}`),
       'amount',
       'primary',
       (line) => line.debitPaise ?? null,
     ),
-    column(
+    createColumn(
       t(`reports.statement.credit.${party.type}`),
       'amount',
       'primary',
       (line) => line.creditPaise ?? null,
     ),
-    column(t('reports.columns.balance'), 'balance', 'primary', (line) => line.balancePaise),
+    createColumn(t('reports.columns.balance'), 'balance', 'primary', (line) => line.balancePaise),
   ];
   function* readPages(): Generator<StatementLine[]> {
     yield [{ balancePaise: totals.openingPaise }];

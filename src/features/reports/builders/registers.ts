@@ -13,7 +13,7 @@ import { createPagedTable, defineColumn, type ColumnDefinition } from './tables'
 import { createTaxFigures, defineTaxColumns, formatPlaceOfSupply } from './taxColumns';
 import { decorateVoucherRow, getPartyLabel } from './voucherTables';
 
-const column = defineColumn<ListedVoucher>;
+const createColumn = defineColumn<ListedVoucher>;
 
 function createRegister(
   context: ReportContext,
@@ -25,14 +25,14 @@ function createRegister(
   const showsTax = business.registration === 'regular' || sumTaxes(totals) !== 0;
 
   const textColumns = [
-    column(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
-    column(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
-    column(t('reports.columns.party'), 'text', 'title', (voucher) => getPartyLabel(context, voucher)),
-    column('GSTIN', 'text', 'detail', (voucher) => voucher.partyGstin),
-    column(t('reports.columns.type'), 'text', 'csvOnly', (voucher) =>
+    createColumn(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
+    createColumn(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
+    createColumn(t('reports.columns.party'), 'text', 'title', (voucher) => getPartyLabel(context, voucher)),
+    createColumn('GSTIN', 'text', 'detail', (voucher) => voucher.partyGstin),
+    createColumn(t('reports.columns.type'), 'text', 'csvOnly', (voucher) =>
       t(`common.voucherTypes.${voucher.type}`),
     ),
-    column(t('reports.columns.againstBill'), 'text', 'csvOnly', (voucher) => voucher.originalNumber),
+    createColumn(t('reports.columns.againstBill'), 'text', 'csvOnly', (voucher) => voucher.originalNumber),
     ...extraColumns,
   ];
   const amountColumns = [
@@ -73,7 +73,7 @@ export function* buildSalesRegister(context: ReportContext): Task<ReportContent>
   const list = yield* listSales(database, range, { userId });
   return {
     ...createRegister(context, list, [
-      column(t('reports.columns.placeOfSupply'), 'text', 'csvOnly', (sale) =>
+      createColumn(t('reports.columns.placeOfSupply'), 'text', 'csvOnly', (sale) =>
         formatPlaceOfSupply(sale.placeOfSupply),
       ),
     ]),
@@ -87,14 +87,19 @@ export function* buildPurchaseRegister(context: ReportContext): Task<ReportConte
   const list = yield* listPurchases(database, range);
   return {
     ...createRegister(context, list, [
-      column(t('reports.columns.supplierBill'), 'text', 'caption', (purchase) => purchase.supplierBillNumber),
-      column(
+      createColumn(
+        t('reports.columns.supplierBill'),
+        'text',
+        'caption',
+        (purchase) => purchase.supplierBillNumber,
+      ),
+      createColumn(
         t('reports.columns.supplierBillDate'),
         'date',
         'csvOnly',
         (purchase) => purchase.supplierBillDate,
       ),
-      column(t('reports.columns.creditClaimed'), 'text', 'csvOnly', (purchase) =>
+      createColumn(t('reports.columns.creditClaimed'), 'text', 'csvOnly', (purchase) =>
         t(purchase.claimsInputCredit ? 'reports.yes' : 'reports.no'),
       ),
     ]),

@@ -16,16 +16,16 @@ export function* buildSalesExecutives(context: ReportContext): Task<ReportConten
   const billCount = sumBy(sellers, (seller) => seller.billCount);
   const salesPaise = sumBy(sellers, (seller) => seller.salesPaise);
 
-  const column = defineColumn<SellerTotals>;
+  const createColumn = defineColumn<SellerTotals>;
   const columns = [
-    column(t('reports.columns.seller'), 'text', 'title', (row) =>
+    createColumn(t('reports.columns.seller'), 'text', 'title', (row) =>
       getUserName(context, row.userId, row.userName),
     ),
-    column(t('reports.columns.bills'), 'count', 'primary', (row) => row.billCount),
-    column(t('reports.sales'), 'amount', 'detail', (row) => row.salesPaise),
-    column(t('reports.columns.returns'), 'amount', 'detail', (row) => row.returnsPaise),
-    column(t('reports.columns.netSales'), 'amount', 'primary', getNetSales),
-    column(t('reports.columns.netWithoutGst'), 'amount', 'detail', (row) => row.revenuePaise),
+    createColumn(t('reports.columns.bills'), 'count', 'primary', (row) => row.billCount),
+    createColumn(t('reports.sales'), 'amount', 'detail', (row) => row.salesPaise),
+    createColumn(t('reports.columns.returns'), 'amount', 'detail', (row) => row.returnsPaise),
+    createColumn(t('reports.columns.netSales'), 'amount', 'primary', getNetSales),
+    createColumn(t('reports.columns.netWithoutGst'), 'amount', 'detail', (row) => row.revenuePaise),
   ];
   return {
     figures: [

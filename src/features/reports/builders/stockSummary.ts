@@ -17,18 +17,18 @@ export function* buildStockSummary({ database, range, t }: ReportContext): Task<
   const itemIds = yield* listStockedItemIds(database, range.to);
   const valuePaise = yield* calculateStockValueOn(database, range.to);
 
-  const column = defineColumn<StockMovement>;
-  const valueColumn = column(t('reports.columns.value'), 'amount', 'primary', (row) => row.valuePaise);
+  const createColumn = defineColumn<StockMovement>;
+  const valueColumn = createColumn(t('reports.columns.value'), 'amount', 'primary', (row) => row.valuePaise);
   const columns = [
-    column(t('reports.columns.item'), 'text', 'title', (row) => row.item.name),
-    column(t('reports.columns.unit'), 'text', 'caption', (row) => row.item.unitLabel),
-    column('SKU', 'text', 'csvOnly', (row) => row.item.sku),
-    column('HSN', 'text', 'csvOnly', (row) => row.item.hsn),
-    column(t('reports.columns.opening'), 'qty', 'detail', (row) => row.openingMilli),
-    column(t('reports.columns.stockIn'), 'qty', 'detail', (row) => row.inMilli),
-    column(t('reports.columns.stockOut'), 'qty', 'detail', (row) => row.outMilli),
-    column(t('reports.columns.closing'), 'qty', 'primary', (row) => row.closingMilli),
-    column(t('reports.columns.averageCost'), 'amount', 'detail', (row) =>
+    createColumn(t('reports.columns.item'), 'text', 'title', (row) => row.item.name),
+    createColumn(t('reports.columns.unit'), 'text', 'caption', (row) => row.item.unitLabel),
+    createColumn('SKU', 'text', 'csvOnly', (row) => row.item.sku),
+    createColumn('HSN', 'text', 'csvOnly', (row) => row.item.hsn),
+    createColumn(t('reports.columns.opening'), 'qty', 'detail', (row) => row.openingMilli),
+    createColumn(t('reports.columns.stockIn'), 'qty', 'detail', (row) => row.inMilli),
+    createColumn(t('reports.columns.stockOut'), 'qty', 'detail', (row) => row.outMilli),
+    createColumn(t('reports.columns.closing'), 'qty', 'primary', (row) => row.closingMilli),
+    createColumn(t('reports.columns.averageCost'), 'amount', 'detail', (row) =>
       multiplyByRatio(row.avgCostMicro, 1, MICRO_PER_PAISA),
     ),
     valueColumn,

@@ -8,12 +8,12 @@ export function defineTaxColumns(
   { t, business }: ReportContext,
   summaryRole: ReportColumn['role'] = 'primary',
 ): ColumnDefinition<TaxAmounts>[] {
-  const column = defineColumn<TaxAmounts>;
+  const createColumn = defineColumn<TaxAmounts>;
   return [
-    column(t('reports.columns.taxable'), 'amount', summaryRole, (row) => row.taxablePaise),
-    column('IGST', 'amount', 'detail', (row) => row.igstPaise),
-    column('CGST', 'amount', 'detail', (row) => row.cgstPaise),
-    column(getStateTaxLabel(business.stateCode), 'amount', 'detail', (row) => row.sgstPaise),
+    createColumn(t('reports.columns.taxable'), 'amount', summaryRole, (row) => row.taxablePaise),
+    createColumn('IGST', 'amount', 'detail', (row) => row.igstPaise),
+    createColumn('CGST', 'amount', 'detail', (row) => row.cgstPaise),
+    createColumn(getStateTaxLabel(business.stateCode), 'amount', 'detail', (row) => row.sgstPaise),
     { ...column('GST', 'amount', 'primary', sumTaxes), isSubtotal: true },
   ];
 }

@@ -8,12 +8,12 @@ import { createTable, defineColumn } from './tables';
 export function buildTrialBalance(context: ReportContext): ReportContent {
   const { t } = context;
   const accounts = listLedgerAccounts(context);
-  const column = defineColumn<LedgerAccount>;
+  const createColumn = defineColumn<LedgerAccount>;
   const columns = [
-    column(t('reports.columns.account'), 'text', 'title', (row) => row.name),
-    column(t('reports.columns.opening'), 'balance', 'detail', (row) => row.openingPaise),
-    column(t('reports.columns.periodDebit'), 'amount', 'detail', (row) => row.debitPaise),
-    column(t('reports.columns.periodCredit'), 'amount', 'detail', (row) => row.creditPaise),
+    createColumn(t('reports.columns.account'), 'text', 'title', (row) => row.name),
+    createColumn(t('reports.columns.opening'), 'balance', 'detail', (row) => row.openingPaise),
+    createColumn(t('reports.columns.periodDebit'), 'amount', 'detail', (row) => row.debitPaise),
+    createColumn(t('reports.columns.periodCredit'), 'amount', 'detail', (row) => row.creditPaise),
     {
       ...column(t('reports.columns.closingDebit'), 'amount', 'primary', (row) =>
         Math.max(row.closingPaise, 0),

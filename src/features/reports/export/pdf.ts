@@ -91,9 +91,9 @@ function selectColumns({ columns }: ReportTable) {
   const printed = columns
     .map((column, index) => ({ ...column, index }))
     .filter(({ role, isSubtotal }) => role !== 'csvOnly' && !isSubtotal);
-  const isCrowded = printed.length > 7;
+  const hasTooManyColumns = printed.length > 7;
   const isMerged = (column: ReportColumn) =>
-    isCrowded && column.role !== 'title' && (column.role === 'caption' || !isNumeric(column));
+    hasTooManyColumns && column.role !== 'title' && (column.role === 'caption' || !isNumeric(column));
   return { separate: printed.filter((column) => !isMerged(column)), merged: printed.filter(isMerged) };
 }
 

@@ -55,9 +55,13 @@ function getNilSupplyType({ isInterState, hasGstin }: SupplyTotals): NilSupplyTy
 function groupNilSupplies(supplies: SupplyTotals[]): NilRow[] {
   const supplyGroups = Object.values(groupBy(sortBy(supplies, getNilSupplyType), getNilSupplyType));
   return supplyGroups.flatMap((rows) => {
-    const sumKind = (kind: ZeroRateKind) =>
+    const sumByZeroRateKind = (kind: ZeroRateKind) =>
       sumBy(rows, (row) => (row.zeroRateKind === kind ? row.taxablePaise : 0));
-    const amountsPaise = { nil: sumKind('nil'), exempt: sumKind('exempt'), nonGst: sumKind('nonGst') };
+    const amountsPaise = {
+      nil: sumByZeroRateKind('nil'),
+      exempt: sumByZeroRateKind('exempt'),
+      nonGst: sumByZeroRateKind('nonGst'),
+    };
     return rows[0] ? { supplyType: getNilSupplyType(rows[0]), amountsPaise } : [];
   });
 }

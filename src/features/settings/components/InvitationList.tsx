@@ -12,11 +12,13 @@ import { PersonRow } from './PersonRow';
 export function InvitationList({ hasStaff }: { hasStaff: boolean }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { invitations, hasFailed, reload } = useInvitations();
+  const { invitations, hasFailed, reloadInvitations } = useInvitations();
   const [selected, setSelected] = useState<Invitation | null>(null);
 
   if (hasFailed && isOnline) {
-    const retryButton = <Button isCompact variant="text" label={t('common.retry')} onPress={reload} />;
+    const retryButton = (
+      <Button isCompact variant="text" label={t('common.retry')} onPress={reloadInvitations} />
+    );
     return <Notice tone="danger" message={t('settings.invitations.loadFailed')} trailing={retryButton} />;
   }
   if (invitations === null) return isOnline && <SkeletonRows rowCount={1} />;
@@ -39,7 +41,11 @@ export function InvitationList({ hasStaff }: { hasStaff: boolean }) {
         ))}
       </RowGroup>
       {selected && (
-        <InvitationSheet invitation={selected} onChanged={reload} onClose={() => setSelected(null)} />
+        <InvitationSheet
+          invitation={selected}
+          onChanged={reloadInvitations}
+          onClose={() => setSelected(null)}
+        />
       )}
     </Section>
   );

@@ -31,10 +31,10 @@ export function useInvitations() {
     return () => controller.abort();
   }, [firebase, businessId, isOnline, isFocused, members, reloadCount]);
 
-  function reload() {
+  function reloadInvitations() {
     setHasFailed(false);
     setReloadCount((count) => count + 1);
   }
 
-  return { invitations, hasFailed, reload };
+  return { invitations, hasFailed, reloadInvitations };
 }

@@ -120,7 +120,7 @@ function ReturnForm({ bill }: { bill: VoucherDetail }) {
     }))
     .filter((row) => row.returnableMilli > 0);
 
-  function returnEverything() {
+  function returnAllItems() {
     const lines = defaultValues.lines.map((line) => ({
       ...line,
       qty: formatDecimal(line.returnableMilli, SCALE.milli),
@@ -156,7 +156,7 @@ function ReturnForm({ bill }: { bill: VoucherDetail }) {
             lines={returnableLines}
             renderLine={(row) => <ReturnLineRow key={row.index} control={control} {...row} />}
           />
-          <Button isCompact variant="secondary" label={t('vouchers.return.all')} onPress={returnEverything} />
+          <Button isCompact variant="secondary" label={t('vouchers.return.all')} onPress={returnAllItems} />
         </Section>
         <RefundCard control={control} bill={bill} />
         <DateAndNoteCard

@@ -21,14 +21,15 @@ export function useDocumentDelivery(source: DocumentSource) {
   const { printReceipt } = usePrintReceipt();
   const { openPdf, sharePdf } = useSharePdf();
   const documentId = 'voucherId' in source ? source.voucherId : source.estimateId;
-  const { hasProvisionalCopy, rememberCopy, forgetCopy } = useProvisionalDelivery(documentId);
+  const { hasProvisionalCopy, recordProvisionalCopy, clearProvisionalCopy } =
+    useProvisionalDelivery(documentId);
 
   async function deliverDocument(deliver: Deliver): Promise<boolean> {
     if ('voucherId' in source) await books.waitForFinalNumber(source.voucherId, FINAL_NUMBER_TIMEOUT_MS);
     const document = getDocument(books.database, source, books.store.getState().business);
     if (!document) return false;
     const isDelivered = await deliver(document, await readStoredLogo(services, books));
-    if (isDelivered) await rememberCopy(document);
+    if (isDelivered) await recordProvisionalCopy(document);
     return isDelivered;
   }
 
@@ -49,7 +50,7 @@ export function useDocumentDelivery(source: DocumentSource) {
 
   async function sendToParty(document: PrintableDocument, logoDataUri: string | null): Promise<boolean> {
     const isSent = await sharePdf(createPdfRequest(document, logoDataUri));
-    if (isSent && !document.isProvisional) await forgetCopy();
+    if (isSent && !document.isProvisional) await clearProvisionalCopy();
     return isSent;
   }
 

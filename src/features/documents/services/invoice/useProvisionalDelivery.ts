@@ -13,16 +13,16 @@ export function useProvisionalDelivery(documentId: string) {
     void storage.getItem(storageKey).then((value) => setHasProvisionalCopy(value !== null));
   }, [storage, storageKey]);
 
-  async function rememberCopy({ kind, partyId, isProvisional, number }: PrintableDocument) {
+  async function recordProvisionalCopy({ kind, partyId, isProvisional, number }: PrintableDocument) {
     if (kind !== 'sale' || partyId === null || !isProvisional) return;
     setHasProvisionalCopy(true);
     await storage.setItem(storageKey, number);
   }
 
-  async function forgetCopy() {
+  async function clearProvisionalCopy() {
     setHasProvisionalCopy(false);
     await storage.removeItem(storageKey);
   }
 
-  return { hasProvisionalCopy, rememberCopy, forgetCopy };
+  return { hasProvisionalCopy, recordProvisionalCopy, clearProvisionalCopy };
 }
