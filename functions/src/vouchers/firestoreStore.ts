@@ -11,11 +11,21 @@ const MAX_IN_FILTER_VALUES = 30;
 /** Devices page through these collections by `serverUpdatedAt`. */
 const TIMESTAMPED_COLLECTIONS: BusinessCollection[] = ['parties', 'items', 'accounts'];
 
+/** Most businesses have no document in these, and a missing document is still a billed read. */
+const SPARSE_COLLECTIONS: BusinessCollection[] = ['rejectedVouchers', 'discardedVouchers'];
+
 function wrapTransaction(transaction: Transaction, business: DocumentReference): BusinessTransaction {
+  async function isCollectionEmpty(collection: BusinessCollection): Promise<boolean> {
+    return (await transaction.get(business.collection(collection).select().limit(1))).empty;
+  }
+
   return {
     getBusiness: async () => readData<Business>(await transaction.get(business)),
 
     async getAll<Collection extends BusinessCollection>(collection: Collection, ids: readonly string[]) {
+      const isSparseBatch = ids.length > 1 && SPARSE_COLLECTIONS.includes(collection);
+      if (isSparseBatch && (await isCollectionEmpty(collection))) return new Map();
+
       const references = uniq(ids).map((id) => business.collection(collection).doc(id));
       const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
       const documents = new Map<string, BusinessDocuments[Collection]>();

@@ -17,6 +17,8 @@ import { sendProfile, sendRecords, type RecordResult } from './sendEdits';
 import { MAX_VOUCHER_BYTES_PER_CALL, sendVouchers, type VoucherResult } from './sendVouchers';
 import { createEntryResult, settleEntries } from './settleEntries';
 
+const VOUCHER_BATCHES_PER_STEP = 10;
+
 /** Attachments have their own queue, so that a slow upload never delays a bill. */
 function* iterateQueue(outbox: Outbox): Generator<PendingEntry> {
   for (const entry of outbox.pending.values()) {
@@ -24,11 +26,13 @@ function* iterateQueue(outbox: Outbox): Generator<PendingEntry> {
   }
 }
 
-function* iterateLeadingVoucherEntries(outbox: Outbox): Generator<PendingEntry> {
+function listLeadingVoucherEntries(outbox: Outbox, maxCount: number): PendingEntry[] {
+  const entries = [];
   for (const entry of iterateQueue(outbox)) {
-    if (entry.change.kind !== 'voucher') return;
-    yield entry;
+    if (entry.change.kind !== 'voucher' || entries.length === maxCount) break;
+    entries.push(entry);
   }
+  return entries;
 }
 
 const selectRefused = (results: VoucherResult[]): Voucher[] =>
@@ -52,17 +56,35 @@ function storeResults(context: BooksContext, recordResults: RecordResult[], vouc
   });
 }
 
-async function pushVoucherBatch(context: BooksContext, batchSize: number) {
-  const limits = { maxCount: batchSize, maxBytes: MAX_VOUCHER_BYTES_PER_CALL };
-  const [entries = []] = splitIntoBatches(iterateLeadingVoucherEntries(context.outbox), limits);
-  const vouchers = entries.flatMap(({ change }) => getVouchers(change));
-  const voucherResults = await sendVouchers(context, vouchers);
+/** `voucherResults` has one result for each of `entries`, in order. */
+async function settleVouchers(
+  context: BooksContext,
+  entries: PendingEntry[],
+  voucherResults: VoucherResult[],
+) {
+  const unsettledEntries = [...entries];
   for (const resultBatch of splitIntoBatches(voucherResults, VOUCHER_TRANSACTION_LIMITS)) {
-    const entryResults = entries
+    const entryResults = unsettledEntries
       .splice(0, resultBatch.length)
       .map((entry, index) => createEntryResult(entry, resultBatch[index]?.refusal ?? null));
     await settleEntries(context, entryResults, () => storeResults(context, [], resultBatch));
-    if (entries.length > 0) await yieldToEventLoop(context.scheduler);
+    if (unsettledEntries.length > 0) await yieldToEventLoop(context.scheduler);
+  }
+}
+
+/** Makes one call at a time, and stores the results of each while the server works on the next. */
+async function pushVouchers(context: BooksContext, batchSize: number) {
+  const leadingEntries = listLeadingVoucherEntries(context.outbox, VOUCHER_BATCHES_PER_STEP * batchSize);
+  const limits = { maxCount: batchSize, maxBytes: MAX_VOUCHER_BYTES_PER_CALL };
+  let settlement = Promise.resolve();
+  try {
+    for (const entries of splitIntoBatches(leadingEntries, limits)) {
+      const vouchers = entries.flatMap(({ change }) => getVouchers(change));
+      const [voucherResults] = await Promise.all([sendVouchers(context, vouchers), settlement]);
+      settlement = settleVouchers(context, entries, voucherResults);
+    }
+  } finally {
+    await settlement;
   }
 }
 
@@ -97,13 +119,13 @@ export function hasChangesToPush(outbox: Outbox): boolean {
   return outbox.pending.size > outbox.pendingUploads.size;
 }
 
-/** Sends the oldest pending change, or up to `batchSize` of them when they are consecutive vouchers. */
+/** Sends the oldest pending change, or the consecutive vouchers from it, at most `batchSize` in a call. */
 export async function pushNextBatch(
   context: BooksContext,
   batchSize: number = LIMITS.maxVouchersPerCall,
 ): Promise<void> {
   const [entry] = iterateQueue(context.outbox);
-  if (entry?.change.kind === 'voucher') await pushVoucherBatch(context, batchSize);
+  if (entry?.change.kind === 'voucher') await pushVouchers(context, batchSize);
   else if (entry?.change.kind === 'records') await pushRecords(context, entry);
   else if (entry?.change.kind === 'profile') await pushProfile(context, entry, entry.change);
 }
