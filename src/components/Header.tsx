@@ -39,7 +39,7 @@ interface HeaderProps {
 export function Header({ title, subtitle, isRoot, actions, children, style }: HeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { isLandscape, isShort } = useWindowClass();
+  const { isLandscape, isNarrow, isShort } = useWindowClass();
   const controls = Children.toArray(children);
   const isInline = isLandscape && controls.length > 0;
   const actionRow = actions ? <Row>{actions}</Row> : null;
@@ -54,7 +54,12 @@ export function Header({ title, subtitle, isRoot, actions, children, style }: He
       <Row gap="md" style={[styles.titleRow, isInline && styles.inlineTitleRow]}>
         {!isRoot && <HeaderButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
         <Column fills>
-          <Text variant="heading" color="onHeader" role="heading" numberOfLines={2}>
+          <Text
+            variant={isNarrow ? 'bodyStrong' : 'heading'}
+            color="onHeader"
+            role="heading"
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -9,12 +9,18 @@ import { IconTile, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
+interface GridProps {
+  columnCount: number;
+  gap?: keyof typeof spacing;
+  children: ReactNode;
+}
+
 /** Lays out a few children in rows of `columnCount` equal cells. */
-export function Grid({ columnCount, children }: { columnCount: number; children: ReactNode }) {
+export function Grid({ columnCount, gap = 'sm', children }: GridProps) {
   return (
-    <Column gap="sm">
+    <Column gap={gap}>
       {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
-        <Row key={rowIndex} align="stretch">
+        <Row key={rowIndex} gap={gap} align="stretch">
           {times(columnCount, (columnIndex) => (
             <Column key={columnIndex} fills>
               {cells[columnIndex]}
@@ -55,5 +61,5 @@ export function Tile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: 2 },
 });

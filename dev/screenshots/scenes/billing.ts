@@ -80,8 +80,6 @@ export const BILLING_SCENES: Scene[] = [
       await app.pressButton('Change supplier');
       await app.pressText('City Wholesale Market');
       await app.submitField(SEARCH_LABEL, 'Basmati rice');
-      await app.captureState('line');
-      await app.pressButton('Done');
       await app.captureState('cart', PHONE_VARIANTS);
 
       await app.pressText('Add bill number and date');

@@ -24,8 +24,8 @@ export const REPORT_SCENES: Scene[] = [
       await app.captureState('dates');
       await app.closeSheet();
 
-      await app.openPath('/reports/sales-register');
-      await app.pressFirstRow('INV');
+      await app.openPath('/reports/stock-summary');
+      await app.pressText('Basmati rice');
       await app.captureState('row');
       await app.closeSheet();
 
@@ -39,6 +39,7 @@ export const REPORT_SCENES: Scene[] = [
     user: 'owner',
     async run(app) {
       await app.openPath(`/reports/${name}`);
+      if (name === 'party-statement') await app.pressText('Lakeview Caterers');
       await app.captureState('main', [...PHONE_VARIANTS, 'tablet']);
     },
   })),

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { Button, ChipGroup } from '../../components';
+import { Button, ChipGroup, IconButton } from '../../components';
 import { useTranslation } from '../../i18n';
+import { useWindowClass } from '../../theme';
 import { DateRangeSheet } from './DateRangeSheet';
 import type { RangePreset } from './presets';
 import type { DateRangeState } from './useDateRange';
@@ -34,20 +35,24 @@ export function DateRangeChips({
   );
 }
 
-/** One button that names the selection and opens the sheet. */
+/** One button that names the selection and opens the sheet. A narrow window shows only its icon. */
 export function DateRangeButton({ state }: { state: DateRangeState }) {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const preset = typeof state.selection === 'string' ? state.selection : 'custom';
+  const button = {
+    icon: 'calendar-outline',
+    label: t(`common.ranges.${preset}`),
+    onPress: () => setIsSheetOpen(true),
+  } as const;
   return (
     <>
-      <Button
-        isCompact
-        variant="text"
-        icon="calendar-outline"
-        label={t(`common.ranges.${preset}`)}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {isNarrow ? (
+        <IconButton color="primaryText" {...button} />
+      ) : (
+        <Button isCompact variant="text" {...button} />
+      )}
       {isSheetOpen && <DateRangeSheet state={state} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -7,7 +7,7 @@ import { getAccountBalance } from '../../../database';
 import type { Database } from '../../../database/types';
 import { formatDate, formatRupees, getStateName, type CalendarDate } from '../../../domain';
 import { useTranslation, type TFunction } from '../../../i18n';
-import { spacing } from '../../../theme';
+import { sizes, spacing, useWindowClass } from '../../../theme';
 import { useBooks, useBusiness, useQuery } from '../../session';
 import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { useCartValue, usePartyRefresh } from '../hooks/useCart';
@@ -37,6 +37,7 @@ function formatDetails(t: TFunction, cart: Cart, today: CalendarDate): string {
 
 export const PartyCard = memo(function PartyCard({ editor }: EditorProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
   const business = useBusiness();
   const today = useBooks().getToday();
   const party = useCartValue(editor, (cart) => cart.party);
@@ -63,7 +64,7 @@ export const PartyCard = memo(function PartyCard({ editor }: EditorProps) {
         onPress={() => openSheet(editor, { name: 'party' })}
         style={styles.party}
       >
-        <Avatar name={party?.name} />
+        {!isNarrow && <Avatar name={party?.name} />}
         <Column fills>
           <Text variant="bodyStrong" numberOfLines={2}>
             {party?.name ?? t(isPurchase ? 'billing.party.noSupplier' : 'common.walkIn')}
@@ -98,6 +99,7 @@ export const PartyCard = memo(function PartyCard({ editor }: EditorProps) {
 
 const styles = StyleSheet.create({
   party: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

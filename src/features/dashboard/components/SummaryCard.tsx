@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import { Card, Figure, Touchable } from '../../../components';
 import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { createStylesHook, spacing, type ColorName } from '../../../theme';
+import { createStylesHook, spacing, useWindowClass, type ColorName } from '../../../theme';
 import { routes } from '../../routes';
 import { usePermission } from '../../session';
 import type { DashboardFigures } from '../services/dashboardFigures';
@@ -19,6 +19,7 @@ interface SummaryCell {
 export function SummaryCard({ figures }: { figures: DashboardFigures }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useWindowClass();
   const canViewBooks = usePermission('viewBooks');
 
   const toCollect: SummaryCell = {
@@ -49,9 +50,9 @@ export function SummaryCard({ figures }: { figures: DashboardFigures }) {
             aria-label={`${figure.label} ${figure.value}`}
             hitSlop={{ top: spacing.md, bottom: spacing.md }}
             onPress={() => router.navigate(href)}
-            style={[styles.cell, index > 0 && styles.dividedCell]}
+            style={[styles.cell, isNarrow && styles.narrowCell, index > 0 && styles.dividedCell]}
           >
-            <Figure variant="bodyStrong" {...figure} />
+            <Figure variant={isNarrow ? 'labelStrong' : 'bodyStrong'} {...figure} />
           </Touchable>
         ),
       )}
@@ -77,5 +78,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
+  narrowCell: { paddingLeft: spacing.sm, paddingRight: 0 },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

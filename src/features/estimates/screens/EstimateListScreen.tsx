@@ -9,6 +9,7 @@ import {
   EmptyState,
   FloatingButton,
   Header,
+  IconTile,
   ListRow,
   PagedList,
   Screen,
@@ -17,16 +18,19 @@ import {
 import { listEstimates, type EstimateRow, type EstimateStatus } from '../../../database';
 import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { usePagedQuery, usePermission, useToday } from '../../session';
 import { ESTIMATE_STATUSES, STATUS_TONES } from '../services/statuses';
 
 function EstimateListRow({ row: { estimate, status } }: { row: EstimateRow }) {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
   return (
     <ListRow
       title={estimate.party?.name ?? t('common.walkIn')}
       subtitle={`${estimate.number}\n${t(`estimates.kinds.${estimate.kind}`)} · ${formatDate(estimate.date)}`}
+      leading={!isNarrow && <IconTile name="document-text-outline" tone="warning" />}
       trailing={
         <Column gap="xs" align="flex-end">
           <AmountText paise={estimate.totals.totalPaise} />
