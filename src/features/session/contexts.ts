@@ -35,3 +35,5 @@ export const useMember = () => useBooksState((state) => state.member);
 export function usePermission(permission: Permission): boolean {
   return useBooksState((state) => hasPermission(state.member.role, permission));
 }
+
+export const useIsOnline = () => useBooksState((state) => state.status.isOnline);

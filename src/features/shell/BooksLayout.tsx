@@ -4,7 +4,7 @@ import { renderWithErrorBoundary } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useLowStockNotifications } from '../items/services/useLowStockNotifications';
 import { ShareSheetHost } from '../documents/components/ShareSheetHost';
-import { BooksContext, useBooks, useBooksState, useSessionState } from '../session';
+import { BooksContext, useBooks, useBooksState, useIsOnline, useSessionState } from '../session';
 import { RetryActions } from './RetryActions';
 import { SheetHost } from './SheetHost';
 import { StartupScreen } from './StartupScreen';
@@ -15,7 +15,7 @@ import { useSyncEvents } from './useSyncEvents';
 function RestoringScreen() {
   const { t } = useTranslation();
   const books = useBooks();
-  const isOnline = useBooksState((state) => state.status.isOnline);
+  const isOnline = useIsOnline();
   if (isOnline) return <StartupScreen message={t('common.sync.restoring')} />;
   return (
     <StartupScreen

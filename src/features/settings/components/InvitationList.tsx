@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Button, EmptyState, Notice, RowGroup, Section, SkeletonRows } from '../../../components';
 import type { Invitation } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useIsOnline } from '../../session';
 import { useInvitations } from '../services/useInvitations';
-import { useIsOnline } from '../services/useServerCall';
 import { InvitationSheet } from './InvitationSheet';
 import { PersonRow } from './PersonRow';
 

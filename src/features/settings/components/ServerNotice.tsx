@@ -1,6 +1,6 @@
 import { Notice } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useIsOnline } from '../services/useServerCall';
+import { useIsOnline } from '../../session';
 
 /** Says why a change on the server cannot be made: the device is offline, or the last call failed. */
 export function ServerNotice({ errorMessage }: { errorMessage: string }) {

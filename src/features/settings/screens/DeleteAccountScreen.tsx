@@ -15,13 +15,12 @@ import {
   TextField,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useBusiness, useMember } from '../../session';
+import { useBusiness, useIsOnline, useMember } from '../../session';
 import { ExportFirstCard } from '../components/ExportFirstCard';
 import { ServerNotice } from '../components/ServerNotice';
 import { deletionSchema } from '../services/forms';
 import { confirmAccountDeletion, useAccountDeletion } from '../services/useAccountDeletion';
 import { useMemberships } from '../services/useMemberships';
-import { useIsOnline } from '../services/useServerCall';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();

@@ -16,14 +16,14 @@ import {
 } from '../../../components';
 import type { Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { requirePermission, useBooks, useBusiness } from '../../session';
+import { requirePermission, useBooks, useBusiness, useIsOnline } from '../../session';
 import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { HeldVoucherSheet } from '../components/HeldVoucherSheet';
 import { ServerNotice } from '../components/ServerNotice';
 import { describeVoucher } from '../services/changeDescriptions';
 import { formatTimestamp } from '../services/timeText';
 import { useHeldVouchers } from '../services/useHeldVouchers';
-import { useIsOnline, useServerCall } from '../services/useServerCall';
+import { useServerCall } from '../services/useServerCall';
 
 function HeldVoucherRow({ voucher, onPress }: { voucher: Voucher; onPress: () => void }) {
   const today = useBooks().getToday();

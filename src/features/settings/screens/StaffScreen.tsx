@@ -6,13 +6,12 @@ import { FloatingButton, Header, Notice, RowGroup, Screen, ScrollBody, Section }
 import { ROLES, type Member } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
-import { requirePermission, useBooksState, useBusiness } from '../../session';
+import { requirePermission, useBooksState, useBusiness, useIsOnline } from '../../session';
 import { HeldVouchersNotice } from '../components/HeldVouchersNotice';
 import { InvitationList } from '../components/InvitationList';
 import { MemberSheet } from '../components/MemberSheet';
 import { PersonRow } from '../components/PersonRow';
 import { RenameSheet } from '../components/RenameSheet';
-import { useIsOnline } from '../services/useServerCall';
 
 function Staff() {
   const { t } = useTranslation();

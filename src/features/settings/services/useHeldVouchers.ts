@@ -5,8 +5,7 @@ import { useEffect, useState } from 'react';
 import type { RejectedVoucher, Voucher } from '../../../domain';
 import { useServices } from '../../../services';
 import { isFromServer, LISTEN_OPTIONS } from '../../../sync/firebase/watchChanges';
-import { useBusiness, usePermission } from '../../session';
-import { useIsOnline } from './useServerCall';
+import { useBusiness, useIsOnline, usePermission } from '../../session';
 
 /**
  * Watches the vouchers that the server holds for the owner's decision, in the order of their creation.

@@ -4,8 +4,7 @@ import { useEffect, useState } from 'react';
 import type { Invitation } from '../../../domain';
 import { useServices } from '../../../services';
 import { callFunction } from '../../../sync/firebase/callFunction';
-import { useBooksState, useBusiness } from '../../session';
-import { useIsOnline } from './useServerCall';
+import { useBooksState, useBusiness, useIsOnline } from '../../session';
 
 /** Loads the open invitations on focus, on reconnection and when a member joins. They start as null. */
 export function useInvitations() {

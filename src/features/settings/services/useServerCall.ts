@@ -3,10 +3,8 @@ import { useState } from 'react';
 import type { CallableName, Callables } from '../../../domain';
 import { useServices } from '../../../services';
 import { callFunction } from '../../../sync/firebase/callFunction';
-import { useBooksState } from '../../session';
+import { useIsOnline } from '../../session';
 import { getServerErrorMessage } from './serverErrors';
-
-export const useIsOnline = () => useBooksState((state) => state.status.isOnline);
 
 /** For changes that only the server can make. `callServer` resolves with null after setting `errorMessage`. */
 export function useServerCall() {

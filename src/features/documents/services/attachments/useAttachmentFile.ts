@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Attachment } from '../../../../domain';
 import { useServices } from '../../../../services';
-import { useBooks, useBooksState } from '../../../session';
+import { useBooks, useIsOnline } from '../../../session';
 import { loadAttachmentFile } from './attachmentFiles';
 
 export interface AttachmentFile {
@@ -16,7 +16,7 @@ export interface AttachmentFile {
 export function useAttachmentFile(attachment: Attachment | null): AttachmentFile {
   const services = useServices();
   const books = useBooks();
-  const isOnline = useBooksState((state) => state.status.isOnline);
+  const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState<{ id: string; uri: string | null } | null>(null);
   const { id, mimeType } = attachment ?? {};
