@@ -5,8 +5,13 @@ rules_version = '2';
 // The shapes repeat src/domain/recordSchemas.ts, and the numbers repeat src/domain/limits.ts.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // Only verifyCode issues custom tokens. Any other provider has skipped the e-mailed code.
+    function isSignedIn() {
+      return request.auth != null && request.auth.token.firebase.sign_in_provider == 'custom';
+    }
+
     function isUser(userId) {
-      return request.auth != null && request.auth.uid == userId;
+      return isSignedIn() && request.auth.uid == userId;
     }
 
     function isText(value, maxLength) {
@@ -183,7 +188,7 @@ service cloud.firestore {
       }
 
       function hasRole(roles) {
-        return request.auth != null
+        return isSignedIn()
           && exists(getMemberPath())
           && get(getMemberPath()).data.removedAt == null
           && get(getMemberPath()).data.role in roles;

@@ -1,3 +1,4 @@
+export { deleteReplacedLogo } from './attachments/deleteReplacedLogo';
 export { createBusiness } from './callables/createBusiness';
 export { deleteAccount } from './callables/deleteAccount';
 export { downloadAttachment } from './callables/downloadAttachment';

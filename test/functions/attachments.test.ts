@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { waitUntil } from '../../dev/node/waitUntil';
+import { writeChunks } from '../../functions/src/attachments/storage';
 import { createMoneyVoucher, createPayment, LIMITS } from '../../src/domain';
-import { readDocument } from '../support/serverData';
+import { adminFirestore, readCollection, readDocument } from '../support/serverData';
 import {
   buildCurrentContext,
   buildCurrentSale,
@@ -125,5 +127,52 @@ describe('downloadAttachment', () => {
 
   it('reports an unknown id', async () => {
     expect(await getOutcome(download('missing', staff))).toBe('not-found');
+  });
+});
+
+describe('chunks', () => {
+  it('expire when their upload is interrupted', async () => {
+    const path = `${shop.root}/attachments/interrupted`;
+
+    await writeChunks(adminFirestore.doc(path), Buffer.from('partial'));
+
+    expect(await readCollection(`${path}/chunks`)).toEqual([
+      { bytes: Buffer.from('partial'), deleteAt: expect.anything() },
+    ]);
+  });
+
+  it('neither change nor expire when a repeated upload writes them after the first has finished', async () => {
+    const base64 = createJpeg();
+    const { fileUrl } = await upload(null, { base64 });
+
+    await writeChunks(adminFirestore.doc(fileUrl), Buffer.from('repeated'));
+
+    expect(await readCollection(`${fileUrl}/chunks`)).toEqual([{ bytes: Buffer.from(base64, 'base64') }]);
+  });
+});
+
+describe('replacing the logo', () => {
+  let proof;
+  let oldLogo;
+  let newLogo;
+
+  beforeAll(async () => {
+    [proof, oldLogo, newLogo] = await Promise.all([upload(await postSale()), upload(null), upload(null)]);
+    for (const { attachment } of [proof, oldLogo, newLogo]) {
+      await adminFirestore.doc(shop.root).update({ logoAttachmentId: attachment.id });
+    }
+    await waitUntil(async () => (await readDocument(oldLogo.fileUrl)) === undefined);
+  });
+
+  it("deletes the old logo's chunks", async () => {
+    expect(await readCollection(`${oldLogo.fileUrl}/chunks`)).toEqual([]);
+  });
+
+  it('keeps the new logo', async () => {
+    expect(await getOutcome(download(newLogo.attachment.id, staff))).toBe('ok');
+  });
+
+  it('keeps a proof that the profile named as its logo', async () => {
+    expect(await getOutcome(download(proof.attachment.id, staff))).toBe('ok');
   });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildProfile, callFunction, createUniqueEmail } from '../support/server';
+import { buildProfile, callAuth, callFunction, createUniqueEmail, signInUser } from '../support/server';
 import { buildCurrentSale, createJpeg, createShop, getOutcome } from './shop';
 
 let shop;
@@ -68,6 +68,32 @@ describe('authorization', () => {
     const call = shop.call('createBusiness', REQUESTS.createBusiness(), users.otherOwner);
 
     expect(await getOutcome(call)).toBe('already-exists');
+  });
+});
+
+describe('a caller who has not entered a code for their address', () => {
+  const createBusiness = (user) =>
+    callFunction('createBusiness', { businessId: randomUUID(), ...REQUESTS.createBusiness() }, user);
+
+  it('is refused after signing up with a password', async () => {
+    const credentials = { email: createUniqueEmail(), password: 'unverified', returnSecureToken: true };
+
+    expect(await getOutcome(createBusiness(await callAuth('signUp', credentials)))).toBe('unauthenticated');
+  });
+
+  it('is refused after signing up anonymously', async () => {
+    const user = await callAuth('signUp', { returnSecureToken: true });
+
+    expect(await getOutcome(shop.call('finalizeInvoiceNumber', { vouchers: [] }, user))).toBe(
+      'unauthenticated',
+    );
+  });
+
+  it('cannot create a business under an address that they set through the Auth API', async () => {
+    const user = await signInUser();
+    await callAuth('update', { idToken: user.idToken, email: createUniqueEmail() });
+
+    expect(await getOutcome(createBusiness(user))).toBe('unauthenticated');
   });
 });
 

@@ -1,5 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
-
+import { waitUntil } from '../../dev/node/waitUntil';
 import { SYSTEM_ACCOUNTS } from '../../src/domain';
 import { buildProfile, callAuth, callFunction, createUniqueEmail, signInUser } from '../support/server';
 import { adminFirestore, readCollection, readDocument } from '../support/serverData';
@@ -52,8 +51,7 @@ describe('syncBusinessName', () => {
       (await readDocument(`users/${staff.userId}`)).memberships[shop.businessId].businessName;
 
     await adminFirestore.doc(shop.root).update({ name: 'Corner Bakery' });
-    for (let attempt = 0; attempt < 300 && (await readName()) === 'Sample Stores'; attempt++)
-      await setTimeout(200);
+    await waitUntil(async () => (await readName()) !== 'Sample Stores');
 
     expect(await readName()).toBe('Corner Bakery');
   });
@@ -107,6 +105,16 @@ describe('deleteAccount', () => {
     it('lets the address start again as a new user', async () => {
       expect((await signInUser(shop.owner.email)).userId).not.toBe(shop.owner.userId);
     });
+  });
+
+  it('erases the address from a business that removed the user earlier', async () => {
+    const shop = await createShop();
+    const staff = await shop.addMember('staff');
+    await shop.call('updateMember', { action: 'remove', userId: staff.userId });
+
+    await deleteAccount(staff);
+
+    expect(await readDocument(`${shop.root}/members/${staff.userId}`)).toMatchObject({ email: '' });
   });
 
   it('keeps the bills and the seller name of a staff member, and erases their address', async () => {

@@ -1,5 +1,5 @@
 import { getMails } from '../../dev/mail/inbox';
-import { callAuth, createUniqueEmail, signInUser } from '../support/server';
+import { callAuth, createTestBusiness, createUniqueEmail, signInUser } from '../support/server';
 import { readDocument } from '../support/serverData';
 import { buildCurrentSale, createShop, getOutcome } from './shop';
 
@@ -23,6 +23,15 @@ describe('inviteStaff', () => {
     expect(await getMails(email)).toMatchObject([
       { text: expect.stringContaining('"Sample Stores"'), html: '' },
     ]);
+  });
+
+  it('keeps a business name with line breaks on one line of the mail', async () => {
+    const email = createUniqueEmail();
+    const { id: businessId } = await createTestBusiness(shop.owner, { name: 'Corner\r\n\r\nBakery' });
+
+    await shop.call('inviteStaff', { businessId, email, displayName: 'Counter 1', role: 'staff' });
+
+    expect(await getMails(email)).toMatchObject([{ text: expect.stringContaining('"Corner Bakery"') }]);
   });
 
   it('keeps one invitation for an address, with the latest role', async () => {

@@ -73,5 +73,14 @@ export async function createRulesEnvironment() {
     [`${root}/members/removed`]: { role: 'staff', removedAt: 1 },
     [`businesses/${randomUUID()}/members/otherOwner`]: { role: 'owner', removedAt: null },
   });
-  return { business, root, clients, seed, findAllowedActors, cleanUp: () => environment.cleanup() };
+  const createClient = (userId, claims) => environment.authenticatedContext(userId, claims).firestore();
+  return {
+    business,
+    root,
+    clients,
+    createClient,
+    seed,
+    findAllowedActors,
+    cleanUp: () => environment.cleanup(),
+  };
 }

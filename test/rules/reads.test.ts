@@ -10,7 +10,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { BOOKKEEPERS, createRulesEnvironment, MEMBERS } from './environment';
+import { BOOKKEEPERS, createRulesEnvironment, isAllowed, MEMBERS } from './environment';
 
 /** Path under the business, who may get the document, and who may list its collection. */
 const BUSINESS_READS = [
@@ -112,4 +112,10 @@ describe('top-level collections', () => {
       expect(await findListers(name)).toEqual([]);
     },
   );
+});
+
+it.each(['password', 'anonymous'])('denies the owner a session of the %s provider', async (provider) => {
+  const client = rules.createClient('owner', { firebase: { sign_in_provider: provider } });
+
+  expect(await isAllowed(getDoc(doc(client, rules.root)))).toBe(false);
 });

@@ -3,8 +3,8 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { canEditRecord, isVisibleToStaff, LIMITS, type Member, type Voucher } from '../../../src/domain';
 import { createReasonError } from '../shared/callable';
-import { addServerTimestamp, firestore, getBusinessReference, readData } from '../shared/firestore';
-import { deleteChunks, getAttachmentCollection, writeChunks, type StoredAttachment } from './storage';
+import { firestore, getBusinessReference, readData } from '../shared/firestore';
+import { commitAttachment, getAttachmentCollection, writeChunks, type StoredAttachment } from './storage';
 
 export interface Upload {
   businessId: string;
@@ -79,17 +79,10 @@ export async function saveAttachment(upload: Upload): Promise<StoredAttachment> 
 
   const reference = getAttachmentCollection(upload.businessId).doc(upload.attachmentId);
   await writeChunks(reference, upload.bytes);
-  try {
-    // Checked again, because a parallel upload may have brought the voucher to its limit.
-    return await firestore.runTransaction(async (transaction) => {
-      const { attachment, isStored } = await checkUpload(transaction, upload);
-      if (!isStored) transaction.create(reference, addServerTimestamp(attachment));
-      return attachment;
-    });
-  } catch (error) {
-    if (error instanceof HttpsError && error.code === 'failed-precondition') {
-      await deleteChunks(reference, upload.bytes.length);
-    }
-    throw error;
-  }
+  // Checked again, because a parallel upload may have brought the voucher to its limit.
+  return firestore.runTransaction(async (transaction) => {
+    const { attachment, isStored } = await checkUpload(transaction, upload);
+    if (!isStored) commitAttachment(transaction, reference, attachment);
+    return attachment;
+  });
 }

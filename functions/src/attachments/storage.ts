@@ -1,8 +1,8 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import range from 'lodash/range';
 
-import type { Attachment } from '../../../src/domain';
-import { firestore, getBusinessReference } from '../shared/firestore';
+import { DAY_MS, type Attachment } from '../../../src/domain';
+import { addServerTimestamp, firestore, getBusinessReference } from '../shared/firestore';
 
 /** Below Firestore's limit of 1 MiB a document. */
 const CHUNK_BYTES = 900_000;
@@ -21,13 +21,36 @@ function getChunkReferences(attachment: DocumentReference, sizeBytes: number): D
   );
 }
 
-/** Each chunk is its own request, which keeps requests far below the gRPC message limit. */
+/**
+ * Writes chunks that a TTL policy deletes unless `commitAttachment` follows. Each chunk is its own
+ * request, which keeps requests far below the gRPC message limit.
+ */
 export async function writeChunks(attachment: DocumentReference, bytes: Buffer): Promise<void> {
+  const deleteAt = Timestamp.fromMillis(Date.now() + DAY_MS);
   await Promise.all(
     getChunkReferences(attachment, bytes.length).map((chunk, index) =>
-      chunk.set({ bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) }),
+      attachment.firestore.runTransaction(async (transaction) => {
+        // A repeated call must neither replace nor expire the chunks that the first one has committed.
+        if ((await transaction.get(attachment)).exists) return;
+        transaction.set(chunk, {
+          bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
+          deleteAt,
+        });
+      }),
     ),
   );
+}
+
+/** Creates the metadata of an attachment whose chunks are written, and makes them permanent. */
+export function commitAttachment(
+  transaction: Transaction,
+  reference: DocumentReference,
+  attachment: StoredAttachment,
+): void {
+  transaction.create(reference, addServerTimestamp(attachment));
+  for (const chunk of getChunkReferences(reference, attachment.sizeBytes)) {
+    transaction.update(chunk, { deleteAt: FieldValue.delete() });
+  }
 }
 
 export async function readChunks(attachment: DocumentReference, sizeBytes: number): Promise<Buffer> {
@@ -35,6 +58,11 @@ export async function readChunks(attachment: DocumentReference, sizeBytes: numbe
   return Buffer.concat(chunks.map((chunk) => chunk.get('bytes')));
 }
 
-export async function deleteChunks(attachment: DocumentReference, sizeBytes: number): Promise<void> {
-  await Promise.all(getChunkReferences(attachment, sizeBytes).map((chunk) => chunk.delete()));
+export function deleteAttachment(
+  transaction: Transaction,
+  reference: DocumentReference,
+  attachment: StoredAttachment,
+): void {
+  transaction.delete(reference);
+  for (const chunk of getChunkReferences(reference, attachment.sizeBytes)) transaction.delete(chunk);
 }

@@ -40,8 +40,8 @@ export const createBusiness = defineCallable<'createBusiness'>({}, async (reques
   });
   // An ID token stays valid for up to an hour after its account is deleted.
   const [user] = (await auth.getUsers([{ uid: userId }])).users;
-  if (!user?.email)
-    throw new HttpsError('unauthenticated', `User "${userId}" has no account with an e-mail address`);
+  if (!user?.email || !user.emailVerified)
+    throw new HttpsError('unauthenticated', `User "${userId}" has no account with a verified e-mail address`);
   const { email } = user;
 
   const reference = getBusinessReference(businessId);

@@ -24,17 +24,19 @@ async function requireConfirmation({ businessId }: Membership, businessNames: st
   }
 }
 
-/** The member document stays, without the address, because the business's bills name their seller. */
+/** The member document stays, because the business's bills name their seller. */
 function leaveBusiness({ businessId, businessName }: Membership, userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const member = readData<Member>(await transaction.get(getMemberReference(businessId, userId)));
     if (!member) return;
-    saveMember(
-      transaction,
-      { id: businessId, name: businessName },
-      { ...member, email: '', removedAt: Date.now() },
-    );
+    saveMember(transaction, { id: businessId, name: businessName }, { ...member, removedAt: Date.now() });
   });
+}
+
+/** Also covers the businesses that removed the user earlier, which their memberships no longer list. */
+async function eraseMemberEmails(userId: string): Promise<void> {
+  const { docs } = await firestore.collectionGroup('members').where('userId', '==', userId).get();
+  for (const member of docs) await member.ref.update({ email: '' });
 }
 
 async function deleteBusiness({ businessId, businessName }: Membership): Promise<void> {
@@ -68,6 +70,7 @@ export const deleteAccount = defineCallable<'deleteAccount'>(
     for (const membership of owned) await requireConfirmation(membership, businessNames);
     for (const membership of owned) await deleteBusiness(membership);
     for (const membership of joined) await leaveBusiness(membership, userId);
+    await eraseMemberEmails(userId);
     await getUserReference(userId).delete();
     // Unlike deleteUser, this succeeds when an earlier call has already deleted the account.
     const { errors } = await auth.deleteUsers([userId]);

@@ -4,11 +4,11 @@ import { hasPermission } from '../../../src/domain';
 import { isId } from '../../../src/domain/shape';
 import { getAttachmentCollection, readChunks, type StoredAttachment } from '../attachments/storage';
 import { requireMember } from '../members/memberships';
-import { defineCallable, parseRequest, requireUserId } from '../shared/callable';
+import { defineCallable, parseRequest, requireUserId, TRANSFER_TIMEOUT_SECONDS } from '../shared/callable';
 import { readData } from '../shared/firestore';
 
 export const downloadAttachment = defineCallable<'downloadAttachment'>(
-  { memory: '512MiB', concurrency: 8 },
+  { memory: '1GiB', concurrency: 8, timeoutSeconds: TRANSFER_TIMEOUT_SECONDS },
   async (request) => {
     const userId = requireUserId(request);
     const { businessId, attachmentId } = parseRequest(request, { businessId: isId, attachmentId: isId });

@@ -28,6 +28,9 @@ const ROLE_DESCRIPTIONS: Record<InvitedRole, string> = {
   accountant: 'As the accountant you can view and export the reports and ledgers.',
 };
 
+/** A name with line breaks could pass for further paragraphs of the mail. */
+const collapseWhitespace = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ');
+
 /** The limit is by user, because anyone can create more businesses. */
 function countInvitation(userId: string): Promise<void> {
   const reference = firestore.collection('invitationLimits').doc(userId);
@@ -74,7 +77,7 @@ export const inviteStaff = defineCallable<'inviteStaff'>({ secrets: [smtpPasswor
     to: email,
     subject: 'You are invited to a business on Tarazu',
     text: [
-      `${owner.email} has invited you to join "${business.name}" on Tarazu.`,
+      `${owner.email} has invited you to join "${collapseWhitespace(business.name)}" on Tarazu.`,
       ROLE_DESCRIPTIONS[role],
       `Install the Tarazu app and sign in with ${email}.`,
     ].join('\n\n'),

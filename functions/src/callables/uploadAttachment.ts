@@ -6,7 +6,13 @@ import { allowNull, isId, isString } from '../../../src/domain/shape';
 import { saveAttachment } from '../attachments/saveAttachment';
 import { getAttachmentCollection } from '../attachments/storage';
 import { requireMember } from '../members/memberships';
-import { createReasonError, defineCallable, parseRequest, requireUserId } from '../shared/callable';
+import {
+  createReasonError,
+  defineCallable,
+  parseRequest,
+  requireUserId,
+  TRANSFER_TIMEOUT_SECONDS,
+} from '../shared/callable';
 
 function decodeImage(base64: string): { bytes: Buffer; mimeType: string } {
   const bytes = Buffer.from(base64, 'base64');
@@ -21,7 +27,7 @@ function decodeImage(base64: string): { bytes: Buffer; mimeType: string } {
 
 // The low concurrency bounds memory: each call holds several copies of a file of up to 5 MB.
 export const uploadAttachment = defineCallable<'uploadAttachment'>(
-  { memory: '512MiB', concurrency: 8 },
+  { memory: '1GiB', concurrency: 8, timeoutSeconds: TRANSFER_TIMEOUT_SECONDS },
   async (request) => {
     const userId = requireUserId(request);
     const { businessId, attachmentId, voucherId, base64 } = parseRequest(request, {

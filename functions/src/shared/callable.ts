@@ -18,6 +18,9 @@ import { hasFields, isNameText, type Guard, type Shape } from '../../../src/doma
 
 const MAX_INSTANCES = 20;
 
+/** For calls that carry megabytes. It equals the longest time that the app waits for them. */
+export const TRANSFER_TIMEOUT_SECONDS = 300;
+
 const TRANSIENT_STATUSES: unknown[] = [
   GrpcStatus.ABORTED,
   GrpcStatus.CANCELLED,
@@ -58,6 +61,11 @@ export function createReasonError(code: FunctionsErrorCode, reason: CallableErro
 
 export function requireUserId(request: CallableRequest<unknown>): string {
   if (!request.auth) throw new HttpsError('unauthenticated', 'The request has no valid ID token');
+  // Only verifyCode issues custom tokens. Any other provider has skipped the e-mailed code.
+  const provider = request.auth.token.firebase.sign_in_provider;
+  if (provider !== 'custom') {
+    throw new HttpsError('unauthenticated', `sign_in_provider is "${provider}", expected "custom"`);
+  }
   return request.auth.uid;
 }
 
