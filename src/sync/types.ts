@@ -9,6 +9,7 @@ import type {
   Estimate,
   Member,
   Membership,
+  Role,
   Voucher,
   VoucherContext,
   VoucherDraft,
@@ -30,7 +31,8 @@ export type Change =
   | { kind: 'voucher'; voucher: Voucher }
   /** Records, and the opening vouchers that belong to them. */
   | { kind: 'records'; records: CollectionRecord[]; vouchers: Voucher[] }
-  | { kind: 'profile'; profile: BusinessProfile; updatedAt: number }
+  /** Only the edited fields, so that another device's edit of other fields stays. */
+  | { kind: 'profile'; fields: Partial<BusinessProfile> }
   | { kind: 'attachment'; upload: AttachmentUpload };
 
 export type RefusalReason =
@@ -126,6 +128,15 @@ export interface SessionUser {
   email: string;
 }
 
+/** What the server lacks of one business's changes on this device. */
+export interface OutboxSummary {
+  businessId: string;
+  /** Null when the user has been removed from the business. */
+  role: Role | null;
+  pendingCount: number;
+  rejectedCount: number;
+}
+
 export type SessionState =
   | { phase: 'starting' }
   | { phase: 'signedOut' }
@@ -143,7 +154,12 @@ export interface Session {
   signIn(customToken: string): Promise<void>;
   /** Calls the server, then opens the new business. */
   createBusiness(request: { businessId: string; profile: BusinessProfile; ownerName: string }): Promise<void>;
+  /** Rejects, and returns to the business that was open, when the other one cannot be opened. */
   switchBusiness(businessId: string): Promise<void>;
+  /** Summarises the outbox of each business that the user has opened on this device. */
+  listOutboxes(): Promise<OutboxSummary[]>;
+  /** Like `Books.syncNow`, for the open business and every other one with pending changes. */
+  syncNow(): Promise<void>;
   /** Keeps the user's outbox for their next sign-in. */
   signOut(): Promise<void>;
   /** Signs out and deletes everything that this device stores for the user. */

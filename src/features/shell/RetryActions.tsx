@@ -1,19 +1,14 @@
 import { Button } from '../../components';
 import { useTranslation } from '../../i18n';
-import { useSession } from '../session';
+import { useSignOut } from '../settings/services/useSignOut';
 
 export function RetryActions({ onRetry }: { onRetry: () => Promise<void> }) {
   const { t } = useTranslation();
-  const session = useSession();
+  const signOut = useSignOut();
   return (
     <>
       <Button variant="header" icon="refresh" label={t('common.retry')} onPress={onRetry} />
-      <Button
-        variant="header"
-        icon="log-out-outline"
-        label={t('common.signOut')}
-        onPress={() => session.signOut()}
-      />
+      <Button variant="header" icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />
     </>
   );
 }

@@ -46,12 +46,9 @@ export const settings = {
   switching: {
     title: 'Switch business',
     hint: 'You belong to {{count}} businesses',
-    pendingTitle: 'Switch before syncing?',
-    pending_one:
-      '{{count}} change has not synced. It stays on this phone and is sent when you open {{name}} again.',
-    pending_other:
-      '{{count}} changes have not synced. They stay on this phone and are sent when you open {{name}} again.',
-    confirm: 'Switch anyway',
+    unsent_one: '{{count}} change not synced',
+    unsent_other: '{{count}} changes not synced',
+    failed: 'That business could not be opened. Opening it for the first time needs the internet.',
   },
   signOut: {
     title: 'Sign out?',

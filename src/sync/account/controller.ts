@@ -101,6 +101,18 @@ export function createSessionController(dependencies: SyncDependencies): Session
     return current.session;
   }
 
+  async function switchBusiness(businessId: string) {
+    const session = getUserSession();
+    const previousBusinessId = session.getActiveBusinessId();
+    try {
+      await session.switchBusiness(businessId);
+    } catch (error) {
+      // A first opening needs the network. Without one, the previous business must still be able to bill.
+      await runReportingFailure(() => session.switchBusiness(previousBusinessId));
+      throw error;
+    }
+  }
+
   return {
     store,
     start: () => mutex.runExclusive(() => runReportingFailure(restoreSession)),
@@ -120,11 +132,13 @@ export function createSessionController(dependencies: SyncDependencies): Session
         const { id: businessId, name: businessName } = await backend.createBusiness(request);
         await runReportingFailure(() => session.openNewBusiness({ businessId, businessName, role: 'owner' }));
       }),
-    switchBusiness: (businessId) =>
-      mutex.runExclusive(() => {
-        const session = getUserSession();
-        return runReportingFailure(() => session.switchBusiness(businessId));
-      }),
+    switchBusiness: (businessId) => mutex.runExclusive(() => switchBusiness(businessId)),
+    listOutboxes: () => mutex.runExclusive(() => current?.session.listOutboxes() ?? []),
+    async syncNow() {
+      // Queued tasks may still have books to open. The sync itself must not block a sign-out.
+      const session = await mutex.runExclusive(() => current?.session);
+      await session?.syncNow();
+    },
     signOut: () => mutex.runExclusive(signOut),
     eraseLocalData: () =>
       mutex.runExclusive(async () => {

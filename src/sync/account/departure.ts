@@ -15,7 +15,8 @@ import { getBooksStorage, getDeviceStorage, getFeatureStorage, removeKeys, type 
 import { logDeviceError } from '../transport';
 
 export interface Departure {
-  retryNow(): void;
+  /** Resolves when the attempt ends, whether or not it succeeded. */
+  syncNow(): Promise<void>;
   /** Resolves when the outbox is no longer written, so that the books can be opened again. */
   stop(): Promise<void>;
 }
@@ -89,7 +90,7 @@ export function startDeparture(
   worker.notify();
 
   return {
-    retryNow: () => void worker.runNow(),
+    syncNow: worker.runNow,
     stop() {
       isStopped = true;
       worker.stop();

@@ -4,8 +4,10 @@ import without from 'lodash/without';
 
 import type { Membership } from '../../domain';
 import { openBooks, type SyncDependencies } from '../books';
-import { getUserStorage, readJson, writeJson } from '../storage';
-import type { Books, SessionState, SessionUser } from '../types';
+import { loadOutbox } from '../outbox/outbox';
+import { getBooksStorage, getUserStorage, readJson, writeJson } from '../storage';
+import type { Books, OutboxSummary, SessionState, SessionUser } from '../types';
+import { createBackgroundBooks } from './backgroundBooks';
 import { startDeparture, type Departure } from './departure';
 
 const ACCOUNT_KEY = 'account';
@@ -29,7 +31,11 @@ export interface UserSession {
   restore(options: { prefersServer: boolean }): Promise<void>;
   updateMemberships(memberships: Membership[]): Promise<void>;
   openNewBusiness(membership: Membership): Promise<void>;
-  switchBusiness(businessId: string): Promise<void>;
+  switchBusiness(businessId: string | null): Promise<void>;
+  getActiveBusinessId(): string | null;
+  listOutboxes(): Promise<OutboxSummary[]>;
+  /** Waits for the network, so the caller must not serialise it. */
+  syncNow(): Promise<void>;
   /** Pushes the pending vouchers of the businesses that the user was removed from, without backoff. */
   retryDepartures(): void;
   close(): Promise<void>;
@@ -43,6 +49,7 @@ export function createUserSession(
 ): UserSession {
   const { userId } = user;
   const departures = new Map<string, Departure>();
+  const backgroundBooks = createBackgroundBooks(dependencies, user, runInBackground);
   let account: StoredAccount = { memberships: [], activeBusinessId: null, storedBusinessIds: [] };
   let isAccountStored = false;
   let open: { membership: Membership; books: Books } | null = null;
@@ -51,6 +58,33 @@ export function createUserSession(
 
   const findMembership = (memberships: Membership[], businessId: string | null) =>
     memberships.find((membership) => membership.businessId === businessId);
+
+  const getBooks = (businessId: string) =>
+    open?.membership.businessId === businessId ? open.books : backgroundBooks.getBooks(businessId);
+
+  const getBackgroundMemberships = () =>
+    account.memberships.filter(
+      ({ businessId }) =>
+        businessId !== account.activeBusinessId && account.storedBusinessIds.includes(businessId),
+    );
+
+  async function summarizeOutbox(businessId: string): Promise<OutboxSummary> {
+    const role = findMembership(account.memberships, businessId)?.role ?? null;
+    // Loading an outbox deletes its uncommitted parts, which open books may be writing.
+    const state = getBooks(businessId)?.store.getState();
+    if (state) {
+      return {
+        businessId,
+        role,
+        pendingCount: state.status.pendingCount,
+        rejectedCount: state.rejectedChanges.length,
+      };
+    }
+    const { pending, rejected } = await loadOutbox(
+      getBooksStorage(dependencies.storage, { userId, businessId }),
+    );
+    return { businessId, role, pendingCount: pending.size, rejectedCount: rejected.size };
+  }
 
   async function saveAccount(nextAccount: StoredAccount) {
     if (isAccountStored && isEqual(nextAccount, account)) return;
@@ -101,7 +135,10 @@ export function createUserSession(
       activeBusinessId: membership?.businessId ?? null,
       storedBusinessIds: union(account.storedBusinessIds, membership ? [membership.businessId] : []),
     });
+    await backgroundBooks.closeExcept(getBackgroundMemberships());
     await updateDepartures();
+    // Queued, so that it neither delays the business on screen nor depends on its opening.
+    runInBackground(() => backgroundBooks.openPending(getBackgroundMemberships()));
     if (!membership) return publishState({ phase: 'needsBusiness', user });
 
     const { businessId, role } = membership;
@@ -134,12 +171,20 @@ export function createUserSession(
       unconfirmedBusinessId = businessId;
       await openBusiness([...account.memberships, membership], businessId);
     },
-    async switchBusiness(businessId) {
-      await openBusiness(account.memberships, businessId);
+    switchBusiness: (businessId) => openBusiness(account.memberships, businessId),
+    getActiveBusinessId: () => account.activeBusinessId,
+    listOutboxes: () => Promise.all(account.storedBusinessIds.map(summarizeOutbox)),
+    async syncNow() {
+      await Promise.all(
+        account.storedBusinessIds.map((businessId) =>
+          (getBooks(businessId) ?? departures.get(businessId))?.syncNow(),
+        ),
+      );
     },
-    retryDepartures: () => departures.forEach((departure) => departure.retryNow()),
+    retryDepartures: () => departures.forEach((departure) => void departure.syncNow()),
     async close() {
       await closeBooks();
+      await backgroundBooks.closeExcept([]);
       for (const businessId of [...departures.keys()]) await stopDeparture(businessId);
     },
   };

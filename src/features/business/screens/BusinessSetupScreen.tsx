@@ -10,6 +10,7 @@ import { LogoField } from '../../documents/components/LogoField';
 import { useSaveLogo, type Logo } from '../../documents/services/attachments/logo';
 import { useSession, useSessionState } from '../../session';
 import { DeleteAccountButton } from '../../settings/components/DeleteAccountButton';
+import { useSignOut } from '../../settings/services/useSignOut';
 import { SheetHost } from '../../shell/SheetHost';
 import { ContactFields, NumberingFields } from '../components/detailFields';
 import { IdentityFields } from '../components/IdentityFields';
@@ -24,6 +25,7 @@ export function BusinessSetupScreen() {
   const { t } = useTranslation();
   const { createId, feedback } = useServices();
   const session = useSession();
+  const signOut = useSignOut();
   const sessionState = useSessionState();
   // A retry after a lost reply sends the same id, so it cannot create a second business.
   const [businessId] = useState(createId);
@@ -58,13 +60,7 @@ export function BusinessSetupScreen() {
             isRoot
             title={t('business.setupTitle')}
             subtitle={sessionState.phase === 'needsBusiness' ? sessionState.user.email : undefined}
-            actions={
-              <HeaderButton
-                icon="log-out-outline"
-                label={t('common.signOut')}
-                onPress={() => session.signOut()}
-              />
-            }
+            actions={<HeaderButton icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />}
           />
         }
         footer={

@@ -1,42 +1,41 @@
 import { router } from 'expo-router';
 
-import { Avatar, confirmAction, Icon, ListRow, RowGroup, Sheet } from '../../../components';
+import { Avatar, Icon, ListRow, RowGroup, Sheet } from '../../../components';
 import type { Membership } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services';
 import { routes } from '../../routes';
-import { useBooks, useBusiness, useSession } from '../../session';
+import { useBusiness, useSession } from '../../session';
+import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { useMemberships } from '../services/useMemberships';
+import { useOutboxes } from '../services/useOutboxes';
 
 export function SwitchBusinessSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const session = useSession();
-  const books = useBooks();
+  const { feedback } = useServices();
   const business = useBusiness();
   const memberships = useMemberships();
-
-  /** Only the open business syncs. */
-  async function confirmPendingChanges(): Promise<boolean> {
-    const { pendingCount } = books.store.getState().status;
-    if (pendingCount === 0) return true;
-    return confirmAction({
-      title: t('settings.switching.pendingTitle'),
-      message: t('settings.switching.pending', { count: pendingCount, name: business.name }),
-      confirmLabel: t('settings.switching.confirm'),
-    });
-  }
+  const outboxes = useOutboxes();
 
   async function switchBusiness(businessId: string): Promise<void> {
     onClose();
-    if (businessId === business.id || !(await confirmPendingChanges())) return;
+    if (businessId === business.id) return;
     router.dismissTo(routes.home);
-    await session.switchBusiness(businessId);
+    await session.switchBusiness(businessId).catch(() => feedback.showToast(t('settings.switching.failed')));
+  }
+
+  function describeUnsentChanges(businessId: string): string {
+    const outbox = outboxes.find((candidate) => candidate.businessId === businessId);
+    const count = outbox ? outbox.pendingCount + outbox.rejectedCount : 0;
+    return count > 0 ? t('settings.switching.unsent', { count }) : '';
   }
 
   const renderRow = ({ businessId, businessName, role }: Membership) => (
     <ListRow
       key={businessId}
       title={businessName}
-      subtitle={t(`common.roles.${role}`)}
+      subtitle={joinDetails(t(`common.roles.${role}`), describeUnsentChanges(businessId))}
       leading={<Avatar name={businessName} />}
       trailing={businessId === business.id && <Icon name="checkmark-circle" color="primary" />}
       onPress={() => void switchBusiness(businessId)}

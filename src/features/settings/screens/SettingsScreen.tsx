@@ -15,28 +15,22 @@ import {
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { routes } from '../../routes';
-import { getSaveErrorMessage, useBooks, useBusiness, useMember, useSession } from '../../session';
+import { useBusiness, useMember } from '../../session';
 import { AboutSheet } from '../components/AboutSheet';
 import { BusinessSection } from '../components/BusinessSection';
 import { PreferencesCard } from '../components/PreferencesCard';
 import { RenameSheet } from '../components/RenameSheet';
 import { SyncStatusRow } from '../components/SyncStatusRow';
-import { confirmSignOut } from '../services/confirmSignOut';
+import { useSignOut } from '../services/useSignOut';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { appVersion, feedback } = useServices();
-  const session = useSession();
-  const books = useBooks();
+  const { appVersion } = useServices();
+  const signOut = useSignOut();
   const business = useBusiness();
   const member = useMember();
   const [openSheet, setOpenSheet] = useState<'rename' | 'about' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-
-  async function signOut() {
-    if (!(await confirmSignOut(books.store.getState()))) return;
-    await session.signOut().catch((error: unknown) => feedback.showToast(getSaveErrorMessage(error)));
-  }
 
   return (
     <Screen

@@ -25,6 +25,7 @@ export interface Correction {
 const PERMANENT_REASONS: RefusalReason[] = [
   'alreadyConverted',
   'originalCancelled',
+  'alreadyBounced',
   'discardedByOwner',
   'notImage',
   'fileTooLarge',
@@ -111,6 +112,7 @@ export function getCorrection(
       href: getCopyRoute(change.voucher),
     };
   }
-  const href = reason === 'originalCancelled' ? null : getEditor(database, role, change);
+  const isSettled = reason === 'originalCancelled' || reason === 'alreadyBounced';
+  const href = isSettled ? null : getEditor(database, role, change);
   return href === null ? null : { kind: 'enterAgain', href };
 }

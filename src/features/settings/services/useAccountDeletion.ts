@@ -2,7 +2,7 @@ import { confirmAction } from '../../../components';
 import { i18n } from '../../../i18n';
 import { useServices } from '../../../services';
 import { callFunction } from '../../../sync/firebase/callFunction';
-import type { Books } from '../../../sync/types';
+import type { Session } from '../../../sync/types';
 import { useSession } from '../../session';
 import { getServerErrorMessage } from './serverErrors';
 
@@ -16,11 +16,12 @@ export function confirmAccountDeletion(email: string): Promise<boolean> {
   });
 }
 
-/** Resolves with false while the outbox holds changes to a business that outlives the account. */
-async function pushPendingChanges(books: Books): Promise<boolean> {
-  const hasPendingChanges = () => books.store.getState().status.pendingCount > 0;
-  if (hasPendingChanges()) await books.syncNow();
-  return !hasPendingChanges() || books.store.getState().member.role === 'owner';
+/** Resolves with false while an outbox has pending changes to a business that outlives the account. */
+async function pushPendingChanges(session: Session): Promise<boolean> {
+  const hasPendingChanges = async () =>
+    (await session.listOutboxes()).some(({ role, pendingCount }) => role !== 'owner' && pendingCount > 0);
+  if (await hasPendingChanges()) await session.syncNow();
+  return !(await hasPendingChanges());
 }
 
 /**
@@ -32,11 +33,8 @@ export function useAccountDeletion(onError: (message: string) => void) {
   const session = useSession();
 
   return async function deleteAccount(businessNames: string[]): Promise<void> {
-    const state = session.store.getState();
-    if (state.phase === 'ready' && !(await pushPendingChanges(state.books))) {
-      return onError(i18n.t('settings.deletion.unsent'));
-    }
     try {
+      if (!(await pushPendingChanges(session))) return onError(i18n.t('settings.deletion.unsent'));
       await callFunction(firebase, 'deleteAccount', { businessNames });
     } catch (error) {
       return onError(getServerErrorMessage(error));
