@@ -35,6 +35,19 @@ test('queued bills are pushed in batches of 100', async () => {
   expect(shop.server.documents.vouchers.size).toBe(130);
 });
 
+test('a refusal in the middle of a long queue rejects only its own bill', async () => {
+  const shop = await openSimulatedShop();
+  const refusedSale = (await queueSales(shop, 130))[57];
+  failCallsWithVoucher(shop.server, refusedSale.id);
+
+  await shop.advanceTime(5 * MINUTE_MS);
+
+  expect(shop.books.store.getState()).toMatchObject({
+    rejectedChanges: [{ change: { voucher: { id: refusedSale.id } } }],
+    status: { pendingCount: 0 },
+  });
+});
+
 test('a bill whose acknowledgement is lost is sent again and posted once', async () => {
   const { books, server, faults, link, waitFor, advanceTime } = await openSimulatedShop();
   await advanceTime(MINUTE_MS);
