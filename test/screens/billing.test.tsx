@@ -57,6 +57,17 @@ async function toggleMethod(name) {
 
 afterEach(() => Text.mockClear());
 
+it('prints the delivery address of a bill', async () => {
+  await openBillWithItem();
+  await pressText('Date, place of supply, note');
+  await fillField('Delivery address', 'Godown 2');
+  await pressButton('Done');
+  await waitFor(() => expect(screen.queryByLabelText('Delivery address')).toBeNull());
+  await pressButton('Cash ₹118');
+
+  expect(await screen.findByText('Deliver to: Godown 2')).toBeOnTheScreen();
+});
+
 describe('a cash sale', () => {
   it('takes two presses', async () => {
     const { books } = await openBillWithItem();

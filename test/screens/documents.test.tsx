@@ -43,6 +43,16 @@ describe('the invoice screen', () => {
     }
   });
 
+  it('opens a PDF with the supplier’s copy', async () => {
+    const { shop, pdf } = await openInvoice();
+
+    await pressButton('More actions');
+    await pressText('PDF with all copies');
+
+    await waitFor(() => expect(pdf.showPreview).toHaveBeenCalled());
+    expect(getLastPdfHtml(shop.services)).toContain('Duplicate for supplier');
+  });
+
   it('replaces the provisional number when the final one arrives', async () => {
     const { shop, sale, network } = await openOfflineInvoice();
     await screen.findByText(/^PROVISIONAL/);
