@@ -3,6 +3,7 @@ import isEqualWith from 'lodash/isEqualWith';
 import { isValidElement, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTranslation } from '../i18n';
 import { createStylesHook, radius, spacing, useWindowClass } from '../theme';
 import { useBottomClearance } from './Screen';
 
@@ -42,6 +43,7 @@ export function PagedList<Row>({
   header,
   empty,
 }: PagedListProps<Row>) {
+  const { i18n } = useTranslation();
   const styles = useStyles();
   const { isWide } = useWindowClass();
   const clearance = useBottomClearance();
@@ -54,7 +56,8 @@ export function PagedList<Row>({
 
   return (
     <FlashList
-      key={columnCount}
+      // A new language changes no row's props, so the memoized rows must mount again.
+      key={`${columnCount}/${i18n.language}`}
       data={rows}
       numColumns={columnCount}
       keyExtractor={getKey}

@@ -55,6 +55,7 @@ export const BILLING_SCENES: Scene[] = [
       await app.pressButton('UPI, card, split');
       await app.page.getByRole('checkbox', { name: 'Cash' }).click();
       await app.fillField('Cash amount', '200');
+      await app.pressText('Left to pay');
       await app.captureState('payment', ALL_VARIANTS);
 
       await app.pressButton('Save bill');
@@ -117,6 +118,8 @@ export const BILLING_SCENES: Scene[] = [
       await app.waitForText('Next bill');
       await app.captureState('invoice', PHONE_VARIANTS);
 
+      await app.openPath('/parties');
+      await app.captureState('parties');
       await app.openPath('/settings/sync');
       await app.captureState('sync', PHONE_VARIANTS);
       await app.openPath('/settings/staff');

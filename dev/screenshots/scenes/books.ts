@@ -28,6 +28,9 @@ export const BOOKS_SCENES: Scene[] = [
       await app.captureState('detail', ALL_VARIANTS);
       await app.pressText('Adjust stock');
       await app.captureState('adjustment', PHONE_VARIANTS);
+      await app.pressButton('Item');
+      await app.captureState('picker');
+      await app.closeSheet();
 
       await app.openPath('/items/edit');
       await app.captureState('form', ALL_VARIANTS);
@@ -48,6 +51,9 @@ export const BOOKS_SCENES: Scene[] = [
       await app.captureState('ledger', ALL_VARIANTS);
       await app.pressText(/^Unpaid bills/);
       await app.captureState('unpaid');
+      await app.pressButton('Send statement');
+      await app.captureState('statement');
+      await app.closeSheet();
       await app.pressButton('More actions');
       await app.captureState('menu');
       await app.closeSheet();
@@ -58,6 +64,9 @@ export const BOOKS_SCENES: Scene[] = [
 
       await app.openPath('/parties/edit?type=customer');
       await app.captureState('form', PHONE_VARIANTS);
+      await app.fillField('GSTIN', '29ABCDE');
+      await app.pressButton('Save');
+      await app.captureState('form-error');
     },
   },
   {

@@ -8,6 +8,9 @@ export const SETTINGS_SCENES: Scene[] = [
     async run(app) {
       await app.openPath('/settings');
       await app.captureState('main', ALL_VARIANTS);
+      await app.pressButton(/^Your name|^Change name/);
+      await app.captureState('rename');
+      await app.closeSheet();
       await app.pressText('About Tarazu');
       await app.captureState('about');
       await app.closeSheet();

@@ -24,6 +24,12 @@ it('shows every column on a tablet', () => {
   expect(layOutBalance(730_675_000, 768).hasHiddenColumns).toBe(false);
 });
 
+it('widens the figure columns when the window has width to spare', () => {
+  const getLastColumnWidth = (windowWidth) => layOutBalance(730_675_000, windowWidth).visible.at(-1).width;
+
+  expect(getLastColumnWidth(1180)).toBeGreaterThan(getLastColumnWidth(390));
+});
+
 it('stacks amounts in crores below the title on a narrow phone', () => {
   expect(layOutBalance(12_345_678_900, 320).isStacked).toBe(true);
 });

@@ -8,7 +8,7 @@ export const settings: typeof english = {
     account: 'अकाउंट',
   },
   profile: {
-    title: 'बिज़नेस की जानकारी',
+    title: 'दुकान की जानकारी',
     hint: 'नाम, GSTIN, लोगो और बिल नंबर',
   },
   printers: {

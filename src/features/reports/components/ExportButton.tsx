@@ -119,6 +119,7 @@ export function ExportButton({ report, parameters }: ExportButtonProps) {
                 title={action.label}
                 subtitle={action.description}
                 leading={<IconTile name={action.icon} tone={action.tone} />}
+                trailing={null}
                 onPress={() => void runAction(action)}
               />
             ))}

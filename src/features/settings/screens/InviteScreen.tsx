@@ -1,7 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
-import { Button, goBack, Header, Screen, ScrollBody, TextField, useLeaveGuard } from '../../../components';
+import {
+  Button,
+  Card,
+  goBack,
+  Header,
+  Screen,
+  ScrollBody,
+  TextField,
+  useLeaveGuard,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { requirePermission, useBusiness } from '../../session';
@@ -44,20 +53,22 @@ function Invite() {
       }
     >
       <ScrollBody>
-        <TextField
-          control={control}
-          name="displayName"
-          kind="name"
-          label={t('settings.name.label')}
-          hint={t('settings.name.hint')}
-        />
-        <TextField
-          control={control}
-          name="email"
-          kind="email"
-          label={t('settings.invitations.email')}
-          hint={t('settings.invitations.emailHint')}
-        />
+        <Card>
+          <TextField
+            control={control}
+            name="displayName"
+            kind="name"
+            label={t('settings.name.label')}
+            hint={t('settings.name.hint')}
+          />
+          <TextField
+            control={control}
+            name="email"
+            kind="email"
+            label={t('settings.invitations.email')}
+            hint={t('settings.invitations.emailHint')}
+          />
+        </Card>
         <RoleField control={control} />
       </ScrollBody>
     </Screen>
