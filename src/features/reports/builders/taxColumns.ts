@@ -14,7 +14,7 @@ export function defineTaxColumns(
     createColumn('IGST', 'amount', 'detail', (row) => row.igstPaise),
     createColumn('CGST', 'amount', 'detail', (row) => row.cgstPaise),
     createColumn(getStateTaxLabel(business.stateCode), 'amount', 'detail', (row) => row.sgstPaise),
-    { ...column('GST', 'amount', 'primary', sumTaxes), isSubtotal: true },
+    { ...createColumn('GST', 'amount', 'primary', sumTaxes), isSubtotal: true },
   ];
 }
 

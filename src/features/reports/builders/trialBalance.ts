@@ -15,13 +15,13 @@ export function buildTrialBalance(context: ReportContext): ReportContent {
     createColumn(t('reports.columns.periodDebit'), 'amount', 'detail', (row) => row.debitPaise),
     createColumn(t('reports.columns.periodCredit'), 'amount', 'detail', (row) => row.creditPaise),
     {
-      ...column(t('reports.columns.closingDebit'), 'amount', 'primary', (row) =>
+      ...createColumn(t('reports.columns.closingDebit'), 'amount', 'primary', (row) =>
         Math.max(row.closingPaise, 0),
       ),
       shortLabel: t('reports.columns.debit'),
     },
     {
-      ...column(t('reports.columns.closingCredit'), 'amount', 'primary', (row) =>
+      ...createColumn(t('reports.columns.closingCredit'), 'amount', 'primary', (row) =>
         Math.max(-row.closingPaise, 0),
       ),
       shortLabel: t('reports.columns.credit'),
