@@ -37,3 +37,8 @@ export function formatQty(qtyMilli: number): string {
 export function formatPercent(basisPoints: number): string {
   return `${formatDecimal(basisPoints, SCALE.basisPoints)}%`;
 }
+
+/** Joins the parts that are not blank with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

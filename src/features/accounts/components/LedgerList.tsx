@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { EmptyState, IconTile, ListRow, PagedList, Text } from '../../../components';
 import { getLedger, type LedgerEntry, type VoucherSummary } from '../../../database';
-import { formatDate, formatRupees, isBill, isBounce, type DateRange } from '../../../domain';
+import { formatDate, formatRupees, isBill, isBounce, joinDetails, type DateRange } from '../../../domain';
 import { i18n, useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
 import { usePageLimit, useQuery } from '../../session';
 import { useCounterpartyName, VoucherListRow } from '../../vouchers/components/VoucherRow';
-import { getVoucherTitle, joinDetails } from '../../vouchers/services/voucherAppearance';
+import { getVoucherTitle } from '../../vouchers/services/voucherAppearance';
 import { formatBalance, type Side } from '../services/balances';
 
 const MAX_NOTE_PREVIEW_LENGTH = 40;

@@ -16,11 +16,10 @@ import {
   Text,
 } from '../../../components';
 import { listAccounts, type AccountRow } from '../../../database';
-import type { Account } from '../../../domain';
+import { joinDetails, type Account } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { requirePermission, usePermission, useQuery } from '../../session';
-import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { AccountFormSheet } from '../components/AccountFormSheet';
 import { canHoldMoney, getAccountAppearance } from '../services/accountKinds';
 import { getAccountName, matchesAccountName } from '../services/accountNames';

@@ -5,12 +5,11 @@ import { useStore } from 'zustand';
 
 import { ListRow, RowGroup, Text } from '../../../components';
 import { searchItems, type ItemRow } from '../../../database';
-import { amountRule, formatRupees, parsePaise } from '../../../domain';
+import { amountRule, formatRupees, joinDetails, parsePaise } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, spacing } from '../../../theme';
 import { formatItemQty } from '../../items/services/itemText';
 import { usePermission, useQuery } from '../../session';
-import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { useItemEntry } from '../hooks/useItemEntry';
 import { useNewLine } from '../hooks/useNewLine';
 import { createCartItemLine } from '../services/cart';

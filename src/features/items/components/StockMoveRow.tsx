@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { IconTile, ListRow, Text } from '../../../components';
 import type { listItemMoves } from '../../../database';
-import { formatDate, type Item } from '../../../domain';
+import { formatDate, joinDetails, type Item } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { formatItemQty } from '../services/itemText';
@@ -18,7 +18,7 @@ export function StockMoveRow({ item, move }: { item: Item; move: ReturnType<type
         <IconTile name={isIncoming ? 'arrow-down' : 'arrow-up'} tone={isIncoming ? 'success' : 'primary'} />
       }
       title={voucher.type === 'opening' ? t('items.openingStock') : t(`common.voucherTypes.${voucher.type}`)}
-      subtitle={[formatDate(voucher.date), detail].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(formatDate(voucher.date), detail)}
       trailing={
         <>
           <Text variant="bodyStrong" color={isIncoming ? 'success' : 'text'}>

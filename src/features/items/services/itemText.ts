@@ -1,5 +1,5 @@
 import type { ItemRow } from '../../../database';
-import { formatPercent, formatQty, formatRupees, type Item } from '../../../domain';
+import { formatPercent, formatQty, formatRupees, joinDetails, type Item } from '../../../domain';
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../theme';
 
@@ -20,5 +20,5 @@ export function formatItemRate(item: Pick<Item, 'unit' | 'unitLabel'>, ratePaise
 
 /** "RICE-01 · GST 5%" */
 export function describeItem(item: Item): string {
-  return [item.sku, `GST ${formatPercent(item.gstRateBps)}`].filter(Boolean).join(' · ');
+  return joinDetails(item.sku, `GST ${formatPercent(item.gstRateBps)}`);
 }

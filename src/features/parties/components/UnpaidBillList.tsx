@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { AmountText, EmptyState, PagedList, Text } from '../../../components';
 import { listOpenItems, type OpenItemRow } from '../../../database';
-import { formatRupees } from '../../../domain';
+import { formatRupees, formatShortDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import type { Side } from '../../accounts/services/balances';
 import { useBooks, usePageLimit, useQuery } from '../../session';
 import { VoucherListRow } from '../../vouchers/components/VoucherRow';
-import { formatShortDate, getVoucherTitle } from '../../vouchers/services/voucherAppearance';
+import { getVoucherTitle } from '../../vouchers/services/voucherAppearance';
 
 function UnpaidBillRow({ voucher, remainingPaise }: OpenItemRow) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Button, ChipGroup, FieldError, Header, Row, Screen } from '../../../components';
 import { countOpenItems, type PartyRow } from '../../../database';
-import { canEditRecord, getStateName, type Party } from '../../../domain';
+import { canEditRecord, getStateName, joinDetails, type Party } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { ArchivedNotice } from '../../accounts/components/ArchivedNotice';
 import { BalanceHeadline } from '../../accounts/components/BalanceHeadline';
@@ -13,7 +13,6 @@ import { useSaveRecords } from '../../accounts/services/useSaveRecords';
 import { DateRangeButton, useDateRange } from '../../dateRange';
 import { routes } from '../../routes';
 import { getLatestRecord, NotFoundScreen, useBooks, useMember, usePermission, useQuery } from '../../session';
-import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { PartyMenu } from '../components/PartyMenu';
 import { PartyShortcuts } from '../components/PartyShortcuts';
 import { UnpaidBillList } from '../components/UnpaidBillList';

@@ -1,6 +1,6 @@
 import { getAccountTotals, getRecord, type LedgerEntry } from '../../../database';
 import { countLedgerEntries, readLedgerPages } from '../../../database/reports';
-import { formatRupees, hasPermission, type Party, type VoucherType } from '../../../domain';
+import { formatRupees, hasPermission, joinDetails, type Party, type VoucherType } from '../../../domain';
 import type { ReportContent, ReportNotice } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, defineColumn } from './tables';
@@ -68,7 +68,7 @@ export function buildPartyStatement(context: ReportContext): ReportContent {
     cells: [null, t('common.total'), null, totals.debitPaise, totals.creditPaise, totals.closingPaise],
   };
   return {
-    subject: [party.name, party.gstin].filter(Boolean).join(' · '),
+    subject: joinDetails(party.name, party.gstin),
     tables: [
       createPagedTable(
         {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Header, Screen } from '../../../components';
+import { joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { DateRangeChips, type DateRangeState } from '../../dateRange';
@@ -31,9 +32,7 @@ export function ReportView({ name, dateRange, partyId, sellerId, subjectControl 
   const parameters = { range, partyId, sellerId, countedCashPaise };
   const { state, retry } = useReport(name, parameters);
   const report = state.status === 'ready' ? state.report : null;
-  const subtitle = [!subjectControl && report?.subject, formatPeriod(name, range, t)]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails(!subjectControl && report?.subject, formatPeriod(name, range, t));
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 
 import type { Progress, Task } from '../../../database/reports';
-import { formatRupeesWithPaise, type Business } from '../../../domain';
+import { formatRupeesWithPaise, joinDetails, type Business } from '../../../domain';
 import { lightColors as colors } from '../../../theme/colors';
 import { createLetterhead } from '../../documents/services/html/letterhead';
 import { html } from '../../documents/services/html/markup';
@@ -106,7 +106,7 @@ function toPdfColumn(column: ReportColumn): Column {
 
 function toPdfCells({ separate, merged }: ReturnType<typeof selectColumns>, row: ReportRow): Cell[] {
   const formatColumn = ({ index, kind }: (typeof separate)[number]) => formatCell(row.cells[index], kind);
-  const detail = [...merged.map(formatColumn), row.flag?.label].filter(Boolean).join(' · ');
+  const detail = joinDetails(...merged.map(formatColumn), row.flag?.label);
   return separate.map((column) =>
     column.role === 'title' && detail ? { text: formatColumn(column), detail } : formatColumn(column),
   );

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { AmountText, Button, Column, IconTile, ListRow, Notice, Row, RowGroup } from '../../../components';
-import type { Voucher } from '../../../domain';
+import { joinDetails, type Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import type { RejectedChange } from '../../../sync/types';
 import { spacing } from '../../../theme';
 import { useBooks, useMember } from '../../session';
-import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { describeChange } from '../services/changeDescriptions';
 import { canRetry, getCorrection } from '../services/corrections';
 import { formatTimestamp } from '../services/timeText';

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 
 import { Avatar, Icon, ListRow, RowGroup, Sheet } from '../../../components';
-import type { Membership } from '../../../domain';
+import { joinDetails, type Membership } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { routes } from '../../routes';
 import { useBusiness, useSession } from '../../session';
-import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { useMemberships } from '../services/useMemberships';
 import { useOutboxes } from '../services/useOutboxes';
 

@@ -14,10 +14,9 @@ import {
   Screen,
   SkeletonRows,
 } from '../../../components';
-import type { Voucher } from '../../../domain';
+import { joinDetails, type Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { requirePermission, useBooks, useBusiness, useIsOnline } from '../../session';
-import { joinDetails } from '../../vouchers/services/voucherAppearance';
 import { HeldVoucherSheet } from '../components/HeldVoucherSheet';
 import { ServerNotice } from '../components/ServerNotice';
 import { describeVoucher } from '../services/changeDescriptions';

@@ -1,6 +1,7 @@
 import type { IconName } from '../../../components';
 import {
   getDisplayNumber,
+  joinDetails,
   type CollectionRecord,
   type RecordCollection,
   type Voucher,
@@ -8,7 +9,7 @@ import {
 import { i18n } from '../../../i18n';
 import type { Change } from '../../../sync/types';
 import type { Tone } from '../../../theme';
-import { getTypeLabel, joinDetails, VOUCHER_APPEARANCES } from '../../vouchers/services/voucherAppearance';
+import { getTypeLabel, VOUCHER_APPEARANCES } from '../../vouchers/services/voucherAppearance';
 
 export interface ChangeDescription {
   title: string;

@@ -18,13 +18,13 @@ import {
 } from '../../../components';
 import { getVoucherSummary, listOpenItems, type OpenItemRow } from '../../../database';
 import type { Database } from '../../../database/types';
-import { formatDecimal, formatRupees, SCALE } from '../../../domain';
+import { formatDecimal, formatRupees, formatShortDate, joinDetails, SCALE } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { useBooks, useQuery } from '../../session';
 import { previewSettlement, type ChosenBill } from '../services/allocations';
 import { getTypedTotal, type MoneyType, type MoneyValues } from '../services/moneyForm';
-import { formatShortDate, getVoucherTitle, joinDetails } from '../services/voucherAppearance';
+import { getVoucherTitle } from '../services/voucherAppearance';
 
 const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 20;

@@ -2,13 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Button, ChipsField, FieldError, Sheet, Text, TextField } from '../../../components';
-import { createBounce, formatRupees, type Payment, type Voucher } from '../../../domain';
+import { createBounce, formatRupees, joinDetails, type Payment, type Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { PartyInput } from '../../parties/components/PartyInput';
 import { useBooks } from '../../session';
 import { createBounceSchema, needsBounceParty, type BounceValues } from '../services/bounces';
 import { useVoucherEntry } from '../services/useVoucherEntry';
-import { joinDetails } from '../services/voucherAppearance';
 import { VoucherDateField } from './VoucherDateField';
 
 interface BounceSheetProps {

@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 
 import { Avatar, Card, DetailRow, IconTile, ListRow, Notice, RowGroup } from '../../../components';
 import type { VoucherDetail } from '../../../database';
-import { formatDate, formatRupees, formatTime, getStateName, isBounce } from '../../../domain';
+import { formatDate, formatRupees, formatTime, getStateName, isBounce, joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
-import { joinDetails } from '../services/voucherAppearance';
 import { useCounterpartyName } from './VoucherRow';
 
 export function VoucherNotices({ detail: { voucher, summary, reversal } }: { detail: VoucherDetail }) {

@@ -6,11 +6,11 @@ import {
   getStateTaxLabel,
   isBill,
   isNote,
+  joinDetails,
   type Voucher,
   type VoucherLine,
 } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { joinDetails } from '../services/voucherAppearance';
 import { LineGroup } from './LineGroup';
 
 function LineRow({ line }: { line: VoucherLine }) {

@@ -6,10 +6,18 @@ import {
   type VoucherSummary,
 } from '../../../database';
 import type { Database } from '../../../database/types';
-import { formatDate, isBill, isBounce, isNote, type PaymentMethod, type Voucher } from '../../../domain';
+import {
+  formatDate,
+  isBill,
+  isBounce,
+  isNote,
+  joinDetails,
+  type PaymentMethod,
+  type Voucher,
+} from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useQuery } from '../../session';
-import { getVoucherTitle, joinDetails } from '../services/voucherAppearance';
+import { getVoucherTitle } from '../services/voucherAppearance';
 import { LineGroup } from './LineGroup';
 import { VoucherListRow } from './VoucherRow';
 

@@ -5,19 +5,13 @@ import { StyleSheet } from 'react-native';
 import { AmountText, Badge, IconTile, ListRow, Row, Text } from '../../../components';
 import { getAccount, type VoucherSummary } from '../../../database';
 import type { Database } from '../../../database/types';
-import { formatRupees, isBill } from '../../../domain';
+import { formatRupees, formatShortDate, isBill, joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
 import { getAccountName } from '../../accounts/services/accountNames';
 import { routes } from '../../routes';
 import { useBooks, useQuery } from '../../session';
-import {
-  formatShortDate,
-  getStatusBadge,
-  getTypeLabel,
-  joinDetails,
-  VOUCHER_APPEARANCES,
-} from '../services/voucherAppearance';
+import { getStatusBadge, getTypeLabel, VOUCHER_APPEARANCES } from '../services/voucherAppearance';
 
 interface VoucherListRowProps {
   voucher: VoucherSummary;

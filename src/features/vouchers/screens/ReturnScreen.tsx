@@ -19,7 +19,15 @@ import {
   useLeaveGuard,
 } from '../../../components';
 import { getVoucherDetail, type VoucherDetail } from '../../../database';
-import { findMissedDeadline, formatDate, formatDecimal, formatRupees, isBill, SCALE } from '../../../domain';
+import {
+  findMissedDeadline,
+  formatDate,
+  formatDecimal,
+  formatRupees,
+  isBill,
+  joinDetails,
+  SCALE,
+} from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { NotFoundScreen, requirePermission, useBooks, useBooksState, useQuery } from '../../session';
@@ -37,7 +45,6 @@ import {
   type ReturnValues,
 } from '../services/returnForm';
 import { useVoucherEntry } from '../services/useVoucherEntry';
-import { joinDetails } from '../services/voucherAppearance';
 
 interface ReturnPartProps {
   control: Control<ReturnValues>;

@@ -1,18 +1,8 @@
 import type { IconName } from '../../../components';
 import type { VoucherSummary } from '../../../database';
-import {
-  countDaysBetween,
-  formatDate,
-  isBill,
-  isBounce,
-  isOverdue,
-  type CalendarDate,
-  type VoucherType,
-} from '../../../domain';
+import { isBill, isBounce, isOverdue, type CalendarDate, type VoucherType } from '../../../domain';
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../theme';
-
-const MAX_DAYS_WITHOUT_YEAR = 180;
 
 export const VOUCHER_APPEARANCES: Record<VoucherType, { name: IconName; tone: Tone }> = {
   sale: { name: 'receipt-outline', tone: 'primary' },
@@ -50,16 +40,4 @@ export function getTypeLabel(voucher: Pick<VoucherSummary, 'type' | 'originalVou
 /** Returns the number of a bill, and the type label of any other voucher. */
 export function getVoucherTitle(voucher: VoucherSummary): string {
   return (isBill(voucher) && voucher.number) || getTypeLabel(voucher);
-}
-
-/** "8 Jan", with the year when the date is not near `today`. */
-export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  return Math.abs(countDaysBetween(date, today)) <= MAX_DAYS_WITHOUT_YEAR
-    ? formatDate(date, 'D MMM')
-    : formatDate(date);
-}
-
-/** Joins the parts that are not blank with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

@@ -1,4 +1,11 @@
-import { formatAmount, formatDecimal, formatPercent, formatQty, sumTaxes } from '../../../../domain';
+import {
+  formatAmount,
+  formatDecimal,
+  formatPercent,
+  formatQty,
+  joinDetails,
+  sumTaxes,
+} from '../../../../domain';
 import type { Cell, Column, Table } from '../html/table';
 import type { DocumentLine, PrintableDocument, TaxSummary, TaxSummaryRow } from '../model/types';
 
@@ -23,7 +30,7 @@ function describeLine(line: DocumentLine): Cell {
     line.billDiscountSharePaise > 0 && `Bill discount ${formatAmount(line.billDiscountSharePaise)}`,
     line.isTaxInclusive && line.gstRateBps > 0 && 'Rate includes GST',
   ];
-  return { text: line.description, detail: details.filter(Boolean).join(' · ') };
+  return { text: line.description, detail: joinDetails(...details) };
 }
 
 function listLineColumns({ lines, tax }: PrintableDocument): ColumnOf<DocumentLine>[] {
