@@ -26,19 +26,19 @@ async function postSale(user = shop.owner) {
   return id;
 }
 
-const upload = (voucherId, fields = {}, user = shop.owner) =>
+const uploadImage = (voucherId, fields = {}, user = shop.owner) =>
   shop.call(
     'uploadAttachment',
     { attachmentId: randomUUID(), voucherId, base64: createJpeg(), ...fields },
     user,
   );
-const download = (attachmentId, user) => shop.call('downloadAttachment', { attachmentId }, user);
+const downloadImage = (attachmentId, user) => shop.call('downloadAttachment', { attachmentId }, user);
 
 describe('uploadAttachment', () => {
   it('returns the metadata and the path at which it is stored', async () => {
     const voucherId = await postSale();
 
-    const { attachment, fileUrl } = await upload(voucherId);
+    const { attachment, fileUrl } = await uploadImage(voucherId);
 
     expect(attachment).toMatchObject({
       voucherId,
@@ -51,15 +51,17 @@ describe('uploadAttachment', () => {
 
   it('returns the first attachment for a repeated id', async () => {
     const voucherId = await postSale();
-    const firstResponse = await upload(voucherId);
+    const firstResponse = await uploadImage(voucherId);
 
-    expect(await upload(voucherId, { attachmentId: firstResponse.attachment.id })).toEqual(firstResponse);
+    expect(await uploadImage(voucherId, { attachmentId: firstResponse.attachment.id })).toEqual(
+      firstResponse,
+    );
   });
 
   it("refuses the id of another member's attachment", async () => {
-    const { attachment } = await upload(await postSale());
+    const { attachment } = await uploadImage(await postSale());
 
-    expect(await getOutcome(upload(await postSale(staff), { attachmentId: attachment.id }, staff))).toBe(
+    expect(await getOutcome(uploadImage(await postSale(staff), { attachmentId: attachment.id }, staff))).toBe(
       'already-exists',
     );
   });
@@ -67,51 +69,51 @@ describe('uploadAttachment', () => {
   it('refuses content that is not an image', async () => {
     const base64 = Buffer.from('%PDF-1.7').toString('base64');
 
-    expect(await getOutcome(upload(await postSale(), { base64 }))).toBe('notImage');
+    expect(await getOutcome(uploadImage(await postSale(), { base64 }))).toBe('notImage');
   });
 
   it('refuses an image one byte above 5 MB', async () => {
     const base64 = createJpeg(LIMITS.maxAttachmentBytes + 1);
 
-    expect(await getOutcome(upload(await postSale(), { base64 }))).toBe('fileTooLarge');
+    expect(await getOutcome(uploadImage(await postSale(), { base64 }))).toBe('fileTooLarge');
   });
 
   it('refuses a voucher that is not posted', async () => {
-    expect(await getOutcome(upload('missing'))).toBe('voucherMissing');
+    expect(await getOutcome(uploadImage('missing'))).toBe('voucherMissing');
   });
 
   it('accepts one of two parallel uploads to a voucher that has 4 proofs', async () => {
     const voucherId = await postSale();
-    for (let index = 0; index < 4; index++) await upload(voucherId);
+    for (let index = 0; index < 4; index++) await uploadImage(voucherId);
 
     const outcomes = await Promise.all(
-      [1, 2].map(() => getOutcome(retryWhileUnavailable(() => upload(voucherId)))),
+      [1, 2].map(() => getOutcome(retryWhileUnavailable(() => uploadImage(voucherId)))),
     );
 
     expect(outcomes.sort()).toEqual(['ok', 'tooManyAttachments']);
   });
 
   it("accepts a staff member's proof on their own voucher", async () => {
-    expect(await getOutcome(upload(await postSale(staff), {}, staff))).toBe('ok');
+    expect(await getOutcome(uploadImage(await postSale(staff), {}, staff))).toBe('ok');
   });
 
   it("refuses a staff member's proof on the owner's voucher", async () => {
-    expect(await getOutcome(upload(await postSale(), {}, staff))).toBe('permission-denied');
+    expect(await getOutcome(uploadImage(await postSale(), {}, staff))).toBe('permission-denied');
   });
 
   it("refuses an accountant's proof", async () => {
     const accountant = await shop.addMember('accountant');
 
-    expect(await getOutcome(upload(await postSale(), {}, accountant))).toBe('permission-denied');
+    expect(await getOutcome(uploadImage(await postSale(), {}, accountant))).toBe('permission-denied');
   });
 });
 
 describe('downloadAttachment', () => {
   it('returns the bytes of a 5 MB image', async () => {
     const base64 = createJpeg(LIMITS.maxAttachmentBytes);
-    const { attachment } = await upload(await postSale(), { base64 });
+    const { attachment } = await uploadImage(await postSale(), { base64 });
 
-    const response = await download(attachment.id, staff);
+    const response = await downloadImage(attachment.id, staff);
 
     // A failed toBe would print both 7 MB strings.
     expect(response.base64 === base64).toBe(true);
@@ -120,13 +122,13 @@ describe('downloadAttachment', () => {
   it('refuses staff the proof of an expense', async () => {
     const input = { accountId: 'rent', payments: [createPayment('cash', 5000)] };
     const [{ id }] = await shop.push([createMoneyVoucher(buildCurrentContext(shop.owner), 'payment', input)]);
-    const { attachment } = await upload(id);
+    const { attachment } = await uploadImage(id);
 
-    expect(await getOutcome(download(attachment.id, staff))).toBe('permission-denied');
+    expect(await getOutcome(downloadImage(attachment.id, staff))).toBe('permission-denied');
   });
 
   it('reports an unknown id', async () => {
-    expect(await getOutcome(download('missing', staff))).toBe('not-found');
+    expect(await getOutcome(downloadImage('missing', staff))).toBe('not-found');
   });
 });
 
@@ -143,7 +145,7 @@ describe('chunks', () => {
 
   it('neither change nor expire when a repeated upload writes them after the first has finished', async () => {
     const base64 = createJpeg();
-    const { fileUrl } = await upload(null, { base64 });
+    const { fileUrl } = await uploadImage(null, { base64 });
 
     await writeChunks(adminFirestore.doc(fileUrl), Buffer.from('repeated'));
 
@@ -157,7 +159,11 @@ describe('replacing the logo', () => {
   let newLogo;
 
   beforeAll(async () => {
-    [proof, oldLogo, newLogo] = await Promise.all([upload(await postSale()), upload(null), upload(null)]);
+    [proof, oldLogo, newLogo] = await Promise.all([
+      uploadImage(await postSale()),
+      uploadImage(null),
+      uploadImage(null),
+    ]);
     for (const { attachment } of [proof, oldLogo, newLogo]) {
       await adminFirestore.doc(shop.root).update({ logoAttachmentId: attachment.id });
     }
@@ -169,10 +175,10 @@ describe('replacing the logo', () => {
   });
 
   it('keeps the new logo', async () => {
-    expect(await getOutcome(download(newLogo.attachment.id, staff))).toBe('ok');
+    expect(await getOutcome(downloadImage(newLogo.attachment.id, staff))).toBe('ok');
   });
 
   it('keeps a proof that the profile named as its logo', async () => {
-    expect(await getOutcome(download(proof.attachment.id, staff))).toBe('ok');
+    expect(await getOutcome(downloadImage(proof.attachment.id, staff))).toBe('ok');
   });
 });

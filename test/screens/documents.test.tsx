@@ -28,7 +28,7 @@ async function openOfflineInvoice(partyFields = null) {
   return { shop, sale, view, ...shop.services };
 }
 
-async function shareBy(channelLabel) {
+async function shareByChannel(channelLabel) {
   await pressButton('Share');
   await pressText(channelLabel);
 }
@@ -125,7 +125,7 @@ describe('sharing', () => {
     const number = await getFinalNumber(shop, sale);
     renderApp(shop, `/invoices/${sale.id}`);
 
-    await shareBy('WhatsApp');
+    await shareByChannel('WhatsApp');
 
     const { sendFileByWhatsApp } = shop.services.sharing;
     await waitFor(() => expect(sendFileByWhatsApp).toHaveBeenCalled());
@@ -142,7 +142,7 @@ describe('sharing', () => {
     const { sharing } = await openInvoice({ phone: '9845012345' });
     sharing.sendFileByWhatsApp.mockResolvedValue(false);
 
-    await shareBy('WhatsApp');
+    await shareByChannel('WhatsApp');
 
     await waitFor(() =>
       expect(sharing.shareFile).toHaveBeenCalledWith(
@@ -154,7 +154,7 @@ describe('sharing', () => {
   it('asks for a missing mobile number before it sends an SMS', async () => {
     const { sharing } = await openInvoice();
 
-    await shareBy('SMS');
+    await shareByChannel('SMS');
     await screen.findByText('Enter a 10-digit mobile number.');
     await fillField('Mobile number', '098450-12345');
     await pressText('SMS');
@@ -167,7 +167,7 @@ describe('sharing', () => {
   it('addresses an e-mail to the customer', async () => {
     const { sharing } = await openInvoice({ email: 'bakery@example.com' });
 
-    await shareBy('E-mail');
+    await shareByChannel('E-mail');
 
     await waitFor(() =>
       expect(sharing.sendFileByEmail).toHaveBeenCalledWith('bakery@example.com', expect.anything()),
@@ -178,7 +178,7 @@ describe('sharing', () => {
     const { pdf, feedback } = await openInvoice();
     pdf.createFile.mockRejectedValue(new Error('ENOSPC'));
 
-    await shareBy('Other apps');
+    await shareByChannel('Other apps');
 
     await waitFor(() =>
       expect(feedback.showToast).toHaveBeenCalledWith(expect.stringMatching(/^Could not share/)),
@@ -187,7 +187,7 @@ describe('sharing', () => {
 
   it('offers the final invoice, until it is sent, after a provisional one was shared', async () => {
     const { shop, sale, view, network, sharing } = await openOfflineInvoice({ phone: '9845012345' });
-    await shareBy('WhatsApp');
+    await shareByChannel('WhatsApp');
     await waitFor(() => expect(sharing.sendFileByWhatsApp).toHaveBeenCalled());
     view.unmount();
     network.setConnected(true);
