@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import { createItemLine, createLine, createReversal, LIMITS, parseNumber } from '../../src/domain';
 import { buildItem, buildParty, buildPendingVoucher } from '../support/builders';
-import { readCollection, readDocument } from '../support/serverData';
+import { adminFirestore, readCollection, readDocument } from '../support/serverData';
 import { buildCurrentContext, buildCurrentSale, createShop, retryWhileUnavailable } from './shop';
 
 let shop;
@@ -50,6 +50,15 @@ describe('finalizeInvoiceNumber', () => {
     ]);
 
     expect(results).toMatchObject([{ code: 'malformed' }, { sequence: 1 }]);
+  });
+
+  it('refuses a discarded voucher within a batch, and posts the next', async () => {
+    const sales = [buildCurrentSale(shop.owner), buildCurrentSale(shop.owner)];
+    await adminFirestore
+      .doc(`${shop.root}/discardedVouchers/${sales[0].id}`)
+      .set({ discardedAt: Date.now() });
+
+    expect(await shop.push(sales)).toMatchObject([{ code: 'discardedByOwner' }, { status: 'posted' }]);
   });
 
   it('posts a bill of 500 lines', async () => {
