@@ -1,13 +1,13 @@
 import { getMails } from '../../dev/mail/inbox';
 import { callAuth, createTestBusiness, createUniqueEmail, signInUser } from '../support/server';
-import { readDocument } from '../support/serverData';
+import { adminFirestore, readDocument } from '../support/serverData';
 import { buildCurrentSale, createShop, getOutcome } from './shop';
 
 let shop;
 
-beforeEach(async () => {
+async function openNewShop() {
   shop = await createShop();
-});
+}
 
 const invite = (email, role = 'staff') => shop.call('inviteStaff', { email, displayName: 'Counter 1', role });
 const listInvitations = async () => (await shop.call('listInvitations')).invitations;
@@ -16,6 +16,8 @@ const readMembership = async (user) =>
   (await readDocument(`users/${user.userId}`))?.memberships[shop.businessId];
 
 describe('inviteStaff', () => {
+  beforeEach(openNewShop);
+
   it('mails a plain-text invitation that names the business', async () => {
     const email = createUniqueEmail();
     await invite(email);
@@ -92,13 +94,17 @@ describe('inviteStaff', () => {
   });
 
   it('refuses the 21st invitation in a day', async () => {
-    for (let index = 0; index < 20; index++) await invite(createUniqueEmail());
+    const sendTimes = Array(19).fill(Date.now());
+    await adminFirestore.doc(`invitationLimits/${shop.owner.userId}`).set({ sendTimes });
+    await invite(createUniqueEmail());
 
     expect(await getOutcome(invite(createUniqueEmail()))).toBe('rateLimited');
   });
 });
 
 describe('updateMember', () => {
+  beforeAll(openNewShop);
+
   it('withdraws an invitation', async () => {
     const email = createUniqueEmail();
     await invite(email);
@@ -207,6 +213,8 @@ describe('updateMember', () => {
 });
 
 describe('resolveRejectedVoucher', () => {
+  beforeEach(openNewShop);
+
   it.each([
     ['post', expect.objectContaining({ status: 'posted', sequence: 1 })],
     ['discard', null],
