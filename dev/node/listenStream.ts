@@ -1,44 +1,48 @@
+// The Firestore emulator can corrupt a gRPC Listen stream when a commit coincides with a read:
+// https://github.com/firebase/firebase-tools/issues/8654. Phones and browsers do not use gRPC.
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { onLog } from 'firebase/app';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../../src/services/firebase';
 import { runWithTimeout } from '../../src/sync/firebase/timeout';
 
-// Together below the 10 seconds after which the SDK reports that it is offline.
-const PROBE_INTERVAL_MS = 2000;
-const PROBE_TIMEOUT_MS = 4000;
+const PROBE_INTERVAL_MS = 5000;
+const PROBE_TIMEOUT_MS = 15_000;
 
-function probeStream(
-  { firestore }: FirebaseClient,
-  userId: string,
-  timeoutMs: number,
-  signal: AbortSignal,
-): Promise<boolean> {
-  // The rules let a user read this path, and no listener holds it in the cache.
-  const reference = doc(firestore, 'businesses', 'probe', 'members', userId);
-  return runWithTimeout(() => getDocFromServer(reference), timeoutMs, signal).then(
-    () => true,
-    () => false,
-  );
+const monitoredClients = new Set<FirebaseClient>();
+
+/** A new ID token makes the SDK reopen its streams. Unlike `disableNetwork`, it fails no pending read. */
+async function reopenStreams(client: FirebaseClient): Promise<void> {
+  // Tokens that are issued within the same second are equal.
+  await sleep(1000, undefined, { ref: false });
+  if (monitoredClients.has(client)) await client.auth.currentUser?.getIdToken(true).catch(console.warn);
 }
 
-/**
- * Reopens the client's gRPC Listen stream whenever it stops answering, until `signal` aborts. The
- * Firestore emulator can corrupt that stream when a commit coincides with a read, and the SDK then
- * waits for up to a minute: https://github.com/firebase/firebase-tools/issues/8654.
- * Phones and browsers do not use gRPC.
- */
+/** Rejects when the stream does not answer. */
+async function probeStream({ auth, firestore }: FirebaseClient, signal: AbortSignal): Promise<void> {
+  if (!auth.currentUser) return;
+  // The rules let a user read this path, and no listener holds it in the cache.
+  const reference = doc(firestore, 'businesses', 'probe', 'members', auth.currentUser.uid);
+  await runWithTimeout(() => getDocFromServer(reference), PROBE_TIMEOUT_MS, signal);
+}
+
+// After this error the SDK waits for up to a minute. The message does not say which client had it.
+onLog(
+  ({ message }) => {
+    if (message.includes('Using maximum backoff delay')) monitoredClients.forEach(reopenStreams);
+  },
+  { level: 'error' },
+);
+
+/** Reopens the client's Listen stream whenever it is corrupted, until `signal` aborts. */
 export async function monitorListenStream(client: FirebaseClient, signal: AbortSignal): Promise<void> {
-  let timeoutMs = PROBE_TIMEOUT_MS;
+  monitoredClients.add(client);
+  signal.addEventListener('abort', () => monitoredClients.delete(client));
+  // A corrupt length below the SDK's limit raises no error: the SDK waits for the rest of the message.
   while (!signal.aborted) {
     await sleep(PROBE_INTERVAL_MS, undefined, { ref: false });
-    const user = client.auth.currentUser;
-    if (!user) continue;
-    const hasAnswered = await probeStream(client, user.uid, timeoutMs, signal);
-    // A new ID token makes the SDK reopen its streams. Unlike disableNetwork, it fails no pending read.
-    if (!hasAnswered && !signal.aborted) await user.getIdToken(true).catch(console.warn);
-    // Reopening repeats every listener's query, so an emulator that is merely slow gets more time.
-    timeoutMs = hasAnswered ? PROBE_TIMEOUT_MS : timeoutMs * 2;
+    await probeStream(client, signal).catch(() => reopenStreams(client));
   }
 }
