@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { useTranslation } from '../i18n';
@@ -22,16 +23,23 @@ let lastRequestId = 0;
 
 /** Asks the user in a sheet. Resolves with false when they dismiss it. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
-  useConfirmationStore.getState().request?.resolve(false);
+  cancelRequest();
   return new Promise((resolve) => {
     useConfirmationStore.setState({ request: { ...confirmation, id: ++lastRequestId, resolve } });
   });
 }
 
-/** Shows the sheet for `confirmAction`. The root layout renders it once. */
+function cancelRequest(): void {
+  useConfirmationStore.getState().request?.resolve(false);
+  useConfirmationStore.setState({ request: null });
+}
+
+/** Shows the sheet for `confirmAction`. */
 export function ConfirmationHost() {
   const { t } = useTranslation();
   const request = useConfirmationStore((state) => state.request);
+  // A question must not outlive its screen, or the next user to sign in would be asked it.
+  useEffect(() => cancelRequest, []);
   if (!request) return null;
 
   const sendAnswer = (isConfirmed: boolean) => {

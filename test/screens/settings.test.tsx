@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import {
@@ -6,10 +6,16 @@ import {
   createUniqueEmail,
   inviteMember,
   signIn,
+  waitForBooks,
   waitForEmptyOutbox,
 } from '../../dev/node/device';
 import { getSignInCode } from '../../dev/mail/inbox';
+import { waitUntil } from '../../dev/node/waitUntil';
+import { confirmAction } from '../../src/components';
 import { listVouchers } from '../../src/database';
+import { SessionContext } from '../../src/features/session';
+import { useAccountDeletion } from '../../src/features/settings/services/useAccountDeletion';
+import { ServicesContext } from '../../src/services';
 import { darkTheme } from '../../src/theme';
 import {
   fillField,
@@ -76,7 +82,87 @@ it('switches to another business and opens its Home', async () => {
   expect(screen.queryByRole('button', { name: 'New bill' })).toBeNull();
 });
 
+/** A staff member bills offline, and then switches to a business of their own. */
+async function leaveBillInJoinedBusiness() {
+  const [shop, bakery] = await Promise.all([startShop(), startShop({ name: 'Corner Bakery' })]);
+  const getBusinessId = ({ books }) => books.store.getState().business.id;
+  await inviteMember(bakery, { email: shop.email, role: 'staff', displayName: 'Counter 1' });
+  await waitUntil(() => shop.session.store.getState().memberships.length === 2);
+  await shop.session.switchBusiness(getBusinessId(bakery));
+  const bakeryBooks = await waitForBooks(shop);
+  shop.services.network.setConnected(false);
+  await saveSale(bakeryBooks);
+  await shop.session.switchBusiness(getBusinessId(shop));
+  return shop;
+}
+
+it('shows which other business has changes that are not synced', async () => {
+  renderApp(await leaveBillInJoinedBusiness(), '/settings');
+
+  await pressButton('Switch business');
+
+  expect(await screen.findByText(/· 1 change not synced$/)).toBeOnTheScreen();
+});
+
+it('leaves a business whose first sync cannot finish', async () => {
+  const [shop, bakery] = await Promise.all([startShop(), startShop({ name: 'Corner Bakery' })]);
+  await inviteMember(bakery, { email: shop.email, role: 'staff', displayName: 'Counter 1' });
+  await waitUntil(() => shop.session.store.getState().memberships.length === 2);
+  shop.services.network.setConnected(false);
+  await shop.session.switchBusiness(bakery.books.store.getState().business.id);
+  renderApp(shop);
+
+  await pressButton('Switch business');
+  await pressButton('Sample Stores');
+
+  expect(await screen.findByRole('heading', { name: 'Sample Stores' })).toBeOnTheScreen();
+});
+
 describe('signing out', () => {
+  it('withdraws a question that was open', async () => {
+    const shop = await startShop();
+    renderApp(shop, '/settings');
+    await screen.findByText('Sync status');
+    const answer = confirmAction({ title: 'Discard the bill?', message: '', confirmLabel: 'Discard' });
+
+    await shop.session.signOut();
+
+    expect(await answer).toBe(false);
+  });
+
+  it('warns of a change in a business that is not open', async () => {
+    renderApp(await leaveBillInJoinedBusiness(), '/settings');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^1 change has not reached the server/)).toBeOnTheScreen();
+  });
+
+  it('asks first in Business Setup', async () => {
+    const device = await startTestDevice();
+    await signIn(device, createUniqueEmail());
+    renderApp(device);
+
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+
+    expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  });
+
+  it('warns on the retry screen when the books cannot be opened', async () => {
+    const shop = await startShop();
+    shop.services.network.setConnected(false);
+    await saveSale(shop.books);
+    await shop.session.stop();
+    jest.spyOn(shop.services.databases, 'open').mockRejectedValue(new Error('The disk is full'));
+    await shop.session.start();
+    renderApp(shop);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^1 change has not reached the server/)).toBeOnTheScreen();
+  });
+
   it('warns while the outbox is not empty', async () => {
     const shop = await startShop();
     shop.services.network.setConnected(false);
@@ -164,6 +250,22 @@ describe('account deletion', () => {
     await expectToast(counter, 'Your account was deleted');
     await shop.books.syncNow();
     expect(listVouchers(shop.books.database, { limit: 10 })).toMatchObject([{ totalPaise: 100_000 }]);
+  });
+
+  it('is refused while a bill for a business that is not open cannot be pushed', async () => {
+    const shop = await leaveBillInJoinedBusiness();
+    const onError = jest.fn();
+    const { result } = renderHook(() => useAccountDeletion(onError), {
+      wrapper: ({ children }) => (
+        <ServicesContext value={shop.services}>
+          <SessionContext value={shop.session}>{children}</SessionContext>
+        </ServicesContext>
+      ),
+    });
+
+    await result.current(['Sample Stores']);
+
+    expect(onError).toHaveBeenCalledWith(expect.stringContaining('have not reached the owner'));
   });
 
   it('is available in Business Setup', async () => {

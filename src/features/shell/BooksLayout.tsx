@@ -5,6 +5,7 @@ import { useTranslation } from '../../i18n';
 import { useLowStockNotifications } from '../items/services/useLowStockNotifications';
 import { ShareSheetHost } from '../documents/components/ShareSheetHost';
 import { BooksContext, useBooks, useBooksState, useIsOnline, useSessionState } from '../session';
+import { SwitchBusinessButton } from '../settings/components/SwitchBusinessButton';
 import { RetryActions } from './RetryActions';
 import { SheetHost } from './SheetHost';
 import { StartupScreen } from './StartupScreen';
@@ -16,12 +17,13 @@ function RestoringScreen() {
   const { t } = useTranslation();
   const books = useBooks();
   const isOnline = useIsOnline();
-  if (isOnline) return <StartupScreen message={t('common.sync.restoring')} />;
   return (
     <StartupScreen
-      message={t('common.sync.restoringOffline')}
-      actions={<RetryActions onRetry={() => books.syncNow()} />}
-    />
+      message={t(isOnline ? 'common.sync.restoring' : 'common.sync.restoringOffline')}
+      actions={!isOnline && <RetryActions onRetry={() => books.syncNow()} />}
+    >
+      <SwitchBusinessButton />
+    </StartupScreen>
   );
 }
 

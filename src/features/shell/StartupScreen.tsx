@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { BrandGradient, Logo, Row, Text } from '../../components';
@@ -7,7 +7,11 @@ import { spacing, useTheme } from '../../theme';
 import { SheetHost } from './SheetHost';
 
 /** Fills the window until the books can be shown. It has a spinner unless `actions` are given. */
-export function StartupScreen({ message, actions }: { message?: string; actions?: ReactNode }) {
+export function StartupScreen({
+  message,
+  actions,
+  children,
+}: PropsWithChildren<{ message?: string; actions?: ReactNode }>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -24,6 +28,7 @@ export function StartupScreen({ message, actions }: { message?: string; actions?
         ) : (
           <ActivityIndicator color={colors.onHeader} aria-label={t('common.loading')} />
         )}
+        {children}
       </BrandGradient>
     </SheetHost>
   );

@@ -63,7 +63,12 @@ export function BusinessSection() {
           )}
         </RowGroup>
       </Section>
-      {isSwitching && <SwitchBusinessSheet onClose={() => setIsSwitching(false)} />}
+      {isSwitching && (
+        <SwitchBusinessSheet
+          onBeforeSwitch={() => router.dismissTo(routes.home)}
+          onClose={() => setIsSwitching(false)}
+        />
+      )}
       {progressSheet}
     </>
   );

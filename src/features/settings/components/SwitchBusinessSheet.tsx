@@ -1,15 +1,18 @@
-import { router } from 'expo-router';
-
 import { Avatar, Icon, ListRow, RowGroup, Sheet } from '../../../components';
 import { joinDetails, type Membership } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
-import { routes } from '../../routes';
 import { useBusiness, useSession } from '../../session';
 import { useMemberships } from '../services/useMemberships';
 import { useOutboxes } from '../services/useOutboxes';
 
-export function SwitchBusinessSheet({ onClose }: { onClose: () => void }) {
+export function SwitchBusinessSheet({
+  onClose,
+  onBeforeSwitch,
+}: {
+  onClose: () => void;
+  onBeforeSwitch?: () => void;
+}) {
   const { t } = useTranslation();
   const session = useSession();
   const { feedback } = useServices();
@@ -20,7 +23,7 @@ export function SwitchBusinessSheet({ onClose }: { onClose: () => void }) {
   async function switchBusiness(businessId: string): Promise<void> {
     onClose();
     if (businessId === business.id) return;
-    router.dismissTo(routes.home);
+    onBeforeSwitch?.();
     await session.switchBusiness(businessId).catch(() => feedback.showToast(t('settings.switching.failed')));
   }
 
