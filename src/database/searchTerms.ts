@@ -39,6 +39,14 @@ export function createSearchTerms(texts: readonly string[]): string {
   return uniq([...terms, ...terms.map((term) => term.replace(/^0+(?=\d)/, ''))]).join(' ');
 }
 
+// FTS matches only prefixes, so a suffix is indexed in reverse. No typed term can start with the marker.
+const createSuffixTerm = (digits: string) => `№${[...digits].reverse().join('')}`;
+
+/** Returns the terms by which each long number in `text`, such as an IMEI, is found from its last digits. */
+export function listSuffixTerms(text: string): string[] {
+  return (text.match(/\d{10,}/g) ?? []).map(createSuffixTerm);
+}
+
 const splitQueryTerms = (search: string) => splitTerms(search).slice(0, MAX_QUERY_TERMS);
 
 const joinPrefixes = (terms: string[]) => terms.map((term) => `${term}*`).join(' ');
@@ -46,6 +54,12 @@ const joinPrefixes = (terms: string[]) => terms.map((term) => `${term}*`).join('
 /** Returns the FTS query for rows that have each term of `search` as a prefix. '' matches no row. */
 export function createPrefixQuery(search: string): string {
   return joinPrefixes(splitQueryTerms(search));
+}
+
+/** As `createPrefixQuery`, but a `search` of four or more digits also matches `listSuffixTerms`. */
+export function createVoucherQuery(search: string): string {
+  const text = normalizeText(search);
+  return /^\d{4,}$/.test(text) ? `${text}* OR ${createSuffixTerm(text)}*` : createPrefixQuery(search);
 }
 
 /**

@@ -4,7 +4,7 @@ import type { CalendarDate, DateRange, PayStatus, VoucherType } from '../../doma
 import type { Page, VoucherSummary } from '../rows';
 import { openItems, parties, vouchers } from '../schema';
 import { voucherSearch } from '../schema/search';
-import { createPrefixQuery, matchSearchTerms, normalizeText } from '../searchTerms';
+import { createVoucherQuery, matchSearchTerms, normalizeText } from '../searchTerms';
 import { matchDateRange } from '../sortKeys';
 import { isFalse, isTrue, matchInSortOrder } from '../statements';
 import type { Database } from '../types';
@@ -63,7 +63,7 @@ function matchSearch(database: Database, search: string): SQL | undefined {
   const matchingKeys = database
     .select({ key: voucherSearch.docid })
     .from(voucherSearch)
-    .where(sql`${voucherSearch} match ${createPrefixQuery(search)}`);
+    .where(sql`${voucherSearch} match ${createVoucherQuery(search)}`);
   const matchingPartyIds = database
     .select({ id: parties.id })
     .from(parties)

@@ -69,6 +69,8 @@ describe('vouchers', () => {
     [{ search: 'inv 4' }, [overdue]],
     [{ search: 'bakery' }, [partial, overdue]],
     [{ search: '35693803' }, [paid]],
+    [{ search: '3809' }, [paid]],
+    [{ search: '643809' }, [paid]],
     [{ search: '%' }, []],
   ])('are listed for %j', (query, expected) => {
     expect(listIds(query)).toEqual(getIds(expected));

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import { getDisplayNumber, isPosted, parseNumber, type Posting, type Voucher } from '../../domain';
 import { postings, voucherDocuments, voucherLines, voucherPayments, vouchers } from '../schema';
 import { voucherSearch } from '../schema/search';
-import { createSearchTerms } from '../searchTerms';
+import { createSearchTerms, listSuffixTerms } from '../searchTerms';
 import { defineDelete, defineInsert } from '../statements';
 import type { Database } from '../types';
 import { getOrInsert, type StoredVoucher } from './batch';
@@ -67,15 +67,17 @@ function createHeader({ voucher, ...storage }: VoucherRow): typeof vouchers.$inf
 }
 
 function createVoucherTerms(voucher: Voucher): string {
-  return createSearchTerms([
+  const lineNotes = voucher.lines.map((line) => line.note);
+  const terms = createSearchTerms([
     voucher.number ?? '',
     voucher.provisionalNumber,
     voucher.party?.name ?? '',
     voucher.supplierBillNumber,
     voucher.note,
-    ...voucher.lines.map((line) => line.note),
+    ...lineNotes,
     ...voucher.payments.flatMap((payment) => [payment.chequeNo, payment.reference]),
   ]);
+  return [terms, ...lineNotes.flatMap(listSuffixTerms)].join(' ');
 }
 
 /** Inserts the rows that copy the voucher's own content. */
