@@ -264,6 +264,14 @@ describe('returns', () => {
     await expectServerToAcceptChanges(shop.books);
   });
 
+  it('shows the serial number of each line', async () => {
+    const line = createLine({ description: 'Phone', ratePaise: 50_000, note: 'IMEI 356938035643809' });
+    const { shop, sale } = await startShopWithSale({ lines: [line] });
+    renderApp(shop, `/vouchers/return?billId=${sale.id}`);
+
+    expect(await screen.findByText('IMEI 356938035643809')).toBeOnTheScreen();
+  });
+
   it('refuses more than was sold', async () => {
     const { shop, sale } = await startShopWithSale();
     renderApp(shop, `/vouchers/return?billId=${sale.id}`);

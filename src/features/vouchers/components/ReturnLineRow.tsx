@@ -41,6 +41,7 @@ export function ReturnLineRow({ control, index, line, returnableMilli }: ReturnL
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
+          {line.note !== '' && <Text variant="caption">{line.note}</Text>}
           <Text variant="caption" color="textSecondary">
             {t('vouchers.return.returnable', {
               qty: `${formatQty(returnableMilli)} ${line.unitLabel}`.trim(),
