@@ -5,6 +5,7 @@ export const billing = {
   },
   gst: 'GST',
   nonGst: 'Non-GST',
+  yourItems: 'Your items',
   oftenSold: 'Often sold',
   lineCount_one: '{{count}} item',
   lineCount_other: '{{count}} items',

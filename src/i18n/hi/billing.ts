@@ -7,6 +7,7 @@ export const billing: typeof english = {
   },
   gst: 'GST',
   nonGst: 'बिना GST',
+  yourItems: 'आपका सामान',
   oftenSold: 'ज़्यादा बिकने वाले',
   lineCount_one: '{{count}} सामान',
   lineCount_other: '{{count}} सामान',

@@ -42,7 +42,7 @@ export const ItemTiles = memo(function ItemTiles({ editor, columnCount, rowCount
   const rows = useQuery(listOftenSoldItems, columnCount * rowCount);
   if (rows.length === 0) return <NoItems editor={editor} />;
   return (
-    <Section title={t('billing.oftenSold')}>
+    <Section title={t(editor.kind === 'purchase' ? 'billing.yourItems' : 'billing.oftenSold')}>
       <Grid columnCount={columnCount}>
         {rows.map((row) => (
           <Card key={row.item.id} style={styles.tile} onPress={() => addItem(row, 'tile')}>

@@ -50,11 +50,12 @@ function PaymentForm(props: PaymentSheetProps) {
   const { t } = useTranslation();
   const today = useBooks().getToday();
   const copied = typeof initial === 'string' ? null : initial;
-  const [entries, setEntries] = useState(() =>
+  const [initialEntries] = useState(() =>
     typeof initial === 'string'
       ? [createPaymentEntry(initial, today)]
       : (copied?.payments.map(convertPaymentToEntry) ?? []),
   );
+  const [entries, setEntries] = useState(initialEntries);
   const [pickedDueDate, setPickedDueDate] = useState(copied?.dueDate ?? null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isPickingParty, setIsPickingParty] = useState(false);
@@ -74,7 +75,10 @@ function PaymentForm(props: PaymentSheetProps) {
   const hasMethod = (method: PaymentMethod) => entries.some((entry) => entry.method === method);
 
   function toggleMethod(method: PaymentMethod) {
+    // An untouched UPI entry would take whatever a card or cheque leaves. Only cash is often split with it.
+    const replacesDefault = initial === 'upi' && entries === initialEntries && method !== 'cash';
     if (hasMethod(method)) setEntries(entries.filter((entry) => entry.method !== method));
+    else if (replacesDefault) setEntries([createPaymentEntry(method, today)]);
     else setEntries([...entries, createPaymentEntry(method, today)]);
   }
 

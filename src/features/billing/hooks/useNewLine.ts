@@ -2,7 +2,7 @@ import { createLine, type LineInput } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useBusiness } from '../../session';
-import { isCartFull } from '../services/cart';
+import { getChargeTaxFields, isCartFull } from '../services/cart';
 import { openSheet, type Editor } from '../services/editor';
 
 /** Opens the form for a line that names no item: an amount, an expense or a charge. */
@@ -12,11 +12,12 @@ export function useNewLine(editor: Editor) {
   const { pricesIncludeGst } = useBusiness();
 
   function startLine(fields: Partial<LineInput> = {}): void {
-    if (isCartFull(editor.cartStore.getState().cart))
-      return feedback.showToast(t('voucherErrors.tooManyLines'));
+    const { cart } = editor.cartStore.getState();
+    if (isCartFull(cart)) return feedback.showToast(t('voucherErrors.tooManyLines'));
     const input = createLine({
       description: t(fields.isCharge ? 'billing.line.defaultCharge' : 'billing.line.defaultDescription'),
       isTaxInclusive: editor.kind !== 'purchase' && pricesIncludeGst,
+      ...(fields.isCharge ? getChargeTaxFields(cart) : {}),
       ...fields,
     });
     openSheet(editor, { name: 'line', lineKey: null, input, focusedField: 'rate' });

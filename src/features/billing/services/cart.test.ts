@@ -8,6 +8,7 @@ import {
   changeQty,
   createCart,
   createCartItemLine,
+  getChargeTaxFields,
   removeLine,
   setParty,
   sumStockQtys,
@@ -20,6 +21,16 @@ const listQtys = (cart) => cart.lines.map((line) => line.input.qtyMilli);
 
 it('merges a repeated item into its line', () => {
   expect(listQtys(addItemLine(buildCart(itemLine), itemLine).cart)).toEqual([2000]);
+});
+
+it('gives a charge the GST rate and HSN of the line with the highest value', () => {
+  const cart = buildCart(
+    createLine({ description: 'Rice', ratePaise: 9000, gstRateBps: 500, hsn: '1006' }),
+    createLine({ description: 'Bolts', qtyMilli: 3000, ratePaise: 4000, gstRateBps: 1800, hsn: '7318' }),
+    createLine({ description: 'Packing', ratePaise: 50_000, isCharge: true }),
+  );
+
+  expect(getChargeTaxFields(cart)).toMatchObject({ gstRateBps: 1800, hsn: '7318' });
 });
 
 it('does not merge into a line that has a serial number', () => {

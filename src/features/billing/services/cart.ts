@@ -1,4 +1,8 @@
+import maxBy from 'lodash/maxBy';
+import pick from 'lodash/pick';
+
 import {
+  calculateLineValue,
   createItemLine,
   createPartySnapshot,
   LIMITS,
@@ -102,6 +106,12 @@ export function createCartItemLine(kind: CartKind, item: Item, cost: ItemCost | 
     ratePaise: cost?.purchaseRatePaise ?? 0,
     isTaxInclusive: cost?.isPurchaseTaxInclusive ?? false,
   });
+}
+
+/** Delivery and packing are part of the supply, so they are taxed like the line with the highest value. */
+export function getChargeTaxFields(cart: Cart): Partial<LineInput> {
+  const suppliedLines = cart.lines.map((line) => line.input).filter((input) => !input.isCharge);
+  return pick(maxBy(suppliedLines, calculateLineValue), 'gstRateBps', 'zeroRateKind', 'hsn');
 }
 
 export function isCartFull(cart: Cart): boolean {
