@@ -186,12 +186,15 @@ const HSN_KEY = {
   gstRateBps: voucherLines.gstRateBps,
 };
 
+// A charge such as delivery adds to the value of its HSN, and not to the quantity.
+const suppliedQtyMilli = sql<number>`(case when ${voucherLines.isCharge} then 0 else ${voucherLines.qtyMilli} end)`;
+
 const selectHsnTotals = defineStatement((database) =>
   database
     .select({
       ...HSN_KEY,
       description: sql<string>`min(${voucherLines.description})`,
-      qtyMilli: sumIntegers(applyNoteSign(voucherLines.qtyMilli)),
+      qtyMilli: sumIntegers(applyNoteSign(suppliedQtyMilli)),
       ...sumNetTaxes(voucherLines),
     })
     .from(vouchers)

@@ -21,6 +21,7 @@ import {
 } from '../../../../test/support/reports';
 import { applyVouchers } from '../../../database';
 import {
+  createBounce,
   createItemLine,
   createLine,
   createOpeningStock,
@@ -49,6 +50,31 @@ const buildFullReturn = (original) =>
 
 it.each(REPORT_NAMES)('gives %s an empty message in a new shop', async (name) => {
   expect((await buildJuneReport(name)).emptyMessage).toEqual(expect.any(String));
+});
+
+it.each([
+  ['party-statement', 'entries'],
+  ['day-book', 'vouchers'],
+])('names a bounced cheque in %s', async (name, tableId) => {
+  const party = buildParty();
+  const cheque = { ...createPayment('cheque', 5000), chequeNo: '445566', chequeDate: JUNE.from };
+  const sale = buildSale({ party, payments: [cheque] });
+  saveRecords(database, { parties: [party] });
+  postVouchers(database, sale, createBounce(buildContext(), sale, { cheque, party, note: '' }));
+
+  const rows = readTableRows(await buildJuneReport(name, { partyId: party.id }), tableId);
+
+  expect(rows.flatMap((row) => row.cells)).toContain('Bounced cheque');
+});
+
+it('adds a charge to the value of its HSN and not to the quantity', async () => {
+  const lines = [buildTaxedLine(10_000, { qtyMilli: 2000 }), buildTaxedLine(5000, { isCharge: true })];
+  postVouchers(database, buildSale({ party: buildParty(), lines }));
+
+  const report = await buildJuneReport('hsn-summary');
+
+  const [row] = report.tables.flatMap((table) => readTableRows(report, table.id));
+  expect(row.cells).toEqual(expect.arrayContaining(['8539', 2000, 25_000]));
 });
 
 it('names the final number of a bill that was provisional when it was returned', async () => {

@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { listAccounts } from '../../../database';
 import { listDayBookVouchers, sumMoney, type ListedVoucher, type Task } from '../../../database/reports';
+import { isBounce } from '../../../domain';
 import type { ReportContent } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, defineColumn } from './tables';
@@ -21,7 +22,7 @@ export function* buildDayBook(context: ReportContext): Task<ReportContent> {
   const columns = [
     createColumn(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
     createColumn(t('reports.columns.type'), 'text', 'caption', (voucher) =>
-      t(`common.voucherTypes.${voucher.type}`),
+      t(isBounce(voucher) ? 'vouchers.bouncedCheque' : `common.voucherTypes.${voucher.type}`),
     ),
     createColumn(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
     createColumn(t('reports.columns.particulars'), 'text', 'title', getName),

@@ -1,6 +1,6 @@
 import { getAccountTotals, getRecord, type LedgerEntry } from '../../../database';
 import { countLedgerEntries, readLedgerPages } from '../../../database/reports';
-import { formatRupees, hasPermission, joinDetails, type Party, type VoucherType } from '../../../domain';
+import { formatRupees, hasPermission, isBounce, joinDetails, type Party } from '../../../domain';
 import type { ReportContent, ReportNotice } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, defineColumn } from './tables';
@@ -9,8 +9,10 @@ import { decorateVoucherRow } from './voucherTables';
 /** The opening balance has no voucher. */
 type StatementLine = Partial<LedgerEntry> & Pick<LedgerEntry, 'balancePaise'>;
 
-function getEntryLabelKey(type: VoucherType | undefined) {
-  if (!type) return 'reports.statement.broughtForward';
+function getEntryLabelKey(voucher: StatementLine['voucher']) {
+  if (!voucher) return 'reports.statement.broughtForward';
+  if (isBounce(voucher)) return 'vouchers.bouncedCheque';
+  const { type } = voucher;
   // "Money in" and "Money out" would read backwards to the party.
   return type === 'receipt' || type === 'payment'
     ? (`reports.statement.${type}` as const)
@@ -42,7 +44,7 @@ export function buildPartyStatement(context: ReportContext): ReportContent {
   const columns = [
     createColumn(t('common.date'), 'date', 'caption', (line) => line.voucher?.date ?? range.from),
     createColumn(t('reports.columns.particulars'), 'text', 'title', ({ voucher }) =>
-      t(getEntryLabelKey(voucher?.type)),
+      t(getEntryLabelKey(voucher)),
     ),
     createColumn(t('reports.columns.number'), 'text', 'caption', (line) => line.voucher?.number ?? null),
     createColumn(
