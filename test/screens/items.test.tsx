@@ -63,6 +63,13 @@ it('shows an error at a negative opening quantity', async () => {
   expect(await screen.findByText('This cannot be below zero.')).toBeOnTheScreen();
 });
 
+it('does not ask a composition business why the GST is 0%', async () => {
+  renderApp(await startShop({ registration: 'composition' }), '/items/edit');
+
+  expect(await screen.findByRole('radio', { name: '0%' })).toBeChecked();
+  expect(screen.queryByText('Why is the GST 0%?')).toBeNull();
+});
+
 it('asks before leaving a changed item', async () => {
   renderApp(await startShop(), '/items/edit');
 

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getSignInCode } from '../../dev/mail/inbox';
 import { createUniqueEmail, signIn } from '../../dev/node/device';
 import { fillField, pressButton, renderApp, startShop, startTestDevice } from '../support/app';
+import { saveParty } from '../support/books';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -45,6 +46,23 @@ it('keeps the business name when the GSTIN is wrong', async () => {
 
   expect(await screen.findByText('This GSTIN is not valid. Check all 15 characters.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Sample Stores');
+});
+
+it('does not ask a composition business whether its prices include GST', async () => {
+  await renderSetup();
+
+  await fillField('GSTIN', '27AAPFU0939F1ZV');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Composition' }));
+
+  expect(screen.queryByText('Do your prices include GST?')).toBeNull();
+});
+
+it('does not count a supplier as the first customer', async () => {
+  const shop = await startShop();
+  await saveParty(shop.books, { type: 'supplier' });
+  renderApp(shop);
+
+  expect(await screen.findByText('Keep their khata and send reminders')).toBeOnTheScreen();
 });
 
 it('opens the dashboard after a restart without a network', async () => {

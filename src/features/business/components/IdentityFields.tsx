@@ -10,6 +10,8 @@ export function IdentityFields({ form }: { form: UseFormReturn<ProfileValues> })
   const { t } = useTranslation();
   const { control } = form;
   const hasGstin = useWatch({ control, name: 'gstin' }).trim() !== '';
+  const scheme = useWatch({ control, name: 'scheme' });
+  const isComposition = hasGstin && scheme === 'composition';
 
   function fillStateFromGstin(gstin: string) {
     if (isValidGstin(gstin)) form.setValue('stateCode', getGstinStateCode(gstin), { shouldValidate: true });
@@ -47,15 +49,17 @@ export function IdentityFields({ form }: { form: UseFormReturn<ProfileValues> })
         isOptional
         multiline
       />
-      <ChipsField
-        control={control}
-        name="pricesIncludeGst"
-        label={t('business.pricesIncludeGst')}
-        options={[
-          { value: false, label: t('business.pricesExclude') },
-          { value: true, label: t('business.pricesInclude') },
-        ]}
-      />
+      {!isComposition && (
+        <ChipsField
+          control={control}
+          name="pricesIncludeGst"
+          label={t('business.pricesIncludeGst')}
+          options={[
+            { value: false, label: t('business.pricesExclude') },
+            { value: true, label: t('business.pricesInclude') },
+          ]}
+        />
+      )}
     </>
   );
 }

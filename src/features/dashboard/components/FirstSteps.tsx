@@ -10,7 +10,7 @@ import { useBusiness, usePermission, useQuery } from '../../session';
 export function FirstSteps({ hasItems }: { hasItems: boolean }) {
   const { t } = useTranslation();
   const { upiId } = useBusiness();
-  const hasParties = useQuery(countParties, {}) > 0;
+  const hasCustomers = useQuery(countParties, { type: 'customer' }) > 0;
   if (!usePermission('manage'))
     return <EmptyState icon="bar-chart-outline" message={t('dashboard.noSalesYet')} />;
 
@@ -19,7 +19,7 @@ export function FirstSteps({ hasItems }: { hasItems: boolean }) {
     {
       name: 'customer',
       icon: 'person-add-outline',
-      isDone: hasParties,
+      isDone: hasCustomers,
       href: routes.editParty({ type: 'customer' }),
     },
     { name: 'upi', icon: 'qr-code-outline', isDone: upiId !== '', href: routes.businessProfile },

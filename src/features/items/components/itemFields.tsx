@@ -3,6 +3,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { ChipsField, PickerField, Row, SwitchField, TextField } from '../../../components';
 import { UNITS, ZERO_RATE_KINDS } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useBusiness } from '../../session';
 import type { ItemValues } from '../services/itemForm';
 import { BarcodeField } from './BarcodeField';
 import { GstRateField } from './GstRateField';
@@ -117,6 +118,7 @@ export function StockFields({ control, allowsOpeningStock }: FieldsProps & { all
 export function CodeFields({ control }: FieldsProps) {
   const { t } = useTranslation();
   const gstRateBps = useWatch({ control, name: 'gstRateBps' });
+  const { registration } = useBusiness();
   return (
     <>
       <BarcodeField control={control} />
@@ -131,7 +133,7 @@ export function CodeFields({ control }: FieldsProps) {
           isOptional
         />
       </Row>
-      {gstRateBps === 0 && (
+      {gstRateBps === 0 && registration === 'regular' && (
         <ChipsField
           control={control}
           name="zeroRateKind"
