@@ -3,14 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getItem } from '../../src/database';
 import { goBack } from '../../src/components';
 import { fillField, pressButton, pressText, renderApp, startShop } from '../support/app';
-import { listSavedVouchers, pickParty, seedItem, seedParty, waitForInvoice } from '../support/billing';
+import { listSavedVouchers, pickParty, saveCostedItem, waitForInvoice } from '../support/billing';
+import { saveParty } from '../support/saving';
 
 const FIRST_FINAL_NUMBER = /^INV\/\d{4}\/0001$/;
 
 async function billTwoUnits(partyStateCode) {
   const shop = await startShop();
-  const item = await seedItem(shop.books);
-  await seedParty(shop.books, { stateCode: partyStateCode });
+  const item = await saveCostedItem(shop.books);
+  await saveParty(shop.books, { stateCode: partyStateCode });
   renderApp(shop, '/bill');
 
   await pickParty('Corner Bakery');
@@ -39,8 +40,8 @@ it('acceptance 3: the same bill to another state gives IGST 36, and no CGST or S
 
 it('acceptance 5: buying 10 at 70 on top of 10 at 50 gives average cost 60 and stock value 1,200', async () => {
   const shop = await startShop();
-  const item = await seedItem(shop.books);
-  await seedParty(shop.books, { type: 'supplier', name: 'City Wholesale', gstin: '27AAPFU0939F1ZV' });
+  const item = await saveCostedItem(shop.books);
+  await saveParty(shop.books, { type: 'supplier', name: 'City Wholesale', gstin: '27AAPFU0939F1ZV' });
   const app = renderApp(shop, '/purchase');
 
   await pickParty('City Wholesale', 'Change supplier');
@@ -61,8 +62,8 @@ it('acceptance 5: buying 10 at 70 on top of 10 at 50 gives average cost 60 and s
 
 it('acceptance 7: converting a quotation creates an invoice, shows Converted and disables a second conversion', async () => {
   const shop = await startShop();
-  await seedItem(shop.books);
-  await seedParty(shop.books);
+  await saveCostedItem(shop.books);
+  await saveParty(shop.books);
   renderApp(shop, '/estimates');
   await pressButton('New estimate');
   await pickParty('Corner Bakery');

@@ -1,13 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressText, renderApp, startShop } from '../support/app';
-import {
-  expectServerToAcceptChanges,
-  listVouchersOfType,
-  pressChip,
-  saveParty,
-  saveSale,
-} from '../support/books';
+import { fillField, pressButton, pressRadio, pressText, renderApp, startShop } from '../support/app';
+import { expectServerToAcceptChanges, listVouchersOfType } from '../support/books';
+import { saveParty, saveSale } from '../support/saving';
 
 it('acceptance 4: a journal with a 500 debit and a 400 credit is refused with an imbalance message', async () => {
   const shop = await startShop();
@@ -34,7 +29,7 @@ it('acceptance 8: a 400 UPI receipt leaves an invoice of 1,000 partial and the p
 
   await pressButton('Record receipt');
   await fillField('Amount received', '400');
-  await pressChip('UPI');
+  await pressRadio('UPI');
   await pressButton('Save');
 
   expect(await screen.findByText('Partial')).toBeOnTheScreen();

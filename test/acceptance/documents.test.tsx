@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getLastPdfHtml } from '../fakes/documents';
 import { pressButton, pressText, renderApp, startShop } from '../support/app';
 import { listTextLines } from '../support/htmlText';
-import { saveBulbSale } from '../support/invoices';
+import { saveBulbSale } from '../support/saving';
 
 it('acceptance 11: Print thermal without a paired printer shows an error toast and offers the PDF', async () => {
   const shop = await startShop();

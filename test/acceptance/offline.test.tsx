@@ -5,7 +5,7 @@ import { waitForEmptyOutbox } from '../../dev/node/device';
 import { routes } from '../../src/features/routes';
 import { pressButton, renderApp, startMemberDevice, startShop } from '../support/app';
 import { submitSearch } from '../support/billing';
-import { saveStockedItem } from '../sync/actions';
+import { saveStockedItem } from '../support/saving';
 
 it('acceptance 10: a bill made in airplane mode syncs on reconnection and appears on a second device', async () => {
   const shop = await startShop();

@@ -22,13 +22,13 @@ import {
 import {
   listSavedVouchers,
   pickParty,
+  saveCostedItem,
   SEARCH_LABEL,
-  seedItem,
-  seedParty,
   submitSearch,
   waitForInvoice,
 } from '../support/billing';
 import { buildSale } from '../support/builders';
+import { saveParty } from '../support/saving';
 
 // The real component runs, and the mock records each of its renders.
 jest.mock('../../src/components/Text', () => {
@@ -40,7 +40,7 @@ const BARCODE = '8901234567890';
 
 async function startStockedShop(profile = {}) {
   const shop = await startShop(profile);
-  return { ...shop, item: await seedItem(shop.books, { barcode: BARCODE }) };
+  return { ...shop, item: await saveCostedItem(shop.books, { barcode: BARCODE }) };
 }
 
 /** Opens the bill screen with one LED bulb, ₹118, in the cart. */
@@ -210,7 +210,7 @@ describe('payment', () => {
 
   it('leaves the rest on credit once a walk-in is given a name', async () => {
     const { books } = await openBillWithItem();
-    await seedParty(books, { creditDays: 15 });
+    await saveParty(books, { creditDays: 15 });
     await pressButton('UPI, card, split');
     await fillField('UPI amount', '18');
     await pressButton('Save bill');
@@ -422,7 +422,7 @@ describe('a purchase', () => {
 
   it('warns about a repeated supplier bill number', async () => {
     const shop = await startStockedShop();
-    const supplier = await seedParty(shop.books, { type: 'supplier' });
+    const supplier = await saveParty(shop.books, { type: 'supplier' });
     const app = renderApp(shop, `/purchase?partyId=${supplier.id}`);
     async function enterBillNumber() {
       await pressText('Add bill number and date');

@@ -3,8 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getRecord } from '../../src/database';
 import { createOpeningBalance } from '../../src/domain';
 import { fillField, pressButton, renderApp, startShop } from '../support/app';
-import { seedItem } from '../support/billing';
-import { expectServerToAcceptChanges, getBalance, saveParty } from '../support/books';
+import { saveCostedItem } from '../support/billing';
+import { expectServerToAcceptChanges, getBalance } from '../support/books';
+import { saveParty } from '../support/saving';
 
 // Each test changes the books while a screen is open, as a sync from another device does.
 
@@ -13,7 +14,7 @@ const saveItemRate = (books, item) =>
 
 it('keeps a changed rate when the item is renamed', async () => {
   const { books, ...shop } = await startShop();
-  const item = await seedItem(books);
+  const item = await saveCostedItem(books);
   renderApp(shop, `/items/edit?id=${item.id}`);
   await fillField('Item name', 'LED tube');
 
@@ -26,7 +27,7 @@ it('keeps a changed rate when the item is renamed', async () => {
 
 it('keeps a changed rate when the item is archived', async () => {
   const { books, ...shop } = await startShop();
-  const item = await seedItem(books);
+  const item = await saveCostedItem(books);
   renderApp(shop, `/items/${item.id}`);
   await pressButton('Archive item');
 

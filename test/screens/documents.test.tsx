@@ -6,7 +6,7 @@ import { createLine, createPayment, createPurchase } from '../../src/domain';
 import { getLastPdfHtml } from '../fakes/documents';
 import { getPrintedText, pairTestPrinter } from '../fakes/printing';
 import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
-import { saveBulbSale } from '../support/invoices';
+import { saveBulbSale } from '../support/saving';
 
 async function getFinalNumber({ books }, voucher) {
   await waitForEmptyOutbox(books);

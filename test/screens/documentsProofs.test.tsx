@@ -7,7 +7,7 @@ import { useSaveLogo } from '../../src/features/documents/services/attachments/l
 import { ServicesContext } from '../../src/services';
 import { getLastPdfHtml, setPickedImage } from '../fakes/documents';
 import { pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
-import { saveBulbSale } from '../support/invoices';
+import { saveBulbSale } from '../support/saving';
 
 const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3, 4, 5, 6, 7, 8]);
 

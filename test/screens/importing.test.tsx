@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listItems, listParties } from '../../src/database';
-import { pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
-import { expectServerToAcceptChanges, pressChip } from '../support/books';
+import { pressButton, pressRadio, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
+import { expectServerToAcceptChanges } from '../support/books';
 import { createCsv } from '../support/importing';
 
 const PRICE_LIST = createCsv('Item name,Price,Cost,GST,Stock', 'Tea,120,96,5%,10', 'Rice,free,40,5%,2');
@@ -22,7 +22,7 @@ function setHistoryProgress({ books }, historyProgress) {
 test('the owner imports the valid rows of a price list', async () => {
   const shop = await startShop();
   await openFile(shop, PRICE_LIST);
-  await pressChip('Yes, like MRP');
+  await pressRadio('Yes, like MRP');
   await pressButton('Check the rows');
   await pressButton('Import 1 item');
 

@@ -1,22 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getItem, listItems } from '../../src/database';
-import { createItemLine, createOpeningStock } from '../../src/domain';
 import { fillField, pressButton, renderApp, startMemberDevice, startShop } from '../support/app';
-import { buildItem, buildSale } from '../support/builders';
-
-/** Saves an item with 6 in stock at a cost of ₹50. */
-async function saveStockedItem({ books }, fields = {}) {
-  const item = buildItem({ ...books.createRecordMetadata(), ...fields });
-  const openingStock = createOpeningStock(books.createVoucherContext(), [
-    { item, qtyMilli: 6000, ratePaise: 5000 },
-  ]);
-  await books.saveRecords([{ collection: 'items', record: item }], [openingStock]);
-  return item;
-}
-
-const sellOne = ({ books }, item) =>
-  books.saveVoucher(buildSale({ lines: [createItemLine(item)] }, books.createVoucherContext()));
+import { saveStockedItem, sellItem } from '../support/saving';
 
 async function fillNewItem() {
   await fillField('Item name', 'Basmati rice');
@@ -42,7 +28,7 @@ it('values opening stock at the purchase rate', async () => {
 
 it('names the item that already has a barcode', async () => {
   const shop = await startShop();
-  await saveStockedItem(shop, { barcode: '8901234567890' });
+  await saveStockedItem(shop.books, { barcode: '8901234567890' }, 6);
   renderApp(shop, '/items/edit');
 
   await fillNewItem();
@@ -82,7 +68,7 @@ it('asks before leaving a changed item', async () => {
 
 it('posts the difference from a counted quantity', async () => {
   const shop = await startShop();
-  const item = await saveStockedItem(shop);
+  const item = await saveStockedItem(shop.books, {}, 6);
   renderApp(shop, `/items/${item.id}`);
 
   await pressButton('Set counted quantity');
@@ -94,7 +80,7 @@ it('posts the difference from a counted quantity', async () => {
 
 it('keeps the stock of an archived item', async () => {
   const shop = await startShop();
-  const item = await saveStockedItem(shop);
+  const item = await saveStockedItem(shop.books, {}, 6);
   renderApp(shop, `/items/${item.id}`);
 
   await pressButton('Archive item');
@@ -106,13 +92,13 @@ it('keeps the stock of an archived item', async () => {
 
 it('notifies the owner when a sale on another device reaches the reorder level', async () => {
   const shop = await startShop();
-  const item = await saveStockedItem(shop, { reorderLevelMilli: 5000 });
+  const item = await saveStockedItem(shop.books, { reorderLevelMilli: 5000 }, 6);
   await shop.books.syncNow();
   const staff = await startMemberDevice(shop, 'staff');
   renderApp(shop);
   await screen.findByText('Sample Stores');
 
-  await sellOne(staff, item);
+  await sellItem(staff.books, item, 1);
 
   await waitFor(() =>
     expect(shop.services.notifications.show).toHaveBeenCalledWith({
@@ -125,7 +111,7 @@ it('notifies the owner when a sale on another device reaches the reorder level',
 
 it('opens the item when its notification is tapped', async () => {
   const shop = await startShop();
-  const item = await saveStockedItem(shop);
+  const item = await saveStockedItem(shop.books, {}, 6);
   renderApp(shop);
   await screen.findByText('Sample Stores');
 
@@ -136,7 +122,7 @@ it('opens the item when its notification is tapped', async () => {
 
 it('shows staff the quantity and no value', async () => {
   const shop = await startShop();
-  await saveStockedItem(shop);
+  await saveStockedItem(shop.books, {}, 6);
   await shop.books.syncNow();
 
   renderApp(await startMemberDevice(shop, 'staff'), '/items');

@@ -3,16 +3,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { waitUntil } from '../../dev/node/waitUntil';
 import { countParties, findPartyBy, getParty, listAccounts } from '../../src/database';
 import { addDays } from '../../src/domain';
-import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
 import {
-  expectServerToAcceptChanges,
-  getBalance,
-  pressChip,
+  fillField,
+  pressButton,
+  pressRadio,
   pressTab,
-  saveParty,
-  saveSale,
-  waitForBalance,
-} from '../support/books';
+  pressText,
+  renderApp,
+  startMemberDevice,
+  startShop,
+} from '../support/app';
+import { expectServerToAcceptChanges, getBalance, waitForBalance } from '../support/books';
+import { saveParty, saveSale } from '../support/saving';
 
 const NOT_ALLOWED_TEXT = 'Your role cannot open this page. Ask the owner if you need it.';
 
@@ -77,7 +79,7 @@ describe('the party list and detail', () => {
     await saveParty(shop.books, { name: 'Green Nursery' });
     renderApp(shop, '/parties');
 
-    await pressChip('Overdue (1)');
+    await pressRadio('Overdue (1)');
 
     await waitUntil(() => screen.queryByText('Green Nursery') === null);
     expect(screen.getByText('Overdue by 12 days')).toBeOnTheScreen();
@@ -120,7 +122,7 @@ describe('accounts', () => {
 
     await pressButton('Add account');
     await fillField('Account name', 'Shop loan');
-    await pressChip('Liability');
+    await pressRadio('Liability');
     await fillField('Opening balance', '20000');
     await pressButton('Save');
 

@@ -8,9 +8,8 @@ import { BooksContext } from '../../src/features/session';
 import { ServicesContext } from '../../src/services';
 import { getLastPdfHtml } from '../fakes/documents';
 import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
-import { buildItem, buildParty, buildSale } from '../support/builders';
-
-const saveSale = (books, fields = {}) => books.saveVoucher(buildSale(fields, books.createVoucherContext()));
+import { buildItem, buildParty } from '../support/builders';
+import { saveSale } from '../support/saving';
 
 /** A shop with one walk-in sale of ₹1,000 in cash, already synced. */
 async function startShopWithSale(profile) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import {
@@ -18,17 +18,16 @@ import { useAccountDeletion } from '../../src/features/settings/services/useAcco
 import { ServicesContext } from '../../src/services';
 import { darkTheme } from '../../src/theme';
 import {
+  expectToast,
   fillField,
   pressButton,
+  pressRadio,
   renderApp,
   startMemberDevice,
   startShop,
   startTestDevice,
 } from '../support/app';
-import { expectToast } from '../support/settings';
-import { saveParty, saveSale } from '../sync/actions';
-
-const pressRadio = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
+import { saveParty, saveSale } from '../support/saving';
 
 async function signInThroughScreens(email) {
   await fillField('E-mail address', email);

@@ -13,6 +13,7 @@ import { createMoneyVoucher, createPayment, DAY_MS } from '../../src/domain';
 import { systemScheduler } from '../../src/sync/runtime/scheduler';
 import { createTestServices } from '../fakes/services';
 import {
+  expectToast,
   fillField,
   pressButton,
   renderApp,
@@ -20,8 +21,8 @@ import {
   startShop,
   startTestDevice,
 } from '../support/app';
-import { expectToast, updateMember } from '../support/settings';
-import { saveParty, saveSale } from '../sync/actions';
+import { saveParty, saveSale } from '../support/saving';
+import { updateMember } from '../support/settings';
 
 const waitForPostedVoucher = ({ books }, { id }) =>
   waitUntil(() => getVoucher(books.database, id)?.number && getVoucher(books.database, id));

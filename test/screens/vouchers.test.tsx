@@ -11,27 +11,39 @@ import {
   createPayment,
   createPurchase,
 } from '../../src/domain';
-import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  pressTab,
+  pressText,
+  renderApp,
+  startMemberDevice,
+  startShop,
+} from '../support/app';
 import {
   expectServerToAcceptChanges,
   getBalance,
   listVouchersOfType,
-  pressChip,
-  pressTab,
-  saveParty,
-  saveSale,
   waitForBalance,
 } from '../support/books';
+import { saveParty, saveSale } from '../support/saving';
 
 const NOT_ALLOWED_TEXT = 'Your role cannot open this page. Ask the owner if you need it.';
+const TWO_UNIT_LINES = [createLine({ description: 'Goods', qtyMilli: 2000, ratePaise: 50_000 })];
 
 const getPayStatus = (books, sale) => getVoucherSummary(books.database, sale.id).payStatus;
 
-/** A shop with one sale of ₹1,000 to a customer. */
+/** A shop with one sale of 2 × ₹500 to a customer. */
 async function startShopWithSale(saleFields = {}) {
   const shop = await startShop();
   const party = await saveParty(shop.books);
-  return { shop, books: shop.books, party, sale: await saveSale(shop.books, { party, ...saleFields }) };
+  return {
+    shop,
+    books: shop.books,
+    party,
+    sale: await saveSale(shop.books, { party, lines: TWO_UNIT_LINES, ...saleFields }),
+  };
 }
 
 function saveReceipt(books, party, payment) {
@@ -134,7 +146,7 @@ describe('money in and out', () => {
     const shop = await startShop();
     renderApp(shop, '/vouchers/transfer');
 
-    await pressChip('Card settlement');
+    await pressRadio('Card settlement');
     await fillField('Amount', '1000');
     await fillField('Bank fee', '20');
     await pressButton('Save');
@@ -170,7 +182,7 @@ describe('cancelling', () => {
 
     await chooseAction('Cancel this entry');
     await fillField('Reason', 'Wrong items');
-    await pressChip('Keep as advance');
+    await pressRadio('Keep as advance');
     await pressButton('Yes, cancel it');
 
     expect(await screen.findByText('Cancelled by Owner: Wrong items')).toBeOnTheScreen();
@@ -218,7 +230,7 @@ describe('cancelling', () => {
 describe('returns', () => {
   it('refunds part of a walk-in bill and opens the credit note', async () => {
     const shop = await startShop();
-    const sale = await saveSale(shop.books);
+    const sale = await saveSale(shop.books, { lines: TWO_UNIT_LINES });
     const app = renderApp(shop, `/vouchers/${sale.id}`);
 
     await chooseAction('Return items');

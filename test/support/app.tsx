@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import {
@@ -59,6 +59,14 @@ export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function pressRadio(name) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function pressTab(name) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
 export async function pressText(text) {
   fireEvent.press(await screen.findByText(text));
 }
@@ -70,4 +78,8 @@ export async function fillField(label, text) {
 export async function pickDate(label, date) {
   await pressButton(label);
   fireEvent(await screen.findByTestId('date-picker'), 'pick', date);
+}
+
+export function expectToast({ services }, message) {
+  return waitFor(() => expect(services.feedback.showToast).toHaveBeenCalledWith(message));
 }

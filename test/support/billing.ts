@@ -3,12 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getVoucher, listVouchers } from '../../src/database';
 import { createOpeningStock } from '../../src/domain';
 import { fillField, pressButton, pressText } from './app';
-import { buildItem, buildParty } from './builders';
+import { buildItem } from './builders';
 
 export const SEARCH_LABEL = 'Name, SKU or barcode';
 
-/** Saves an item that sells at ₹100 plus 18%, with 10 in stock at a cost of ₹50. */
-export async function seedItem(books, fields = {}) {
+/** Saves an item that sells at ₹100 plus 18%, with a purchase rate of ₹50 and 10 in stock. */
+export async function saveCostedItem(books, fields = {}) {
   const item = buildItem({ ...books.createRecordMetadata(), ...fields });
   const cost = {
     ...books.createRecordMetadata(item.id),
@@ -23,12 +23,6 @@ export async function seedItem(books, fields = {}) {
     [createOpeningStock(books.createVoucherContext(), [{ item, qtyMilli: 10_000, ratePaise: 5000 }])],
   );
   return item;
-}
-
-export async function seedParty(books, fields = {}) {
-  const party = buildParty({ ...books.createRecordMetadata(), ...fields });
-  await books.saveRecords([{ collection: 'parties', record: party }]);
-  return party;
 }
 
 /** Returns the saved vouchers of `type`, newest first. */

@@ -1,10 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { callFunction } from '../../src/sync/firebase/callFunction';
-
-export function expectToast({ services }, message) {
-  return waitFor(() => expect(services.feedback.showToast).toHaveBeenCalledWith(message));
-}
 
 /** Applies `update` to the user of `memberDevice`, as the owner of `shop`. */
 export function updateMember(shop, memberDevice, update) {

@@ -4,9 +4,9 @@ import { disableNetwork } from 'firebase/firestore';
 
 import { waitUntil } from '../../dev/node/waitUntil';
 import { getVoucher } from '../../src/database';
+import { saveSale } from '../support/saving';
 import { buildProfile, createTestBusiness } from '../support/server';
 import { readDocument } from '../support/serverData';
-import { saveSale } from './actions';
 import { disposeDevices, openShop, waitForState } from './devices';
 
 afterEach(disposeDevices);

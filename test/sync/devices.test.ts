@@ -14,9 +14,9 @@ import {
 import { createReversal, parseNumber } from '../../src/domain';
 import { DOCUMENTS_PER_PAGE } from '../../src/sync/pull/pullDocuments';
 import { buildItem } from '../support/builders';
+import { saveItem, saveParty, saveSale, saveStockedItem, sellItem } from '../support/saving';
 import { buildProfile, signInUser } from '../support/server';
 import { adminFirestore, readCollection } from '../support/serverData';
-import { saveItem, saveParty, saveSale, saveStockedItem, sellItem } from './actions';
 import { createDevice, disposeDevices, openShop, signInDevice, waitForState } from './devices';
 
 const HOUR_MS = 3_600_000;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { getAccountBalance, getItem, getParty, getVoucher } from '../../src/database';
+import { saveParty, saveSale, saveStockedItem, sellItem } from '../support/saving';
 import { buildProfile, callFunction, signInUser } from '../support/server';
 import { readCollection } from '../support/serverData';
-import { saveParty, saveSale, saveStockedItem, sellItem } from './actions';
 import { createDevice, disposeDevices, openShop, signInDevice, waitForState } from './devices';
 
 afterEach(disposeDevices);

@@ -1,7 +1,7 @@
 import { createDevice } from '../../../test/simulation/device';
 import { openSimulatedShop } from '../../../test/simulation/shop';
 import { createWorld } from '../../../test/simulation/world';
-import { saveSale } from '../../../test/sync/actions';
+import { saveSale } from '../../../test/support/saving';
 import { getVoucher } from '../../database';
 import { writeBooksFile } from '../booksFiles';
 

@@ -3,7 +3,7 @@ import times from 'lodash/times';
 import { createDevice, startDevice } from '../../../test/simulation/device';
 import { openSimulatedShop } from '../../../test/simulation/shop';
 import { buildItem, buildPendingVoucher, buildSale } from '../../../test/support/builders';
-import { saveStockedItem, sellItem } from '../../../test/sync/actions';
+import { saveStockedItem, sellItem } from '../../../test/support/saving';
 import { getAccountBalance, getItem, getItemTotals } from '../../database';
 import { DOCUMENTS_PER_PAGE, OVERLAP_MS } from './pullDocuments';
 

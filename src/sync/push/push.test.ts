@@ -2,7 +2,7 @@ import times from 'lodash/times';
 
 import { openSimulatedShop } from '../../../test/simulation/shop';
 import { buildParty, buildSale } from '../../../test/support/builders';
-import { saveParty, saveSale } from '../../../test/sync/actions';
+import { saveParty, saveSale } from '../../../test/support/saving';
 import { getAccountBalance, getAttachment, getParty } from '../../database';
 import { TransportError } from '../transport';
 

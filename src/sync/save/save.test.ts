@@ -2,7 +2,7 @@ import times from 'lodash/times';
 
 import { openSimulatedShop } from '../../../test/simulation/shop';
 import { buildItem, buildParty, buildSale } from '../../../test/support/builders';
-import { saveItem, saveParty, saveSale, saveStockedItem, sellItem } from '../../../test/sync/actions';
+import { saveItem, saveParty, saveSale, saveStockedItem, sellItem } from '../../../test/support/saving';
 import { getAccountBalance, getItem, getParty, getVoucher } from '../../database';
 import { addDays, createLine, createOpeningBalance, createReversal } from '../../domain';
 
