@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { PORTS } from '../ports';
 import type { ReceivedMail } from './server';
 
@@ -13,3 +15,5 @@ export async function getSignInCode(address: string): Promise<string> {
   if (!latestCode) throw new Error(`The inbox has no sign-in code for address "${address}"`);
   return latestCode;
 }
+
+export const createUniqueEmail = () => `user-${randomUUID()}@example.com`;

@@ -40,8 +40,6 @@ export async function stopDevice({ services, session }: Device): Promise<void> {
   await closeEmulatorClient(services.firebase);
 }
 
-export const createUniqueEmail = () => `user-${randomUUID()}@example.com`;
-
 /** Signs in with the code that the local mail server receives. */
 export async function signIn({ services, session }: Device, email: string): Promise<void> {
   await callFunction(services.firebase, 'requestCode', { email });

@@ -1,11 +1,5 @@
-import {
-  createBusiness,
-  createUniqueEmail,
-  signIn,
-  startDevice,
-  stopDevice,
-  type Device,
-} from '../node/device';
+import { createUniqueEmail } from '../mail/inbox';
+import { createBusiness, signIn, startDevice, stopDevice, type Device } from '../node/device';
 import { loadSampleShop } from '../sampleShop/loadSampleShop';
 import { loadWholesaler } from './wholesaler';
 

@@ -13,9 +13,9 @@ import {
 } from '../../src/domain';
 import { callFunction } from '../../src/sync/firebase/callFunction';
 import type { Books } from '../../src/sync/types';
+import { createUniqueEmail } from '../mail/inbox';
 import {
   createBusiness,
-  createUniqueEmail,
   inviteMember,
   signIn,
   startDevice,

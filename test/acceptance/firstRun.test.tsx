@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { collection, getDocs } from 'firebase/firestore';
 
-import { getSignInCode } from '../../dev/mail/inbox';
-import { createUniqueEmail, waitForBooks } from '../../dev/node/device';
+import { createUniqueEmail, getSignInCode } from '../../dev/mail/inbox';
+import { waitForBooks } from '../../dev/node/device';
 import { fillField, pressButton, renderApp, startTestDevice } from '../support/app';
 
 const DEFAULT_ACCOUNTS = [

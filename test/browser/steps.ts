@@ -1,5 +1,5 @@
 import { launchBrowser, openPreview, signInThroughScreens, waitForPreview } from '../../dev/browser/preview';
-import { createUniqueEmail } from '../../dev/node/device';
+import { createUniqueEmail } from '../../dev/mail/inbox';
 
 const STEP_TIMEOUT_MS = 90_000;
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildProfile, callAuth, callFunction, createUniqueEmail, signInUser } from '../support/server';
+import { createUniqueEmail } from '../../dev/mail/inbox';
+import { buildProfile, callAuth, callFunction, signInUser } from '../support/server';
 import { buildCurrentSale, createJpeg, createShop, getOutcome } from './shop';
 
 let shop;

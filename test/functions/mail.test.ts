@@ -2,8 +2,8 @@ import { once } from 'node:events';
 
 import { SMTPServer } from 'smtp-server';
 
+import { createUniqueEmail } from '../../dev/mail/inbox';
 import { DEMO_PROJECT_ID } from '../../dev/ports';
-import { createUniqueEmail } from '../support/server';
 import '../support/serverData';
 import { getOutcome } from './shop';
 

@@ -1,5 +1,5 @@
-import { getMails } from '../../dev/mail/inbox';
-import { callAuth, createTestBusiness, createUniqueEmail, signInUser } from '../support/server';
+import { createUniqueEmail, getMails } from '../../dev/mail/inbox';
+import { callAuth, createTestBusiness, signInUser } from '../support/server';
 import { adminFirestore, readDocument } from '../support/serverData';
 import { buildCurrentSale, createShop, getOutcome } from './shop';
 

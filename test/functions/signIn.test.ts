@@ -1,6 +1,6 @@
-import { getMails, getSignInCode } from '../../dev/mail/inbox';
+import { createUniqueEmail, getMails, getSignInCode } from '../../dev/mail/inbox';
 import { getEmailId } from '../../functions/src/shared/emailId';
-import { callAuth, callFunction, createUniqueEmail, signInUser } from '../support/server';
+import { callAuth, callFunction, signInUser } from '../support/server';
 import { adminFirestore } from '../support/serverData';
 import { getOutcome, retryWhileUnavailable } from './shop';
 

@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 
 import {
   createBusiness,
-  createUniqueEmail,
   inviteMember,
   signIn,
   waitForBooks,
   waitForEmptyOutbox,
 } from '../../dev/node/device';
-import { getSignInCode } from '../../dev/mail/inbox';
+import { createUniqueEmail, getSignInCode } from '../../dev/mail/inbox';
 import { waitUntil } from '../../dev/node/waitUntil';
 import { confirmAction } from '../../src/components';
 import { listVouchers } from '../../src/database';

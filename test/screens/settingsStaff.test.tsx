@@ -1,12 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createBusiness,
-  createUniqueEmail,
-  inviteMember,
-  signIn,
-  waitForEmptyOutbox,
-} from '../../dev/node/device';
+import { createUniqueEmail } from '../../dev/mail/inbox';
+import { createBusiness, inviteMember, signIn, waitForEmptyOutbox } from '../../dev/node/device';
 import { waitUntil } from '../../dev/node/waitUntil';
 import { getParty, getVoucher } from '../../src/database';
 import { createMoneyVoucher, createPayment, DAY_MS } from '../../src/domain';

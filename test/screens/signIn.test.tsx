@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getSignInCode } from '../../dev/mail/inbox';
-import { createUniqueEmail, signIn } from '../../dev/node/device';
+import { createUniqueEmail, getSignInCode } from '../../dev/mail/inbox';
+import { signIn } from '../../dev/node/device';
 import { fillField, pressButton, renderApp, startShop, startTestDevice } from '../support/app';
 import { saveParty } from '../support/saving';
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { createUniqueEmail } from '../../dev/mail/inbox';
 import {
   createBusiness,
-  createUniqueEmail,
   inviteMember,
   signIn,
   startDevice,

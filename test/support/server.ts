@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getSignInCode } from '../../dev/mail/inbox';
+import { createUniqueEmail, getSignInCode } from '../../dev/mail/inbox';
 import { DEMO_PROJECT_ID } from '../../dev/ports';
 import { emulators } from '../../firebase.json';
 import {
@@ -56,10 +56,6 @@ export async function callFunction<Name extends CallableName>(
   if (error) throw new CallableError(error);
   if (!result) throw new Error(`The emulator returned no result for function "${name}"`);
   return result;
-}
-
-export function createUniqueEmail(): string {
-  return `user-${randomUUID()}@tarazu.test`;
 }
 
 /** Requests a code, reads it from the inbox and exchanges it for a custom token. */

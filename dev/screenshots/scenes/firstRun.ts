@@ -1,5 +1,4 @@
-import { getSignInCode } from '../../mail/inbox';
-import { createUniqueEmail } from '../../node/device';
+import { createUniqueEmail, getSignInCode } from '../../mail/inbox';
 import type { Scene } from '../scene';
 import { ALL_VARIANTS, PHONE_VARIANTS } from '../variants';
 
