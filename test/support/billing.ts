@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getVoucher, listVouchers } from '../../src/database';
 import { createOpeningStock } from '../../src/domain';
-import { fillField, pressButton, pressText } from './app';
+import { fillField, pressButton, pressText, renderApp, startShop } from './app';
 import { buildItem } from './builders';
 
 export const SEARCH_LABEL = 'Name, SKU or barcode';
@@ -42,3 +42,18 @@ export async function pickParty(name, buttonName = 'Change customer') {
 }
 
 export const waitForInvoice = () => screen.findByRole('button', { name: 'Next bill' });
+
+export const BARCODE = '8901234567890';
+
+export async function startStockedShop(profile = {}) {
+  const shop = await startShop(profile);
+  return { ...shop, item: await saveCostedItem(shop.books, { barcode: BARCODE }) };
+}
+
+/** Opens the bill screen with one LED bulb, ₹118, in the cart. */
+export async function openBillWithItem(profile = {}) {
+  const shop = await startStockedShop(profile);
+  const app = renderApp(shop, '/bill');
+  await pressText('LED bulb');
+  return { ...shop, app };
+}
