@@ -9,7 +9,8 @@ async function openNewShop() {
   shop = await createShop();
 }
 
-const invite = (email, role = 'staff') => shop.call('inviteStaff', { email, displayName: 'Counter 1', role });
+const sendInvitation = (email, role = 'staff') =>
+  shop.call('inviteStaff', { email, displayName: 'Counter 1', role });
 const listInvitations = async () => (await shop.call('listInvitations')).invitations;
 const readMember = (user) => readDocument(`${shop.root}/members/${user.userId}`);
 const readMembership = async (user) =>
@@ -20,7 +21,7 @@ describe('inviteStaff', () => {
 
   it('mails a plain-text invitation that names the business', async () => {
     const email = createUniqueEmail();
-    await invite(email);
+    await sendInvitation(email);
 
     expect(await getMails(email)).toMatchObject([
       { text: expect.stringContaining('"Sample Stores"'), html: '' },
@@ -38,8 +39,8 @@ describe('inviteStaff', () => {
 
   it('keeps one invitation for an address, with the latest role', async () => {
     const email = createUniqueEmail();
-    await invite(email);
-    await invite(email.toUpperCase(), 'accountant');
+    await sendInvitation(email);
+    await sendInvitation(email.toUpperCase(), 'accountant');
 
     expect(await listInvitations()).toEqual([
       { email, displayName: 'Counter 1', role: 'accountant', invitedAt: expect.any(Number) },
@@ -48,7 +49,7 @@ describe('inviteStaff', () => {
 
   it('turns the invitation into a membership when the address signs in', async () => {
     const email = createUniqueEmail();
-    await invite(email);
+    await sendInvitation(email);
 
     const user = await signInUser(email);
 
@@ -63,7 +64,7 @@ describe('inviteStaff', () => {
   it('adds an existing user at once, beside their own business', async () => {
     const { owner: user, businessId } = await createShop();
 
-    await invite(user.email, 'accountant');
+    await sendInvitation(user.email, 'accountant');
 
     expect((await readDocument(`users/${user.userId}`)).memberships).toMatchObject({
       [businessId]: { role: 'owner' },
@@ -75,20 +76,20 @@ describe('inviteStaff', () => {
     const email = createUniqueEmail();
     await callAuth('signUp', { email, password: 'unverified', returnSecureToken: true });
 
-    await invite(email);
+    await sendInvitation(email);
 
     expect(await listInvitations()).toHaveLength(1);
   });
 
   it("refuses the owner's own address", async () => {
-    expect(await getOutcome(invite(shop.owner.email))).toBe('alreadyMember');
+    expect(await getOutcome(sendInvitation(shop.owner.email))).toBe('alreadyMember');
   });
 
   it('reinstates a removed member', async () => {
     const staff = await shop.addMember('staff');
     await shop.call('updateMember', { action: 'remove', userId: staff.userId });
 
-    await invite(staff.email);
+    await sendInvitation(staff.email);
 
     expect((await readMember(staff)).removedAt).toBeNull();
   });
@@ -96,9 +97,9 @@ describe('inviteStaff', () => {
   it('refuses the 21st invitation in a day', async () => {
     const sendTimes = Array(19).fill(Date.now());
     await adminFirestore.doc(`invitationLimits/${shop.owner.userId}`).set({ sendTimes });
-    await invite(createUniqueEmail());
+    await sendInvitation(createUniqueEmail());
 
-    expect(await getOutcome(invite(createUniqueEmail()))).toBe('rateLimited');
+    expect(await getOutcome(sendInvitation(createUniqueEmail()))).toBe('rateLimited');
   });
 });
 
@@ -107,7 +108,7 @@ describe('updateMember', () => {
 
   it('withdraws an invitation', async () => {
     const email = createUniqueEmail();
-    await invite(email);
+    await sendInvitation(email);
 
     await shop.call('updateMember', { action: 'withdrawInvitation', email });
 
