@@ -116,7 +116,7 @@ export interface Books {
   discardRejectedChange(key: string): Promise<void>;
   /** Pushes and pulls now. Resolves when that attempt ends, whether or not it succeeded. */
   syncNow(): Promise<void>;
-  /** Resolves with the voucher once it is posted, or as it stands after `timeoutMs` or when offline. */
+  /** Resolves with the voucher once it is posted, or in its current state after `timeoutMs` or when offline. */
   waitForFinalNumber(voucherId: string, timeoutMs: number): Promise<Voucher | null>;
 
   subscribe(listener: (event: BooksEvent) => void): () => void;

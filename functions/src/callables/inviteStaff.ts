@@ -72,7 +72,7 @@ export const inviteStaff = defineCallable<'inviteStaff'>({ secrets: [smtpPasswor
   }
 
   await countInvitation(userId);
-  // The mail goes first, so that a call that fails has granted nothing.
+  // The mail is sent first, so that a call that fails has granted nothing.
   await sendMail({
     to: email,
     subject: 'You are invited to a business on Tarazu',

@@ -28,7 +28,7 @@ async function eraseUserData(dependencies: SyncDependencies, userId: string) {
     await deleteReplicaFile(databases, { userId, businessId });
   }
   await clearStorage(getUserStorage(storage, userId));
-  // The counters name the user's businesses. The suffix goes with them, so no number can repeat.
+  // The counters name the user's businesses. The suffix is deleted with them, so no number can repeat.
   await clearStorage(getDeviceStorage(storage));
 }
 

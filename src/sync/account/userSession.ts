@@ -12,7 +12,7 @@ import { startDeparture, type Departure } from './departure';
 
 const ACCOUNT_KEY = 'account';
 
-/** What the device remembers about a user, so that their books open offline. */
+/** The user data that the device persists, so that their books open offline. */
 export interface StoredAccount {
   memberships: Membership[];
   activeBusinessId: string | null;
