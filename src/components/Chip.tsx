@@ -99,7 +99,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   // The limit stops a chip that wraps alone from filling its row.
-  compact: { flexGrow: 1, maxWidth: '45%', paddingHorizontal: spacing.xs + 2 },
+  compact: { flexGrow: 1, maxWidth: '45%', paddingHorizontal: spacing.xs },
   compactGroup: { columnGap: spacing.xs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },

@@ -51,7 +51,7 @@ export function Header({ title, subtitle, isRoot, actions, children, style }: He
   };
   return (
     <BrandGradient style={[styles.header, isInline && styles.inlineHeader, padding, style]}>
-      <Row gap="md" style={[styles.titleRow, isInline && styles.inlineTitleRow]}>
+      <Row gap="md" style={[styles.titleRow, isInline && { flex: isRoot ? 2 : 3 }]}>
         {!isRoot && <HeaderButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
         <Column fills>
           <Text
@@ -82,6 +82,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md },
   titleRow: { minHeight: sizes.touchTarget },
   inlineHeader: { flexDirection: 'row', alignItems: 'center' },
-  inlineTitleRow: { flex: 2 },
   inlineControl: { flex: 3 },
 });

@@ -30,9 +30,9 @@ export const IMPORT_SCENES: Scene[] = [
 
       await app.pressButton('Check the rows');
       await app.waitForText('Check and import');
-      await app.captureState('preview', ALL_VARIANTS);
-      await app.pressText('Problems');
-      await app.captureState('problems');
+      await app.captureState('problems', ALL_VARIANTS);
+      await app.pressText('New');
+      await app.captureState('new-rows');
 
       await app.pressButton(/^Import \d/);
       await app.waitForText('See your items');

@@ -8,7 +8,7 @@ export const SETTINGS_SCENES: Scene[] = [
     async run(app) {
       await app.openPath('/settings');
       await app.captureState('main', ALL_VARIANTS);
-      await app.pressButton(/^Your name|^Change name/);
+      await app.pressFirstRow('@example.com');
       await app.captureState('rename');
       await app.closeSheet();
       await app.pressText('About Tarazu');
