@@ -31,7 +31,8 @@ function createScreenProject(platform, testMatch) {
 const screenTests = ['<rootDir>/src/**/*.test.tsx', '<rootDir>/test/screens/**/*.test.tsx'];
 
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty cache, the first screen test also transforms every route.
+  testTimeout: 300_000,
   maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
   projects: [
