@@ -31,4 +31,6 @@ export async function applyVariant(page: Page, name: VariantName): Promise<void>
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   await page.evaluate((code) => window.changeLanguage(code), language);
+  // The page receives resize and media query events only when it renders its next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
 }
