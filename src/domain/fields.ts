@@ -1,4 +1,4 @@
-import { string } from 'yup';
+import { number, string } from 'yup';
 
 import { parseDecimal, SCALE } from './decimal';
 import { hasValidGstinChecksum, isValidGstin, normalizeGstin } from './gstin';
@@ -83,3 +83,9 @@ export const stateCodeRule = createTextRule().test(
     return !stateCode || !hasValidGstinChecksum(gstin) || gstin.startsWith(stateCode);
   },
 );
+
+/** A rate in basis points. It is null until the user has chosen one. */
+export const gstRateRule = number()
+  .nullable()
+  .defined()
+  .test('chosen', 'validation.gstRate', (rateBps) => rateBps !== null);

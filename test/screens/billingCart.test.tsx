@@ -73,6 +73,15 @@ describe('the cart', () => {
     expect(await screen.findByText('Cash ₹83')).toBeOnTheScreen();
   });
 
+  it('asks for the GST rate of an amount-only line', async () => {
+    await openBillWithItem();
+    await pressText('Add an amount');
+    await fillField('Amount', '500');
+    await pressButton('Add');
+
+    expect(await screen.findByText('Choose the GST rate.')).toBeOnTheScreen();
+  });
+
   it('asks an unregistered business before it charges GST', async () => {
     await openBillWithItem({ registration: 'unregistered', gstin: '' });
     await screen.findByText('Cash ₹100');

@@ -125,7 +125,6 @@ export const items = {
     },
   },
   errors: {
-    gstRate: 'Choose the GST rate.',
     openingCost: 'Opening stock needs a cost.',
     barcodeTaken: '{{name}} already has this barcode.',
     skuTaken: '{{name}} already has this SKU.',

@@ -15,6 +15,7 @@ export const validation = {
   mobile: 'Enter a 10-digit mobile number.',
   hsn: 'An HSN or SAC code has 4, 6 or 8 digits.',
   upiId: 'Enter a UPI id such as shop@bank.',
+  gstRate: 'Choose the GST rate.',
   gstin: 'This GSTIN is not valid. Check all 15 characters.',
   stateMismatch: 'The GSTIN belongs to a different state.',
 };

@@ -127,7 +127,6 @@ export const items: typeof english = {
     },
   },
   errors: {
-    gstRate: 'GST दर चुनें।',
     openingCost: 'शुरुआती स्टॉक की लागत लिखें।',
     barcodeTaken: 'यह बारकोड {{name}} का है।',
     skuTaken: 'यह SKU {{name}} का है।',

@@ -17,6 +17,7 @@ export const validation: typeof english = {
   mobile: '10 अंकों का मोबाइल नंबर लिखें।',
   hsn: 'HSN या SAC कोड 4, 6 या 8 अंकों का होता है।',
   upiId: 'UPI आईडी ऐसे लिखें: shop@bank',
+  gstRate: 'GST दर चुनें।',
   gstin: 'यह GSTIN सही नहीं है। सभी 15 अक्षर जाँचें।',
   stateMismatch: 'यह GSTIN किसी दूसरे राज्य का है।',
 };

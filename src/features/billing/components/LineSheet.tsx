@@ -64,12 +64,14 @@ export function LineSheet({
   const { lineKey, input, focusedField } = sheet;
   const business = useBusiness();
   const isTaxed = useCartValue(editor, (cart) => isTaxedCart(cart, business));
+  const isItem = input.itemId !== null;
+  // A preset 0% would leave tax off the bill unnoticed, so a new amount-only line must choose its rate.
+  const needsGstRate = isTaxed && lineKey === null && !isItem && !input.isCharge;
   const { control, handleSubmit, getValues, setValue, formState } = useForm({
     resolver: yupResolver(lineSchema),
-    defaultValues: createLineValues(input),
+    defaultValues: { ...createLineValues(input), gstRateBps: needsGstRate ? null : input.gstRateBps },
   });
   const { errors } = formState;
-  const isItem = input.itemId !== null;
 
   const saveLine = handleSubmit((values) => {
     const line = applyLineValues(input, values);

@@ -59,6 +59,12 @@ it('resets the place of supply for a different party', () => {
   expect(setParty(cart, buildParty()).placeOfSupply).toBeNull();
 });
 
+it('clears the delivery address of the previous party', () => {
+  const cart = { ...setParty(buildCart(), buildParty()), deliveryAddress: 'Godown 2' };
+
+  expect(setParty(cart, buildParty()).deliveryAddress).toBe('');
+});
+
 it('uses the purchase rate and its tax flag on a purchase', () => {
   const cost = { purchaseRatePaise: 7000, isPurchaseTaxInclusive: true };
 

@@ -89,13 +89,14 @@ export function createCartParty(party: PartySnapshot & Partial<Party>): CartPart
   return { ...(createPartySnapshot(party) as PartySnapshot), creditDays: party.creditDays ?? null };
 }
 
-/** A different party also resets the place of supply, which follows from the party. */
+/** A different party also resets the place of supply and the delivery address, which follow from the party. */
 export function setParty(cart: Cart, party: Party | null): Cart {
   const isSameParty = party?.id === cart.party?.id;
   return {
     ...cart,
     party: party && createCartParty(party),
     placeOfSupply: isSameParty ? cart.placeOfSupply : null,
+    deliveryAddress: isSameParty || cart.party === null ? cart.deliveryAddress : '',
   };
 }
 

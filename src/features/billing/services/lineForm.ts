@@ -1,4 +1,4 @@
-import { boolean, number, object, string, type InferType } from 'yup';
+import { boolean, object, string, type InferType } from 'yup';
 
 import {
   amountRule,
@@ -6,6 +6,7 @@ import {
   divideAndRound,
   formatDecimal,
   FULL_PERCENT_BPS,
+  gstRateRule,
   hsnRule,
   LIMITS,
   nameRule,
@@ -44,7 +45,7 @@ export const lineSchema = object({
   discountPct: percentRule,
   /** Sets `qty` as it is typed, and is not saved. */
   targetAmount: amountRule,
-  gstRateBps: number().defined(),
+  gstRateBps: gstRateRule,
   isTaxInclusive: boolean().defined(),
   hsn: hsnRule,
   note: noteRule,
@@ -77,7 +78,7 @@ export function applyLineValues(line: LineInput, values: LineValues): LineInput 
     qtyMilli: parseQtyMilli(values.qty),
     ratePaise: parsePaise(values.rate),
     discountBps: parseBasisPoints(values.discountPct),
-    gstRateBps: values.gstRateBps,
+    gstRateBps: values.gstRateBps ?? 0,
     isTaxInclusive: values.isTaxInclusive,
     hsn: values.hsn,
     note: values.note,
@@ -94,7 +95,7 @@ export function calculateQtyForAmount(values: LineValues, isTaxed: boolean): str
   const targetPaise = parseDecimal(values.targetAmount, SCALE.paise) ?? 0;
   if (!price || targetPaise <= 0) return null;
 
-  const addedTaxBps = isTaxed && !values.isTaxInclusive ? values.gstRateBps : 0;
+  const addedTaxBps = isTaxed && !values.isTaxInclusive ? (values.gstRateBps ?? 0) : 0;
   const scaledUnitPrice =
     BigInt(price.ratePaise) *
     BigInt(FULL_PERCENT_BPS - price.discountBps) *

@@ -1,4 +1,4 @@
-import { boolean, mixed, number, object, type InferType } from 'yup';
+import { boolean, mixed, object, type InferType } from 'yup';
 
 import { findItemBy, type ItemRow } from '../../../database';
 import type { Database } from '../../../database/types';
@@ -7,6 +7,7 @@ import {
   codeRule,
   formatDecimal,
   FULL_PERCENT_BPS,
+  gstRateRule,
   hsnRule,
   multiplyByRatio,
   nameRule,
@@ -34,10 +35,7 @@ export const itemSchema = object({
   isSaleTaxInclusive: boolean().required(),
   purchaseRate: amountRule,
   isPurchaseTaxInclusive: boolean().required(),
-  gstRateBps: number()
-    .nullable()
-    .defined()
-    .test('chosen', 'items.errors.gstRate', (rateBps) => rateBps !== null),
+  gstRateBps: gstRateRule,
   zeroRateKind: mixed<ZeroRateKind>().required(),
   hsn: hsnRule,
   tracksStock: boolean().required(),
