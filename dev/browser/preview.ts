@@ -41,6 +41,11 @@ export async function openPreview(browser: Browser, options: BrowserContextOptio
     locale: 'en-IN',
     ...options,
   });
+  // Otherwise Metro reloads the page in the middle of a script when a source file is saved.
+  await context.routeWebSocket(
+    ({ port }) => Number(port) === PORTS.preview,
+    () => {},
+  );
   const page = await context.newPage();
   await page.goto('/', { timeout: 300_000 });
   return page;

@@ -48,7 +48,7 @@ export function createDriver(page: Page, sceneName: string) {
 
     pressText: (text: string | RegExp) => clickAndWait(findText(text)),
 
-    /** Presses the topmost row of a list among those that contain `text`. */
+    /** Presses the first row of a list that contains `text`. */
     pressFirstRow: (text: string | RegExp) =>
       clickAndWait(page.getByRole('button').filter({ hasText: text, visible: true }).first()),
 

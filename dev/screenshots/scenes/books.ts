@@ -86,7 +86,8 @@ export const BOOKS_SCENES: Scene[] = [
       await app.closeSheet();
 
       await app.fillField('Search number, party or note', 'Station');
-      await app.pressFirstRow('INV');
+      await app.captureState('search');
+      await app.pressFirstRow(/Station Hotel.*INV/);
       await app.captureState('detail', ALL_VARIANTS);
       await app.pressButton('More actions');
       await app.captureState('menu');

@@ -20,6 +20,7 @@ export const FIRST_RUN_SCENES: Scene[] = [
     user: null,
     async run(app) {
       const email = createUniqueEmail();
+      await app.waitForText('Send code');
       await app.captureState('email', ALL_VARIANTS);
       await app.pressButton('Send code');
       await app.captureState('email-error');
