@@ -4,15 +4,17 @@ import type { Business, Member, RecordCollection } from '../../../domain';
 import type { FileChunk } from '../tasks';
 
 const FORMAT_VERSION = 1;
-const PAGE_SIZE = 100;
+const RECORD_PAGE_SIZE = 100;
+/** Small, because a voucher can have 500 lines. */
+const VOUCHER_PAGE_SIZE = 10;
 const COLLECTIONS: RecordCollection[] = ['items', 'itemCosts', 'parties', 'accounts', 'estimates'];
 
 function* readRecordPages(database: Database, collection: RecordCollection): Generator<object[]> {
   let afterId: string | undefined = '';
   while (afterId !== undefined) {
-    const records: { id: string }[] = listRecords(database, collection, { afterId, limit: PAGE_SIZE });
+    const records: { id: string }[] = listRecords(database, collection, { afterId, limit: RECORD_PAGE_SIZE });
     yield records;
-    afterId = records[PAGE_SIZE - 1]?.id;
+    afterId = records[RECORD_PAGE_SIZE - 1]?.id;
   }
 }
 
@@ -46,6 +48,6 @@ export function* createDataExportChunks(
     yield createChunk(`,\n"${name}":${JSON.stringify(value)}`);
   for (const collection of COLLECTIONS)
     yield* createArrayChunks(collection, readRecordPages(database, collection));
-  yield* createArrayChunks('vouchers', iterateVouchers(database, lastVoucherKey, PAGE_SIZE));
+  yield* createArrayChunks('vouchers', iterateVouchers(database, lastVoucherKey, VOUCHER_PAGE_SIZE));
   yield createChunk('}\n');
 }
