@@ -24,6 +24,7 @@ import {
   waitForEmptyOutbox,
   type Device,
 } from '../node/device';
+import { waitUntil } from '../node/waitUntil';
 
 const CRORE_PAISE = 1_000_000_000;
 
@@ -92,7 +93,11 @@ async function saveHeldSale(ownerDevice: Device, item: Item, customer: Party): P
     role: 'accountant',
   });
   device.services.network.setConnected(true);
-  await books.syncNow();
+  // A role change reopens the books, and the reopened ones send the sale.
+  await waitUntil(async () => {
+    const state = (await waitForBooks(device)).store.getState();
+    return state.member.role === 'accountant' && state.status.pendingCount === 0;
+  });
   await stopDevice(device);
 }
 
