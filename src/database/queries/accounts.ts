@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 
 import { isSystemAccountId, SYSTEM_ACCOUNTS, type Account, type DateRange } from '../../domain';
 import type { AccountRow, Ledger, Page } from '../rows';
-import { accounts, postings, vouchers } from '../schema';
+import { accounts, postings } from '../schema';
 import { normalizeText } from '../searchTerms';
 import { matchDateRange } from '../sortKeys';
 import { sumIntegers } from '../statements';
@@ -42,16 +42,6 @@ export function getAccount(database: Database, id: string): AccountRow | null {
   const account =
     DEFAULT_ACCOUNTS.find((candidate) => candidate.id === id) ?? getRecord(database, 'accounts', id);
   return account && { account, balancePaise: getAccountBalance(database, id) };
-}
-
-/** True when a voucher, cancelled or not, posts to this account or party, or names this party. */
-export function hasAccountHistory(database: Database, accountId: string): boolean {
-  const voucherIds = database
-    .select({ id: postings.voucherId })
-    .from(postings)
-    .where(eq(postings.accountId, accountId))
-    .unionAll(database.select({ id: vouchers.id }).from(vouchers).where(eq(vouchers.partyId, accountId)));
-  return voucherIds.limit(1).get() !== undefined;
 }
 
 /** Returns the totals of an account or party for `range`, and one page of its entries, newest first. */

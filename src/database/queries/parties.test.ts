@@ -2,15 +2,7 @@ import { buildParty } from '../../../test/support/builders';
 import { createTestDatabase, postVouchers, saveRecords } from '../../../test/support/database';
 import { buildBill, buildReceipt, buildReversal } from '../../../test/support/databaseDrafts';
 import { createPayment } from '../../domain';
-import {
-  countParties,
-  findPartyBy,
-  getAccount,
-  getParty,
-  hasAccountHistory,
-  listAccounts,
-  listParties,
-} from '..';
+import { countParties, findPartyBy, getAccount, getParty, listAccounts, listParties } from '..';
 
 const bakery = buildParty({ name: 'Corner Bakery', phone: '+91 98765 43210' });
 const canteen = buildParty({ name: 'Park Canteen' });
@@ -74,10 +66,6 @@ describe('parties', () => {
 
   it('are found by a phone number in another format', () => {
     expect(findPartyBy(database, 'customer', 'phone', '09876543210').party).toEqual(bakery);
-  });
-
-  it('have history only when a voucher names them', () => {
-    expect([bakery, nursery].map(({ id }) => hasAccountHistory(database, id))).toEqual([true, false]);
   });
 });
 

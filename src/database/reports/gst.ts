@@ -22,7 +22,7 @@ import { addToGroup, isInWindow, scanWindows } from './windows';
 // Every amount here is net of notes: those of a credit or debit note are negative.
 
 /** The GSTR-1 sections that list each document. */
-export const DOCUMENT_SECTIONS = ['b2b', 'b2cl', 'cdnr', 'cdnur'] as const;
+const DOCUMENT_SECTIONS = ['b2b', 'b2cl', 'cdnr', 'cdnur'] as const;
 export type DocumentSection = (typeof DOCUMENT_SECTIONS)[number];
 export type SupplySection = DocumentSection | 'b2cs' | 'nil';
 

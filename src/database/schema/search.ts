@@ -9,5 +9,3 @@ export const itemSearch = sqliteTable('itemSearch', createSearchColumns());
 
 /** `docid` is `vouchers.key`. */
 export const voucherSearch = sqliteTable('voucherSearch', createSearchColumns());
-
-export type SearchTable = typeof itemSearch | typeof voucherSearch;
