@@ -5,7 +5,7 @@ import { planImport } from '../../src/features/importing/services/plan';
 import { savePlan } from '../../src/features/importing/services/savePlan';
 import { suggestSettings } from '../../src/features/importing/services/settings';
 import { readTable } from '../../src/features/importing/services/table/readTable';
-import { runTask } from '../../src/features/reports/tasks';
+import { runTask } from '../../src/features/tasks/runTask';
 import { openSimulatedShop } from '../simulation/shop';
 
 export const createCsv = (...lines: string[]) => Buffer.from(lines.join('\n'));

@@ -2,7 +2,7 @@ import { getAccountName } from '../../src/features/accounts/services/accountName
 import { buildReport } from '../../src/features/reports/builders';
 import { formatCell } from '../../src/features/reports/formatting';
 import type { Report, ReportName } from '../../src/features/reports/model';
-import { runTask } from '../../src/features/reports/tasks';
+import { runTask } from '../../src/features/tasks/runTask';
 import { i18n } from '../../src/i18n';
 import { buildBusiness } from './builders';
 

@@ -1,9 +1,9 @@
 import { buildBusiness } from '../../../test/support/builders';
 import { createJuneShop, JUNE } from '../../../test/support/reportMonth';
 import { buildTestReport, formatTable, getFigures } from '../../../test/support/reports';
+import { runTask } from '../tasks/runTask';
 import { calculateGstr1 } from './gst/gstr1';
 import { createGstr1Json } from './gst/gstr1Json';
-import { runTask } from './tasks';
 
 // Every expected figure was worked out from the vouchers in reportMonth.ts, not copied from a report.
 

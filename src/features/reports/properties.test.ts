@@ -7,9 +7,9 @@ import { HISTORY_RANGE, historyArbitrary } from '../../../test/support/databaseH
 import { buildTestReport, getFigures, getTotal, readTableRows, STAFF } from '../../../test/support/reports';
 import { applyServerRecords, applyVouchers, getAccountTotals, getItem, getItemTotals } from '../../database';
 import { addDays, redactForStaff, sumTaxAmounts } from '../../domain';
+import { runTask } from '../tasks/runTask';
 import { calculateGstr1 } from './gst/gstr1';
 import { countRows, REPORT_NAMES } from './model';
-import { runTask } from './tasks';
 
 const dayIndexArbitrary = fc.integer({ min: -5, max: 95 });
 const rangeArbitrary = fc.tuple(dayIndexArbitrary, dayIndexArbitrary).map((dayIndexes) => ({

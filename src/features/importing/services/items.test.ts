@@ -2,7 +2,7 @@ import times from 'lodash/times';
 
 import { listProblems, openImportShop } from '../../../../test/support/importing';
 import { getAccountBalance } from '../../../database';
-import { TaskCancelledError } from '../../reports/tasks';
+import { TaskCancelledError } from '../../tasks/runTask';
 import { savePlan } from './savePlan';
 
 const HEADER = 'Name,SKU,Barcode,Unit,Sale rate,Purchase rate,GST,HSN,Opening stock';

@@ -1,7 +1,7 @@
 import { hasOpeningBalance, hasStockMoves } from '../../../database/queries/importMatches';
 import { createOpeningBalance, createOpeningStock, LIMITS, type VoucherDraft } from '../../../domain';
 import type { Books } from '../../../sync/types';
-import { TaskCancelledError, type TaskOptions } from '../../reports/tasks';
+import { TaskCancelledError, type TaskOptions } from '../../tasks/runTask';
 import { countRowsToSave } from './plan';
 import { calculateOpeningValue } from './rows/itemPlanner';
 import type { ImportPlan, RowChange } from './types';

@@ -1,7 +1,7 @@
 import { ALL_DATES, getLastVoucherKey, iterateVouchers, listRecords, type Database } from '../../../database';
 import { countRecords, countVouchersInRange } from '../../../database/reports';
 import type { Business, Member, RecordCollection } from '../../../domain';
-import type { FileChunk } from '../tasks';
+import type { FileChunk } from '../../tasks/runTask';
 
 const FORMAT_VERSION = 1;
 const RECORD_PAGE_SIZE = 100;

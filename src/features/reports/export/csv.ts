@@ -1,5 +1,6 @@
 import { unparse } from 'papaparse';
 
+import type { FileChunk } from '../../tasks/runTask';
 import { formatHeading } from '../formatting';
 import {
   countRows,
@@ -10,7 +11,6 @@ import {
   type ReportTable,
   type ValueKind,
 } from '../model';
-import type { FileChunk } from '../tasks';
 
 /** Without it, Excel reads the file in a legacy code page and decodes Hindi wrongly. */
 const BYTE_ORDER_MARK = '\ufeff';

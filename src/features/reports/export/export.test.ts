@@ -6,9 +6,9 @@ import { createTestDatabase, postVouchers } from '../../../../test/support/datab
 import { createJuneShop, JUNE } from '../../../../test/support/reportMonth';
 import { buildTestReport, OWNER } from '../../../../test/support/reports';
 import { applyVouchers } from '../../../database';
+import { runTask } from '../../tasks/runTask';
 import { createAmountTable } from '../builders/tables';
 import { REPORT_NAMES } from '../model';
-import { runTask } from '../tasks';
 import { createDataExportChunks } from './allData';
 import { createCsvChunks } from './csv';
 import { exceedsPdfLimit, renderReportHtml } from './pdf';

@@ -7,7 +7,7 @@ import { useServices } from '../../../services';
 import { attemptSharing } from '../../documents/services/sharing/attemptSharing';
 import { sanitizeFileName } from '../../documents/services/sharing/fileNames';
 import { useBooks } from '../../session';
-import { streamChunks, TaskCancelledError, type FileChunk, type TaskOptions } from '../tasks';
+import { streamChunks, TaskCancelledError, type FileChunk, type TaskOptions } from '../../tasks/runTask';
 
 /** Stops an export with `userMessage`, which is translated. */
 export class ExportRefusedError extends Error {

@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import type { Progress } from '../../../database/reports';
 import { useTranslation } from '../../../i18n';
 import { useBooks, useBusiness, useRevision } from '../../session';
+import { runTask } from '../../tasks/runTask';
 import { buildReport, type ReportParameters } from '../builders';
 import type { Report, ReportName } from '../model';
 import { createReportContext } from '../reportContext';
-import { runTask } from '../tasks';
 
 export type ReportState =
   { status: 'loading'; progress?: Progress } | { status: 'ready'; report: Report } | { status: 'failed' };

@@ -6,6 +6,7 @@ import { useServices } from '../../../services';
 import type { Books } from '../../../sync/types';
 import { readStoredLogo } from '../../documents/services/attachments/logo';
 import { useBooks } from '../../session';
+import { runTask } from '../../tasks/runTask';
 import { buildReport, type ReportParameters } from '../builders';
 import { createCsvChunks } from '../export/csv';
 import { exceedsPdfLimit, MAX_PDF_ROW_COUNT, renderReportHtml } from '../export/pdf';
@@ -14,7 +15,6 @@ import { calculateGstr1 } from '../gst/gstr1';
 import { createGstr1Json } from '../gst/gstr1Json';
 import { countRows, type Report, type ReportName } from '../model';
 import { createReportContext } from '../reportContext';
-import { runTask } from '../tasks';
 import { ExportRefusedError, useExportRunner } from './useExportRunner';
 
 const MAX_ATTEMPT_COUNT = 3;

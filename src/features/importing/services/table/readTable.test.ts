@@ -2,7 +2,7 @@ import times from 'lodash/times';
 import writeXlsxFile from 'write-excel-file/universal';
 
 import { createCsv, createRawXlsx } from '../../../../../test/support/importing';
-import { runTask } from '../../../reports/tasks';
+import { runTask } from '../../../tasks/runTask';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from './limits';
 import { readTable } from './readTable';
 

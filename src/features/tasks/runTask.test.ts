@@ -1,4 +1,4 @@
-import { runTask, TaskCancelledError } from './tasks';
+import { runTask, TaskCancelledError } from './runTask';
 
 /** Each step takes 10 ms of the mocked clock. */
 function* runSteps(totalCount, onStep = () => {}) {
