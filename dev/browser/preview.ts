@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 
-import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+import { chromium, type Browser, type BrowserContextOptions, type Locator, type Page } from 'playwright-core';
 
 import { getSignInCode } from '../mail/inbox';
 import { waitUntil } from '../node/waitUntil';
@@ -64,3 +64,6 @@ export async function signInThroughScreens(page: Page, email: string): Promise<v
 export async function openPath(page: Page, path: string): Promise<void> {
   await page.evaluate((href) => window.openRoute(href), path);
 }
+
+/** Earlier screens of the stack stay in the document, and a sheet comes after its screen. */
+export const getTopmost = (locator: Locator) => locator.filter({ visible: true }).last();

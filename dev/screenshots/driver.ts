@@ -2,16 +2,13 @@ import { join } from 'node:path';
 
 import type { Locator, Page } from 'playwright-core';
 
-import { openPath } from '../browser/preview';
+import { getTopmost, openPath } from '../browser/preview';
 import { applyVariant, THEME_VARIANTS, type VariantName } from './variants';
 
 export const OUTPUT_DIRECTORY = 'screenshots';
 
 const MAX_SETTLE_ATTEMPTS = 10;
 const SETTLE_INTERVAL_MS = 250;
-
-/** Earlier screens of the stack stay in the document, and a sheet comes after its screen. */
-const getTopmost = (locator: Locator) => locator.filter({ visible: true }).last();
 
 /** The steps of a scene. A string matches a whole label or text. */
 export function createDriver(page: Page, sceneName: string) {

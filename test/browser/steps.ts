@@ -1,4 +1,10 @@
-import { launchBrowser, openPreview, signInThroughScreens, waitForPreview } from '../../dev/browser/preview';
+import {
+  getTopmost,
+  launchBrowser,
+  openPreview,
+  signInThroughScreens,
+  waitForPreview,
+} from '../../dev/browser/preview';
 import { createUniqueEmail } from '../../dev/mail/inbox';
 
 const STEP_TIMEOUT_MS = 90_000;
@@ -23,17 +29,13 @@ export async function openApp(testContext) {
   return { page, consoleErrors };
 }
 
-// Covered screens stay in the page, and a sheet comes last in it.
-const selectTopmost = (locator) => locator.filter({ visible: true }).last();
-
 export const clickButton = (page, name) =>
-  selectTopmost(page.getByRole('button', { name, exact: true })).click();
-export const clickChip = (page, name) =>
-  selectTopmost(page.getByRole('radio', { name, exact: true })).click();
-export const clickTab = (page, name) => selectTopmost(page.getByRole('tab', { name, exact: true })).click();
-export const findText = (page, text) => selectTopmost(page.getByText(text, { exact: true }));
+  getTopmost(page.getByRole('button', { name, exact: true })).click();
+export const clickChip = (page, name) => getTopmost(page.getByRole('radio', { name, exact: true })).click();
+export const clickTab = (page, name) => getTopmost(page.getByRole('tab', { name, exact: true })).click();
+export const findText = (page, text) => getTopmost(page.getByText(text, { exact: true }));
 export const fillField = (page, label, text) =>
-  selectTopmost(page.getByLabel(label, { exact: true })).fill(text);
+  getTopmost(page.getByLabel(label, { exact: true })).fill(text);
 
 /** Presses Back until the tabs show, then opens Home. */
 export async function navigateToHome(page) {
