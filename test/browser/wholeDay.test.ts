@@ -52,6 +52,7 @@ async function collectPartOfDues(page) {
 async function payRent(page) {
   await clickTab(page, 'More');
   await clickButton(page, 'Money out');
+  await clickTab(page, 'Expense');
   await clickButton(page, 'Paid for');
   await findText(page, 'Rent').click();
   await fillField(page, 'Amount paid', '40');

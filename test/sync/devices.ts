@@ -62,10 +62,14 @@ export function createDevice() {
     },
     /** Resolves when nothing is pending and everything is pulled, through any retries. */
     async sync() {
-      await device.books.syncNow();
+      const { store, syncNow } = device.books;
+      // syncNow also resolves after a failed attempt. Only a successful one changes lastSyncedAt.
+      const { lastSyncedAt } = store.getState().status;
+      await syncNow();
       await waitForState(
-        device.books.store,
-        ({ status }) => status.pendingCount === 0 && status.historyProgress === null && !status.isSyncing,
+        store,
+        ({ status }) =>
+          status.lastSyncedAt !== lastSyncedAt && status.pendingCount === 0 && !status.isSyncing,
       );
     },
     async reconnect() {
