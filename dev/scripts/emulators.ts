@@ -28,6 +28,9 @@ export function prepareFunctions(): void {
   execSync('npm run --silent build --workspace functions', { stdio: 'inherit' });
 }
 
+/** Plain arguments stay unquoted, because concurrently strips a pair of quotes that spans a command. */
 export function quoteCommand(commandArguments: string[]): string {
-  return commandArguments.map((argument) => JSON.stringify(argument)).join(' ');
+  return commandArguments
+    .map((argument) => (/^[\w./=-]+$/.test(argument) ? argument : JSON.stringify(argument)))
+    .join(' ');
 }
