@@ -1,5 +1,5 @@
 import { createUniqueEmail, getMails, getSignInCode } from '../../dev/mail/inbox';
-import { getEmailId } from '../../functions/src/shared/emailId';
+import { getEmailId } from '../../functions/src/common/emailId';
 import { callAuth, callFunction, signInUser } from '../support/server';
 import { adminFirestore } from '../support/serverData';
 import { getOutcome, retryWhileUnavailable } from './shop';

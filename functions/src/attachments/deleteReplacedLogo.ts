@@ -1,7 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { FUNCTIONS_REGION, type Business } from '../../../src/domain';
-import { firestore, getBusinessReference, readData } from '../shared/firestore';
+import { firestore, getBusinessReference, readData } from '../common/firestore';
 import { deleteAttachment, getAttachmentCollection, type StoredAttachment } from './storage';
 
 /** Deletes a business's logo once its profile names another one, or none. */

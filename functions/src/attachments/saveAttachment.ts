@@ -2,8 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { canEditRecord, isVisibleToStaff, LIMITS, type Member, type Voucher } from '../../../src/domain';
-import { createReasonError } from '../shared/callable';
-import { firestore, getBusinessReference, readData } from '../shared/firestore';
+import { createReasonError } from '../common/callable';
+import { firestore, getBusinessReference, readData } from '../common/firestore';
 import { commitAttachment, getAttachmentCollection, writeChunks, type StoredAttachment } from './storage';
 
 export interface Upload {

@@ -2,7 +2,7 @@ import { FieldValue, Timestamp, type DocumentReference, type Transaction } from 
 import range from 'lodash/range';
 
 import { DAY_MS, type Attachment } from '../../../src/domain';
-import { addServerTimestamp, firestore, getBusinessReference } from '../shared/firestore';
+import { addServerTimestamp, firestore, getBusinessReference } from '../common/firestore';
 
 /** Below Firestore's limit of 1 MiB a document. */
 const CHUNK_BYTES = 900_000;

@@ -4,9 +4,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { defineSecret } from 'firebase-functions/params';
 
 import { DAY_MS, type Callables, type VerifyCodeResponse } from '../../../src/domain';
-import { getEmailId } from '../shared/emailId';
-import { firestore, readData } from '../shared/firestore';
-import { appendEvent, calculateWaitMs, type RateLimit } from '../shared/rateLimit';
+import { getEmailId } from '../common/emailId';
+import { firestore, readData } from '../common/firestore';
+import { appendEvent, calculateWaitMs, type RateLimit } from '../common/rateLimit';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS = 5;

@@ -1,6 +1,6 @@
 import { getAuth, type UserRecord } from 'firebase-admin/auth';
 
-import { adminApp } from '../shared/firestore';
+import { adminApp } from '../common/firestore';
 
 export const auth = getAuth(adminApp);
 

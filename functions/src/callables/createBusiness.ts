@@ -12,8 +12,8 @@ import { isBusinessProfile } from '../../../src/domain/recordSchemas';
 import { isId, isNameText } from '../../../src/domain/shape';
 import { auth } from '../auth/users';
 import { saveMember } from '../members/memberships';
-import { defineCallable, parseRequest, requireUserId } from '../shared/callable';
-import { addServerTimestamp, firestore, getBusinessReference, readData } from '../shared/firestore';
+import { defineCallable, parseRequest, requireUserId } from '../common/callable';
+import { addServerTimestamp, firestore, getBusinessReference, readData } from '../common/firestore';
 
 function isValidProfile(value: unknown): value is BusinessProfile {
   if (!isBusinessProfile(value) || !isStateCode(value.stateCode)) return false;

@@ -5,14 +5,14 @@ import { createArrayGuard, isNameText } from '../../../src/domain/shape';
 import { auth } from '../auth/users';
 import { queryInvitations } from '../members/invitations';
 import { getActiveMembers, saveMember, type UserDocument } from '../members/memberships';
-import { createReasonError, defineCallable, parseRequest, requireUserId } from '../shared/callable';
+import { createReasonError, defineCallable, parseRequest, requireUserId } from '../common/callable';
 import {
   firestore,
   getBusinessReference,
   getMemberReference,
   getUserReference,
   readData,
-} from '../shared/firestore';
+} from '../common/firestore';
 
 const MAX_BUSINESS_NAMES = 1000;
 

@@ -4,8 +4,8 @@ import { hasPermission } from '../../../src/domain';
 import { isId } from '../../../src/domain/shape';
 import { getAttachmentCollection, readChunks, type StoredAttachment } from '../attachments/storage';
 import { requireMember } from '../members/memberships';
-import { defineCallable, parseRequest, requireUserId, TRANSFER_TIMEOUT_SECONDS } from '../shared/callable';
-import { readData } from '../shared/firestore';
+import { defineCallable, parseRequest, requireUserId, TRANSFER_TIMEOUT_SECONDS } from '../common/callable';
+import { readData } from '../common/firestore';
 
 export const downloadAttachment = defineCallable<'downloadAttachment'>(
   { memory: '1GiB', concurrency: 8, timeoutSeconds: TRANSFER_TIMEOUT_SECONDS },

@@ -2,7 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { LIMITS } from '../../../src/domain';
 import { createArrayGuard, hasFields, isId, isString } from '../../../src/domain/shape';
-import { defineCallable, parseRequest, requireUserId, TRANSFER_TIMEOUT_SECONDS } from '../shared/callable';
+import { defineCallable, parseRequest, requireUserId, TRANSFER_TIMEOUT_SECONDS } from '../common/callable';
 import { finalizeVouchers } from '../vouchers/finalizeVouchers';
 import { firestoreVoucherStore } from '../vouchers/firestoreStore';
 

@@ -16,10 +16,10 @@ import {
   parseEmail,
   parseRequest,
   requireUserId,
-} from '../shared/callable';
-import { firestore, getMemberReference, readData } from '../shared/firestore';
-import { sendMail, smtpPassword } from '../shared/mail';
-import { appendEvent, calculateWaitMs, type RateLimit } from '../shared/rateLimit';
+} from '../common/callable';
+import { firestore, getMemberReference, readData } from '../common/firestore';
+import { sendMail, smtpPassword } from '../common/mail';
+import { appendEvent, calculateWaitMs, type RateLimit } from '../common/rateLimit';
 
 const INVITATION_LIMIT: RateLimit = { maxCount: 20, windowMs: DAY_MS };
 

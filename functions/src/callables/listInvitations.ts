@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { isId } from '../../../src/domain/shape';
 import { queryInvitations, type StoredInvitation } from '../members/invitations';
 import { requireMember } from '../members/memberships';
-import { defineCallable, parseRequest, requireUserId } from '../shared/callable';
+import { defineCallable, parseRequest, requireUserId } from '../common/callable';
 
 export const listInvitations = defineCallable<'listInvitations'>({}, async (request) => {
   const userId = requireUserId(request);

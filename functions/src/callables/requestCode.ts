@@ -5,8 +5,8 @@ import {
   storeCode,
   withdrawCode,
 } from '../auth/loginCodes';
-import { defineCallable, parseEmail } from '../shared/callable';
-import { sendMail, smtpPassword } from '../shared/mail';
+import { defineCallable, parseEmail } from '../common/callable';
+import { sendMail, smtpPassword } from '../common/mail';
 
 /** Never looks the user up, so neither the reply nor its timing shows whether the address has an account. */
 export const requestCode = defineCallable<'requestCode'>(

@@ -1,6 +1,6 @@
 import { createEnumGuard, isId } from '../../../src/domain/shape';
 import { requireMember } from '../members/memberships';
-import { defineCallable, parseRequest, requireUserId } from '../shared/callable';
+import { defineCallable, parseRequest, requireUserId } from '../common/callable';
 import { firestoreVoucherStore } from '../vouchers/firestoreStore';
 import { resolveVoucher } from '../vouchers/resolveVoucher';
 

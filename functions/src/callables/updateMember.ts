@@ -4,8 +4,8 @@ import { hasPermission, type Member, type MemberUpdate } from '../../../src/doma
 import { createEnumGuard, isId, isRequiredName } from '../../../src/domain/shape';
 import { getInvitationReference, isInvitedRole } from '../members/invitations';
 import { requireBusiness, requireMember, saveMember } from '../members/memberships';
-import { defineCallable, parseEmail, parseRequest, requireUserId } from '../shared/callable';
-import { firestore, getBusinessReference, getMemberReference, readData } from '../shared/firestore';
+import { defineCallable, parseEmail, parseRequest, requireUserId } from '../common/callable';
+import { firestore, getBusinessReference, getMemberReference, readData } from '../common/firestore';
 import type { Revocation } from '../vouchers/store';
 
 type MemberChange = Partial<Pick<Member, 'role' | 'displayName' | 'removedAt'>>;

@@ -12,7 +12,7 @@ import {
   parseRequest,
   requireUserId,
   TRANSFER_TIMEOUT_SECONDS,
-} from '../shared/callable';
+} from '../common/callable';
 
 function decodeImage(base64: string): { bytes: Buffer; mimeType: string } {
   const bytes = Buffer.from(base64, 'base64');

@@ -2,7 +2,7 @@ import { createPatternGuard } from '../../../src/domain/shape';
 import { loginCodeKey, redeemCode } from '../auth/loginCodes';
 import { auth, getOrCreateUserId } from '../auth/users';
 import { acceptAllInvitations } from '../members/invitations';
-import { defineCallable, parseEmail, parseRequest } from '../shared/callable';
+import { defineCallable, parseEmail, parseRequest } from '../common/callable';
 
 export const verifyCode = defineCallable<'verifyCode'>({ secrets: [loginCodeKey] }, async (request) => {
   const email = parseEmail(request);

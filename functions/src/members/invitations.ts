@@ -2,8 +2,8 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { Business, Invitation, InvitedRole, Member } from '../../../src/domain';
 import { createEnumGuard } from '../../../src/domain/shape';
-import { getEmailId } from '../shared/emailId';
-import { firestore, getBusinessReference, getMemberReference, readData } from '../shared/firestore';
+import { getEmailId } from '../common/emailId';
+import { firestore, getBusinessReference, getMemberReference, readData } from '../common/firestore';
 import { saveMember } from './memberships';
 
 /** A document of `invites`. */

@@ -8,7 +8,7 @@ import {
   type Membership,
   type Permission,
 } from '../../../src/domain';
-import { getBusinessReference, getMemberReference, getUserReference, readData } from '../shared/firestore';
+import { getBusinessReference, getMemberReference, getUserReference, readData } from '../common/firestore';
 
 /** The document `users/{uid}`. */
 export interface UserDocument {

@@ -1,7 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { FUNCTIONS_REGION, type Business } from '../../../src/domain';
-import { firestore, getBusinessReference, readData } from '../shared/firestore';
+import { firestore, getBusinessReference, readData } from '../common/firestore';
 import { getActiveMembers, saveMember } from './memberships';
 
 /** Copies a business's new name into the memberships that list it. */

@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 import uniq from 'lodash/uniq';
 
 import type { Business, Voucher } from '../../../src/domain';
-import { addServerTimestamp, firestore, getBusinessReference, readData } from '../shared/firestore';
+import { addServerTimestamp, firestore, getBusinessReference, readData } from '../common/firestore';
 import type { BusinessCollection, BusinessDocuments, BusinessTransaction, VoucherStore } from './store';
 
 const MAX_IN_FILTER_VALUES = 30;
