@@ -1,4 +1,6 @@
 // Starts the emulators, the mail server, Metro and the browser preview. Ctrl-C stops them all.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
@@ -28,13 +30,23 @@ async function main(): Promise<void> {
   mkdirSync(DATA_DIRECTORY, { recursive: true });
   const stopMailServer = await startMailServer((mail) => console.log(`[mail] ${mail.to}: ${mail.subject}`));
 
+  // The terminal sends Ctrl-C to every child. concurrently would send a second one, which makes the
+  // Firebase CLI exit without saving the emulators' data.
+  const firebase = spawn(
+    'firebase',
+    [
+      'emulators:start',
+      ...EMULATOR_ARGUMENTS,
+      '--config',
+      configPath,
+      '--import',
+      DATA_DIRECTORY,
+      '--export-on-exit',
+    ],
+    { stdio: ['ignore', 'inherit', 'inherit'], env: { ...process.env, ...OFFLINE_ENVIRONMENT } },
+  );
   const { result } = concurrently(
     [
-      {
-        name: 'firebase',
-        command: `firebase emulators:start ${EMULATOR_ARGUMENTS.join(' ')} --config ${configPath} --import ${DATA_DIRECTORY} --export-on-exit`,
-        env: OFFLINE_ENVIRONMENT,
-      },
       {
         name: 'phone',
         command: `expo start --dev-client --port ${PORTS.metro} ${lanHost ? '--lan' : '--localhost'}`,
@@ -58,7 +70,8 @@ async function main(): Promise<void> {
     `The browser preview will be at http://localhost:${PORTS.preview}. Sign-in codes are printed here.`,
   );
 
-  await result.finally(stopMailServer);
+  await Promise.allSettled([result, once(firebase, 'exit')]);
+  stopMailServer();
 }
 
 void main();
