@@ -16,6 +16,7 @@ export const dashboard = {
   lastTwelveMonths: 'Last 12 months',
   sales: 'Sales',
   purchases: 'Purchases',
+  yourWeeklySales: 'Your weekly sales, without GST',
   revenueTrend: 'Revenue trend',
   up: 'Up {{percent}}% on last week',
   down: 'Down {{percent}}% on last week',

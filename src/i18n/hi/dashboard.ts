@@ -18,6 +18,7 @@ export const dashboard: typeof english = {
   lastTwelveMonths: 'पिछले 12 महीने',
   sales: 'बिक्री',
   purchases: 'खरीद',
+  yourWeeklySales: 'आपकी हफ़्तेवार बिक्री, बिना GST',
   revenueTrend: 'आमदनी का रुझान',
   up: 'पिछले हफ़्ते से {{percent}}% ज़्यादा',
   down: 'पिछले हफ़्ते से {{percent}}% कम',

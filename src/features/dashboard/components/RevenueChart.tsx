@@ -20,8 +20,7 @@ function ChangeBadge({ percent }: { percent: number }) {
   );
 }
 
-export function RevenueChart({ weeks }: { weeks: WeekRevenue[] }) {
-  const { t } = useTranslation();
+export function RevenueChart({ title, weeks }: { title: string; weeks: WeekRevenue[] }) {
   const chartTheme = useChartTheme();
   const [selectedIndex, setSelectedIndex] = useState(weeks.length - 1);
   const selected = weeks[selectedIndex];
@@ -29,11 +28,11 @@ export function RevenueChart({ weeks }: { weeks: WeekRevenue[] }) {
 
   return (
     <ChartCard
-      title={t('dashboard.revenueTrend')}
+      title={title}
       trailing={changePercent !== null && <ChangeBadge percent={changePercent} />}
       renderChart={(width, height) => (
         <LineChart
-          accessibilityLabel={t('dashboard.revenueTrend')}
+          accessibilityLabel={title}
           data={weeks.map((week) => ({
             label: formatDate(week.to, 'D MMM'),
             revenuePaise: week.revenuePaise,

@@ -44,7 +44,10 @@ export function DashboardScreen() {
         {figures.hasTrade ? (
           <Grid columnCount={isWide ? 2 : 1}>
             <TradeChart months={figures.months} showsPurchases={canViewBooks} />
-            <RevenueChart weeks={figures.weeks} />
+            <RevenueChart
+              title={t(canViewBooks ? 'dashboard.revenueTrend' : 'dashboard.yourWeeklySales')}
+              weeks={figures.weeks}
+            />
           </Grid>
         ) : (
           <FirstSteps hasItems={figures.itemCount > 0} />
