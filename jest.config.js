@@ -40,7 +40,10 @@ module.exports = {
       '<rootDir>/{src,functions/src,plugins}/**/*.test.ts',
       '<rootDir>/test/{simulation,printing,release}/**/*.test.ts',
     ]),
-    createNodeProject('emulator', [`<rootDir>/test/{${EMULATOR_SUITES}}/**/*.test.ts`]),
+    {
+      ...createNodeProject('emulator', [`<rootDir>/test/{${EMULATOR_SUITES}}/**/*.test.ts`]),
+      setupFiles: ['<rootDir>/test/support/disableKeepAlive.ts'],
+    },
     createScreenProject('android', [...screenTests, '<rootDir>/test/acceptance/**/*.test.tsx']),
     createScreenProject('ios', screenTests),
   ],

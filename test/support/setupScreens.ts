@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './disableKeepAlive';
 
 import { configure } from '@testing-library/react-native';
 
@@ -18,15 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
-
-// Loading the routes can block the event loop past the emulators' 5 s keep-alive timeout. The next
-// request would then be written to a closed socket and fail, so no connection is reused.
-const nodeFetch = globalThis.fetch;
-globalThis.fetch = (resource, options = {}) => {
-  const headers = new Headers(options.headers);
-  headers.set('Connection', 'close');
-  return nodeFetch(resource, { ...options, headers });
-};
 
 configure({ asyncUtilTimeout: 30_000 });
 
