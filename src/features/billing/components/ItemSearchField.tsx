@@ -67,8 +67,10 @@ export function ItemSearchField({ editor, onSubmitEmpty }: EditorProps & { onSub
     const isRepeated = Date.now() - lastEnterMsRef.current < REPEATED_ENTER_MS;
     // A scanner types faster than React renders, so `search` may lack the last characters.
     const text = viewStore.getState().search;
-    if (text.trim() !== '') submitSearch(text);
-    else if (!isRepeated) onSubmitEmpty();
+    const isEmpty = text.trim() === '';
+    if (isEmpty && isRepeated) return;
+    if (isEmpty) onSubmitEmpty();
+    else submitSearch(text);
     lastEnterMsRef.current = Date.now();
   }
 
