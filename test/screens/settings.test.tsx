@@ -13,7 +13,7 @@ import { waitUntil } from '../../dev/node/waitUntil';
 import { confirmAction } from '../../src/components';
 import { listVouchers } from '../../src/database';
 import { SessionContext } from '../../src/features/session';
-import { useAccountDeletion } from '../../src/features/settings/services/useAccountDeletion';
+import { useAccountDeletion } from '../../src/features/settings/hooks/useAccountDeletion';
 import { ServicesContext } from '../../src/services';
 import { darkTheme } from '../../src/theme';
 import {

@@ -1,1 +1,1 @@
-export { usePrintReceipt } from './services/usePrintReceipt';
+export { usePrintReceipt } from './hooks/usePrintReceipt';

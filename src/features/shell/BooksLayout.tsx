@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 
 import { renderWithErrorBoundary } from '../../components';
 import { useTranslation } from '../../i18n';
-import { useLowStockNotifications } from '../items/services/useLowStockNotifications';
+import { useLowStockNotifications } from '../items/hooks/useLowStockNotifications';
 import { ShareSheetHost } from '../documents/components/ShareSheetHost';
 import { BooksContext, useBooks, useBooksState, useIsOnline, useSessionState } from '../session';
 import { SwitchBusinessButton } from '../settings/components/SwitchBusinessButton';

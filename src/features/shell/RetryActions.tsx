@@ -1,6 +1,6 @@
 import { Button } from '../../components';
 import { useTranslation } from '../../i18n';
-import { useSignOut } from '../settings/services/useSignOut';
+import { useSignOut } from '../settings/hooks/useSignOut';
 
 export function RetryActions({ onRetry }: { onRetry: () => Promise<void> }) {
   const { t } = useTranslation();

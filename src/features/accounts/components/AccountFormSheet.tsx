@@ -14,7 +14,7 @@ import { canHaveOpeningBalance } from '../services/accountKinds';
 import { getAccountName } from '../services/accountNames';
 import { getNormalSide } from '../services/balances';
 import { createOpeningVouchers, toOpeningBalanceValues } from '../services/openingBalance';
-import { useSaveRecords } from '../services/useSaveRecords';
+import { useSaveRecords } from '../hooks/useSaveRecords';
 
 interface AccountFormSheetProps {
   /** The account to edit. Its group is fixed, and so is a system account's name. */

@@ -31,7 +31,7 @@ import { LedgerList } from '../components/LedgerList';
 import { canHaveOpeningBalance } from '../services/accountKinds';
 import { getAccountName } from '../services/accountNames';
 import { describeAccountBalance, formatBalance, getNormalSide } from '../services/balances';
-import { useSaveRecords } from '../services/useSaveRecords';
+import { useSaveRecords } from '../hooks/useSaveRecords';
 
 function PeriodTotals({ account, range }: Pick<AccountRow, 'account'> & { range: DateRange }) {
   const { t } = useTranslation();

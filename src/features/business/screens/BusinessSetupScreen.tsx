@@ -10,7 +10,7 @@ import { LogoField } from '../../documents/components/LogoField';
 import { useSaveLogo, type Logo } from '../../documents/services/attachments/logo';
 import { useSession, useSessionState } from '../../session';
 import { DeleteAccountButton } from '../../settings/components/DeleteAccountButton';
-import { useSignOut } from '../../settings/services/useSignOut';
+import { useSignOut } from '../../settings/hooks/useSignOut';
 import { SheetHost } from '../../shell/SheetHost';
 import { ContactFields, NumberingFields } from '../components/detailFields';
 import { IdentityFields } from '../components/IdentityFields';

@@ -9,7 +9,7 @@ import { usePrintReceipt } from '../../printing';
 import { routes } from '../../routes';
 import { useBusiness, useQuery } from '../../session';
 import { useLogoDataUri } from '../services/attachments/logo';
-import { useDocumentDelivery } from '../services/invoice/useDocumentDelivery';
+import { useDocumentDelivery } from '../hooks/useDocumentDelivery';
 import { getDocument } from '../services/model/queries';
 import type { DocumentSource } from '../services/model/types';
 

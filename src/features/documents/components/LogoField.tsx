@@ -6,7 +6,7 @@ import { useTranslation } from '../../../i18n';
 import type { ImageSource } from '../../../services/documents';
 import { createStylesHook, radius, spacing } from '../../../theme';
 import { createDataUri, LOGO_FORMAT, type Logo } from '../services/attachments/logo';
-import { usePickImage } from '../services/attachments/usePickImage';
+import { usePickImage } from '../hooks/usePickImage';
 import { ImageSourceSheet } from './ImageSourceSheet';
 
 const LOGO_SIZE = 56;

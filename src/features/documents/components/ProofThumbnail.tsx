@@ -6,7 +6,7 @@ import type { AttachmentRow } from '../../../database/rows';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { createStylesHook, radius, spacing, useTheme } from '../../../theme';
-import { useAttachmentFile, type AttachmentFile } from '../services/attachments/useAttachmentFile';
+import { useAttachmentFile, type AttachmentFile } from '../hooks/useAttachmentFile';
 import { attemptSharing } from '../services/sharing/attemptSharing';
 
 const VIEWER_HEIGHT_RATIO = 0.55;

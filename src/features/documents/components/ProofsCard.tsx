@@ -10,7 +10,7 @@ import type { ImageFormat, ImageSource } from '../../../services/documents';
 import { createStylesHook, radius, sizes, spacing, useTheme } from '../../../theme';
 import { getSaveErrorMessage, useBooks, useMember, useQuery } from '../../session';
 import { addAttachment } from '../services/attachments/attachmentFiles';
-import { usePickImage } from '../services/attachments/usePickImage';
+import { usePickImage } from '../hooks/usePickImage';
 import { ImageSourceSheet } from './ImageSourceSheet';
 import { ProofThumbnail } from './ProofThumbnail';
 

@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useShareFile } from '../../documents/services/sharing/useShareFile';
+import { useShareFile } from '../../documents/hooks/useShareFile';
 import { IMPORT_KINDS, type ImportKind } from '../services/fields';
 import type { ImportFlow } from '../services/importFlow';
 import { createTemplate } from '../services/template';

@@ -1,7 +1,7 @@
 import { Button, Disclosure, Notice, Sheet } from '../../../components';
 import type { Item } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { useItemForm, type InitialItemFields } from '../services/useItemForm';
+import { useItemForm, type InitialItemFields } from '../hooks/useItemForm';
 import { CodeFields, CostFields, SaleFields, StockFields } from './itemFields';
 
 const DETAIL_FIELDS = ['purchaseRate', 'openingQty', 'openingCost', 'reorderLevel', 'barcode', 'sku', 'hsn'];

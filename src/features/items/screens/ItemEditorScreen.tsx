@@ -15,7 +15,7 @@ import { getItem, hasItemHistory, type ItemRow } from '../../../database';
 import { useTranslation } from '../../../i18n';
 import { NotFoundScreen, requirePermission, useBooksState, useQuery } from '../../session';
 import { CodeFields, CostFields, SaleFields, StockFields } from '../components/itemFields';
-import { useItemForm, type InitialItemFields } from '../services/useItemForm';
+import { useItemForm, type InitialItemFields } from '../hooks/useItemForm';
 
 function ItemForm({ existing, initial }: { existing: ItemRow | null; initial: InitialItemFields }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { Button, IconButton, Notice, TextField } from '../../../components';
 import { normalizeMobileNumber } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
-import type { PartyForm } from '../services/usePartyForm';
+import type { PartyForm } from '../hooks/usePartyForm';
 
 /** The name and mobile number, typed or picked from the phone's contacts. */
 export function ContactFields({ form }: { form: PartyForm }) {

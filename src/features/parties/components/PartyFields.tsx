@@ -6,7 +6,7 @@ import { useTranslation } from '../../../i18n';
 import { usePermission } from '../../session';
 import { VoucherDateField } from '../../vouchers/components/VoucherDateField';
 import { isUnusualGstin } from '../services/partySchema';
-import type { PartyForm } from '../services/usePartyForm';
+import type { PartyForm } from '../hooks/usePartyForm';
 
 export function EmailField({ form }: { form: PartyForm }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { Button, Disclosure, FieldError, Sheet } from '../../../components';
 import type { Party, PartyType } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { usePartyForm } from '../services/usePartyForm';
+import { usePartyForm } from '../hooks/usePartyForm';
 import { ContactFields } from './ContactFields';
 import { EmailField, KhataFields, TaxFields } from './PartyFields';
 

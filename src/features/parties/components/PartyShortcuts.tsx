@@ -6,7 +6,7 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { createStylesHook, radius, spacing } from '../../../theme';
 import { DateRangeChips, formatRange, type DateRangeState } from '../../dateRange';
-import { useShareText } from '../../documents/services/sharing/useShareText';
+import { useShareText } from '../../documents/hooks/useShareText';
 import { useSharePartyStatement } from '../../reports/hooks/useSharePartyStatement';
 import { useBooksState, useBusiness, usePermission } from '../../session';
 import { createReminderText } from '../services/reminder';

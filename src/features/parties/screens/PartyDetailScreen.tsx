@@ -9,14 +9,14 @@ import { ArchivedNotice } from '../../accounts/components/ArchivedNotice';
 import { BalanceHeadline } from '../../accounts/components/BalanceHeadline';
 import { LedgerList } from '../../accounts/components/LedgerList';
 import { getBalanceSide, getSideLabel } from '../../accounts/services/balances';
-import { useSaveRecords } from '../../accounts/services/useSaveRecords';
+import { useSaveRecords } from '../../accounts/hooks/useSaveRecords';
 import { DateRangeButton, useDateRange } from '../../dateRange';
 import { routes } from '../../routes';
 import { getLatestRecord, NotFoundScreen, useBooks, useMember, usePermission, useQuery } from '../../session';
 import { PartyMenu } from '../components/PartyMenu';
 import { PartyShortcuts } from '../components/PartyShortcuts';
 import { UnpaidBillList } from '../components/UnpaidBillList';
-import { useVisibleParty } from '../services/useVisibleParty';
+import { useVisibleParty } from '../hooks/useVisibleParty';
 
 function EntryButtons({ party }: { party: Party }) {
   const { t } = useTranslation();

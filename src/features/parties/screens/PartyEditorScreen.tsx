@@ -16,8 +16,8 @@ import { useTranslation } from '../../../i18n';
 import { NotAllowedScreen, NotFoundScreen, requirePermission, useMember, usePermission } from '../../session';
 import { ContactFields } from '../components/ContactFields';
 import { EmailField, KhataFields, TaxFields } from '../components/PartyFields';
-import { usePartyForm } from '../services/usePartyForm';
-import { useVisibleParty } from '../services/useVisibleParty';
+import { usePartyForm } from '../hooks/usePartyForm';
+import { useVisibleParty } from '../hooks/useVisibleParty';
 
 function PartyEditor({ type, party, initialText }: { type: PartyType; party?: Party; initialText?: string }) {
   const { t } = useTranslation();

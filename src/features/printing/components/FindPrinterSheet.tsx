@@ -12,7 +12,7 @@ import {
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import type { FoundPrinter, SearchableTransport } from '../../../services/printing';
-import { usePrinterSearch, type SearchState } from '../services/usePrinterSearch';
+import { usePrinterSearch, type SearchState } from '../hooks/usePrinterSearch';
 import { TRANSPORT_STYLES } from './transportStyles';
 
 interface ResultsProps {

@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { radius, useWindowClass } from '../../../theme';
-import { useSharePdf } from '../../documents/services/sharing/useSharePdf';
+import { useSharePdf } from '../../documents/hooks/useSharePdf';
 import { useToday } from '../../session';
 import type { ReportParameters } from '../builders';
 import { exceedsPdfLimit } from '../export/pdf';

@@ -1,7 +1,7 @@
 import { getRecord } from '../../../database';
 import { hasPermission, type DateRange } from '../../../domain';
 import { i18n } from '../../../i18n';
-import { useSharePdf } from '../../documents/services/sharing/useSharePdf';
+import { useSharePdf } from '../../documents/hooks/useSharePdf';
 import { useBooks } from '../../session';
 import { useReportExport } from './useReportExport';
 

@@ -6,8 +6,8 @@ import { useTranslation } from '../../../i18n';
 import { useExportAllData } from '../../reports/hooks/useExportAllData';
 import { routes } from '../../routes';
 import { usePermission } from '../../session';
-import { useHeldVouchers } from '../services/useHeldVouchers';
-import { useMemberships } from '../services/useMemberships';
+import { useHeldVouchers } from '../hooks/useHeldVouchers';
+import { useMemberships } from '../hooks/useMemberships';
 import { SwitchBusinessSheet } from './SwitchBusinessSheet';
 
 /** The owner's pages, and switching for a user with several businesses. */

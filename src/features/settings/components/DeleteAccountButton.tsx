@@ -2,7 +2,7 @@ import { Button } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useSessionState } from '../../session';
-import { confirmAccountDeletion, useAccountDeletion } from '../services/useAccountDeletion';
+import { confirmAccountDeletion, useAccountDeletion } from '../hooks/useAccountDeletion';
 
 /** Deletes the account of a user who has no business, and so cannot reach Settings. */
 export function DeleteAccountButton() {

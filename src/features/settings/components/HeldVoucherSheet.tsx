@@ -4,7 +4,7 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useBusiness } from '../../session';
 import { describeVoucher } from '../services/changeDescriptions';
-import { useServerCall } from '../services/useServerCall';
+import { useServerCall } from '../hooks/useServerCall';
 import { ServerNotice } from './ServerNotice';
 import { UnpostedVoucherSheet } from './UnpostedVoucherSheet';
 

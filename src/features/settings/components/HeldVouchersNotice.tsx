@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Icon, Notice, Touchable } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
-import { useHeldVouchers } from '../services/useHeldVouchers';
+import { useHeldVouchers } from '../hooks/useHeldVouchers';
 
 /** Links to the vouchers that wait for the owner's decision. It renders nothing while there are none. */
 export function HeldVouchersNotice() {

@@ -4,7 +4,7 @@ import { Button, EmptyState, Notice, RowGroup, Section, SkeletonRows } from '../
 import type { Invitation } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useIsOnline } from '../../session';
-import { useInvitations } from '../services/useInvitations';
+import { useInvitations } from '../hooks/useInvitations';
 import { InvitationSheet } from './InvitationSheet';
 import { PersonRow } from './PersonRow';
 

@@ -4,7 +4,7 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useBooks, useBusiness } from '../../session';
 import { formatTimestamp } from '../services/timeText';
-import { useServerCall } from '../services/useServerCall';
+import { useServerCall } from '../hooks/useServerCall';
 import { RoleSummary } from './RoleSummary';
 import { ServerNotice } from './ServerNotice';
 

@@ -3,7 +3,7 @@ import type { InvitedRole, Member, MemberUpdate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useBusiness } from '../../session';
-import { useServerCall } from '../services/useServerCall';
+import { useServerCall } from '../hooks/useServerCall';
 import { RoleSummary } from './RoleSummary';
 import { ServerNotice } from './ServerNotice';
 

@@ -9,7 +9,7 @@ import { useBooks, useMember } from '../../session';
 import { describeChange } from '../services/changeDescriptions';
 import { canRetry, getCorrection } from '../services/corrections';
 import { formatTimestamp } from '../services/timeText';
-import type { RejectedChangeActions } from '../services/useRejectedChangeActions';
+import type { RejectedChangeActions } from '../hooks/useRejectedChangeActions';
 
 interface RejectedChangeCardProps {
   rejected: RejectedChange;

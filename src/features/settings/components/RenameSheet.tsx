@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useBusiness, useMember } from '../../session';
 import { displayNameSchema } from '../services/forms';
-import { useServerCall } from '../services/useServerCall';
+import { useServerCall } from '../hooks/useServerCall';
 import { ServerNotice } from './ServerNotice';
 
 export function RenameSheet({ member, onClose }: { member: Member; onClose: () => void }) {

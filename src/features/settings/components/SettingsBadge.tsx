@@ -1,7 +1,7 @@
 import { Badge, Icon } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useBooksState } from '../../session';
-import { useHeldVouchers } from '../services/useHeldVouchers';
+import { useHeldVouchers } from '../hooks/useHeldVouchers';
 
 /** The trailing element of a row that opens Settings: what needs attention there, or a chevron. */
 export function SettingsBadge() {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useMemberships } from '../services/useMemberships';
+import { useMemberships } from '../hooks/useMemberships';
 import { SwitchBusinessSheet } from './SwitchBusinessSheet';
 
 /** Leaves a business whose first sync is unfinished, and whose Settings are therefore out of reach. */

@@ -3,8 +3,8 @@ import { joinDetails, type Membership } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useBusiness, useSession } from '../../session';
-import { useMemberships } from '../services/useMemberships';
-import { useOutboxes } from '../services/useOutboxes';
+import { useMemberships } from '../hooks/useMemberships';
+import { useOutboxes } from '../hooks/useOutboxes';
 
 export function SwitchBusinessSheet({
   onClose,

@@ -19,8 +19,8 @@ import { useBusiness, useIsOnline, useMember } from '../../session';
 import { ExportFirstCard } from '../components/ExportFirstCard';
 import { ServerNotice } from '../components/ServerNotice';
 import { deletionSchema } from '../services/forms';
-import { confirmAccountDeletion, useAccountDeletion } from '../services/useAccountDeletion';
-import { useMemberships } from '../services/useMemberships';
+import { confirmAccountDeletion, useAccountDeletion } from '../hooks/useAccountDeletion';
+import { useMemberships } from '../hooks/useMemberships';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();

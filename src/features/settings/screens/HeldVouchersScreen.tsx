@@ -21,8 +21,8 @@ import { HeldVoucherSheet } from '../components/HeldVoucherSheet';
 import { ServerNotice } from '../components/ServerNotice';
 import { describeVoucher } from '../services/changeDescriptions';
 import { formatTimestamp } from '../services/timeText';
-import { useHeldVouchers } from '../services/useHeldVouchers';
-import { useServerCall } from '../services/useServerCall';
+import { useHeldVouchers } from '../hooks/useHeldVouchers';
+import { useServerCall } from '../hooks/useServerCall';
 
 function HeldVoucherRow({ voucher, onPress }: { voucher: Voucher; onPress: () => void }) {
   const today = useBooks().getToday();

@@ -17,7 +17,7 @@ import { requirePermission, useBusiness } from '../../session';
 import { RoleField } from '../components/RoleField';
 import { ServerNotice } from '../components/ServerNotice';
 import { invitationSchema, type InvitationValues } from '../services/forms';
-import { useServerCall } from '../services/useServerCall';
+import { useServerCall } from '../hooks/useServerCall';
 
 function Invite() {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ import { BusinessSection } from '../components/BusinessSection';
 import { PreferencesCard } from '../components/PreferencesCard';
 import { RenameSheet } from '../components/RenameSheet';
 import { SyncStatusRow } from '../components/SyncStatusRow';
-import { useSignOut } from '../services/useSignOut';
+import { useSignOut } from '../hooks/useSignOut';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

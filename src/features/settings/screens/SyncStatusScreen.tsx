@@ -8,7 +8,7 @@ import { HeldVouchersNotice } from '../components/HeldVouchersNotice';
 import { RejectedChangeCard } from '../components/RejectedChangeCard';
 import { SyncSummaryCard } from '../components/SyncSummaryCard';
 import { UnpostedVoucherSheet } from '../components/UnpostedVoucherSheet';
-import { useRejectedChangeActions } from '../services/useRejectedChangeActions';
+import { useRejectedChangeActions } from '../hooks/useRejectedChangeActions';
 
 const PAGE_SIZE = 20;
 

@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import { PartyInput } from '../../parties/components/PartyInput';
 import { useBooks } from '../../session';
 import { createBounceSchema, needsBounceParty, type BounceValues } from '../services/bounces';
-import { useVoucherEntry } from '../services/useVoucherEntry';
+import { useVoucherEntry } from '../hooks/useVoucherEntry';
 import { VoucherDateField } from './VoucherDateField';
 
 interface BounceSheetProps {

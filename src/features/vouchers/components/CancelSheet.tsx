@@ -32,7 +32,7 @@ import {
   mayBeInFiledReturn,
   type CancellationValues,
 } from '../services/cancellation';
-import { useVoucherEntry } from '../services/useVoucherEntry';
+import { useVoucherEntry } from '../hooks/useVoucherEntry';
 import { getCopyRoute } from '../services/voucherLinks';
 
 interface CancelSheetProps {

@@ -7,7 +7,7 @@ import { getVoucher, getVoucherDetail, type VoucherDetail } from '../../../datab
 import type { Database } from '../../../database/types';
 import { isBill, listUnbouncedCheques } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { useDocumentDelivery } from '../../documents/services/invoice/useDocumentDelivery';
+import { useDocumentDelivery } from '../../documents/hooks/useDocumentDelivery';
 import { isTaxInvoice } from '../../documents/services/model/voucherDocument';
 import { routes } from '../../routes';
 import { usePermission, useQuery } from '../../session';

@@ -27,7 +27,7 @@ import {
   toPostings,
   type JournalValues,
 } from '../services/journalForm';
-import { useVoucherEntry } from '../services/useVoucherEntry';
+import { useVoucherEntry } from '../hooks/useVoucherEntry';
 
 function JournalTotals({ control, showsError }: { control: Control<JournalValues>; showsError: boolean }) {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { getAccountBalance, getVoucherSummary } from '../../../database';
 import { formatRupees, type Party } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
-import { useVisibleParty } from '../../parties/services/useVisibleParty';
+import { useVisibleParty } from '../../parties/hooks/useVisibleParty';
 import { routes } from '../../routes';
 import { requirePermission, useBooks, usePermission, useQuery } from '../../session';
 import { MoneyFields } from '../components/MoneyFields';
@@ -29,7 +29,7 @@ import {
   type MoneyType,
   type MoneyValues,
 } from '../services/moneyForm';
-import { useVoucherEntry } from '../services/useVoucherEntry';
+import { useVoucherEntry } from '../hooks/useVoucherEntry';
 
 /** Reads the route's party and bill. A bill that this voucher cannot settle is ignored. */
 function useInitialValues(type: MoneyType): MoneyValues {

@@ -44,7 +44,7 @@ import {
   toReturnNote,
   type ReturnValues,
 } from '../services/returnForm';
-import { useVoucherEntry } from '../services/useVoucherEntry';
+import { useVoucherEntry } from '../hooks/useVoucherEntry';
 
 interface ReturnPartProps {
   control: Control<ReturnValues>;

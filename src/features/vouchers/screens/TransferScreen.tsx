@@ -27,7 +27,7 @@ import { requirePermission, useBooks, useQuery } from '../../session';
 import { DateAndNoteCard } from '../components/DateAndNoteCard';
 import { parseTypedPaise } from '../services/paymentFields';
 import { toTransfer, TRANSFER_PRESETS, transferSchema, type TransferValues } from '../services/transferForm';
-import { useVoucherEntry } from '../services/useVoucherEntry';
+import { useVoucherEntry } from '../hooks/useVoucherEntry';
 
 interface MoneyAccountFieldProps {
   control: Control<TransferValues>;

@@ -3,7 +3,7 @@ import type { Services } from '../../../../services';
 import { writeBooksFile } from '../../../../sync/booksFiles';
 import { callFunction } from '../../../../sync/firebase/callFunction';
 import type { Books } from '../../../../sync/types';
-import type { PickedImage } from './usePickImage';
+import type { PickedImage } from '../../hooks/usePickImage';
 
 /** iOS needs the extension to load the file as an image. */
 function getFileName({ id, mimeType }: Pick<Attachment, 'id' | 'mimeType'>): string {

@@ -7,8 +7,8 @@ import type { ImageFormat } from '../../../../services/documents';
 import type { Books } from '../../../../sync/types';
 import { useBooks, useBooksState, useQuery } from '../../../session';
 import { addAttachment, findAttachmentFile } from './attachmentFiles';
-import { useAttachmentFile } from './useAttachmentFile';
-import type { PickedImage } from './usePickImage';
+import { useAttachmentFile } from '../../hooks/useAttachmentFile';
+import type { PickedImage } from '../../hooks/usePickImage';
 
 /** PNG keeps a transparent background, and 384 dots is the width of a 58 mm receipt. */
 export const LOGO_FORMAT: ImageFormat = { maxEdgePx: 384, format: 'png' };

@@ -14,7 +14,7 @@ import {
   toItemRecords,
   toItemValues,
   type ItemValues,
-} from './itemForm';
+} from '../services/itemForm';
 
 export interface InitialItemFields {
   name?: string;

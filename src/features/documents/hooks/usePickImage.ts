@@ -1,8 +1,8 @@
-import { confirmAction } from '../../../../components';
-import { detectImageMimeType, findAttachmentError } from '../../../../domain/attachments';
-import { useTranslation } from '../../../../i18n';
-import { useServices } from '../../../../services';
-import type { ImageFormat, ImageSource } from '../../../../services/documents';
+import { confirmAction } from '../../../components';
+import { detectImageMimeType, findAttachmentError } from '../../../domain/attachments';
+import { useTranslation } from '../../../i18n';
+import { useServices } from '../../../services';
+import type { ImageFormat, ImageSource } from '../../../services/documents';
 
 export interface PickedImage {
   base64: string;

@@ -1,8 +1,8 @@
-import { useServices } from '../../../../services';
-import type { FileMessage, SharedFile, Sharing } from '../../../../services/documents';
-import { attemptSharing } from './attemptSharing';
-import { requestDestination, type Destination, type Recipient } from './destinations';
-import { sanitizeFileName } from './fileNames';
+import { useServices } from '../../../services';
+import type { FileMessage, SharedFile, Sharing } from '../../../services/documents';
+import { attemptSharing } from '../services/sharing/attemptSharing';
+import { requestDestination, type Destination, type Recipient } from '../services/sharing/destinations';
+import { sanitizeFileName } from '../services/sharing/fileNames';
 
 export interface PdfRequest {
   /** Without an extension. It is also the subject of an e-mail. */

@@ -1,6 +1,6 @@
-import { useServices } from '../../../../services';
-import { attemptSharing } from './attemptSharing';
-import { sanitizeFileName } from './fileNames';
+import { useServices } from '../../../services';
+import { attemptSharing } from '../services/sharing/attemptSharing';
+import { sanitizeFileName } from '../services/sharing/fileNames';
 
 export interface FileRequest {
   /** With its extension. */

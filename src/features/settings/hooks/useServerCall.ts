@@ -4,7 +4,7 @@ import type { CallableName, Callables } from '../../../domain';
 import { useServices } from '../../../services';
 import { callFunction } from '../../../sync/firebase/callFunction';
 import { useIsOnline } from '../../session';
-import { getServerErrorMessage } from './serverErrors';
+import { getServerErrorMessage } from '../services/serverErrors';
 
 /** For changes that only the server can make. `callServer` resolves with null after setting `errorMessage`. */
 export function useServerCall() {

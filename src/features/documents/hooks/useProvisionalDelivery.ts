@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useBooks } from '../../../session';
-import type { PrintableDocument } from '../model/types';
+import { useBooks } from '../../session';
+import type { PrintableDocument } from '../services/model/types';
 
 /** Persists the fact that a named customer holds a bill with its provisional number. */
 export function useProvisionalDelivery(documentId: string) {

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { Attachment } from '../../../../domain';
-import { useServices } from '../../../../services';
-import { useBooks, useIsOnline } from '../../../session';
-import { loadAttachmentFile } from './attachmentFiles';
+import type { Attachment } from '../../../domain';
+import { useServices } from '../../../services';
+import { useBooks, useIsOnline } from '../../session';
+import { loadAttachmentFile } from '../services/attachments/attachmentFiles';
 
 export interface AttachmentFile {
   /** Null while it loads and after a failure. */

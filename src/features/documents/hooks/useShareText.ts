@@ -1,6 +1,6 @@
-import { normalizeMobileNumber } from '../../../../domain';
-import { useServices } from '../../../../services';
-import { attemptSharing } from './attemptSharing';
+import { normalizeMobileNumber } from '../../../domain';
+import { useServices } from '../../../services';
+import { attemptSharing } from '../services/sharing/attemptSharing';
 
 /** Returns a function that opens WhatsApp with a message to `phone`, or else the system share sheet. */
 export function useShareText() {

@@ -1,13 +1,13 @@
-import { getRecord } from '../../../../database';
-import { useServices } from '../../../../services';
-import { usePrintReceipt } from '../../../printing';
-import { useBooks } from '../../../session';
-import { readStoredLogo } from '../attachments/logo';
-import { getDocument } from '../model/queries';
-import type { DocumentSource, PrintableDocument } from '../model/types';
-import { useSharePdf, type PdfRequest } from '../sharing/useSharePdf';
-import { renderAllCopiesHtml, renderPdfHtml } from './invoiceHtml';
-import { createShareMessage } from './shareMessage';
+import { getRecord } from '../../../database';
+import { useServices } from '../../../services';
+import { usePrintReceipt } from '../../printing';
+import { useBooks } from '../../session';
+import { readStoredLogo } from '../services/attachments/logo';
+import { getDocument } from '../services/model/queries';
+import type { DocumentSource, PrintableDocument } from '../services/model/types';
+import { useSharePdf, type PdfRequest } from './useSharePdf';
+import { renderAllCopiesHtml, renderPdfHtml } from '../services/invoice/invoiceHtml';
+import { createShareMessage } from '../services/invoice/shareMessage';
 import { useProvisionalDelivery } from './useProvisionalDelivery';
 
 const FINAL_NUMBER_TIMEOUT_MS = 3000;

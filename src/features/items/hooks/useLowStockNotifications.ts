@@ -7,7 +7,7 @@ import { useServices } from '../../../services';
 import type { LocalNotification } from '../../../services/notifications';
 import { routes } from '../../routes';
 import { useBooks } from '../../session';
-import { formatItemQty } from './itemText';
+import { formatItemQty } from '../services/itemText';
 
 function createNotification({ item, qtyMilli }: ItemRow): LocalNotification {
   return {

@@ -6,8 +6,8 @@ import { i18n } from '../../../i18n';
 import { useServices } from '../../../services';
 import type { RejectedChange } from '../../../sync/types';
 import { getSaveErrorMessage, useBooks } from '../../session';
-import { describeChange } from './changeDescriptions';
-import { isOwnerDecision, type Correction } from './corrections';
+import { describeChange } from '../services/changeDescriptions';
+import { isOwnerDecision, type Correction } from '../services/corrections';
 
 export type RejectedChangeActions = ReturnType<typeof useRejectedChangeActions>;
 

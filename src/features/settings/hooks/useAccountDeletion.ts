@@ -4,7 +4,7 @@ import { useServices } from '../../../services';
 import { callFunction } from '../../../sync/firebase/callFunction';
 import type { Session } from '../../../sync/types';
 import { useSession } from '../../session';
-import { getServerErrorMessage } from './serverErrors';
+import { getServerErrorMessage } from '../services/serverErrors';
 
 /** The confirmation for a user who owns no business, and so has no name to type. */
 export function confirmAccountDeletion(email: string): Promise<boolean> {

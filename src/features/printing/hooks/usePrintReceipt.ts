@@ -3,10 +3,10 @@ import { useCallback, useState } from 'react';
 import { i18n } from '../../../i18n';
 import { useServices } from '../../../services';
 import type { PrintableDocument } from '../../documents/services/model/types';
-import { printRows } from './printRows';
-import { createDocumentRows } from './receipt/documentRows';
-import { getDefaultPrinter } from './settings';
-import { usePrinterStore } from './store';
+import { printRows } from '../services/printRows';
+import { createDocumentRows } from '../services/receipt/documentRows';
+import { getDefaultPrinter } from '../services/settings';
+import { usePrinterStore } from '../services/store';
 
 export function usePrintReceipt() {
   const services = useServices();

@@ -14,9 +14,9 @@ import {
   toOpeningBalanceValues,
   type OpeningBalanceValues,
 } from '../../accounts/services/openingBalance';
-import { useSaveRecords } from '../../accounts/services/useSaveRecords';
+import { useSaveRecords } from '../../accounts/hooks/useSaveRecords';
 import { useBooks, usePermission, useQuery, useStableId } from '../../session';
-import { partySchema, toParty, toPartyValues, type PartyValues } from './partySchema';
+import { partySchema, toParty, toPartyValues, type PartyValues } from '../services/partySchema';
 
 export type PartyFormValues = PartyValues & OpeningBalanceValues;
 export type PartyForm = UseFormReturn<PartyFormValues>;

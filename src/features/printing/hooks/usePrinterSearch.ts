@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { PrinterSearchResult, SearchableTransport } from '../../../services/printing';
-import { applyTimeout } from './timeout';
+import { applyTimeout } from '../services/timeout';
 
 /** Includes the time that the user takes over a permission dialog. */
 const SEARCH_TIMEOUT_MS = 60_000;
