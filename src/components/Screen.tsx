@@ -43,7 +43,14 @@ export function Screen({ header, children, footer, floatingButton }: ScreenProps
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+            style={[
+              styles.footer,
+              {
+                paddingBottom: bottomInset + spacing.md,
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
+            ]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
           >
             <View style={[styles.narrow, styles.footerContent]}>{footer}</View>

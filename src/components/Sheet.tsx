@@ -1,4 +1,4 @@
-import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,8 @@ import { spacing } from '../theme';
 import { Divider } from './Card';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
-import { SheetFrame } from './SheetFrame';
+import { SheetFrame, type SheetCloseProps } from './SheetFrame';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 interface SheetTitleProps {
@@ -32,17 +33,28 @@ function SheetTitle({ title, trailing, onClose }: SheetTitleProps) {
   );
 }
 
-/** A bottom sheet that is open while mounted, and as tall as its content. */
-export function Sheet({ children, ...titleProps }: SheetTitleProps & { children: ReactNode }) {
-  const insets = useSafeAreaInsets();
+interface SheetBodyProps extends SheetTitleProps {
+  children: ReactNode;
+  /** Stays at the bottom, and above the keyboard while it is open. */
+  footer?: ReactNode;
+}
+
+export function SheetBody({ children, footer, ...titleProps }: SheetBodyProps) {
   return (
-    <SheetFrame onClose={titleProps.onClose}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-          <SheetTitle {...titleProps} />
-          {children}
-        </View>
-      </BottomSheetScrollView>
+    <SheetScrollView footer={footer}>
+      <SheetTitle {...titleProps} />
+      {children}
+    </SheetScrollView>
+  );
+}
+
+export type SheetProps = SheetBodyProps & SheetCloseProps;
+
+/** A bottom sheet that is open while mounted, and as tall as its content. */
+export function Sheet({ preventsDismissal, ...bodyProps }: SheetProps) {
+  return (
+    <SheetFrame preventsDismissal={preventsDismissal} onClose={bodyProps.onClose}>
+      <SheetBody {...bodyProps} />
     </SheetFrame>
   );
 }

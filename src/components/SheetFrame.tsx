@@ -1,49 +1,43 @@
-import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslation } from '../i18n';
-import { createStylesHook, radius, sizes, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { ModalContainer, useRegisterSheet } from './sheetModality';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
+
+const CLOSED_INDEX = -1;
 
 /** The state of the enclosing sheet, or null outside one. */
 export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.55}
-      accessibilityLabel={t('common.close')}
-    />
-  );
+export interface SheetCloseProps {
+  onClose: () => void;
+  /** A swipe or a tap on the backdrop still calls `onClose`, but the sheet stays until it is unmounted. */
+  preventsDismissal?: boolean;
 }
 
-interface SheetFrameProps {
+interface SheetFrameProps extends SheetCloseProps {
   children: ReactNode;
-  onClose: () => void;
   /** A tall sheet has a fixed height. Otherwise the content sets it. */
   isTall?: boolean;
 }
 
 /** A modal bottom sheet that is open while mounted. `onClose` must unmount it. */
-export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
-  const styles = useStyles();
+export function SheetFrame({ children, onClose, preventsDismissal, isTall }: SheetFrameProps) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
-  const isMountedRef = useRef(false);
+  // The modal outlives this component by its closing animation, and still calls its callbacks.
+  const closingModalRef = useRef<BottomSheetModal>(null);
   const [state, setState] = useState<'opening' | 'open'>('opening');
   const closeSheet = useEffectEvent(onClose);
   useRegisterSheet(state === 'open');
 
   useEffect(() => {
     const modal = modalRef.current;
-    isMountedRef.current = true;
+    closingModalRef.current = null;
     // With a hardware keyboard, Android would move the focus to the Back button, where Enter presses it.
     if (Keyboard.isVisible()) Keyboard.dismiss();
     modal?.present();
@@ -52,7 +46,7 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
       return true;
     });
     return () => {
-      isMountedRef.current = false;
+      closingModalRef.current = modal;
       subscription.remove();
       // Unmounting alone leaves the sheet in its portal when its opening animation has not started.
       modal?.dismiss();
@@ -60,30 +54,40 @@ export function SheetFrame({ children, onClose, isTall }: SheetFrameProps) {
     // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
   }, []);
 
+  function handleAnimate(_fromIndex: number, toIndex: number) {
+    if (toIndex !== CLOSED_INDEX || !preventsDismissal || closingModalRef.current) return;
+    modalRef.current?.snapToIndex(0);
+    onClose();
+  }
+
+  function handleChange(index: number) {
+    if (index !== CLOSED_INDEX) setState('open');
+    // Without `enableDismissOnClose`, only a dismissal of the closed modal removes it from its portal.
+    else if (preventsDismissal) closingModalRef.current?.dismiss();
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
-      // The modal also reports a dismissal after it unmounts, when another sheet may be open.
-      onDismiss={() => isMountedRef.current && onClose()}
-      onChange={() => setState('open')}
+      enableDismissOnClose={!preventsDismissal}
+      onDismiss={() => !closingModalRef.current && onClose()}
+      onAnimate={handleAnimate}
+      onChange={handleChange}
       stackBehavior="push"
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? ['90%'] : undefined}
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       containerComponent={ModalContainer}
-      style={{ marginHorizontal: Math.max(0, (width - sizes.maxFormWidth) / 2) }}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - sizes.maxFormWidth) / 2) }}
     >
       <SheetStateContext value={state}>{children}</SheetStateContext>
     </BottomSheetModal>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  background: { backgroundColor: colors.surface, borderRadius: radius.sheet },
-  handle: { width: 40, backgroundColor: colors.borderStrong },
-}));

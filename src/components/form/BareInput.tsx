@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStylesHook, fonts, sizes, useTheme } from '../../theme';
 import { SheetStateContext } from '../SheetFrame';
+import { FocusedInputContext } from '../SheetScrollView';
 import { MAX_FONT_SCALE } from '../Text';
 
 export interface BareInputProps extends TextInputProps {
@@ -12,7 +13,8 @@ export interface BareInputProps extends TextInputProps {
 
 const SheetAwareInput = BottomSheetTextInput as ComponentType<BareInputProps>;
 
-function SheetInput({ ref, value, onChangeText, autoFocus, ...props }: BareInputProps) {
+function SheetInput({ ref, value, onChangeText, onFocus, autoFocus, ...props }: BareInputProps) {
+  const setFocusedInput = use(FocusedInputContext);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput);
 
@@ -38,6 +40,10 @@ function SheetInput({ ref, value, onChangeText, autoFocus, ...props }: BareInput
       onChangeText={(typedText) => {
         setText(typedText);
         onChangeText?.(typedText);
+      }}
+      onFocus={(event) => {
+        setFocusedInput?.(inputRef.current);
+        onFocus?.(event);
       }}
       {...props}
     />

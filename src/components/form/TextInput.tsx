@@ -40,7 +40,6 @@ export function TextInput({
 }: TextInputProps) {
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ hasError: Boolean(error), isFocused });
-  const movesToNextInput = !props.multiline && !props.onSubmitEditing;
   return (
     <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error} fills={fills}>
       <View style={boxStyle}>
@@ -48,7 +47,7 @@ export function TextInput({
         <BareInput
           aria-label={label}
           {...KEYBOARDS[kind]}
-          {...(movesToNextInput && NEXT_INPUT_PROPS)}
+          {...(!props.multiline && (props.onSubmitEditing ? LAST_INPUT_PROPS : NEXT_INPUT_PROPS))}
           style={props.multiline && styles.multiline}
           onFocus={(event) => {
             setIsFocused(true);
@@ -71,6 +70,9 @@ const NEXT_INPUT_PROPS: NativeTextInputProps = {
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };
+
+// The number pads of iOS get a return key only from `returnKeyType`.
+const LAST_INPUT_PROPS: NativeTextInputProps = { returnKeyType: 'done' };
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 76, paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },

@@ -7,6 +7,7 @@ export const common = {
   change: 'Change',
   clear: 'Clear',
   close: 'Close',
+  closeSheetHint: 'Closes this panel',
   continue: 'Continue',
   date: 'Date',
   done: 'Done',

@@ -9,6 +9,7 @@ export const common: typeof english = {
   change: 'बदलें',
   clear: 'हटाएँ',
   close: 'बंद करें',
+  closeSheetHint: 'यह पैनल बंद करता है',
   continue: 'आगे बढ़ें',
   date: 'तारीख',
   done: 'हो गया',

@@ -2,19 +2,19 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, ChipGroup, ChipsField, FieldError, FieldFrame, Sheet, TextField } from '../../../components';
+import { ChipGroup, FieldFrame, FormFooter, FormSheet, TextField } from '../../../components';
 import { listAccounts } from '../../../database';
 import { getOpeningBalance } from '../../../database/queries/openingBalances';
 import { ACCOUNT_GROUPS, getChangedFields, type Account, type AccountGroup } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useBooks, useQuery, useStableId } from '../../session';
-import { VoucherDateField } from '../../vouchers/components/VoucherDateField';
 import { createAccountSchema, type AccountFormValues } from '../services/accountForm';
 import { canHaveOpeningBalance } from '../services/accountKinds';
 import { getAccountName } from '../services/accountNames';
 import { getNormalSide } from '../services/balances';
 import { createOpeningVouchers, toOpeningBalanceValues } from '../services/openingBalance';
 import { useSaveRecords } from '../hooks/useSaveRecords';
+import { OpeningBalanceFields } from './OpeningBalanceFields';
 
 interface AccountFormSheetProps {
   /** The account to edit. Its group is fixed, and so is a system account's name. */
@@ -51,11 +51,11 @@ export function AccountFormSheet({
     group: initialGroup,
     ...toOpeningBalanceValues(existing, getNormalSide(initialGroup), books.getToday()),
   }));
-  const { control, handleSubmit, setValue } = useForm<AccountFormValues>({
+  const { control, handleSubmit, setValue, formState } = useForm<AccountFormValues>({
     resolver: yupResolver(createAccountSchema(otherAccounts)),
     defaultValues,
   });
-  const [group, openingAmount] = useWatch({ control, name: ['group', 'openingAmount'] });
+  const group = useWatch({ control, name: 'group' });
   const hasOpeningBalance = canHaveOpeningBalance({ id, group });
 
   function selectGroup(nextGroup: AccountGroup) {
@@ -76,7 +76,18 @@ export function AccountFormSheet({
   }
 
   return (
-    <Sheet title={account ? getAccountName(account) : t('vouchers.accounts.add')} onClose={onClose}>
+    <FormSheet
+      title={account ? getAccountName(account) : t('vouchers.accounts.add')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <FormFooter
+          errorMessage={errorMessage}
+          label={t('common.save')}
+          onPress={handleSubmit(saveAccount)}
+        />
+      }
+    >
       {!account?.isSystem && (
         <TextField control={control} name="name" kind="name" label={t('vouchers.accounts.name')} />
       )}
@@ -90,33 +101,16 @@ export function AccountFormSheet({
         </FieldFrame>
       )}
       {hasOpeningBalance && (
-        <TextField
+        <OpeningBalanceFields
           control={control}
-          name="openingAmount"
-          kind="amount"
-          isOptional
-          label={t('vouchers.opening.amount')}
-          hint={t('vouchers.accounts.openingHint')}
+          texts={{
+            hint: t('vouchers.accounts.openingHint'),
+            side: t('vouchers.accounts.openingSide'),
+            debit: t('vouchers.accounts.openingDebit'),
+            credit: t('vouchers.accounts.openingCredit'),
+          }}
         />
       )}
-      {hasOpeningBalance && openingAmount !== '' && (
-        <>
-          <ChipsField
-            control={control}
-            name="openingSide"
-            label={t('vouchers.accounts.openingSide')}
-            options={[
-              { value: 'debit', label: t('vouchers.accounts.openingDebit') },
-              { value: 'credit', label: t('vouchers.accounts.openingCredit') },
-            ]}
-          />
-          {!existing && (
-            <VoucherDateField control={control} name="openingDate" label={t('vouchers.opening.date')} />
-          )}
-        </>
-      )}
-      <FieldError error={errorMessage} />
-      <Button label={t('common.save')} onPress={handleSubmit(saveAccount)} />
-    </Sheet>
+    </FormSheet>
   );
 }

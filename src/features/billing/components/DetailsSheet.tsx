@@ -5,8 +5,8 @@ import {
   Button,
   ChipsField,
   DateField,
+  FormSheet,
   SelectField,
-  Sheet,
   STATE_OPTIONS,
   SwitchField,
   TextField,
@@ -92,7 +92,7 @@ export function DetailsSheet({ editor }: EditorProps) {
   const today = useBooks().getToday();
   const canChangeDate = usePermission('manage');
   const { cart, bill } = usePricedCart(editor);
-  const { control, handleSubmit } = useForm<DetailsValues>({
+  const { control, handleSubmit, formState } = useForm<DetailsValues>({
     resolver: yupResolver(createDetailsSchema(cart, business, today)),
     defaultValues: createDetailsValues(cart, business, today),
   });
@@ -103,7 +103,12 @@ export function DetailsSheet({ editor }: EditorProps) {
   });
 
   return (
-    <Sheet title={t(`billing.details.title.${editor.kind}`)} onClose={() => closeSheet(editor)}>
+    <FormSheet
+      title={t(`billing.details.title.${editor.kind}`)}
+      isDirty={formState.isDirty}
+      onClose={() => closeSheet(editor)}
+      footer={<Button label={t('common.done')} onPress={saveDetails} />}
+    >
       {editor.kind === 'purchase' && <PurchaseFields control={control} today={today} bill={bill} />}
       {editor.kind === 'estimate' && <EstimateFields control={control} today={today} />}
       {canChangeDate && (
@@ -135,7 +140,6 @@ export function DetailsSheet({ editor }: EditorProps) {
         />
       )}
       <TextField control={control} name="note" label={t('common.note')} isOptional multiline />
-      <Button label={t('common.done')} onPress={saveDetails} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, ChipsField, Sheet, TextField } from '../../../components';
+import { Button, ChipsField, FormSheet, TextField } from '../../../components';
 import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useCartValue } from '../hooks/useCart';
@@ -20,7 +20,7 @@ export function DiscountSheet({ editor }: EditorProps) {
   const { t } = useTranslation();
   const { startLine } = useNewLine(editor);
   const discountablePaise = useCartValue(editor, sumDiscountableValue);
-  const { control, handleSubmit } = useForm<DiscountValues>({
+  const { control, handleSubmit, formState } = useForm<DiscountValues>({
     resolver: yupResolver(createDiscountSchema(discountablePaise)),
     defaultValues: createDiscountValues(editor.cartStore.getState().cart),
   });
@@ -34,7 +34,12 @@ export function DiscountSheet({ editor }: EditorProps) {
   const saveAndClose = () => saveDiscount(() => closeSheet(editor));
 
   return (
-    <Sheet title={t('billing.discount.title')} onClose={() => closeSheet(editor)}>
+    <FormSheet
+      title={t('billing.discount.title')}
+      isDirty={formState.isDirty}
+      onClose={() => closeSheet(editor)}
+      footer={<Button label={t('common.done')} onPress={saveAndClose} />}
+    >
       <ChipsField
         control={control}
         name="unit"
@@ -59,7 +64,6 @@ export function DiscountSheet({ editor }: EditorProps) {
         label={t('billing.discount.addCharge')}
         onPress={() => saveDiscount(() => startLine({ isCharge: true }))}
       />
-      <Button label={t('common.done')} onPress={saveAndClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,11 +5,11 @@ import { useController, useForm, type Control } from 'react-hook-form';
 import {
   Button,
   Disclosure,
+  FormSheet,
   GST_RATE_OPTIONS,
   PressableInput,
   Row,
   SelectField,
-  Sheet,
   SwitchField,
   TextField,
 } from '../../../components';
@@ -111,7 +111,19 @@ export function LineSheet({
   const otherTitle = t(input.isCharge ? 'billing.line.chargeTitle' : 'billing.line.amountTitle');
 
   return (
-    <Sheet title={isItem ? input.description : otherTitle} onClose={() => closeSheet(editor)}>
+    <FormSheet
+      title={isItem ? input.description : otherTitle}
+      isDirty={formState.isDirty}
+      onClose={() => closeSheet(editor)}
+      footer={
+        <Row>
+          {lineKey !== null && (
+            <Button fills variant="danger" label={t('common.remove')} onPress={() => deleteLine(lineKey)} />
+          )}
+          <Button fills label={t(lineKey === null ? 'common.add' : 'common.done')} onPress={saveLine} />
+        </Row>
+      }
+    >
       {!isItem && <TextField control={control} name="description" label={t('billing.line.description')} />}
       <Row gap="md" align="flex-start">
         {!input.isCharge && (
@@ -159,12 +171,6 @@ export function LineSheet({
         <TextField control={control} name="hsn" kind="digits" label={t('billing.line.hsn')} isOptional />
         {!isItem && !input.isCharge && <Row>{discountField}</Row>}
       </Disclosure>
-      <Row>
-        {lineKey !== null && (
-          <Button fills variant="danger" label={t('common.remove')} onPress={() => deleteLine(lineKey)} />
-        )}
-        <Button fills label={t(lineKey === null ? 'common.add' : 'common.done')} onPress={saveLine} />
-      </Row>
-    </Sheet>
+    </FormSheet>
   );
 }

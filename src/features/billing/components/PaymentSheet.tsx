@@ -4,12 +4,14 @@ import {
   AmountText,
   Button,
   Chip,
+  createCloseGuard,
   DateInput,
   DetailRow,
   FieldError,
   Row,
   RowGroup,
-  Sheet,
+  SheetBody,
+  SheetFrame,
 } from '../../../components';
 import { PAYMENT_METHODS, type CalendarDate, type PaymentMethod } from '../../../domain';
 import { useTranslation } from '../../../i18n';
@@ -45,7 +47,7 @@ interface PaymentSheetProps {
   onClose: () => void;
 }
 
-function PaymentForm(props: PaymentSheetProps) {
+function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
   const { type, totalPaise, party, billDate, initial, saveError, renderPartyPicker, onSave } = props;
   const { t } = useTranslation();
   const today = useBooks().getToday();
@@ -83,6 +85,7 @@ function PaymentForm(props: PaymentSheetProps) {
   }
 
   function updateEntry(method: PaymentMethod, fields: Partial<PaymentEntry>) {
+    props.onEdit();
     setEntries((current) =>
       current.map((entry) => (entry.method === method ? { ...entry, ...fields } : entry)),
     );
@@ -95,8 +98,27 @@ function PaymentForm(props: PaymentSheetProps) {
   }
 
   const showsSplitError = splitError === 'overpaid' || (splitError !== null && isSubmitted);
-  return (
+  const footer = (
     <>
+      <FieldError error={showsSplitError ? t(`voucherErrors.${splitError}`) : (saveError ?? undefined)} />
+      {splitError === 'walkInUnpaid' && (isSubmitted || entries.length === 0) && renderPartyPicker && (
+        <Button
+          variant="secondary"
+          icon="person-add-outline"
+          label={t(`billing.payment.chooseParty.${type}`)}
+          onPress={() => setIsPickingParty(true)}
+        />
+      )}
+      <Button label={t(`billing.payment.save.${type}`)} onPress={savePayment} />
+    </>
+  );
+  return (
+    <SheetBody
+      title={t(`billing.payment.title.${type}`)}
+      trailing={<AmountText paise={totalPaise} variant="title" />}
+      footer={footer}
+      onClose={props.onClose}
+    >
       <Row wraps gap="xs">
         {PAYMENT_METHODS.map((method) => (
           <Chip
@@ -147,30 +169,18 @@ function PaymentForm(props: PaymentSheetProps) {
           onChange={setPickedDueDate}
         />
       )}
-      <FieldError error={showsSplitError ? t(`voucherErrors.${splitError}`) : (saveError ?? undefined)} />
-      {splitError === 'walkInUnpaid' && (isSubmitted || entries.length === 0) && renderPartyPicker && (
-        <Button
-          variant="secondary"
-          icon="person-add-outline"
-          label={t(`billing.payment.chooseParty.${type}`)}
-          onPress={() => setIsPickingParty(true)}
-        />
-      )}
-      <Button label={t(`billing.payment.save.${type}`)} onPress={savePayment} />
       {isPickingParty && renderPartyPicker?.(() => setIsPickingParty(false))}
-    </>
+    </SheetBody>
   );
 }
 
+/** The form's state lives inside the sheet's portal, so that Enter never saves an amount that is one keystroke old. */
 export function PaymentSheet(props: PaymentSheetProps) {
-  const { t } = useTranslation();
+  const [isDirty, setIsDirty] = useState(false);
+  const closeGuard = createCloseGuard(isDirty, props.onClose);
   return (
-    <Sheet
-      title={t(`billing.payment.title.${props.type}`)}
-      trailing={<AmountText paise={props.totalPaise} variant="title" />}
-      onClose={props.onClose}
-    >
-      <PaymentForm {...props} />
-    </Sheet>
+    <SheetFrame {...closeGuard}>
+      <PaymentForm {...props} onEdit={() => setIsDirty(true)} onClose={closeGuard.onClose} />
+    </SheetFrame>
   );
 }

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
-  Button,
   Card,
   confirmAction,
+  FormFooter,
   goBack,
   Header,
-  Notice,
   Screen,
   ScrollBody,
   Section,
@@ -81,12 +80,7 @@ function BusinessProfileForm() {
   return (
     <Screen
       header={<Header title={t('business.profileTitle')} subtitle={t('business.profileSubtitle')} />}
-      footer={
-        <>
-          {saveError && <Notice tone="danger" message={saveError} />}
-          <Button label={t('common.save')} onPress={saveProfile} />
-        </>
-      }
+      footer={<FormFooter errorMessage={saveError} label={t('common.save')} onPress={saveProfile} />}
     >
       <ScrollBody>
         <Card>

@@ -2,7 +2,15 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Disclosure, Header, HeaderButton, Notice, Screen, ScrollBody } from '../../../components';
+import {
+  Disclosure,
+  FormFooter,
+  Header,
+  HeaderButton,
+  Notice,
+  Screen,
+  ScrollBody,
+} from '../../../components';
 import { createDefaultProfile, getIndiaDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -64,10 +72,11 @@ export function BusinessSetupScreen() {
           />
         }
         footer={
-          <>
-            {hasFailed && <Notice tone="danger" message={t('common.serverUnreachable')} />}
-            <Button label={t('business.create')} onPress={createBusiness} />
-          </>
+          <FormFooter
+            errorMessage={hasFailed ? t('common.serverUnreachable') : null}
+            label={t('business.create')}
+            onPress={createBusiness}
+          />
         }
       >
         <ScrollBody>

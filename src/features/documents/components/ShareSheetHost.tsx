@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Grid, Sheet, TextField, Tile } from '../../../components';
+import { FormSheet, Grid, TextField, Tile } from '../../../components';
 import { normalizeMobileNumber } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
@@ -18,7 +18,7 @@ const dismissRequest = () => answerDestinationRequest(null);
 function ShareSheet({ recipient }: { recipient: Recipient }) {
   const { t } = useTranslation();
   const { isNarrow } = useWindowClass();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(mobileFormSchema),
     defaultValues: { phone: recipient.phone ?? '' },
   });
@@ -29,7 +29,7 @@ function ShareSheet({ recipient }: { recipient: Recipient }) {
     )();
 
   return (
-    <Sheet title={t('documents.share.title')} onClose={dismissRequest}>
+    <FormSheet title={t('documents.share.title')} isDirty={formState.isDirty} onClose={dismissRequest}>
       <TextField
         control={control}
         name="phone"
@@ -61,8 +61,8 @@ function ShareSheet({ recipient }: { recipient: Recipient }) {
           tone="neutral"
           onPress={() => answerDestinationRequest({ channel: 'other', address: '' })}
         />
-      </Grid>
-    </Sheet>
+      </Grid>{' '}
+    </FormSheet>
   );
 }
 

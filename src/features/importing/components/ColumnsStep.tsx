@@ -1,9 +1,9 @@
 import {
   Button,
+  FormFooter,
   Header,
   IconTile,
   ListRow,
-  Notice,
   RowGroup,
   Screen,
   ScrollBody,
@@ -31,14 +31,12 @@ export function ColumnsStep({ flow, draft, errorMessage }: ColumnsStepProps) {
     <Screen
       header={<Header title={t('importing.columns.title')} subtitle={t('importing.step', { number: 2 })} />}
       footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            label={t('importing.columns.check')}
-            isDisabled={settings.mapping.name === undefined}
-            onPress={() => flow.checkRows(draft)}
-          />
-        </>
+        <FormFooter
+          errorMessage={errorMessage}
+          label={t('importing.columns.check')}
+          isDisabled={settings.mapping.name === undefined}
+          onPress={() => flow.checkRows(draft)}
+        />
       }
     >
       <ScrollBody>

@@ -1,4 +1,4 @@
-import { Button, Disclosure, Notice, Sheet } from '../../../components';
+import { Disclosure, FormFooter, FormSheet, Notice } from '../../../components';
 import type { Item } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useItemForm, type InitialItemFields } from '../hooks/useItemForm';
@@ -18,7 +18,12 @@ export function ItemFormSheet({ initial, onSaved, onClose }: ItemFormSheetProps)
   const { form, saveError, saveItem } = useItemForm({ initial, onSaved });
   const { control } = form;
   return (
-    <Sheet title={t('items.newItem')} onClose={onClose}>
+    <FormSheet
+      title={t('items.newItem')}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<FormFooter errorMessage={saveError} label={t('items.saveItem')} onPress={saveItem} />}
+    >
       {initial?.barcode ? <Notice icon="barcode-outline" message={initial.barcode} /> : null}
       <SaleFields control={control} />
       <Disclosure
@@ -29,8 +34,6 @@ export function ItemFormSheet({ initial, onSaved, onClose }: ItemFormSheetProps)
         <StockFields control={control} allowsOpeningStock />
         <CodeFields control={control} />
       </Disclosure>
-      {saveError && <Notice tone="danger" message={saveError} />}
-      <Button label={t('items.saveItem')} onPress={saveItem} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import {
-  Button,
   Card,
+  FormFooter,
   goBack,
   Header,
-  Notice,
   Screen,
   ScrollBody,
   Section,
@@ -35,12 +34,7 @@ function ItemForm({ existing, initial }: { existing: ItemRow | null; initial: In
   return (
     <Screen
       header={<Header title={t(existing ? 'items.editItem' : 'items.newItem')} />}
-      footer={
-        <>
-          {saveError && <Notice tone="danger" message={saveError} />}
-          <Button label={t('items.saveItem')} onPress={saveItem} />
-        </>
-      }
+      footer={<FormFooter errorMessage={saveError} label={t('items.saveItem')} onPress={saveItem} />}
     >
       <ScrollBody>
         <Card>

@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
-  Button,
   Card,
   Chip,
   Figure,
+  FormFooter,
   goBack,
   Header,
-  Notice,
   PressableInput,
   Row,
   Screen,
@@ -101,10 +100,7 @@ function StockAdjustmentForm() {
         </Header>
       }
       footer={
-        <>
-          {saveError && <Notice tone="danger" message={saveError} />}
-          <Button label={t('items.adjustment.save')} onPress={saveAdjustment} />
-        </>
+        <FormFooter errorMessage={saveError} label={t('items.adjustment.save')} onPress={saveAdjustment} />
       }
     >
       <ScrollBody>

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 
-import { ChipsField, Notice, SelectField, STATE_OPTIONS, TextField } from '../../../components';
+import { Notice, SelectField, STATE_OPTIONS, TextField } from '../../../components';
 import { getGstinStateCode, hasValidGstinChecksum } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { OpeningBalanceFields } from '../../accounts/components/OpeningBalanceFields';
 import { usePermission } from '../../session';
-import { VoucherDateField } from '../../vouchers/components/VoucherDateField';
 import { isUnusualGstin } from '../services/partySchema';
 import type { PartyForm } from '../hooks/usePartyForm';
 
@@ -48,34 +48,18 @@ export function TaxFields({ form: { control, setValue } }: { form: PartyForm }) 
 export function KhataFields({ form: { control } }: { form: PartyForm }) {
   const { t } = useTranslation();
   const canSetOpeningBalance = usePermission('manage');
-  const [openingAmount, openingDate] = useWatch({ control, name: ['openingAmount', 'openingDate'] });
   return (
     <>
       {canSetOpeningBalance && (
-        <TextField
+        <OpeningBalanceFields
           control={control}
-          name="openingAmount"
-          kind="amount"
-          isOptional
-          label={t('vouchers.opening.amount')}
-          hint={t('parties.form.openingHint')}
+          texts={{
+            hint: t('parties.form.openingHint'),
+            side: t('parties.form.openingSide'),
+            debit: t('parties.form.theyOwe'),
+            credit: t('parties.form.youOwe'),
+          }}
         />
-      )}
-      {canSetOpeningBalance && openingAmount !== '' && (
-        <>
-          <ChipsField
-            control={control}
-            name="openingSide"
-            label={t('parties.form.openingSide')}
-            options={[
-              { value: 'debit', label: t('parties.form.theyOwe') },
-              { value: 'credit', label: t('parties.form.youOwe') },
-            ]}
-          />
-          {openingDate !== null && (
-            <VoucherDateField control={control} name="openingDate" label={t('vouchers.opening.date')} />
-          )}
-        </>
       )}
       <TextField
         control={control}

@@ -1,4 +1,4 @@
-import { Button, Disclosure, FieldError, Sheet } from '../../../components';
+import { Disclosure, FormFooter, FormSheet } from '../../../components';
 import type { Party, PartyType } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { usePartyForm } from '../hooks/usePartyForm';
@@ -20,15 +20,18 @@ export function PartyFormSheet({ onClose, ...options }: PartyFormSheetProps) {
     (name) => name !== 'name' && name !== 'phone',
   );
   return (
-    <Sheet title={t(`parties.new.${options.type}`)} onClose={onClose}>
+    <FormSheet
+      title={t(`parties.new.${options.type}`)}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<FormFooter errorMessage={errorMessage} label={t('common.save')} onPress={submitForm} />}
+    >
       <ContactFields form={form} />
       <Disclosure label={t('common.moreDetails')} isForcedOpen={hasDetailError}>
         <TaxFields form={form} />
         <EmailField form={form} />
         <KhataFields form={form} />
       </Disclosure>
-      <FieldError error={errorMessage} />
-      <Button label={t('common.save')} onPress={submitForm} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import {
-  Button,
   Card,
-  FieldError,
+  FormFooter,
   goBack,
   Header,
   Screen,
@@ -32,12 +31,7 @@ function PartyEditor({ type, party, initialText }: { type: PartyType; party?: Pa
   return (
     <Screen
       header={<Header title={t(party ? `parties.edit.${type}` : `parties.new.${type}`)} />}
-      footer={
-        <>
-          <FieldError error={errorMessage} />
-          <Button label={t('common.save')} onPress={submitForm} />
-        </>
-      }
+      footer={<FormFooter errorMessage={errorMessage} label={t('common.save')} onPress={submitForm} />}
     >
       <ScrollBody>
         <Section title={t('parties.form.contactSection')}>

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
-import { Button, Sheet, TextField } from '../../../components';
+import { Button, FormSheet, TextField } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import type { NewPrinter } from '../services/settings';
 import { createWifiPrinter, INITIAL_WIFI_FORM, wifiFormSchema } from '../services/wifiForm';
@@ -14,14 +14,19 @@ export function WifiPrinterSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: INITIAL_WIFI_FORM,
     resolver: yupResolver(wifiFormSchema),
   });
   const savePrinter = handleSubmit((values) => onSave(createWifiPrinter(values, t('printing.wifi.title'))));
 
   return (
-    <Sheet title={t('printing.wifi.title')} onClose={onClose}>
+    <FormSheet
+      title={t('printing.wifi.title')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('printing.form.save')} onPress={savePrinter} />}
+    >
       <TextField
         control={control}
         name="host"
@@ -39,10 +44,8 @@ export function WifiPrinterSheet({
         label={t('printing.form.name')}
         placeholder={t('printing.form.namePlaceholder')}
         isOptional
-        returnKeyType="done"
         onSubmitEditing={() => void savePrinter()}
       />
-      <Button label={t('printing.form.save')} onPress={savePrinter} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
-import { Button, Sheet, TextField } from '../../../components';
+import { Button, FormSheet, TextField } from '../../../components';
 import { amountRule, formatDecimal, parsePaise, REQUIRED_MESSAGE, SCALE } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 
@@ -16,7 +16,7 @@ interface CountCashProps {
 
 function CountCashSheet({ countedCashPaise, onSave, onClose }: CountCashProps & { onClose: () => void }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: yupResolver(countSchema),
     defaultValues: {
       amount: countedCashPaise === undefined ? '' : formatDecimal(countedCashPaise, SCALE.paise),
@@ -26,7 +26,12 @@ function CountCashSheet({ countedCashPaise, onSave, onClose }: CountCashProps & 
     onSave(parsePaise(amount)).then(onClose, () => setError('amount', { message: 'common.saveFailed' })),
   );
   return (
-    <Sheet title={t('reports.dayClose.count')} onClose={onClose}>
+    <FormSheet
+      title={t('reports.dayClose.count')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={saveCount} />}
+    >
       <TextField
         autoFocus
         control={control}
@@ -36,8 +41,7 @@ function CountCashSheet({ countedCashPaise, onSave, onClose }: CountCashProps & 
         hint={t('reports.dayClose.countHint')}
         onSubmitEditing={() => void saveCount()}
       />
-      <Button label={t('common.save')} onPress={saveCount} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,12 +1,11 @@
-import { Button, confirmAction, DetailRow, Sheet, Text } from '../../../components';
+import { confirmAction, DetailRow } from '../../../components';
 import type { Invitation } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useBooks, useBusiness } from '../../session';
 import { formatTimestamp } from '../services/timeText';
 import { useServerCall } from '../hooks/useServerCall';
-import { RoleSummary } from './RoleSummary';
-import { ServerNotice } from './ServerNotice';
+import { PersonSheet } from './PersonSheet';
 
 interface InvitationSheetProps {
   invitation: Invitation;
@@ -19,7 +18,7 @@ export function InvitationSheet({ invitation, onChanged, onClose }: InvitationSh
   const { feedback } = useServices();
   const today = useBooks().getToday();
   const businessId = useBusiness().id;
-  const { callServer, canCall, errorMessage } = useServerCall();
+  const { callServer, ...serverCall } = useServerCall();
   const { email, displayName, role, invitedAt } = invitation;
 
   function reportSuccess(message: string) {
@@ -50,25 +49,21 @@ export function InvitationSheet({ invitation, onChanged, onClose }: InvitationSh
   }
 
   return (
-    <Sheet title={displayName} onClose={onClose}>
-      <Text color="textSecondary">{email}</Text>
+    <PersonSheet
+      person={invitation}
+      serverCall={serverCall}
+      onClose={onClose}
+      actions={[
+        { icon: 'mail-outline', label: t('settings.invitations.resend'), onPress: resendInvitation },
+        {
+          variant: 'danger',
+          icon: 'close-circle-outline',
+          label: t('settings.invitations.withdraw'),
+          onPress: withdrawInvitation,
+        },
+      ]}
+    >
       <DetailRow label={t('settings.invitations.invitedOn')}>{formatTimestamp(invitedAt, today)}</DetailRow>
-      <RoleSummary role={role} />
-      <ServerNotice errorMessage={errorMessage} />
-      <Button
-        variant="secondary"
-        icon="mail-outline"
-        label={t('settings.invitations.resend')}
-        isDisabled={!canCall}
-        onPress={resendInvitation}
-      />
-      <Button
-        variant="danger"
-        icon="close-circle-outline"
-        label={t('settings.invitations.withdraw')}
-        isDisabled={!canCall}
-        onPress={withdrawInvitation}
-      />
-    </Sheet>
+    </PersonSheet>
   );
 }

@@ -1,11 +1,10 @@
-import { Button, confirmAction, Sheet, Text } from '../../../components';
+import { confirmAction } from '../../../components';
 import type { InvitedRole, Member, MemberUpdate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useBusiness } from '../../session';
 import { useServerCall } from '../hooks/useServerCall';
-import { RoleSummary } from './RoleSummary';
-import { ServerNotice } from './ServerNotice';
+import { PersonSheet } from './PersonSheet';
 
 interface MemberSheetProps {
   member: Member;
@@ -19,7 +18,7 @@ export function MemberSheet({ member, role, onRename, onClose }: MemberSheetProp
   const { t } = useTranslation();
   const { feedback } = useServices();
   const businessId = useBusiness().id;
-  const { callServer, canCall, errorMessage } = useServerCall();
+  const { callServer, ...serverCall } = useServerCall();
   const { userId, displayName: name } = member;
   const otherRole = role === 'staff' ? 'accountant' : 'staff';
 
@@ -50,31 +49,20 @@ export function MemberSheet({ member, role, onRename, onClose }: MemberSheetProp
   }
 
   return (
-    <Sheet title={name} onClose={onClose}>
-      <Text color="textSecondary">{member.email}</Text>
-      <RoleSummary role={role} />
-      <ServerNotice errorMessage={errorMessage} />
-      <Button
-        variant="secondary"
-        icon="create-outline"
-        label={t('settings.name.rename')}
-        isDisabled={!canCall}
-        onPress={onRename}
-      />
-      <Button
-        variant="secondary"
-        icon="swap-horizontal"
-        label={t(`settings.staff.changeTo.${otherRole}`)}
-        isDisabled={!canCall}
-        onPress={changeRole}
-      />
-      <Button
-        variant="danger"
-        icon="person-remove-outline"
-        label={t('settings.staff.remove')}
-        isDisabled={!canCall}
-        onPress={removeMember}
-      />
-    </Sheet>
+    <PersonSheet
+      person={{ ...member, role }}
+      serverCall={serverCall}
+      onClose={onClose}
+      actions={[
+        { icon: 'create-outline', label: t('settings.name.rename'), onPress: onRename },
+        { icon: 'swap-horizontal', label: t(`settings.staff.changeTo.${otherRole}`), onPress: changeRole },
+        {
+          variant: 'danger',
+          icon: 'person-remove-outline',
+          label: t('settings.staff.remove'),
+          onPress: removeMember,
+        },
+      ]}
+    />
   );
 }

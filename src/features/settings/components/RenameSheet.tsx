@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
-import { Button, Sheet, TextField } from '../../../components';
+import { Button, FormSheet, TextField } from '../../../components';
 import type { Member } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -30,7 +30,23 @@ export function RenameSheet({ member, onClose }: { member: Member; onClose: () =
   });
 
   return (
-    <Sheet title={t(isOwnName ? 'settings.name.own' : 'settings.name.rename')} onClose={onClose}>
+    <FormSheet
+      title={t(isOwnName ? 'settings.name.own' : 'settings.name.rename')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          {' '}
+          <ServerNotice errorMessage={errorMessage} />
+          <Button
+            label={t('common.save')}
+            isBusy={formState.isSubmitting}
+            isDisabled={!canCall}
+            onPress={saveName}
+          />
+        </>
+      }
+    >
       <TextField
         control={control}
         name="displayName"
@@ -38,16 +54,8 @@ export function RenameSheet({ member, onClose }: { member: Member; onClose: () =
         label={t('settings.name.label')}
         hint={t('settings.name.hint')}
         selectTextOnFocus
-        returnKeyType="done"
         onSubmitEditing={() => void saveName()}
       />
-      <ServerNotice errorMessage={errorMessage} />
-      <Button
-        label={t('common.save')}
-        isBusy={formState.isSubmitting}
-        isDisabled={!canCall}
-        onPress={saveName}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

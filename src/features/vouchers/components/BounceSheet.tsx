@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Controller, useForm } from 'react-hook-form';
 
-import { Button, ChipsField, FieldError, Sheet, Text, TextField } from '../../../components';
+import { ChipsField, FormFooter, FormSheet, Text, TextField } from '../../../components';
 import { createBounce, formatRupees, joinDetails, type Payment, type Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { PartyInput } from '../../parties/components/PartyInput';
@@ -20,7 +20,7 @@ export function BounceSheet({ original, cheques, onClose }: BounceSheetProps) {
   const { t } = useTranslation();
   const books = useBooks();
   const { saveEntry, errorMessage } = useVoucherEntry();
-  const { control, handleSubmit } = useForm<BounceValues>({
+  const { control, handleSubmit, formState } = useForm<BounceValues>({
     resolver: yupResolver(createBounceSchema(original)),
     defaultValues: { chequeIndex: 0, party: null, date: books.getToday(), note: '' },
   });
@@ -33,7 +33,19 @@ export function BounceSheet({ original, cheques, onClose }: BounceSheetProps) {
   }
 
   return (
-    <Sheet title={t('vouchers.bounce.action')} onClose={onClose}>
+    <FormSheet
+      title={t('vouchers.bounce.action')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <FormFooter
+          errorMessage={errorMessage}
+          variant="danger"
+          label={t('vouchers.bounce.confirm')}
+          onPress={handleSubmit(saveBounce)}
+        />
+      }
+    >
       <Text color="textSecondary">{t('vouchers.bounce.message')}</Text>
       <ChipsField
         control={control}
@@ -68,8 +80,6 @@ export function BounceSheet({ original, cheques, onClose }: BounceSheetProps) {
         minimum={original.date}
       />
       <TextField control={control} name="note" isOptional label={t('common.note')} />
-      <FieldError error={errorMessage} />
-      <Button variant="danger" label={t('vouchers.bounce.confirm')} onPress={handleSubmit(saveBounce)} />
-    </Sheet>
+    </FormSheet>
   );
 }

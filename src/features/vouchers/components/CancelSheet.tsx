@@ -6,7 +6,8 @@ import {
   Button,
   ChipsField,
   DetailRow,
-  FieldError,
+  FormFooter,
+  FormSheet,
   Notice,
   Sheet,
   Text,
@@ -57,14 +58,14 @@ function ReturnOffer({ detail, onClose }: Omit<CancelSheetProps, 'isCorrection'>
   );
 }
 
-function CancelForm({ detail, isCorrection, onClose }: CancelSheetProps) {
+function CancelFormSheet({ detail, isCorrection, onClose }: CancelSheetProps) {
   const { t } = useTranslation();
   const { feedback } = useServices();
   const { voucher, summary, settlements } = detail;
   const mayBeFiled = mayBeInFiledReturn(voucher, useBooks().getToday());
   const settledPaise = isBill(voucher) ? sumAmounts(settlements) : 0;
   const { saveEntry, errorMessage } = useVoucherEntry();
-  const { control, handleSubmit } = useForm<CancellationValues>({
+  const { control, handleSubmit, formState } = useForm<CancellationValues>({
     resolver: yupResolver(cancellationSchema),
     defaultValues: { reason: '', keepsPaymentsAsAdvance: false },
   });
@@ -84,7 +85,22 @@ function CancelForm({ detail, isCorrection, onClose }: CancelSheetProps) {
   }
 
   return (
-    <>
+    <FormSheet
+      title={t('vouchers.cancel.title', { number: summary.number })}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <FormFooter
+            errorMessage={errorMessage}
+            variant="danger"
+            label={t('vouchers.cancel.confirm')}
+            onPress={handleSubmit(cancelVoucher)}
+          />
+          <Button variant="text" label={t('vouchers.cancel.keep')} onPress={onClose} />
+        </>
+      }
+    >
       <Text color="textSecondary">
         {t(isCorrection ? 'vouchers.cancel.correctMessage' : 'vouchers.cancel.message')}
       </Text>
@@ -104,10 +120,8 @@ function CancelForm({ detail, isCorrection, onClose }: CancelSheetProps) {
           options={paymentOptions}
         />
       )}
-      <FieldError error={errorMessage} />
-      <Button variant="danger" label={t('vouchers.cancel.confirm')} onPress={handleSubmit(cancelVoucher)} />
       {mayBeFiled && <ReturnOffer detail={detail} onClose={onClose} />}
-    </>
+    </FormSheet>
   );
 }
 
@@ -116,6 +130,8 @@ export function CancelSheet(props: CancelSheetProps) {
   const { detail, onClose } = props;
   const { booksLockedThrough } = useBusiness();
   const blocker = findCancellationBlocker(detail, booksLockedThrough);
+  if (!blocker) return <CancelFormSheet {...props} />;
+
   const blockerMessages = {
     locked: t('vouchers.cancel.locked', { date: booksLockedThrough && formatDate(booksLockedThrough) }),
     hasNotes: t('voucherErrors.hasNotes'),
@@ -123,8 +139,8 @@ export function CancelSheet(props: CancelSheetProps) {
   };
   return (
     <Sheet title={t('vouchers.cancel.title', { number: detail.summary.number })} onClose={onClose}>
-      {blocker ? <Notice tone="warning" message={blockerMessages[blocker]} /> : <CancelForm {...props} />}
-      {blocker && <ReturnOffer detail={detail} onClose={onClose} />}
+      <Notice tone="warning" message={blockerMessages[blocker]} />
+      <ReturnOffer detail={detail} onClose={onClose} />
       <Button variant="text" label={t('vouchers.cancel.keep')} onPress={onClose} />
     </Sheet>
   );

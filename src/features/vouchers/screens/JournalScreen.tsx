@@ -6,6 +6,7 @@ import {
   Button,
   FieldError,
   Figure,
+  FormFooter,
   goBack,
   Header,
   Row,
@@ -85,8 +86,11 @@ function JournalForm() {
       footer={
         <>
           <JournalTotals control={control} showsError={formState.isSubmitted} />
-          <FieldError error={errorMessage} />
-          <Button label={t('common.save')} onPress={handleSubmit(saveJournal)} />
+          <FormFooter
+            errorMessage={errorMessage}
+            label={t('common.save')}
+            onPress={handleSubmit(saveJournal)}
+          />
         </>
       }
     >

@@ -3,8 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
-  Button,
-  FieldError,
+  FormFooter,
   goBack,
   Header,
   Screen,
@@ -105,8 +104,11 @@ function MoneyScreen({ type }: { type: MoneyType }) {
       footer={
         <>
           {party && <BalancePreview control={control} type={type} party={party} />}
-          <FieldError error={errorMessage} />
-          <Button label={t('common.save')} onPress={form.handleSubmit(saveMoneyVoucher)} />
+          <FormFooter
+            errorMessage={errorMessage}
+            label={t('common.save')}
+            onPress={form.handleSubmit(saveMoneyVoucher)}
+          />
         </>
       }
     >

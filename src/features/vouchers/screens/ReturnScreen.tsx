@@ -11,6 +11,7 @@ import {
   DetailRow,
   EmptyState,
   FieldError,
+  FormFooter,
   Header,
   Notice,
   Screen,
@@ -149,8 +150,11 @@ function ReturnForm({ bill }: { bill: VoucherDetail }) {
       footer={
         <>
           <ReturnTotal control={control} bill={bill} showsError={formState.isSubmitted} />
-          <FieldError error={errorMessage} />
-          <Button label={t(`vouchers.return.save.${getBillType(bill)}`)} onPress={handleSubmit(saveNote)} />
+          <FormFooter
+            errorMessage={errorMessage}
+            label={t(`vouchers.return.save.${getBillType(bill)}`)}
+            onPress={handleSubmit(saveNote)}
+          />
         </>
       }
     >

@@ -3,11 +3,10 @@ import { useController, useForm, useWatch, type Control } from 'react-hook-form'
 
 import {
   AmountText,
-  Button,
   Card,
   ChipGroup,
   DetailRow,
-  FieldError,
+  FormFooter,
   goBack,
   Header,
   Notice,
@@ -99,8 +98,11 @@ function TransferForm() {
           <DetailRow label={t('vouchers.transfer.arrives', { name: destinationName })}>
             <AmountText variant="heading" paise={Math.max(0, amountPaise - parseTypedPaise(fee))} />
           </DetailRow>
-          <FieldError error={errorMessage} />
-          <Button label={t('common.save')} onPress={handleSubmit(saveTransfer)} />
+          <FormFooter
+            errorMessage={errorMessage}
+            label={t('common.save')}
+            onPress={handleSubmit(saveTransfer)}
+          />
         </>
       }
     >

@@ -1,0 +1,20 @@
+import { Sheet, type SheetProps } from '../Sheet';
+import type { SheetCloseProps } from '../SheetFrame';
+import { confirmDiscard } from './confirmDiscard';
+
+/** Returns the props that make a sheet ask before it closes while `isDirty` is true. */
+export function createCloseGuard(isDirty: boolean, onClose: () => void): SheetCloseProps {
+  async function confirmClose() {
+    if (await confirmDiscard()) onClose();
+  }
+  return { preventsDismissal: isDirty, onClose: isDirty ? () => void confirmClose() : onClose };
+}
+
+/** A sheet that asks before the user closes it with unsaved changes. */
+export function FormSheet({
+  isDirty,
+  onClose,
+  ...props
+}: Omit<SheetProps, 'preventsDismissal'> & { isDirty: boolean }) {
+  return <Sheet {...props} {...createCloseGuard(isDirty, onClose)} />;
+}
