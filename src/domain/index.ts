@@ -21,6 +21,7 @@ export * from './voucher/bounces';
 export * from './voucher/draft';
 export * from './voucher/errors';
 export * from './voucher/money';
+export * from './voucher/openings';
 export * from './voucher/posting';
 export * from './voucher/redaction';
 export * from './voucher/references';

@@ -98,6 +98,7 @@ export class VoucherBatch {
       reversal: findReversal(originalVoucherId),
       notes: activeDependents.filter(isNote),
       bounces: activeDependents.filter(isBounce),
+      hasLaterOpening: activeDependents.some((other) => other.type === 'opening'),
       isEstimateConverted: vouchers.some(
         (other) => other.type === 'sale' && other.convertedFromEstimateId === convertedFromEstimateId,
       ),

@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
+import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 
 import type { CalendarDate } from '../../domain';
@@ -10,12 +11,19 @@ export interface OpeningBalance {
   signedPaise: number;
   /** The date of the earliest one. */
   date: CalendarDate;
+  /** The id of the one that was entered last. */
+  lastVoucherId: string;
 }
 
 /** Returns null when the account or party has no opening voucher that is not cancelled. */
 export function getOpeningBalance(database: Database, accountOrPartyId: string): OpeningBalance | null {
   const rows = database
-    .select({ date: vouchers.date, debitPaise: postings.debitPaise, creditPaise: postings.creditPaise })
+    .select({
+      id: vouchers.id,
+      date: vouchers.date,
+      debitPaise: postings.debitPaise,
+      creditPaise: postings.creditPaise,
+    })
     .from(vouchers)
     .crossJoin(postings)
     .where(
@@ -26,10 +34,11 @@ export function getOpeningBalance(database: Database, accountOrPartyId: string):
         eq(postings.accountId, accountOrPartyId),
       ),
     )
-    .orderBy(vouchers.date)
+    .orderBy(desc(vouchers.position))
     .all();
-  const [first] = rows;
-  return first
-    ? { date: first.date, signedPaise: sumBy(rows, (row) => row.debitPaise - row.creditPaise) }
-    : null;
+  const [last] = rows;
+  const earliest = minBy(rows, 'date');
+  if (!last || !earliest) return null;
+  const signedPaise = sumBy(rows, (row) => row.debitPaise - row.creditPaise);
+  return { signedPaise, date: earliest.date, lastVoucherId: last.id };
 }

@@ -90,6 +90,7 @@ export function getVoucherReferences(database: Database, draft: VoucherDraft): V
     reversal: otherDependents.find(isReversal) ?? null,
     notes: otherDependents.filter(isNote),
     bounces: otherDependents.filter(isBounce),
+    hasLaterOpening: otherDependents.some((voucher) => voucher.type === 'opening'),
     isEstimateConverted: selectOtherConversion(database).get({ id, convertedFromEstimateId }) !== undefined,
   };
 }

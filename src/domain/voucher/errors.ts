@@ -21,6 +21,7 @@ export type VoucherErrorCode =
   | 'hasBounces'
   | 'alreadyBounced'
   | 'alreadyConverted'
+  | 'openingChanged'
   | 'returnExceedsOriginal';
 
 export class VoucherError extends Error {

@@ -5,6 +5,7 @@ import { isBounce } from '../dues';
 import { sumTaxes } from '../tax';
 import { createBounce, listUnbouncedCheques } from './bounces';
 import type { VoucherErrorCode } from './errors';
+import { getOpeningTargetId } from './openings';
 import { getReturnableQtys, getUnreturnedTotal, isGstNote, isNote } from './returns';
 import { createReversal } from './reversal';
 import type { Payment, VoucherDraft } from './types';
@@ -19,6 +20,8 @@ export interface VoucherReferences {
   notes: readonly VoucherDraft[];
   /** The bounces of the cheques of `original` that are not cancelled. */
   bounces: readonly VoucherDraft[];
+  /** True when another opening voucher that is not cancelled names `originalVoucherId`. */
+  hasLaterOpening: boolean;
   /** True when another sale names `convertedFromEstimateId`. */
   isEstimateConverted: boolean;
 }
@@ -75,9 +78,20 @@ function validateBounce(
   return listUnbouncedCheques(original, earlierBounces).some(isBouncedCheque) ? [] : ['alreadyBounced'];
 }
 
+function validateOpening(
+  opening: VoucherDraft,
+  { original, reversal, hasLaterOpening }: VoucherReferences,
+): VoucherErrorCode[] {
+  if (opening.originalVoucherId === null) return [];
+  const isFirst = opening.originalVoucherId === getOpeningTargetId(opening);
+  const correctsActiveVoucher = original !== null && reversal === null;
+  return (isFirst || correctsActiveVoucher) && !hasLaterOpening ? [] : ['openingChanged'];
+}
+
 /** Checks a voucher against the earlier vouchers that it depends on. */
 export function validateReferences(voucher: VoucherDraft, references: VoucherReferences): VoucherErrorCode[] {
   if (voucher.convertedFromEstimateId !== null && references.isEstimateConverted) return ['alreadyConverted'];
+  if (voucher.type === 'opening') return validateOpening(voucher, references);
   if (voucher.type !== 'reversal' && !isNote(voucher) && !isBounce(voucher)) return [];
 
   const { original, reversal, notes, bounces } = references;

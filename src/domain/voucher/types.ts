@@ -129,7 +129,10 @@ export interface VoucherDraft extends Bill {
   allocations: Allocation[];
   /** The other account of a receipt, payment or opening balance that has no party. */
   accountId: string | null;
-  /** The bill that a note returns, the voucher that a reversal cancels, or the one whose cheque bounced. */
+  /**
+   * The bill that a note returns, the voucher that a reversal cancels, or the one whose cheque bounced.
+   * For an opening voucher, see `linkOpening`.
+   */
   originalVoucherId: string | null;
   /** On a note, the number and date that the original bill had when the note was made. */
   originalNumber: string;

@@ -19,6 +19,7 @@ export const voucherErrors = {
   hasBounces: 'A bounced cheque is recorded against this entry. Cancel that first.',
   alreadyBounced: 'This cheque is already recorded as bounced.',
   alreadyConverted: 'This estimate is already an invoice.',
+  openingChanged: 'The opening figure was already set on another phone, and that one stands. Check it.',
   returnExceedsOriginal: 'The return is more than what is left on the bill.',
   awaitingOwner: 'Your role changed, so the owner will review this entry.',
   discardedByOwner: 'The owner reviewed this entry and discarded it.',

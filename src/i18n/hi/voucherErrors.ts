@@ -21,6 +21,7 @@ export const voucherErrors: typeof english = {
   hasBounces: 'इस एंट्री पर बाउंस चेक दर्ज है। पहले उसे रद्द करें।',
   alreadyBounced: 'यह चेक पहले ही बाउंस दर्ज है।',
   alreadyConverted: 'इस एस्टिमेट का बिल बन चुका है।',
+  openingChanged: 'शुरुआती बैलेंस या स्टॉक दूसरे फ़ोन पर पहले ही डाला जा चुका है, वही माना गया है। उसे जाँच लें।',
   returnExceedsOriginal: 'वापसी बिल में बचे सामान से ज़्यादा है।',
   awaitingOwner: 'आपकी भूमिका बदल गई है, इसलिए यह एंट्री मालिक देखेंगे।',
   discardedByOwner: 'मालिक ने यह एंट्री देखकर हटा दी है।',

@@ -5,6 +5,7 @@ import {
   amountRule,
   createOpeningBalance,
   formatDecimal,
+  linkOpening,
   negate,
   parsePaise,
   SCALE,
@@ -73,5 +74,6 @@ export function createOpeningVouchers(
   const date = values.openingDate ?? (existing && !isLocked ? existing.date : books.getToday());
   const context = books.createVoucherContext({ id: voucherId, date });
   const note = existing ? i18n.t('vouchers.opening.correction') : '';
-  return [{ ...createOpeningBalance(context, target, differencePaise), note }];
+  const opening = { ...createOpeningBalance(context, target, differencePaise), note };
+  return [linkOpening(opening, existing?.lastVoucherId)];
 }

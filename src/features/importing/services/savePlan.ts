@@ -1,5 +1,11 @@
 import { hasOpeningBalance, hasStockMoves } from '../../../database/queries/importMatches';
-import { createOpeningBalance, createOpeningStock, LIMITS, type VoucherDraft } from '../../../domain';
+import {
+  createOpeningBalance,
+  createOpeningStock,
+  LIMITS,
+  linkOpening,
+  type VoucherDraft,
+} from '../../../domain';
 import type { Books } from '../../../sync/types';
 import { TaskCancelledError, type TaskOptions } from '../../tasks/runTask';
 import { countRowsToSave } from './plan';
@@ -38,7 +44,9 @@ function createOpeningVouchers(books: Books, batch: RowChange[]): VoucherDraft[]
       if (!hasStockMoves(books.database, opening.stock.item.id)) stockEntries.push(opening.stock);
     } else if (!hasOpeningBalance(books.database, opening.party.id)) {
       vouchers.push(
-        createOpeningBalance(books.createVoucherContext(), { party: opening.party }, opening.signedPaise),
+        linkOpening(
+          createOpeningBalance(books.createVoucherContext(), { party: opening.party }, opening.signedPaise),
+        ),
       );
     }
   }

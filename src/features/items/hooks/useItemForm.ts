@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { ItemRow } from '../../../database';
-import { createOpeningStock, getChangedFields, type Item } from '../../../domain';
+import { createOpeningStock, getChangedFields, linkOpening, type Item } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { confirmDeviceDate, getSaveErrorMessage, useBooks, useBusiness } from '../../session';
@@ -69,7 +69,7 @@ export function useItemForm({ existing, initial, onSaved }: ItemFormOptions) {
             record: { ...cost, createdBy: existing?.cost?.createdBy ?? context.createdBy },
           },
         ],
-        openingStock ? [createOpeningStock(context, [openingStock])] : [],
+        openingStock ? [linkOpening(createOpeningStock(context, [openingStock]))] : [],
       );
     } catch (error) {
       setSaveError(getSaveErrorMessage(error));

@@ -45,11 +45,14 @@ export function describeVoucher(voucher: Voucher): ChangeDescription {
   };
 }
 
-function describeRecords(records: CollectionRecord[]): ChangeDescription {
+function describeRecords({ records, vouchers }: Extract<Change, { kind: 'records' }>): ChangeDescription {
   const [first, ...others] = getMainRecords(records);
   // The server accepted the records, and refused only their opening vouchers.
-  if (!first)
-    return { title: i18n.t('common.voucherTypes.opening'), detail: '', icon: VOUCHER_APPEARANCES.opening };
+  if (!first) {
+    const names = vouchers.map(({ party, lines }) => party?.name ?? lines[0]?.description);
+    const title = i18n.t('common.voucherTypes.opening');
+    return { title, detail: joinDetails(...names), icon: VOUCHER_APPEARANCES.opening };
+  }
 
   const kind = i18n.t(`settings.changes.kinds.${first.collection}`);
   const name = joinDetails(kind, getRecordName(first));
@@ -65,7 +68,7 @@ export function describeChange(change: Change): ChangeDescription {
     case 'voucher':
       return describeVoucher(change.voucher);
     case 'records':
-      return describeRecords(change.records);
+      return describeRecords(change);
     case 'profile':
       return { title: i18n.t('settings.profile.title'), detail: '', icon: { name: 'storefront-outline' } };
     case 'attachment': {

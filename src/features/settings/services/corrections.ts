@@ -26,6 +26,7 @@ const PERMANENT_REASONS: RefusalReason[] = [
   'alreadyConverted',
   'originalCancelled',
   'alreadyBounced',
+  'openingChanged',
   'discardedByOwner',
   'notImage',
   'fileTooLarge',
@@ -42,7 +43,7 @@ function getVoucherEditor(voucher: Voucher): Href | null {
   const { originalVoucherId } = voucher;
   const partyId = voucher.party?.id;
   // A return, a cancellation and a bounced cheque all start from the voucher that they name.
-  if (originalVoucherId !== null) return routes.voucher(originalVoucherId);
+  if (originalVoucherId !== null && voucher.type !== 'opening') return routes.voucher(originalVoucherId);
   switch (voucher.type) {
     case 'receipt':
       return routes.newReceipt({ partyId });
