@@ -1,4 +1,13 @@
-import { and, eq, getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  sql,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import mapValues from 'lodash/mapValues';
 
@@ -106,4 +115,8 @@ export function defineDelete(
 ): (database: Database, values: Record<string, unknown>) => void {
   const getStatement = defineStatement((database) => database.delete(table).where(matchColumns(...columns)));
   return (database, values) => void getStatement(database).run(values);
+}
+
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ value: count() }).from(table).where(condition).get()?.value ?? 0;
 }

@@ -1,10 +1,10 @@
-import { and, count, eq, gt, lt, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, or, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 
 import { sumAmounts } from '../../domain';
 import type { OpenItemRow, Page, Settlement } from '../rows';
 import { allocations, openItems } from '../schema';
-import { sumIntegers } from '../statements';
+import { countRows, sumIntegers } from '../statements';
 import type { Database } from '../types';
 import { attachVoucherSummaries } from './voucherSummaries';
 
@@ -40,9 +40,7 @@ export function listOpenItems(
 }
 
 export function countOpenItems(database: Database, partyId: string, side: OpenItemSide): number {
-  return (
-    database.select({ value: count() }).from(openItems).where(matchUnsettled(partyId, side)).get()?.value ?? 0
-  );
+  return countRows(database, openItems, matchUnsettled(partyId, side));
 }
 
 function listAllocatedMatches(database: Database, voucherId: string) {

@@ -1,10 +1,10 @@
-import { and, count, desc, eq, isNotNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import type { CalendarDate, PartyType } from '../../domain';
 import type { Page, PartyRow } from '../rows';
 import { openItems, parties, partyBalances, vouchers } from '../schema';
 import { matchSearchTerms, normalizePhone, normalizeText } from '../searchTerms';
-import { defineStatement, matchColumns, ONE_ROW } from '../statements';
+import { countRows, defineStatement, matchColumns, ONE_ROW } from '../statements';
 import type { Database } from '../types';
 import { isBillItem, isUnsettled } from './dues';
 import { isActiveBill } from './voucherList';
@@ -105,9 +105,7 @@ export function listParties(database: Database, query: PartyQuery): PartyRow[] {
 }
 
 export function countParties(database: Database, filter: PartyFilter = {}): number {
-  return (
-    database.select({ value: count() }).from(parties).where(matchFilter(database, filter)).get()?.value ?? 0
-  );
+  return countRows(database, parties, matchFilter(database, filter));
 }
 
 const selectById = defineStatement((database) => selectParties(database).where(matchColumns(parties.id)));

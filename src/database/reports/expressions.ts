@@ -38,7 +38,7 @@ export function applyNoteSign(amount: SQLWrapper) {
   return sql<number>`iif(${matchTypes('creditNote', 'debitNote')}, -${amount}, ${amount})`;
 }
 
-/** Selects the sums of the tax columns of `table`, net of notes. */
+/** Selects the sums of the tax columns of `table`, net of notes: a credit or debit note counts as negative. */
 export function sumNetTaxes(table: Record<keyof TaxAmounts, SQLWrapper>) {
   return {
     taxablePaise: sumIntegers(applyNoteSign(table.taxablePaise)),

@@ -1,7 +1,7 @@
 import { and, count, eq, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { DateRange, PaymentMethod } from '../../domain';
+import { MONEY_IN_TYPES, type DateRange, type PaymentMethod } from '../../domain';
 import { voucherPayments, vouchers } from '../schema';
 import { defineStatement, isFalse, isTrue, sumIntegers } from '../statements';
 import type { Database } from '../types';
@@ -14,8 +14,9 @@ import {
   originals,
   sellerId,
 } from './expressions';
+import { sumWindowGroups } from './groups';
 import type { Task } from './task';
-import { addToGroup, isInWindow, scanWindows } from './windows';
+import { isInWindow } from './windows';
 
 export interface SellerTotals {
   userId: string;
@@ -36,7 +37,7 @@ export interface MoneyTotals {
 }
 
 const isSale = matchTypes('sale');
-const isMoneyIn = matchTypes('sale', 'receipt', 'debitNote');
+const isMoneyIn = matchTypes(...MONEY_IN_TYPES);
 
 const selectSellerTotals = defineStatement((database) =>
   database
@@ -86,13 +87,11 @@ export function* sumSalesBySeller(
   range: DateRange,
   userId: string | null,
 ): Task<SellerTotals[]> {
-  const groups = new Map<string, SellerTotals>();
-  yield* scanWindows(database, range, (window) => {
-    for (const row of selectSellerTotals(database).all({ ...window, userId })) {
-      addToGroup(groups, row.userId, row, ['billCount', 'salesPaise', 'returnsPaise', 'revenuePaise']);
-    }
+  return yield* sumWindowGroups(database, range, {
+    readRows: (window) => selectSellerTotals(database).all({ ...window, userId }),
+    getKey: (row) => row.userId,
+    summedFields: ['billCount', 'salesPaise', 'returnsPaise', 'revenuePaise'],
   });
-  return [...groups.values()];
 }
 
 /**
@@ -100,11 +99,9 @@ export function* sumSalesBySeller(
  * advance. It reads payments, not postings, because a staff replica has no postings to Cash.
  */
 export function* sumMoney(database: Database, range: DateRange, userId: string | null): Task<MoneyTotals[]> {
-  const groups = new Map<string, MoneyTotals>();
-  yield* scanWindows(database, range, (window) => {
-    for (const row of selectMoneyTotals(database).all({ ...window, userId })) {
-      addToGroup(groups, `${row.userId} ${row.method}`, row, ['inPaise', 'outPaise']);
-    }
+  return yield* sumWindowGroups(database, range, {
+    readRows: (window) => selectMoneyTotals(database).all({ ...window, userId }),
+    getKey: (row) => [row.userId, row.method].join(),
+    summedFields: ['inPaise', 'outPaise'],
   });
-  return [...groups.values()];
 }

@@ -63,16 +63,3 @@ export function* scanWindows(
     remainder = { ...remainder, afterKey: endKey };
   }
 }
-
-/** Adds the `summedFields` of `row` to the group under `key`. Other fields keep their first value. */
-export function addToGroup<Row extends object>(
-  groups: Map<string, Row>,
-  key: string,
-  row: Row,
-  summedFields: readonly (keyof Row)[],
-): void {
-  const group = groups.get(key);
-  if (!group) return void groups.set(key, { ...row });
-  for (const field of summedFields)
-    Object.assign(group, { [field]: Number(group[field]) + Number(row[field]) });
-}

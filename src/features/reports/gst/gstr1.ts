@@ -4,9 +4,9 @@ import sumBy from 'lodash/sumBy';
 
 import type { Database } from '../../../database';
 import {
-  addToGroup,
   listDocumentRates,
   listIssuedSeries,
+  sumGroups,
   sumSalesByHsn,
   sumSupplies,
   TAX_FIELDS,
@@ -39,13 +39,11 @@ export interface Gstr1 {
 
 /** Sums `supplies` by the fields in `keyFields`, in their order. Groups that net to zero are dropped. */
 export function groupSupplies(supplies: SupplyTotals[], keyFields: (keyof SupplyTotals)[]): SupplyTotals[] {
-  const groups = new Map<string, SupplyTotals>();
-  for (const supply of supplies) {
-    addToGroup(groups, keyFields.map((field) => supply[field]).join(), supply, TAX_FIELDS);
-  }
-  return sortBy([...groups.values()], keyFields).filter((group) =>
-    TAX_FIELDS.some((field) => group[field] !== 0),
-  );
+  const groups = sumGroups(supplies, {
+    getKey: (supply) => keyFields.map((field) => supply[field]).join(),
+    summedFields: TAX_FIELDS,
+  });
+  return sortBy(groups, keyFields).filter((group) => TAX_FIELDS.some((field) => group[field] !== 0));
 }
 
 function getNilSupplyType({ isInterState, hasGstin }: SupplyTotals): NilSupplyType {

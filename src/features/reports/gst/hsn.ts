@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
-import { addToGroup, TAX_FIELDS, type HsnTotals } from '../../../database/reports';
-import type { Unit } from '../../../domain';
+import { sumGroups, TAX_FIELDS, type HsnTotals } from '../../../database/reports';
+import { isServiceCode, type Unit } from '../../../domain';
 
 export interface HsnRow extends Omit<HsnTotals, 'unit' | 'unitLabel'> {
   /** The GST portal's unit quantity code. */
@@ -52,21 +52,21 @@ const CUSTOM_UQCS = new Map(
 const SERVICE_UQC = 'NA';
 
 function getUqc({ hsn, unit, unitLabel }: HsnTotals): string {
-  if (hsn.startsWith('99')) return SERVICE_UQC;
+  if (isServiceCode(hsn)) return SERVICE_UQC;
   return unit === 'custom' ? (CUSTOM_UQCS.get(unitLabel.trim().toLowerCase()) ?? 'OTH') : STANDARD_UQCS[unit];
+}
+
+function toHsnRow(totals: HsnTotals): HsnRow {
+  const uqc = getUqc(totals);
+  return { ...totals, uqc, qtyMilli: uqc === SERVICE_UQC ? 0 : totals.qtyMilli };
 }
 
 /** Groups `totals` by code, UQC and rate, for buyers with and without a GSTIN. */
 export function groupHsnRows(totals: HsnTotals[]): { b2b: HsnRow[]; b2c: HsnRow[] } {
-  const groups = new Map<string, HsnRow>();
-  for (const row of totals) {
-    const uqc = getUqc(row);
-    const hsnRow = { ...row, uqc, qtyMilli: uqc === SERVICE_UQC ? 0 : row.qtyMilli };
-    addToGroup(groups, [row.hasGstin, row.hsn, uqc, row.gstRateBps].join(), hsnRow, [
-      'qtyMilli',
-      ...TAX_FIELDS,
-    ]);
-  }
-  const rows = sortBy([...groups.values()], ['hsn', 'gstRateBps', 'uqc']);
+  const groups = sumGroups(totals.map(toHsnRow), {
+    getKey: (row) => [row.hasGstin, row.hsn, row.uqc, row.gstRateBps].join(),
+    summedFields: ['qtyMilli', ...TAX_FIELDS],
+  });
+  const rows = sortBy(groups, ['hsn', 'gstRateBps', 'uqc']);
   return { b2b: rows.filter((row) => row.hasGstin), b2c: rows.filter((row) => !row.hasGstin) };
 }
