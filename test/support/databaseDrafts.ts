@@ -10,7 +10,7 @@ import {
 } from '../../src/domain';
 import { buildContext, buildSale } from './builders';
 
-// Drafts without tax, from whole rupees and units. `date` defaults to that of `buildContext`.
+// Drafts from whole rupees and units, by default without tax. `date` defaults to that of `buildContext`.
 
 const buildDatedContext = (date) => buildContext(date ? { date } : {});
 const buildLine = (item, qty, rupees) =>
@@ -61,4 +61,9 @@ export function buildReturn(original, qty, earlierNotes = []) {
 
 export function buildReversal(original, { keepsPaymentsAsAdvance = false } = {}) {
   return createReversal(buildContext(), original, { reason: 'Entered twice', keepsPaymentsAsAdvance });
+}
+
+/** A line of one unit at `ratePaise` plus 18%, with an HSN. */
+export function buildTaxedLine(ratePaise, fields = {}) {
+  return createLine({ description: 'Goods', hsn: '8539', gstRateBps: 1800, ratePaise, ...fields });
 }
