@@ -2,11 +2,10 @@ import sumBy from 'lodash/sumBy';
 
 import { listAccounts } from '../../../database';
 import { listDayBookVouchers, sumMoney, type ListedVoucher, type Task } from '../../../database/reports';
-import { isBounce } from '../../../domain';
 import type { ReportContent } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, defineColumn } from './tables';
-import { decorateVoucherRow, getPartyLabel } from './voucherTables';
+import { decorateVoucherRow, defineVoucherColumns, getPartyLabel } from './voucherTables';
 
 export function* buildDayBook(context: ReportContext): Task<ReportContent> {
   const { database, range, t } = context;
@@ -19,12 +18,11 @@ export function* buildDayBook(context: ReportContext): Task<ReportContent> {
   const getName = (voucher: ListedVoucher) =>
     accountNames.get(voucher.accountId ?? '') ?? getPartyLabel(context, voucher);
   const createColumn = defineColumn<ListedVoucher>;
+  const { date, type, number } = defineVoucherColumns(context);
   const columns = [
-    createColumn(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
-    createColumn(t('reports.columns.type'), 'text', 'caption', (voucher) =>
-      t(isBounce(voucher) ? 'vouchers.bouncedCheque' : `common.voucherTypes.${voucher.type}`),
-    ),
-    createColumn(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
+    date,
+    type,
+    number,
     createColumn(t('reports.columns.particulars'), 'text', 'title', getName),
     createColumn(t('common.amount'), 'amount', 'primary', (voucher) => Math.abs(voucher.totalPaise)),
     createColumn(t('reports.columns.madeBy'), 'text', 'csvOnly', (voucher) => voucher.createdByName),

@@ -13,9 +13,9 @@ import { formatRupees } from '../../../domain';
 import type { ReportContent, ReportNotice, ReportTable } from '../model';
 import { getGstPeriod, type ReportContext } from './context';
 import { createPagedTable, createTable, defineColumn } from './tables';
-import { decorateVoucherRow, getPartyLabel } from './voucherTables';
+import { decorateVoucherRow, defineVoucherColumns } from './voucherTables';
 
-export interface Attention {
+export interface FilingChecks {
   pending: VoucherList;
   missingHsn: MissingHsn[];
   withoutGst: VoucherList;
@@ -24,7 +24,7 @@ export interface Attention {
   late: VoucherList | null;
 }
 
-export function* runFilingChecks(context: ReportContext): Task<Attention> {
+export function* runFilingChecks(context: ReportContext): Task<FilingChecks> {
   const { database, range, business } = context;
   const { booksLockedThrough: lockedThrough, booksLockedAt: lockedAt } = business;
   return {
@@ -39,15 +39,15 @@ export function* runFilingChecks(context: ReportContext): Task<Attention> {
   };
 }
 
-/** Returns one notice that lists everything in `attention`, or none. */
-export function createAttentionNotices({ t }: ReportContext, attention: Attention): ReportNotice[] {
-  const amount = formatRupees(attention.withoutGst.totals.totalPaise);
+/** Returns one notice that lists everything in `checks`, or none. */
+export function createAttentionNotices({ t }: ReportContext, checks: FilingChecks): ReportNotice[] {
+  const amount = formatRupees(checks.withoutGst.totals.totalPaise);
   const counts = [
-    ['pending', attention.pending.voucherCount],
-    ['missingHsn', attention.missingHsn.length],
-    ['withoutGst', attention.withoutGst.voucherCount],
-    ['otherGstin', attention.otherGstin.voucherCount],
-    ['late', attention.late?.voucherCount ?? 0],
+    ['pending', checks.pending.voucherCount],
+    ['missingHsn', checks.missingHsn.length],
+    ['withoutGst', checks.withoutGst.voucherCount],
+    ['otherGstin', checks.otherGstin.voucherCount],
+    ['late', checks.late?.voucherCount ?? 0],
   ] as const;
   const sentences = counts
     .filter(([, count]) => count > 0)
@@ -58,7 +58,7 @@ export function createAttentionNotices({ t }: ReportContext, attention: Attentio
   ];
 }
 
-function getLabels({ t }: ReportContext, id: keyof Attention) {
+function getLabels({ t }: ReportContext, id: keyof FilingChecks) {
   return {
     id,
     title: t(`reports.attention.${id}.title`),
@@ -66,16 +66,15 @@ function getLabels({ t }: ReportContext, id: keyof Attention) {
   };
 }
 
-function createVoucherTable(context: ReportContext, id: keyof Attention, list: VoucherList): ReportTable {
+function createVoucherTable(context: ReportContext, id: keyof FilingChecks, list: VoucherList): ReportTable {
   const { t } = context;
   const createColumn = defineColumn<ListedVoucher>;
+  const { date, type, number, party } = defineVoucherColumns(context);
   const columns = [
-    createColumn(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
-    createColumn(t('reports.columns.type'), 'text', 'caption', (voucher) =>
-      t(`common.voucherTypes.${voucher.type}`),
-    ),
-    createColumn(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
-    createColumn(t('reports.columns.party'), 'text', 'title', (voucher) => getPartyLabel(context, voucher)),
+    date,
+    type,
+    number,
+    party,
     createColumn(t('common.amount'), 'amount', 'primary', (voucher) => voucher.totalPaise),
   ];
   return createPagedTable(

@@ -111,7 +111,7 @@ function* buildGstr3b(context: ReportContext): Task<ReportContent> {
   const { database, t } = context;
   const supplies = yield* sumSupplies(database, getGstPeriod(context));
   const purchases = yield* sumGstPurchases(database, getGstPeriod(context));
-  const attention = yield* runFilingChecks(context);
+  const checks = yield* runFilingChecks(context);
 
   const [zeroRated, taxed] = partition(purchases, (row) => row.isZeroRated);
   const [claimed, unclaimed] = partition(taxed, (row) => row.claimsInputCredit);
@@ -129,7 +129,7 @@ function* buildGstr3b(context: ReportContext): Task<ReportContent> {
       { label: t('reports.gstr3b.outputTax'), paise: sumTaxes(output) },
       { label: t('reports.gstr3b.inputCredit'), paise: sumTaxes(credit) },
     ],
-    notices: createAttentionNotices(context, attention),
+    notices: createAttentionNotices(context, checks),
     tables: [
       createPaymentTable(context, setOff),
       createTaxTable(context, 'outward', listOutwardLines(context, supplies)),

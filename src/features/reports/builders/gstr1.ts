@@ -132,11 +132,11 @@ function createSeriesTable({ t }: ReportContext, rows: IssuedSeries[]): ReportTa
 
 export function* buildGstr1(context: ReportContext): Task<ReportContent> {
   const gstr1 = yield* calculateGstr1(context.database, getGstPeriod(context));
-  const attention = yield* runFilingChecks(context);
+  const checks = yield* runFilingChecks(context);
   const isEmpty = gstr1.supplies.length === 0 && gstr1.series.length === 0;
   return {
     figures: createTaxFigures(context, gstr1.supplies),
-    notices: createAttentionNotices(context, attention),
+    notices: createAttentionNotices(context, checks),
     hasTabs: true,
     tables: [
       createSummaryTable(context, gstr1),

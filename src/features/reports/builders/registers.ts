@@ -11,7 +11,7 @@ import type { ReportContent } from '../model';
 import { getUserName, type ReportContext } from './context';
 import { createPagedTable, defineColumn, type ColumnDefinition } from './tables';
 import { createTaxFigures, defineTaxColumns, formatPlaceOfSupply } from './taxColumns';
-import { decorateVoucherRow, getPartyLabel } from './voucherTables';
+import { decorateVoucherRow, defineVoucherColumns } from './voucherTables';
 
 const createColumn = defineColumn<ListedVoucher>;
 
@@ -24,14 +24,13 @@ function createRegister(
   const { totals } = list;
   const showsTax = business.registration === 'regular' || sumTaxes(totals) !== 0;
 
-  const textColumns = [
-    createColumn(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
-    createColumn(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
-    createColumn(t('reports.columns.party'), 'text', 'title', (voucher) => getPartyLabel(context, voucher)),
+  const { date, number, party, type } = defineVoucherColumns(context);
+  const textColumns: ColumnDefinition<ListedVoucher>[] = [
+    date,
+    number,
+    party,
     createColumn('GSTIN', 'text', 'detail', (voucher) => voucher.partyGstin),
-    createColumn(t('reports.columns.type'), 'text', 'csvOnly', (voucher) =>
-      t(`common.voucherTypes.${voucher.type}`),
-    ),
+    { ...type, role: 'csvOnly' },
     createColumn(t('reports.columns.againstBill'), 'text', 'csvOnly', (voucher) => voucher.originalNumber),
     ...extraColumns,
   ];

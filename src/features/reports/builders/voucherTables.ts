@@ -1,6 +1,8 @@
 import type { ListedVoucher } from '../../../database/reports';
+import { isBounce } from '../../../domain';
 import type { ReportRow } from '../model';
 import type { ReportContext } from './context';
+import { defineColumn } from './tables';
 
 export function getPartyLabel(
   { t }: ReportContext,
@@ -25,4 +27,20 @@ export function decorateVoucherRow(
   if (voucher.isCancelled) return { target, flag: { label: t('common.cancelled'), tone: 'danger' } };
   if (voucher.isPending) return { target, flag: { label: t('common.provisional'), tone: 'warning' } };
   return { target };
+}
+
+/** The columns that the tables of vouchers share. */
+export function defineVoucherColumns(context: ReportContext) {
+  const { t } = context;
+  const createColumn = defineColumn<ListedVoucher>;
+  return {
+    date: createColumn(t('common.date'), 'date', 'caption', (voucher) => voucher.date),
+    type: createColumn(t('reports.columns.type'), 'text', 'caption', (voucher) =>
+      t(isBounce(voucher) ? 'vouchers.bouncedCheque' : `common.voucherTypes.${voucher.type}`),
+    ),
+    number: createColumn(t('reports.columns.number'), 'text', 'caption', (voucher) => voucher.number),
+    party: createColumn(t('reports.columns.party'), 'text', 'title', (voucher) =>
+      getPartyLabel(context, voucher),
+    ),
+  };
 }

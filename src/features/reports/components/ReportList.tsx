@@ -32,23 +32,29 @@ export function ReportList({ report, action }: ReportListProps) {
   const [openedRow, setOpenedRow] = useState<{ layout: TableLayout; row: ReportRow } | null>(null);
 
   const filledTables = useMemo(() => report.tables.filter((table) => table.rowCount > 0), [report]);
-  const isOneTable = report.hasTabs || report.tables.length === 1;
-  const loneTable = isOneTable ? (filledTables.find(({ id }) => id === tabId) ?? filledTables[0]) : undefined;
-  const { limit, loadMore } = usePageLimit(loneTable?.id);
-  const hasMoreRows = (loneTable ? [loneTable] : filledTables).some((table) => table.rowCount > limit);
+  const showsOneTable = report.hasTabs || report.tables.length === 1;
+  const singleTable = showsOneTable
+    ? (filledTables.find(({ id }) => id === tabId) ?? filledTables[0])
+    : undefined;
+  const { limit, loadMore } = usePageLimit(singleTable?.id);
+  const visibleTables = useMemo(
+    () => (singleTable ? [singleTable] : filledTables),
+    [singleTable, filledTables],
+  );
+  const hasMoreRows = visibleTables.some((table) => table.rowCount > limit);
 
   const availableWidth = width - insets.left - insets.right - 2 * CELL_INSET;
   const entries = useMemo(
     () =>
-      (loneTable ? [loneTable] : filledTables).flatMap((table) =>
+      visibleTables.flatMap((table) =>
         createListEntries(table, {
           limit,
-          showsTitleAndTotal: !loneTable,
+          showsTitleAndTotal: !singleTable,
           availableWidth,
           fontScale: Math.min(fontScale, MAX_FONT_SCALE),
         }),
       ),
-    [loneTable, filledTables, limit, availableWidth, fontScale],
+    [singleTable, visibleTables, limit, availableWidth, fontScale],
   );
 
   function renderLine(layout: TableLayout, row: ReportRow, isTotal: boolean) {
@@ -103,13 +109,14 @@ export function ReportList({ report, action }: ReportListProps) {
         <ChipGroup
           scrolls
           options={filledTables.map(({ id, title }) => ({ value: id, label: title }))}
-          value={loneTable?.id}
+          value={singleTable?.id}
           onChange={setTabId}
         />
       )}
     </View>
   );
-  const totalLine = loneTable?.total && entries[0] && renderLine(entries[0].layout, loneTable.total, true);
+  const totalLine =
+    singleTable?.total && entries[0] && renderLine(entries[0].layout, singleTable.total, true);
   const hasFooter = Boolean(totalLine || report.conclusion || action);
 
   return (
@@ -132,7 +139,7 @@ export function ReportList({ report, action }: ReportListProps) {
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
           {totalLine}
           {(report.conclusion || action) && (
-            <View style={[styles.closing, !totalLine && styles.loneClosing]}>
+            <View style={[styles.closing, !totalLine && styles.closingWithoutTotal]}>
               {report.conclusion && <Conclusion {...report.conclusion} />}
               {action}
             </View>
@@ -180,5 +187,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   closing: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  loneClosing: { paddingTop: spacing.md, paddingHorizontal: 0 },
+  closingWithoutTotal: { paddingTop: spacing.md, paddingHorizontal: 0 },
 }));

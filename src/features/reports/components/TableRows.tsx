@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Row, Text } from '../../../components';
+import { joinDetails } from '../../../domain';
 import { spacing, type ColorName, type TextVariant } from '../../../theme';
 import { BLANK_CELL, formatCell, formatHeading } from '../formatting';
 import type { ReportRow } from '../model';
@@ -51,10 +52,7 @@ export function getRowTitle({ title }: TableLayout, row: ReportRow): string {
 }
 
 export function getRowCaption({ captions }: TableLayout, row: ReportRow): string {
-  return captions
-    .map(({ index, kind }) => formatCell(row.cells[index], kind))
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(...captions.map(({ index, kind }) => formatCell(row.cells[index], kind)));
 }
 
 export function RowLine({

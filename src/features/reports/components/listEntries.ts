@@ -12,7 +12,7 @@ export type ListEntry = { key: string; layout: TableLayout } & (
 interface ListOptions {
   /** The most rows to read of each table. */
   limit: number;
-  /** False for a lone table: its tab names it, and its total stays in the footer. */
+  /** False for a single table: its tab names it, and its total stays in the footer. */
   showsTitleAndTotal: boolean;
   availableWidth: number;
   fontScale: number;
