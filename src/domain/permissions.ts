@@ -1,4 +1,4 @@
-import type { Role } from './records';
+import type { Party, PartyType, Role } from './records';
 import type { VoucherDraft } from './voucher/types';
 
 const PERMITTED_ROLES = {
@@ -35,4 +35,14 @@ export function canEditRecord(
 ): boolean {
   if (hasPermission(member.role, 'manage')) return true;
   return hasPermission(member.role, 'sell') && record.createdBy === member.userId;
+}
+
+/** Staff see customers only. */
+export function canViewParty(role: Role, party: Pick<Party, 'type'>): boolean {
+  return party.type === 'customer' || hasPermission(role, 'viewBooks');
+}
+
+/** Returns the permission needed to add a party of `type`, or a voucher for one. */
+export function getPartyPermission(type: PartyType): Permission {
+  return type === 'customer' ? 'sell' : 'manage';
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Avatar, Button, ChipGroup, EmptyState, ListRow, ListSheet, SearchField } from '../../../components';
 import { listParties, type PartyRow } from '../../../database';
-import { PARTY_TYPES, type Party, type PartyType } from '../../../domain';
+import { getPartyPermission, PARTY_TYPES, type Party, type PartyType } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { usePagedQuery, usePermission } from '../../session';
 import { PartyBalance } from './PartyBalance';
@@ -30,7 +30,7 @@ export function PartyPickerSheet({
   const { t } = useTranslation();
   const canSwitchType = usePermission('viewBooks') && !fixedType;
   const [type, setType] = useState(fixedType ?? initialType);
-  const canAdd = usePermission(type === 'customer' ? 'sell' : 'manage');
+  const canAdd = usePermission(getPartyPermission(type));
   const [search, setSearch] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const name = search.trim();

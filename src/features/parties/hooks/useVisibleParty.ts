@@ -1,9 +1,10 @@
 import { getParty, type PartyRow } from '../../../database';
-import { usePermission, useQuery } from '../../session';
+import { canViewParty } from '../../../domain';
+import { useMember, useQuery } from '../../session';
 
 /** Looks up a route's party id. Returns null for an unknown id, and for a supplier when the role is staff. */
 export function useVisibleParty(id: string | undefined): PartyRow | null {
-  const canViewSuppliers = usePermission('viewBooks');
+  const { role } = useMember();
   const row = useQuery(getParty, String(id));
-  return row?.party.type === 'supplier' && !canViewSuppliers ? null : row;
+  return row && canViewParty(role, row.party) ? row : null;
 }

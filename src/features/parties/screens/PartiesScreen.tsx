@@ -17,7 +17,7 @@ import {
   Text,
 } from '../../../components';
 import { countParties, listParties, type PartyRow } from '../../../database';
-import { PARTY_TYPES, type CalendarDate, type PartyType } from '../../../domain';
+import { getPartyPermission, PARTY_TYPES, type CalendarDate, type PartyType } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
@@ -90,7 +90,7 @@ export function PartiesScreen() {
   const canViewSuppliers = usePermission('viewBooks');
   const parameters = useLocalSearchParams<{ type?: string }>();
   const type: PartyType = canViewSuppliers && parameters.type === 'supplier' ? 'supplier' : 'customer';
-  const canAdd = usePermission(type === 'customer' ? 'sell' : 'manage');
+  const canAdd = usePermission(getPartyPermission(type));
   const [view, setView] = useState<ListView>('highestDue');
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);

@@ -3,16 +3,16 @@ import { useState } from 'react';
 
 import { Button, ChipGroup, FieldError, Header, Row, Screen } from '../../../components';
 import { countOpenItems, type PartyRow } from '../../../database';
-import { canEditRecord, getStateName, joinDetails, type Party } from '../../../domain';
+import { canEditRecord, getPartyPermission, getStateName, joinDetails, type Party } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { ArchivedNotice } from '../../accounts/components/ArchivedNotice';
 import { BalanceHeadline } from '../../accounts/components/BalanceHeadline';
 import { LedgerList } from '../../accounts/components/LedgerList';
+import { useArchiving } from '../../accounts/hooks/useArchiving';
 import { getBalanceSide, getSideLabel } from '../../accounts/services/balances';
-import { useSaveRecords } from '../../accounts/hooks/useSaveRecords';
 import { DateRangeButton, useDateRange } from '../../dateRange';
 import { routes } from '../../routes';
-import { getLatestRecord, NotFoundScreen, useBooks, useMember, usePermission, useQuery } from '../../session';
+import { NotFoundScreen, useMember, usePermission, useQuery } from '../../session';
 import { PartyMenu } from '../components/PartyMenu';
 import { PartyShortcuts } from '../components/PartyShortcuts';
 import { UnpaidBillList } from '../components/UnpaidBillList';
@@ -45,18 +45,12 @@ function PartyDetail({ row }: { row: PartyRow }) {
   const { t } = useTranslation();
   const { party, balancePaise } = row;
   const canEdit = canEditRecord(useMember(), party);
-  const canEnterVouchers = usePermission(party.type === 'customer' ? 'sell' : 'manage');
+  const canEnterVouchers = usePermission(getPartyPermission(party.type));
   const billSide = party.type === 'customer' ? 'debit' : 'credit';
   const unpaidCount = useQuery(countOpenItems, party.id, billSide);
   const dateRange = useDateRange('thisYear');
   const [view, setView] = useState<'ledger' | 'unpaid'>('ledger');
-  const books = useBooks();
-  const { saveRecords, errorMessage } = useSaveRecords();
-
-  const setArchived = (deleted: boolean) =>
-    saveRecords([
-      { collection: 'parties', record: { ...getLatestRecord(books, 'parties', party), deleted } },
-    ]);
+  const { setArchived, errorMessage } = useArchiving('parties', party);
 
   const listHeader = (
     <>

@@ -1,6 +1,6 @@
 import { getAccountTotals, getRecord, type LedgerEntry } from '../../../database';
 import { countLedgerEntries, readLedgerPages } from '../../../database/reports';
-import { formatRupees, hasPermission, isBounce, joinDetails, type Party } from '../../../domain';
+import { canViewParty, formatRupees, isBounce, joinDetails, type Party } from '../../../domain';
 import type { ReportContent, ReportNotice } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, defineColumn } from './tables';
@@ -34,7 +34,7 @@ function describeBalance({ t, business }: ReportContext, party: Party, balancePa
 export function buildPartyStatement(context: ReportContext): ReportContent {
   const { database, range, t, partyId = '' } = context;
   const party = getRecord(database, 'parties', partyId);
-  if (!party || (party.type === 'supplier' && !hasPermission(context.member.role, 'viewBooks'))) {
+  if (!party || !canViewParty(context.member.role, party)) {
     return { tables: [], emptyMessage: t('reports.empty.party') };
   }
   const totals = getAccountTotals(database, partyId, range);

@@ -1,5 +1,5 @@
 import { getRecord } from '../../../database';
-import { hasPermission, type DateRange } from '../../../domain';
+import { canViewParty, type DateRange } from '../../../domain';
 import { i18n } from '../../../i18n';
 import { useSharePdf } from '../../documents/hooks/useSharePdf';
 import { useBooks } from '../../session';
@@ -14,7 +14,7 @@ export function useSharePartyStatement(): (partyId: string, range: DateRange) =>
   return async function sharePartyStatement(partyId, range) {
     const { business, member } = books.store.getState();
     const party = getRecord(books.database, 'parties', partyId);
-    if (!party || (party.type === 'supplier' && !hasPermission(member.role, 'viewBooks'))) return;
+    if (!party || !canViewParty(member.role, party)) return;
 
     const pdf = await preparePdf('party-statement', { partyId, range });
     if (!pdf) return;
