@@ -1,4 +1,4 @@
-import type { AccountGroup } from './records';
+import type { Account, AccountGroup } from './records';
 import type { PaymentMethod } from './voucher/types';
 
 /** The accounts that every business starts with, by their fixed ids. */
@@ -42,4 +42,15 @@ export const METHOD_ACCOUNT_IDS = {
 
 export function isSystemAccountId(accountId: string): accountId is SystemAccountId {
   return Object.hasOwn(SYSTEM_ACCOUNTS, accountId);
+}
+
+export function createSystemAccounts(createdBy: string): Account[] {
+  return Object.entries(SYSTEM_ACCOUNTS).map(([id, account]) => ({
+    ...account,
+    id,
+    isSystem: true,
+    createdBy,
+    updatedAt: 0,
+    deleted: false,
+  }));
 }

@@ -59,10 +59,13 @@ export function getPayStatus(totalPaise: number, remainingPaise: number): PaySta
   return remainingPaise < totalPaise ? 'partial' : 'unpaid';
 }
 
+export function isDue({ payStatus }: { payStatus: PayStatus | null }): boolean {
+  return payStatus === 'unpaid' || payStatus === 'partial';
+}
+
 export function isOverdue(
   bill: { dueDate: CalendarDate | null; payStatus: PayStatus | null },
   today: CalendarDate,
 ): boolean {
-  const isDue = bill.payStatus === 'unpaid' || bill.payStatus === 'partial';
-  return isDue && bill.dueDate !== null && bill.dueDate < today;
+  return isDue(bill) && bill.dueDate !== null && bill.dueDate < today;
 }

@@ -1,4 +1,4 @@
-import { divideAndRound, parsePaise, parseQtyMilli } from './decimal';
+import { divideAndRound, multiplyByRatio, parsePaise, parseQtyMilli } from './decimal';
 
 /** "Micro" amounts are millionths of a rupee. */
 export const MICRO_PER_PAISA = 10_000;
@@ -19,6 +19,10 @@ export const EMPTY_STOCK_LEVEL: StockLevel = { qtyMilli: 0, avgCostMicro: 0 };
 
 export function calculateCostMicro(qtyMilli: number, ratePaise: number): number {
   return divideAndRound(BigInt(Math.abs(qtyMilli)) * BigInt(ratePaise) * BigInt(MICRO_PER_PAISA), 1000n);
+}
+
+export function roundMicroToPaise(amountMicro: number): number {
+  return multiplyByRatio(amountMicro, 1, MICRO_PER_PAISA);
 }
 
 function calculateAverageCost(level: StockLevel, { qtyMilli, costMicro }: StockChange): number {

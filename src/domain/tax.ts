@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
 import { divideAndRound, multiplyByRatio, parseBasisPoints, parsePaise, parseQtyMilli } from './decimal';
@@ -73,7 +74,7 @@ export function calculateLineValue(line: Pick<LinePrice, 'qtyMilli' | 'ratePaise
 /** Splits `discountPaise` in proportion to `weights` by largest remainder, ties to the lower index. */
 function allocateDiscount(discountPaise: number, weights: number[]): number[] {
   if (discountPaise === 0) return weights.map(() => 0);
-  const totalWeight = sumBy(weights, (weight) => weight);
+  const totalWeight = sum(weights);
   if (discountPaise > totalWeight) {
     throw new VoucherError(
       'discountTooLarge',

@@ -1,34 +1,22 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import {
+  createSystemAccounts,
   isStateCode,
   isValidGstin,
-  SYSTEM_ACCOUNTS,
-  type Account,
   type Business,
   type BusinessProfile,
 } from '../../../src/domain';
 import { isBusinessProfile } from '../../../src/domain/recordSchemas';
 import { isId, isNameText } from '../../../src/domain/shape';
 import { auth } from '../auth/users';
-import { saveMember } from '../members/memberships';
 import { defineCallable, parseRequest, requireUserId } from '../common/callable';
 import { addServerTimestamp, firestore, getBusinessReference, readData } from '../common/firestore';
+import { saveMember } from '../members/memberships';
 
 function isValidProfile(value: unknown): value is BusinessProfile {
   if (!isBusinessProfile(value) || !isStateCode(value.stateCode)) return false;
   return value.gstin === '' || (isValidGstin(value.gstin) && value.gstin.startsWith(value.stateCode));
-}
-
-function createSystemAccounts(createdBy: string): Account[] {
-  return Object.entries(SYSTEM_ACCOUNTS).map(([id, account]) => ({
-    ...account,
-    id,
-    isSystem: true,
-    createdBy,
-    updatedAt: 0,
-    deleted: false,
-  }));
 }
 
 export const createBusiness = defineCallable<'createBusiness'>({}, async (request) => {

@@ -2,7 +2,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import { isSystemAccountId, SYSTEM_ACCOUNTS, type Account, type DateRange } from '../../domain';
+import { createSystemAccounts, isSystemAccountId, type DateRange } from '../../domain';
 import type { AccountRow, Ledger, Page } from '../rows';
 import { accounts, postings } from '../schema';
 import { normalizeText } from '../searchTerms';
@@ -14,14 +14,7 @@ import { getRecord } from './records';
 import { attachVoucherSummaries } from './voucherSummaries';
 
 // A new device can post to system accounts before their records arrive, and staff never receive them.
-const DEFAULT_ACCOUNTS: Account[] = Object.entries(SYSTEM_ACCOUNTS).map(([id, account]) => ({
-  ...account,
-  id,
-  isSystem: true,
-  createdBy: '',
-  updatedAt: 0,
-  deleted: false,
-}));
+const DEFAULT_ACCOUNTS = createSystemAccounts('');
 
 /** Lists the system accounts in their fixed order, then the owner's by name, archived ones included. */
 export function listAccounts(database: Database): AccountRow[] {

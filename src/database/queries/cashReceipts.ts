@@ -11,7 +11,7 @@ export function getPartyCashTotal(
   database: Database,
   partyId: string,
   date: CalendarDate,
-  types: VoucherType[],
+  types: readonly VoucherType[],
 ): number {
   const row = database
     .select({ totalPaise: sumIntegers(voucherPayments.amountPaise) })
@@ -21,7 +21,7 @@ export function getPartyCashTotal(
       and(
         eq(vouchers.partyId, partyId),
         matchDateRange(vouchers.sortKey, { from: date, to: date }),
-        inArray(vouchers.type, types),
+        inArray(vouchers.type, [...types]),
         isFalse(vouchers.isCancelled),
         eq(voucherPayments.method, 'cash'),
       ),

@@ -60,9 +60,14 @@ export function getDefaultPlaceOfSupply(
   return business.isServedAtPremises ? business.stateCode : getPartyStateCode(party, business);
 }
 
-/** A SAC, the code of a service, starts with 99. A line with no code is goods when it has stock. */
+/** True for a SAC, the code of a service. */
+export function isServiceCode(hsn: string): boolean {
+  return hsn.startsWith('99');
+}
+
+/** A line with no code is goods when it has stock. */
 export function isGoodsLine(line: LineInput): boolean {
-  return line.hsn === '' ? line.tracksStock : !line.hsn.startsWith('99');
+  return line.hsn === '' ? line.tracksStock : !isServiceCode(line.hsn);
 }
 
 export function canClaimInputCredit(

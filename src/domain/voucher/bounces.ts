@@ -1,5 +1,5 @@
 import { isBounce } from '../dues';
-import { createMoneyVoucher } from './money';
+import { createMoneyVoucher, MONEY_IN_TYPES } from './money';
 import type { PartySnapshot, Payment, VoucherContext, VoucherDraft } from './types';
 
 /** Returns the cheques of `voucher` that none of `bounces` has reversed. */
@@ -20,7 +20,7 @@ export function createBounce(
   original: VoucherDraft,
   input: { cheque: Payment; party: PartySnapshot | null; note: string },
 ): VoucherDraft {
-  const wasReceived = ['sale', 'receipt', 'debitNote'].includes(original.type);
+  const wasReceived = MONEY_IN_TYPES.includes(original.type);
   return createMoneyVoucher(context, wasReceived ? 'payment' : 'receipt', {
     party: original.party ?? input.party,
     accountId: original.accountId,

@@ -10,7 +10,12 @@ import type {
   Posting,
   VoucherContext,
   VoucherDraft,
+  VoucherType,
 } from './types';
+
+/** The types whose payments the business receives. */
+export const MONEY_IN_TYPES: readonly VoucherType[] = ['sale', 'receipt', 'debitNote'];
+export const MONEY_OUT_TYPES: readonly VoucherType[] = ['purchase', 'payment', 'creditNote'];
 
 export interface MoneyVoucherInput {
   /** Exactly one of `party` and `accountId` is set. */

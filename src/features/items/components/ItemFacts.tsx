@@ -1,6 +1,6 @@
 import { Card, DetailRow, Figure, Grid } from '../../../components';
 import type { ItemRow } from '../../../database';
-import { formatPercent, MICRO_PER_PAISA, multiplyByRatio } from '../../../domain';
+import { formatPercent, roundMicroToPaise } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
 import { usePermission } from '../../session';
@@ -28,9 +28,7 @@ export function ItemFacts({ row }: { row: ItemRow }) {
     {
       label: t('items.averageCost'),
       value:
-        canViewCosts && item.tracksStock
-          ? formatItemRate(item, multiplyByRatio(row.avgCostMicro, 1, MICRO_PER_PAISA))
-          : '',
+        canViewCosts && item.tracksStock ? formatItemRate(item, roundMicroToPaise(row.avgCostMicro)) : '',
     },
     { label: t('items.fields.gstRate'), value: formatPercent(item.gstRateBps) },
     {

@@ -5,7 +5,7 @@ import {
   type StockMovement,
   type Task,
 } from '../../../database/reports';
-import { MICRO_PER_PAISA, multiplyByRatio } from '../../../domain';
+import { roundMicroToPaise } from '../../../domain';
 import type { ReportContent } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, createTotalRow, defineColumn, splitIntoPages } from './tables';
@@ -29,7 +29,7 @@ export function* buildStockSummary({ database, range, t }: ReportContext): Task<
     createColumn(t('reports.columns.stockOut'), 'qty', 'detail', (row) => row.outMilli),
     createColumn(t('reports.columns.closing'), 'qty', 'primary', (row) => row.closingMilli),
     createColumn(t('reports.columns.averageCost'), 'amount', 'detail', (row) =>
-      multiplyByRatio(row.avgCostMicro, 1, MICRO_PER_PAISA),
+      roundMicroToPaise(row.avgCostMicro),
     ),
     valueColumn,
   ];

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { ActionSheet, HeaderButton, type SheetAction } from '../../../components';
 import { getVoucher, getVoucherDetail, type VoucherDetail } from '../../../database';
 import type { Database } from '../../../database/types';
-import { isBill, listUnbouncedCheques } from '../../../domain';
+import { isBill, isDue, listUnbouncedCheques } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useDocumentDelivery } from '../../documents/hooks/useDocumentDelivery';
 import { isTaxInvoice } from '../../documents/services/model/voucherDocument';
@@ -43,7 +43,7 @@ function VoucherMenu({ detail, isOnDetailScreen }: { detail: VoucherDetail; isOn
     },
     !isOnDetailScreen &&
       canSettle &&
-      (summary.payStatus === 'unpaid' || summary.payStatus === 'partial') && {
+      isDue(summary) && {
         label: t(isSale ? 'vouchers.recordReceipt' : 'vouchers.recordPayment'),
         icon: 'cash-outline',
         tone: 'success',

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { Badge, Button, Column, Header, Row, Screen, ScrollBody, Text } from '../../../components';
 import { getVoucherDetail, type VoucherDetail } from '../../../database';
-import { formatRupees, isNote } from '../../../domain';
+import { formatRupees, isDue, isNote } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { BalanceHeadline } from '../../accounts/components/BalanceHeadline';
 import { DocumentActions } from '../../documents/components/DocumentActions';
@@ -24,7 +24,6 @@ function VoucherView({ detail }: { detail: VoucherDetail }) {
   const canViewPostings = usePermission('viewBooks');
   const canSettle = usePermission(isSale ? 'sell' : 'manage');
   const badge = getStatusBadge(summary, useBooks().getToday());
-  const isDue = summary.payStatus === 'unpaid' || summary.payStatus === 'partial';
 
   return (
     <Screen
@@ -39,7 +38,7 @@ function VoucherView({ detail }: { detail: VoucherDetail }) {
               <BalanceHeadline label={t('common.total')} paise={summary.totalPaise} />
               <Column gap="xs" align="flex-end">
                 {badge && <Badge {...badge} />}
-                {isDue && (
+                {isDue(summary) && (
                   <Text variant="labelStrong" color="onHeader">
                     {t('vouchers.dueAmount', { amount: formatRupees(summary.remainingPaise) })}
                   </Text>
@@ -53,7 +52,7 @@ function VoucherView({ detail }: { detail: VoucherDetail }) {
     >
       <ScrollBody>
         <VoucherNotices detail={detail} />
-        {isDue && canSettle && (
+        {isDue(summary) && canSettle && (
           <Button
             icon="cash-outline"
             label={t(isSale ? 'vouchers.recordReceipt' : 'vouchers.recordPayment')}

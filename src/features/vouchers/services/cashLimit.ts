@@ -1,15 +1,10 @@
 import { getPartyCashTotal } from '../../../database/queries/cashReceipts';
 import type { Database } from '../../../database/types';
-import type { CalendarDate, VoucherType } from '../../../domain';
+import { MONEY_IN_TYPES, MONEY_OUT_TYPES, type CalendarDate } from '../../../domain';
 import type { MoneyType } from './moneyForm';
 
 /** The Income-tax Act prohibits receiving ₹2,00,000 or more in cash from one person in a day. */
 const CASH_LIMIT_PAISE = 20_000_000;
-
-const TYPES_BY_DIRECTION: Record<MoneyType, VoucherType[]> = {
-  receipt: ['receipt', 'sale', 'debitNote'],
-  payment: ['payment', 'purchase', 'creditNote'],
-};
 
 export interface CashEntry {
   direction: MoneyType;
@@ -25,7 +20,7 @@ export function reachesCashLimit(
   { direction, partyId, date, cashPaise }: CashEntry,
 ): boolean {
   if (cashPaise === 0) return false;
-  const earlierPaise =
-    partyId === null ? 0 : getPartyCashTotal(database, partyId, date, TYPES_BY_DIRECTION[direction]);
+  const types = direction === 'receipt' ? MONEY_IN_TYPES : MONEY_OUT_TYPES;
+  const earlierPaise = partyId === null ? 0 : getPartyCashTotal(database, partyId, date, types);
   return earlierPaise + cashPaise >= CASH_LIMIT_PAISE;
 }
