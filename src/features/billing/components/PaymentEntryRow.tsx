@@ -11,20 +11,12 @@ import {
   Row,
   Text,
   TextInput,
-  type IconName,
 } from '../../../components';
-import { formatDecimal, formatRupees, SCALE, type PaymentMethod } from '../../../domain';
+import { formatDecimal, formatRupees, SCALE } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { createStylesHook, fonts, radius, spacing, useTheme, type Tone } from '../../../theme';
+import { createStylesHook, fonts, radius, spacing, useTheme } from '../../../theme';
+import { METHOD_APPEARANCES } from '../../vouchers/services/voucherAppearance';
 import type { PaymentEntry, PaymentEntryErrors } from '../services/payments';
-
-const METHOD_ICONS: Record<PaymentMethod, { name: IconName; tone: Tone }> = {
-  cash: { name: 'cash-outline', tone: 'success' },
-  upi: { name: 'qr-code-outline', tone: 'accent' },
-  card: { name: 'card-outline', tone: 'primary' },
-  netbanking: { name: 'business-outline', tone: 'primary' },
-  cheque: { name: 'create-outline', tone: 'warning' },
-};
 
 interface PaymentEntryRowProps {
   entry: PaymentEntry;
@@ -47,7 +39,7 @@ export function PaymentEntryRow(props: PaymentEntryRowProps) {
   return (
     <Column gap="sm" style={styles.entry}>
       <Row gap="md">
-        <IconTile {...METHOD_ICONS[entry.method]} />
+        <IconTile {...METHOD_APPEARANCES[entry.method]} />
         <Text variant="labelStrong" style={styles.method}>
           {method}
         </Text>

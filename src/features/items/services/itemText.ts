@@ -10,8 +10,8 @@ export function getStockAlert({ item, qtyMilli, isLowStock }: ItemRow): { label:
   return isLowStock ? { label: i18n.t('items.lowStock'), tone: 'warning' } : null;
 }
 
-export function formatItemQty(item: Item, qtyMilli: number): string {
-  return `${formatQty(qtyMilli)} ${item.unitLabel}`;
+export function formatItemQty(item: Pick<Item, 'unitLabel'>, qtyMilli: number): string {
+  return `${formatQty(qtyMilli)} ${item.unitLabel}`.trim();
 }
 
 export function formatItemRate(item: Pick<Item, 'unit' | 'unitLabel'>, ratePaise: number): string {

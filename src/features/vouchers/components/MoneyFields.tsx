@@ -14,7 +14,7 @@ import { DateAndNoteCard } from './DateAndNoteCard';
 import { CashLimitNotice } from './MoneyNotices';
 import { PaymentFields } from './PaymentFields';
 
-const ACCOUNT_GROUPS: Record<MoneyType, AccountGroup[]> = {
+const COUNTERPARTY_GROUPS: Record<MoneyType, AccountGroup[]> = {
   receipt: ['income', 'equity', 'liability', 'asset'],
   payment: ['expense', 'equity', 'liability', 'asset'],
 };
@@ -87,7 +87,7 @@ export function MoneyFields({ form, type, party, onPickParty }: MoneyBodyProps) 
             render={({ field, fieldState }) => (
               <AccountInput
                 label={t(`vouchers.money.${type}.account`)}
-                groups={ACCOUNT_GROUPS[type]}
+                groups={COUNTERPARTY_GROUPS[type]}
                 error={fieldState.error?.message}
                 value={field.value}
                 onChange={field.onChange}

@@ -3,7 +3,6 @@ import { useController, type Control } from 'react-hook-form';
 import { BareInput, Column, FieldError, IconButton, Row, Text } from '../../../components';
 import {
   formatDecimal,
-  formatQty,
   formatRupees,
   multiplyByRatio,
   ONE_UNIT_MILLI,
@@ -12,6 +11,7 @@ import {
 } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, fonts, radius, spacing } from '../../../theme';
+import { formatItemQty } from '../../items/services/itemText';
 import { parseTypedQty, type ReturnValues } from '../services/returnForm';
 
 interface ReturnLineRowProps {
@@ -44,7 +44,7 @@ export function ReturnLineRow({ control, index, line, returnableMilli }: ReturnL
           {line.note !== '' && <Text variant="caption">{line.note}</Text>}
           <Text variant="caption" color="textSecondary">
             {t('vouchers.return.returnable', {
-              qty: `${formatQty(returnableMilli)} ${line.unitLabel}`.trim(),
+              qty: formatItemQty(line, returnableMilli),
               rate: formatRupees(multiplyByRatio(line.amountPaise, ONE_UNIT_MILLI, line.qtyMilli)),
             })}
           </Text>

@@ -1,7 +1,6 @@
 import { AmountText, Card, DetailRow, Divider, ListRow, Section } from '../../../components';
 import {
   formatPercent,
-  formatQty,
   formatRupees,
   getStateTaxLabel,
   isBill,
@@ -11,11 +10,12 @@ import {
   type VoucherLine,
 } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatItemQty } from '../../items/services/itemText';
 import { LineGroup } from './LineGroup';
 
 function LineRow({ line }: { line: VoucherLine }) {
   const { t } = useTranslation();
-  const qty = `${formatQty(line.qtyMilli)} ${line.unitLabel}`.trim();
+  const qty = formatItemQty(line, line.qtyMilli);
   const pricing = joinDetails(
     line.ratePaise > 0 ? `${qty} × ${formatRupees(line.ratePaise)}` : qty,
     line.discountBps > 0 && t('vouchers.detail.lineDiscount', { percent: formatPercent(line.discountBps) }),

@@ -1,4 +1,4 @@
-import { AmountText, IconTile, ListRow, RowGroup, Section, type IconName } from '../../../components';
+import { AmountText, IconTile, ListRow, RowGroup, Section } from '../../../components';
 import {
   getVoucherSummary,
   type Settlement,
@@ -6,28 +6,12 @@ import {
   type VoucherSummary,
 } from '../../../database';
 import type { Database } from '../../../database/types';
-import {
-  formatDate,
-  isBill,
-  isBounce,
-  isNote,
-  joinDetails,
-  type PaymentMethod,
-  type Voucher,
-} from '../../../domain';
+import { formatDate, isBill, isBounce, isNote, joinDetails, type Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useQuery } from '../../session';
-import { getVoucherTitle } from '../services/voucherAppearance';
+import { getVoucherTitle, METHOD_APPEARANCES } from '../services/voucherAppearance';
 import { LineGroup } from './LineGroup';
 import { VoucherListRow } from './VoucherRow';
-
-const METHOD_ICONS: Record<PaymentMethod, IconName> = {
-  cash: 'cash-outline',
-  upi: 'qr-code-outline',
-  card: 'card-outline',
-  netbanking: 'business-outline',
-  cheque: 'reader-outline',
-};
 
 /** The money and deductions that are part of the voucher itself. */
 export function VoucherPayments({ voucher }: { voucher: Voucher }) {
@@ -47,7 +31,7 @@ export function VoucherPayments({ voucher }: { voucher: Voucher }) {
               payment.chequeDate && formatDate(payment.chequeDate),
               payment.reference,
             )}
-            leading={<IconTile name={METHOD_ICONS[payment.method]} tone="success" />}
+            leading={<IconTile name={METHOD_APPEARANCES[payment.method].name} tone="success" />}
             trailing={<AmountText paise={payment.amountPaise} />}
           />
         ))}

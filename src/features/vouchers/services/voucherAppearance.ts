@@ -1,6 +1,13 @@
 import type { IconName } from '../../../components';
 import type { VoucherSummary } from '../../../database';
-import { isBill, isBounce, isOverdue, type CalendarDate, type VoucherType } from '../../../domain';
+import {
+  isBill,
+  isBounce,
+  isOverdue,
+  type CalendarDate,
+  type PaymentMethod,
+  type VoucherType,
+} from '../../../domain';
 import { i18n } from '../../../i18n';
 import type { Tone } from '../../../theme';
 
@@ -15,6 +22,14 @@ export const VOUCHER_APPEARANCES: Record<VoucherType, { name: IconName; tone: To
   adjustment: { name: 'cube-outline', tone: 'neutral' },
   opening: { name: 'flag-outline', tone: 'neutral' },
   reversal: { name: 'close-circle-outline', tone: 'neutral' },
+};
+
+export const METHOD_APPEARANCES: Record<PaymentMethod, { name: IconName; tone: Tone }> = {
+  cash: { name: 'cash-outline', tone: 'success' },
+  upi: { name: 'qr-code-outline', tone: 'accent' },
+  card: { name: 'card-outline', tone: 'primary' },
+  netbanking: { name: 'business-outline', tone: 'primary' },
+  cheque: { name: 'create-outline', tone: 'warning' },
 };
 
 const PAY_STATUS_TONES = {
