@@ -16,22 +16,15 @@ import { formatDate, type DateRange } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { DateRangeChips, formatRange, parseRange, useDateRange } from '../../dateRange';
 import { routes } from '../../routes';
-import {
-  getLatestRecord,
-  NotFoundScreen,
-  requirePermission,
-  useBooks,
-  usePermission,
-  useQuery,
-} from '../../session';
+import { NotFoundScreen, requirePermission, usePermission, useQuery } from '../../session';
 import { AccountFormSheet } from '../components/AccountFormSheet';
 import { ArchivedNotice } from '../components/ArchivedNotice';
 import { BalanceHeadline } from '../components/BalanceHeadline';
 import { LedgerList } from '../components/LedgerList';
+import { useArchiving } from '../hooks/useArchiving';
 import { canHaveOpeningBalance } from '../services/accountKinds';
 import { getAccountName } from '../services/accountNames';
 import { describeAccountBalance, formatBalance, getNormalSide } from '../services/balances';
-import { useSaveRecords } from '../hooks/useSaveRecords';
 
 function PeriodTotals({ account, range }: Pick<AccountRow, 'account'> & { range: DateRange }) {
   const { t } = useTranslation();
@@ -63,15 +56,9 @@ function AccountLedger({
   const { t } = useTranslation();
   const canManage = usePermission('manage');
   const dateRange = useDateRange(initialRange ?? 'thisYear');
-  const books = useBooks();
-  const { saveRecords, errorMessage } = useSaveRecords();
+  const { setArchived, errorMessage } = useArchiving('accounts', account);
   const [isEditing, setIsEditing] = useState(false);
   const name = getAccountName(account);
-
-  const setArchived = (deleted: boolean) =>
-    saveRecords([
-      { collection: 'accounts', record: { ...getLatestRecord(books, 'accounts', account), deleted } },
-    ]);
 
   async function archiveAccount() {
     const isConfirmed = await confirmAction({
