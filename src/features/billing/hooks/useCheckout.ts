@@ -1,51 +1,13 @@
 import { router } from 'expo-router';
 
-import { confirmAction } from '../../../components';
-import { createPayment, sumAmounts, type Payment } from '../../../domain';
-import { i18n } from '../../../i18n';
-import { useServices } from '../../../services';
-import type { Books } from '../../../sync/types';
+import { createPayment } from '../../../domain';
 import { routes } from '../../routes';
 import { useBooks, useSaveVoucher } from '../../session';
-import { reachesCashLimit } from '../../vouchers/services/cashLimit';
-import type { Cart } from '../services/cart';
 import { clearCart } from '../services/cartStore';
+import { confirmCashReceipt } from '../services/confirmCashReceipt';
 import { closeSheet, openSheet, type Editor, type EditorSheet } from '../services/editor';
 import { createCartVoucher, priceCart, type Settlement } from '../services/pricing';
-
-/** Resolves with true when the cash received is within the legal limit, or the user accepts it. */
-export async function confirmCashReceipt(
-  books: Books,
-  cart: Cart,
-  payments: readonly Payment[],
-): Promise<boolean> {
-  const isLimitReached = reachesCashLimit(books.database, {
-    direction: 'receipt',
-    partyId: cart.party?.id ?? null,
-    date: cart.date ?? books.getToday(),
-    cashPaise: sumAmounts(payments.filter((payment) => payment.method === 'cash')),
-  });
-  if (!isLimitReached) return true;
-  return confirmAction({
-    title: i18n.t('billing.cashLimit.title'),
-    message: i18n.t('billing.cashLimit.message'),
-    confirmLabel: i18n.t('billing.cashLimit.confirm'),
-    cancelLabel: i18n.t('billing.cashLimit.cancel'),
-  });
-}
-
-/** Returns a function that is true when the cart can be saved, and otherwise shows why it cannot. */
-export function useCartCheck({ cartStore, viewStore }: Editor): () => boolean {
-  const books = useBooks();
-  const { feedback } = useServices();
-  return function checkCart() {
-    if (viewStore.getState().isSaving) return false;
-    const { error } = priceCart(cartStore.getState().cart, books.store.getState().business);
-    viewStore.setState({ saveError: error && i18n.t(`voucherErrors.${error}`) });
-    if (error) feedback.vibrate('error');
-    return error === null;
-  };
-}
+import { useCartCheck } from './useCartCheck';
 
 /** The actions that turn a sale or purchase cart into a voucher. */
 export function useCheckout(editor: Editor) {

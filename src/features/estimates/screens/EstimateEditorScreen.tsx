@@ -9,7 +9,7 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { BillEditor, LoadingEditor } from '../../billing/components/BillEditor';
 import { useCartValue } from '../../billing/hooks/useCart';
-import { useCartCheck } from '../../billing/hooks/useCheckout';
+import { useCartCheck } from '../../billing/hooks/useCartCheck';
 import { useEditor } from '../../billing/hooks/useEditor';
 import { clearCart, createCartStore } from '../../billing/services/cartStore';
 import { createEditor, type EditorProps } from '../../billing/services/editor';
