@@ -14,6 +14,7 @@ import {
 } from '../services/signIn';
 import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
+import { StepHeading } from './StepHeading';
 
 interface CodeStepProps {
   request: CodeRequest;
@@ -53,19 +54,16 @@ export function CodeStep({ request, onRequested, onChangeEmail }: CodeStepProps)
 
   return (
     <>
-      <Column gap="xs">
-        <Text variant="title" role="heading">
-          {t('auth.codeTitle')}
-        </Text>
-        <Text variant="label" color="textSecondary">
-          {t(request.wasSent ? 'auth.codeSent' : 'auth.codeSentEarlier', { email: request.email })}
-        </Text>
+      <StepHeading
+        title={t('auth.codeTitle')}
+        hint={t(request.wasSent ? 'auth.codeSent' : 'auth.codeSentEarlier', { email: request.email })}
+      >
         <Touchable hitSlop={14} onPress={onChangeEmail} style={styles.link}>
           <Text variant="labelStrong" color="primaryText">
             {t('auth.changeEmail')}
           </Text>
         </Touchable>
-      </Column>
+      </StepHeading>
       <Column gap="sm">
         <CodeInput value={code} hasError={error !== undefined} onChange={handleCodeChange} />
         <FieldError error={error} />

@@ -2,11 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
-import { Button, Column, Text, TextField } from '../../../components';
+import { Button, TextField } from '../../../components';
 import { emailRule, REQUIRED_MESSAGE } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { getRequestErrorMessage, requestCode, type CodeRequest } from '../services/signIn';
+import { StepHeading } from './StepHeading';
 
 const emailSchema = object({ email: emailRule.required(REQUIRED_MESSAGE) });
 
@@ -34,14 +35,7 @@ export function EmailStep({
 
   return (
     <>
-      <Column gap="xs">
-        <Text variant="title" role="heading">
-          {t('auth.emailTitle')}
-        </Text>
-        <Text variant="label" color="textSecondary">
-          {t('auth.emailHint')}
-        </Text>
-      </Column>
+      <StepHeading title={t('auth.emailTitle')} hint={t('auth.emailHint')} />
       <TextField
         control={control}
         name="email"
