@@ -48,6 +48,11 @@ export function formatDecimal(value: number, scale: number): string {
   return `${value < 0 ? '-' : ''}${wholeDigits}${fractionDigits && '.'}${fractionDigits}`;
 }
 
+/** Like `formatDecimal`, for an input field that is blank when `value` is zero. */
+export function formatUnlessZero(value: number, scale: number): string {
+  return value === 0 ? '' : formatDecimal(value, scale);
+}
+
 /** Divides by a positive `denominator`, rounding halves away from zero. */
 export function divideAndRound(numerator: bigint, denominator: bigint): number {
   const magnitude = numerator < 0n ? -numerator : numerator;

@@ -1,12 +1,13 @@
 import type { Href } from 'expo-router';
+import isUndefined from 'lodash/isUndefined';
+import omitBy from 'lodash/omitBy';
 
 import type { PartyType, VoucherType } from '../domain';
 
 type RouteParameters = Record<string, string | undefined>;
 
 function createHref(pathname: string, parameters: RouteParameters = {}): Href {
-  const definedEntries = Object.entries(parameters).filter(([, value]) => value !== undefined);
-  return { pathname, params: Object.fromEntries(definedEntries) };
+  return { pathname, params: omitBy(parameters, isUndefined) };
 }
 
 /** Every screen's address and parameters. The files in app/ follow these paths. */

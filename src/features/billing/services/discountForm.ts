@@ -1,6 +1,14 @@
 import { object, string, type InferType } from 'yup';
 
-import { amountRule, formatDecimal, parseBasisPoints, parsePaise, percentRule, SCALE } from '../../../domain';
+import {
+  amountRule,
+  formatDecimal,
+  formatUnlessZero,
+  parseBasisPoints,
+  parsePaise,
+  percentRule,
+  SCALE,
+} from '../../../domain';
 import type { Cart } from './cart';
 
 /** `discountablePaise` is the value of the lines that share the discount. */
@@ -23,10 +31,7 @@ export type DiscountValues = InferType<ReturnType<typeof createDiscountSchema>>;
 export function createDiscountValues({ billDiscountPaise, billDiscountBps }: Cart): DiscountValues {
   if (billDiscountBps > 0)
     return { unit: 'percent', discount: formatDecimal(billDiscountBps, SCALE.basisPoints) };
-  return {
-    unit: 'rupees',
-    discount: billDiscountPaise > 0 ? formatDecimal(billDiscountPaise, SCALE.paise) : '',
-  };
+  return { unit: 'rupees', discount: formatUnlessZero(billDiscountPaise, SCALE.paise) };
 }
 
 export function applyDiscountValues(cart: Cart, { unit, discount }: DiscountValues): Cart {

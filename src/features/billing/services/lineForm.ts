@@ -5,6 +5,7 @@ import {
   calculateLineValue,
   divideAndRound,
   formatDecimal,
+  formatUnlessZero,
   FULL_PERCENT_BPS,
   gstRateRule,
   hsnRule,
@@ -53,8 +54,6 @@ export const lineSchema = object({
 });
 
 export type LineValues = InferType<typeof lineSchema>;
-
-const formatUnlessZero = (value: number, scale: number) => (value === 0 ? '' : formatDecimal(value, scale));
 
 export function createLineValues(line: LineInput): LineValues {
   return {

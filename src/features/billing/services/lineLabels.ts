@@ -1,4 +1,4 @@
-import { formatPercent, type LineInput } from '../../../domain';
+import { formatPercent, joinDetails, type LineInput } from '../../../domain';
 import type { TFunction } from '../../../i18n';
 import { formatItemRate } from '../../items/services/itemText';
 
@@ -9,12 +9,10 @@ export function formatUnitRate(line: LineInput): string {
 
 /** "₹110 · 5% off · GST 18%" */
 export function formatLinePrice(t: TFunction, line: LineInput, isTaxed: boolean): string {
-  const parts = [formatUnitRate(line)];
-  if (line.discountBps > 0)
-    parts.push(t('billing.line.percentOff', { rate: formatPercent(line.discountBps) }));
-  if (isTaxed && line.gstRateBps > 0) {
-    const key = line.isTaxInclusive ? 'billing.line.gstIncluded' : 'billing.line.gstAdded';
-    parts.push(t(key, { rate: formatPercent(line.gstRateBps) }));
-  }
-  return parts.join(' · ');
+  const gstKey = line.isTaxInclusive ? 'billing.line.gstIncluded' : 'billing.line.gstAdded';
+  return joinDetails(
+    formatUnitRate(line),
+    line.discountBps > 0 && t('billing.line.percentOff', { rate: formatPercent(line.discountBps) }),
+    isTaxed && line.gstRateBps > 0 && t(gstKey, { rate: formatPercent(line.gstRateBps) }),
+  );
 }

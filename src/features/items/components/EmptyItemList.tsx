@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 
 import { Button, EmptyState } from '../../../components';
+import type { ItemFilter } from '../../../database';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { usePermission } from '../../session';
-
-export type ItemFilter = 'all' | 'low' | 'outOfStock' | 'archived';
 
 export function EmptyItemList({ filter, search }: { filter: ItemFilter; search: string }) {
   const { t } = useTranslation();

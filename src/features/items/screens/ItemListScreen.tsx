@@ -12,12 +12,12 @@ import {
   SegmentedControl,
   type SheetAction,
 } from '../../../components';
-import { getItemTotals, listItems } from '../../../database';
-import { formatRupees, roundToRupee } from '../../../domain';
+import { getItemTotals, listItems, type ItemFilter, type ItemSort } from '../../../database';
+import { formatRupees, joinDetails, roundToRupee } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { usePagedQuery, usePermission, useQuery } from '../../session';
-import { EmptyItemList, type ItemFilter } from '../components/EmptyItemList';
+import { EmptyItemList } from '../components/EmptyItemList';
 import { ItemCard } from '../components/ItemCard';
 
 const FILTERS: ItemFilter[] = ['all', 'low', 'outOfStock', 'archived'];
@@ -27,8 +27,6 @@ const SORT_ICONS = {
   qty: 'trending-down-outline',
   value: 'cash-outline',
 } as const;
-
-type ItemSort = keyof typeof SORT_ICONS;
 
 export function ItemListScreen() {
   const { t } = useTranslation();
@@ -62,9 +60,10 @@ export function ItemListScreen() {
     });
   }
 
-  const subtitle = [t('items.count', { count: totals.itemCount })];
-  if (canViewCosts)
-    subtitle.push(t('items.stockWorth', { amount: formatRupees(roundToRupee(totals.stockValuePaise)) }));
+  const subtitle = joinDetails(
+    t('items.count', { count: totals.itemCount }),
+    canViewCosts && t('items.stockWorth', { amount: formatRupees(roundToRupee(totals.stockValuePaise)) }),
+  );
 
   return (
     <Screen
@@ -72,7 +71,7 @@ export function ItemListScreen() {
         <Header
           isRoot
           title={t(filter === 'archived' ? 'items.archivedTitle' : 'common.tabs.items')}
-          subtitle={subtitle.join(' · ')}
+          subtitle={subtitle}
           actions={
             <HeaderButton icon="swap-vertical" label={t('items.sort')} onPress={() => setIsMenuOpen(true)} />
           }
