@@ -6,6 +6,7 @@ import { Platform, Share } from 'react-native';
 import AppShare, { Social } from 'react-native-share';
 
 import type { Sharing } from '../../services/documents';
+import { waitForDuration } from '../wait';
 
 const PRESENTATION_TIMEOUT_MS = 1500;
 
@@ -24,7 +25,7 @@ async function findInstalledWhatsApp() {
 
 /** On iOS a share never settles when the user picks an app and then cancels, so only early errors count. */
 async function waitForPresentation(share: Promise<unknown>): Promise<void> {
-  await Promise.race([share, new Promise((resolve) => setTimeout(resolve, PRESENTATION_TIMEOUT_MS))]);
+  await Promise.race([share, waitForDuration(PRESENTATION_TIMEOUT_MS)]);
 }
 
 export const sharing: Sharing = {

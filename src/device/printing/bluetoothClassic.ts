@@ -2,7 +2,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import BluetoothClassic from 'react-native-bluetooth-classic';
 
 import type { Printer, SearchableTransport } from '../../services/printing';
-import { waitForDuration } from './wait';
+import { waitForDuration } from '../wait';
 
 /** Android 12, the first version in which Bluetooth needs a run-time permission. */
 const RUNTIME_PERMISSION_API_LEVEL = 31;

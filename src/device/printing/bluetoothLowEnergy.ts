@@ -3,7 +3,7 @@ import orderBy from 'lodash/orderBy';
 import BleManager, { BleState, type Characteristic } from 'react-native-ble-manager';
 
 import type { Printer, SearchableTransport } from '../../services/printing';
-import { waitForDuration } from './wait';
+import { waitForDuration } from '../wait';
 
 const SCAN_DURATION_MS = 4000;
 const MAX_PACKET_BYTES = 180;
