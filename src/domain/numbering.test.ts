@@ -14,6 +14,12 @@ it('numbers non-GST bills in a separate series', () => {
   expect(getSeries({ type: 'sale', date: '2027-01-10', isGst: false }, buildBusiness())).toBe('INV/2627N');
 });
 
+it('numbers credit notes without GST in a separate series', () => {
+  expect(getSeries({ type: 'creditNote', date: '2027-01-10', isGst: false }, buildBusiness())).toBe(
+    'CN/2627N',
+  );
+});
+
 it('starts the series in April for a business with a GSTIN, whatever its financial year', () => {
   expect(getSaleSeries('2027-02-01', buildBusiness({ fyStartMonth: 1 }))).toBe('INV/2627/');
 });

@@ -25,8 +25,10 @@ export function getSeries(
 ): string {
   const year = getFinancialYear(document.date, business.gstin ? GST_YEAR_START_MONTH : business.fyStartMonth);
   const yearCode = year.from.slice(2, 4) + year.to.slice(2, 4);
-  if (document.type !== 'sale') return `${FIXED_PREFIXES[document.type]}/${yearCode}/`;
-  return `${business.invoicePrefix}/${yearCode}${document.isGst ? '/' : 'N'}`;
+  const prefix = document.type === 'sale' ? business.invoicePrefix : FIXED_PREFIXES[document.type];
+  // GSTR-1 lists the numbers of GST bills and credit notes, which those without GST must not interrupt.
+  const isOutsideGstSeries = (document.type === 'sale' || document.type === 'creditNote') && !document.isGst;
+  return `${prefix}/${yearCode}${isOutsideGstSeries ? 'N' : '/'}`;
 }
 
 export function getFirstCounter(

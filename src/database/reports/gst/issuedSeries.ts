@@ -1,15 +1,16 @@
 import { and, count, max, min, sql } from 'drizzle-orm';
+import sortBy from 'lodash/sortBy';
 
 import type { VoucherType } from '../../../domain';
 import { vouchers } from '../../schema';
 import { defineStatement, isFalse, sumIntegers } from '../../statements';
 import type { Database } from '../../types';
 import { matchTypes } from '../expressions';
-import { sumGroups } from '../groups';
 import type { Task } from '../task';
 import { isInWindow, scanWindows } from '../windows';
 import { isInGstReturn, type GstPeriod } from './period';
 
+/** Consecutive final numbers of one series. */
 export interface IssuedSeries {
   type: VoucherType;
   series: string;
@@ -19,37 +20,58 @@ export interface IssuedSeries {
   cancelledCount: number;
 }
 
-const selectIssuedSeries = defineStatement((database) =>
-  database
+const selectRanges = defineStatement((database) => {
+  const documents = database
     .select({
       type: vouchers.type,
-      series: sql<string>`${vouchers.series}`,
-      firstCounter: sql<number>`${min(vouchers.counter)}`,
-      lastCounter: sql<number>`${max(vouchers.counter)}`,
-      issuedCount: count(),
-      cancelledCount: sumIntegers(vouchers.isCancelled),
+      series: vouchers.series,
+      counter: vouchers.counter,
+      isCancelled: vouchers.isCancelled,
+      // Equal for consecutive counters, and larger after each gap.
+      rangeKey:
+        sql`${vouchers.counter} - row_number() over (partition by ${vouchers.series} order by ${vouchers.counter})`.as(
+          'rangeKey',
+        ),
     })
     .from(vouchers)
     .where(and(isInWindow, matchTypes('sale', 'creditNote'), isInGstReturn, isFalse(vouchers.isPending)))
-    .groupBy(vouchers.series),
-);
+    .as('documents');
+  return database
+    .select({
+      type: documents.type,
+      series: sql<string>`${documents.series}`,
+      firstCounter: sql<number>`${min(documents.counter)}`,
+      lastCounter: sql<number>`${max(documents.counter)}`,
+      issuedCount: count(),
+      cancelledCount: sumIntegers(documents.isCancelled),
+    })
+    .from(documents)
+    .groupBy(documents.series, sql`${documents.rangeKey}`);
+});
 
-/** Summarises the final numbers of GST bills and their credit notes, cancelled ones included. */
+function mergeAdjacentRanges(ranges: IssuedSeries[]): IssuedSeries[] {
+  const mergedRanges: IssuedSeries[] = [];
+  for (const range of sortBy(ranges, ['series', 'firstCounter'])) {
+    const previous = mergedRanges.at(-1);
+    if (previous?.series === range.series && previous.lastCounter + 1 === range.firstCounter) {
+      previous.lastCounter = range.lastCounter;
+      previous.issuedCount += range.issuedCount;
+      previous.cancelledCount += range.cancelledCount;
+    } else {
+      mergedRanges.push(range);
+    }
+  }
+  return mergedRanges;
+}
+
+/**
+ * Lists the final numbers of GST bills and their credit notes, cancelled ones included. A series has
+ * several rows when a number between them belongs to another return, such as a backdated bill's.
+ */
 export function* listIssuedSeries(database: Database, period: GstPeriod): Task<IssuedSeries[]> {
-  const rows: IssuedSeries[] = [];
+  const ranges: IssuedSeries[] = [];
   yield* scanWindows(database, period, (window) => {
-    rows.push(...selectIssuedSeries(database).all({ ...window, gstin: period.gstin }));
+    ranges.push(...selectRanges(database).all({ ...window, gstin: period.gstin }));
   });
-  const totals = sumGroups(rows, {
-    getKey: (row) => row.series,
-    summedFields: ['issuedCount', 'cancelledCount'],
-  });
-  return totals.map((total) => {
-    const seriesRows = rows.filter((row) => row.series === total.series);
-    return {
-      ...total,
-      firstCounter: Math.min(...seriesRows.map((row) => row.firstCounter)),
-      lastCounter: Math.max(...seriesRows.map((row) => row.lastCounter)),
-    };
-  });
+  return mergeAdjacentRanges(ranges);
 }
