@@ -2,10 +2,20 @@ import sumBy from 'lodash/sumBy';
 
 import { listAccounts } from '../../../database';
 import { listDayBookVouchers, sumMoney, type ListedVoucher, type Task } from '../../../database/reports';
+import { joinDetails } from '../../../domain';
 import type { ReportContent } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, defineColumn } from './tables';
 import { decorateVoucherRow, defineVoucherColumns, getPartyLabel } from './voucherTables';
+
+function describeStockVoucher(
+  { t }: ReportContext,
+  { stockItemName: name, stockItemCount, note }: ListedVoucher,
+): string {
+  const items =
+    stockItemCount > 1 ? t('settings.changes.andMore', { name, count: stockItemCount - 1 }) : name;
+  return joinDetails(items, note);
+}
 
 export function* buildDayBook(context: ReportContext): Task<ReportContent> {
   const { database, range, t } = context;
@@ -16,7 +26,9 @@ export function* buildDayBook(context: ReportContext): Task<ReportContent> {
   );
 
   const getName = (voucher: ListedVoucher) =>
-    accountNames.get(voucher.accountId ?? '') ?? getPartyLabel(context, voucher);
+    voucher.stockItemCount > 0
+      ? describeStockVoucher(context, voucher)
+      : (accountNames.get(voucher.accountId ?? '') ?? getPartyLabel(context, voucher));
   const createColumn = defineColumn<ListedVoucher>;
   const { date, type, number } = defineVoucherColumns(context);
   const columns = [
