@@ -159,7 +159,7 @@ service cloud.firestore {
     function isEstimate(data, id) {
       return isRecord(data, id, [
           'business', 'party', 'isGst', 'placeOfSupply', 'isInterState', 'lines', 'billDiscountPaise', 'totals',
-          'number', 'kind', 'date', 'validUntil', 'note', 'isCancelled'
+          'number', 'kind', 'date', 'validUntil', 'deliveryAddress', 'note', 'isCancelled'
         ])
         && data.business is map
         && (data.party == null || data.party is map)
@@ -174,6 +174,7 @@ service cloud.firestore {
         && data.kind in ['quotation', 'proforma']
         && isDate(data.date)
         && isDate(data.validUntil)
+        && isText(data.get('deliveryAddress', ''), 500)
         && isText(data.note, 500)
         && data.isCancelled is bool;
     }

@@ -5,6 +5,7 @@ export { downloadAttachment } from './callables/downloadAttachment';
 export { finalizeInvoiceNumber } from './callables/finalizeInvoiceNumber';
 export { inviteStaff } from './callables/inviteStaff';
 export { listInvitations } from './callables/listInvitations';
+export { removeAttachment } from './callables/removeAttachment';
 export { requestCode } from './callables/requestCode';
 export { resolveRejectedVoucher } from './callables/resolveRejectedVoucher';
 export { updateMember } from './callables/updateMember';

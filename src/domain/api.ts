@@ -9,6 +9,8 @@ export interface Membership {
   businessId: string;
   businessName: string;
   role: Role;
+  /** When an invitation was accepted. Absent for the owner, and for members who joined under an earlier version. */
+  joinedAt?: number;
 }
 
 export type InvitedRole = Exclude<Role, 'owner'>;
@@ -53,6 +55,7 @@ export type CallableErrorReason =
   | 'fileTooLarge'
   | 'tooManyAttachments'
   | 'voucherMissing'
+  | 'attachmentRemoved'
   | 'nameMismatch';
 
 type Empty = Record<string, never>;
@@ -89,6 +92,8 @@ export interface Callables {
     request: { businessId: string; attachmentId: string };
     response: { mimeType: string; base64: string };
   };
+  /** Also succeeds for a proof that is already removed, or not yet uploaded. */
+  removeAttachment: { request: { businessId: string; attachmentId: string }; response: Empty };
   /** `businessNames` confirms the deletion of every business that the caller owns. */
   deleteAccount: { request: { businessNames: string[] }; response: Empty };
 }

@@ -4,6 +4,7 @@ import {
   ACCOUNT_GROUPS,
   type Account,
   type Attachment,
+  type AttachmentTombstone,
   type BusinessProfile,
   type Estimate,
   type Item,
@@ -19,6 +20,7 @@ import {
   createIntegerGuard,
   createObjectGuard,
   createTextGuard,
+  hasFields,
   isAmount,
   isBoolean,
   isCodeText,
@@ -77,12 +79,34 @@ export const isAttachment = createObjectGuard<Attachment>({
   createdAt: isTimestamp,
 });
 
+export const isAttachmentTombstone = createObjectGuard<AttachmentTombstone>({
+  id: isId,
+  removedBy: isId,
+  removedAt: isTimestamp,
+});
+
 const METADATA_SHAPE: Shape<RecordMetadata> = {
   id: isId,
   createdBy: isId,
   updatedAt: isTimestamp,
   deleted: isBoolean,
 };
+
+const isCompleteEstimate = createObjectGuard<Estimate>({
+  ...METADATA_SHAPE,
+  ...BILL_SHAPE,
+  number: isCodeText,
+  kind: createEnumGuard(['quotation', 'proforma']),
+  date: isDate,
+  validUntil: isDate,
+  deliveryAddress: isNoteText,
+  note: isNoteText,
+  isCancelled: isBoolean,
+});
+
+function isEstimate(value: unknown): value is Estimate {
+  return hasFields(value) && isCompleteEstimate({ deliveryAddress: '', ...value });
+}
 
 const RECORD_GUARDS: Shape<RecordTypes> = {
   items: createObjectGuard<Item>({
@@ -112,16 +136,7 @@ const RECORD_GUARDS: Shape<RecordTypes> = {
     group: createEnumGuard(ACCOUNT_GROUPS),
     isSystem: isBoolean,
   }),
-  estimates: createObjectGuard<Estimate>({
-    ...METADATA_SHAPE,
-    ...BILL_SHAPE,
-    number: isCodeText,
-    kind: createEnumGuard(['quotation', 'proforma']),
-    date: isDate,
-    validUntil: isDate,
-    note: isNoteText,
-    isCancelled: isBoolean,
-  }),
+  estimates: isEstimate,
 };
 
 export function isRecord<Collection extends RecordCollection>(

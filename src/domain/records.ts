@@ -121,6 +121,8 @@ export interface Estimate extends RecordMetadata, Bill {
   kind: 'quotation' | 'proforma';
   date: CalendarDate;
   validUntil: CalendarDate;
+  /** Absent from the estimates that earlier versions of the app saved. */
+  deliveryAddress?: string;
   note: string;
   isCancelled: boolean;
 }
@@ -133,6 +135,13 @@ export interface Attachment {
   sizeBytes: number;
   createdBy: string;
   createdAt: number;
+}
+
+/** Replaces a removed proof on the server, so that every device learns of the removal. */
+export interface AttachmentTombstone {
+  id: string;
+  removedBy: string;
+  removedAt: number;
 }
 
 /** Client-written records by Firestore collection name. */

@@ -20,6 +20,7 @@ import { openReplicaFile } from './replicaFile';
 import type { Scheduler } from './runtime/scheduler';
 import { discardRejectedChange, retryRejectedChange } from './save/rejectedChanges';
 import {
+  removeAttachment,
   reserveEstimateNumber,
   saveAttachment,
   saveProfile,
@@ -160,6 +161,7 @@ export async function openBooks(dependencies: SyncDependencies, options: BooksOp
       runSave(() => saveRecords(context, records, openingVouchers)),
     saveProfile: (fields) => runSave(() => saveProfile(context, fields)),
     saveAttachment: (upload) => runSave(() => saveAttachment(context, upload)),
+    removeAttachment: (attachmentId) => runSave(() => removeAttachment(context, attachmentId)),
 
     retryRejectedChange: (key) => runSave(() => retryRejectedChange(context, key)),
     discardRejectedChange: (key) => replica.runExclusive(() => discardRejectedChange(context, key)),

@@ -5,7 +5,7 @@ import { OVERLAP_MS } from './pull/pullDocuments';
 import { createPuller } from './pull/puller';
 import { pingServer } from './push/isolateFailures';
 import { hasChangesToPush, pushNextBatch } from './push/pushChanges';
-import { uploadNextAttachment } from './push/uploadAttachments';
+import { pushNextAttachment } from './push/pushAttachments';
 import { createWorker } from './runtime/worker';
 import { isUnreachableError, logDeviceError, type Unsubscribe } from './transport';
 
@@ -33,9 +33,9 @@ export function startSyncEngine(
   let stopWatching: Unsubscribe | null = null;
   let cancelOverlapTimer: (() => void) | null = null;
 
-  const uploadWorker = createWorker({
+  const attachmentWorker = createWorker({
     scheduler,
-    runStep: async () => isConnected && !needsPing && uploadNextAttachment(context),
+    runStep: async () => isConnected && !needsPing && pushNextAttachment(context),
     onFailure: (error) => logDeviceError(context, error),
   });
 
@@ -109,7 +109,7 @@ export function startSyncEngine(
       publisher.publishStatus({ isSyncing: true });
       await networkStep();
       hasSyncedSinceIdle = true;
-      uploadWorker.notify();
+      attachmentWorker.notify();
     } else if (replica.needsRepair()) {
       syncWorker.scheduleRetry();
       return false;
@@ -125,7 +125,7 @@ export function startSyncEngine(
     needsPing = true;
     puller.markAllStale();
     await syncWorker.runNow();
-    await uploadWorker.runNow();
+    await attachmentWorker.runNow();
   }
 
   const stopMonitoring = network.subscribe((hasNetwork) => {
@@ -143,7 +143,7 @@ export function startSyncEngine(
       // While the server is reachable, a backoff that another failure caused must not delay a bill.
       if (publisher.store.getState().status.isOnline) void syncWorker.runNow();
       else syncWorker.notify();
-      uploadWorker.notify();
+      attachmentWorker.notify();
     },
     syncNow,
     stop() {
@@ -151,7 +151,7 @@ export function startSyncEngine(
       unwatchChanges();
       cancelOverlapTimer?.();
       syncWorker.stop();
-      uploadWorker.stop();
+      attachmentWorker.stop();
       isConnected = false;
     },
   };

@@ -1,19 +1,25 @@
+import difference from 'lodash/difference';
+
 import {
   applyPendingAttachment,
   applyPendingRecords,
+  applyPendingRemoval,
   applyVouchers,
   discardPendingRecords,
+  discardPendingRemovals,
   getAttachment,
   getRecord,
+  isAttachmentRemoved,
   listPendingAttachmentIds,
   listPendingRecordKeys,
+  listPendingRemovalIds,
   listPendingVoucherIds,
   removePendingAttachments,
   removePendingVouchers,
 } from '../database';
 import type { Database } from '../database/types';
 import { hasPermission, redactForStaff, type Role, type Voucher } from '../domain';
-import { getRecords, getUploadIds, getVouchers } from './outbox/changes';
+import { getRecords, getRemovalIds, getUploadIds, getVouchers } from './outbox/changes';
 import type { Outbox } from './outbox/outbox';
 import { createMutex } from './runtime/mutex';
 import { yieldToEventLoop, type Scheduler } from './runtime/scheduler';
@@ -70,20 +76,29 @@ export function createReplica(options: ReplicaOptions): Replica {
         applyPendingAttachment(database, attachment);
         return [];
       }
+      if (change.kind === 'attachmentRemoval') {
+        applyPendingRemoval(database, change.attachmentId);
+        return [];
+      }
       applyPendingRecords(database, getRecords(change));
       return applyVouchers(database, redactForRole(role, getVouchers(change))).lowStockItemIds;
     });
   }
 
   function removeOrphanedRows() {
-    const uploadIds = [...outbox.pendingUploads.values()].flatMap((entry) => getUploadIds(entry.change));
+    const attachmentChanges = [...outbox.pendingAttachments.values()].map((entry) => entry.change);
     const voucherIds = listPendingVoucherIds(database).filter((id) => !outbox.findPendingVoucher(id));
     const recordKeys = listPendingRecordKeys(database).filter((key) => outbox.countPendingEdits(key) === 0);
-    const attachmentIds = listPendingAttachmentIds(database).filter((id) => !uploadIds.includes(id));
+    const attachmentIds = difference(
+      listPendingAttachmentIds(database),
+      attachmentChanges.flatMap(getUploadIds),
+    );
+    const removalIds = difference(listPendingRemovalIds(database), attachmentChanges.flatMap(getRemovalIds));
     database.transaction(() => {
       removePendingVouchers(database, voucherIds);
       discardPendingRecords(database, recordKeys);
       removePendingAttachments(database, attachmentIds);
+      discardPendingRemovals(database, removalIds);
     });
   }
 
@@ -91,6 +106,8 @@ export function createReplica(options: ReplicaOptions): Replica {
   function findUnappliedPart(change: Change, appliedVoucherIds: Set<string>): Change | null {
     if (change.kind === 'attachment')
       return getAttachment(database, change.upload.attachmentId) ? null : change;
+    if (change.kind === 'attachmentRemoval')
+      return isAttachmentRemoved(database, change.attachmentId) ? null : change;
     const vouchers = getVouchers(change).filter((voucher) => !appliedVoucherIds.has(voucher.id));
     const records = getRecords(change).filter(
       ({ collection, record }) =>

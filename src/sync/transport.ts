@@ -92,6 +92,7 @@ export interface Transport {
   uploadAttachment(
     request: Omit<Callables['uploadAttachment']['request'], 'businessId'>,
   ): Promise<Attachment>;
+  removeAttachment(attachmentId: string): Promise<void>;
 
   getBusiness(): Promise<Business>;
   getMembers(): Promise<Member[]>;

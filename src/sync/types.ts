@@ -33,7 +33,8 @@ export type Change =
   | { kind: 'records'; records: CollectionRecord[]; vouchers: Voucher[] }
   /** Only the edited fields, so that another device's edit of other fields stays. */
   | { kind: 'profile'; fields: Partial<BusinessProfile> }
-  | { kind: 'attachment'; upload: AttachmentUpload };
+  | { kind: 'attachment'; upload: AttachmentUpload }
+  | { kind: 'attachmentRemoval'; attachmentId: string };
 
 export type RefusalReason =
   | VoucherErrorCode
@@ -111,6 +112,8 @@ export interface Books {
   saveRecords(records: CollectionRecord[], openingVouchers?: VoucherDraft[]): Promise<void>;
   saveProfile(fields: Partial<BusinessProfile>): Promise<void>;
   saveAttachment(upload: AttachmentUpload): Promise<void>;
+  /** Removes a proof from every device. Throws a `VoucherError` unless the user is its uploader or the owner. */
+  removeAttachment(attachmentId: string): Promise<void>;
 
   retryRejectedChange(key: string): Promise<void>;
   discardRejectedChange(key: string): Promise<void>;
@@ -143,8 +146,14 @@ export type SessionState =
   /** Signed in, while the memberships or the books load. */
   | { phase: 'opening'; user: SessionUser }
   | { phase: 'failed'; user: SessionUser | null; cause: 'network' | 'storage' }
-  | { phase: 'needsBusiness'; user: SessionUser }
+  /** `memberships` lists the businesses that invited the user during this phase. */
+  | { phase: 'needsBusiness'; user: SessionUser; memberships: Membership[] }
   | { phase: 'ready'; user: SessionUser; memberships: Membership[]; books: Books };
+
+/** Something that happened in a business that is not on screen. */
+export type SessionEvent =
+  | { type: 'joinedBusiness'; membership: Membership }
+  | { type: 'changeRefused'; membership: Membership; rejected: RejectedChange };
 
 /** The signed-in user and the business that is open. It survives a restart without a network. */
 export interface Session {
@@ -164,5 +173,6 @@ export interface Session {
   signOut(): Promise<void>;
   /** Signs out and deletes everything that this device stores for the user. */
   eraseLocalData(): Promise<void>;
+  subscribe(listener: (event: SessionEvent) => void): () => void;
   stop(): Promise<void>;
 }

@@ -33,6 +33,8 @@ const uploadImage = (voucherId, fields = {}, user = shop.owner) =>
     user,
   );
 const downloadImage = (attachmentId, user) => shop.call('downloadAttachment', { attachmentId }, user);
+const removeImage = (attachmentId, user = shop.owner) =>
+  shop.call('removeAttachment', { attachmentId }, user);
 
 describe('uploadAttachment', () => {
   it('returns the metadata and the path at which it is stored', async () => {
@@ -180,5 +182,51 @@ describe('replacing the logo', () => {
 
   it('keeps a proof that the profile named as its logo', async () => {
     expect(await getOutcome(downloadImage(proof.attachment.id, staff))).toBe('ok');
+  });
+});
+
+describe('removeAttachment', () => {
+  it('deletes the bytes of the uploader’s own proof', async () => {
+    const { attachment, fileUrl } = await uploadImage(await postSale(staff), {}, staff);
+
+    await removeImage(attachment.id, staff);
+
+    expect(await readCollection(`${fileUrl}/chunks`)).toEqual([]);
+    expect(await getOutcome(downloadImage(attachment.id, staff))).toBe('not-found');
+  });
+
+  it('lets the owner remove a proof that staff uploaded', async () => {
+    const { attachment } = await uploadImage(await postSale(staff), {}, staff);
+
+    expect(await getOutcome(removeImage(attachment.id))).toBe('ok');
+  });
+
+  it('does not let staff remove the owner’s proof from their own bill', async () => {
+    const { attachment } = await uploadImage(await postSale(staff));
+
+    expect(await getOutcome(removeImage(attachment.id, staff))).toBe('permission-denied');
+  });
+
+  it('makes room for another proof on a voucher that has five', async () => {
+    const voucherId = await postSale();
+    const { attachment } = await uploadImage(voucherId);
+    for (let count = 1; count < LIMITS.maxAttachmentsPerVoucher; count++) await uploadImage(voucherId);
+
+    await removeImage(attachment.id);
+
+    expect(await getOutcome(uploadImage(voucherId))).toBe('ok');
+  });
+
+  it('refuses an upload that arrives after its removal', async () => {
+    const attachmentId = randomUUID();
+    await removeImage(attachmentId);
+
+    expect(await getOutcome(uploadImage(await postSale(), { attachmentId }))).toBe('attachmentRemoved');
+  });
+
+  it('refuses to remove a logo', async () => {
+    const { attachment } = await uploadImage(null);
+
+    expect(await getOutcome(removeImage(attachment.id))).toBe('failed-precondition');
   });
 });

@@ -30,6 +30,7 @@ const REQUESTS = {
   resolveRejectedVoucher: () => ({ voucherId: 'missing', action: 'discard' }),
   uploadAttachment: () => ({ attachmentId: randomUUID(), voucherId: null, base64: createJpeg() }),
   downloadAttachment: () => ({ attachmentId: 'logo' }),
+  removeAttachment: () => ({ attachmentId: randomUUID() }),
   deleteAccount: () => ({ businessNames: [] }),
 };
 
@@ -46,6 +47,7 @@ describe('authorization', () => {
     ['updateMember', ['owner']],
     ['resolveRejectedVoucher', ['owner']],
     ['uploadAttachment', ['owner']],
+    ['removeAttachment', ['owner', 'staff']],
     ['downloadAttachment', ['owner', 'staff', 'accountant']],
   ])('%s serves %j only', async (name, allowedActors) => {
     for (const [actor, user] of Object.entries(users)) {

@@ -57,6 +57,7 @@ describe('inviteStaff', () => {
       businessId: shop.businessId,
       businessName: 'Sample Stores',
       role: 'staff',
+      joinedAt: expect.any(Number),
     });
     expect(await listInvitations()).toEqual([]);
   });
@@ -179,6 +180,22 @@ describe('updateMember', () => {
 
     expect((await readMember(staff)).removedAt).toEqual(expect.any(Number));
     expect(await readMembership(staff)).toBeUndefined();
+  });
+
+  it.each(['staff', 'accountant'])('lets a member with role %s leave', async (role) => {
+    const user = await shop.addMember(role);
+
+    await shop.call('updateMember', { action: 'remove', userId: user.userId }, user);
+
+    expect(await readMembership(user)).toBeUndefined();
+  });
+
+  it('does not let staff remove another member', async () => {
+    const [staff, { userId }] = await Promise.all([shop.addMember('staff'), shop.addMember('accountant')]);
+
+    expect(await getOutcome(shop.call('updateMember', { action: 'remove', userId }, staff))).toBe(
+      'permission-denied',
+    );
   });
 
   it('accepts a repeated removal', async () => {

@@ -1,8 +1,13 @@
 import { renderHook, screen, waitFor } from '@testing-library/react-native';
 
 import { waitForEmptyOutbox } from '../../dev/node/device';
+import { waitUntil } from '../../dev/node/waitUntil';
 import { listAttachments } from '../../src/database';
 import { LIMITS } from '../../src/domain';
+import {
+  addAttachment,
+  loadAttachmentFile,
+} from '../../src/features/documents/services/attachments/attachmentFiles';
 import { useSaveLogo } from '../../src/features/documents/services/attachments/logo';
 import { ServicesContext } from '../../src/services';
 import { getLastPdfHtml, setPickedImage } from '../fakes/documents';
@@ -10,6 +15,11 @@ import { pressButton, pressText, renderApp, startMemberDevice, startShop } from 
 import { saveBulbSale } from '../support/saving';
 
 const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3, 4, 5, 6, 7, 8]);
+const JPEG_IMAGE = {
+  base64: JPEG_BYTES.toString('base64'),
+  mimeType: 'image/jpeg',
+  sizeBytes: JPEG_BYTES.length,
+};
 
 async function openInvoice() {
   const shop = await startShop();
@@ -97,17 +107,68 @@ describe('proofs', () => {
   });
 });
 
+describe('removing a proof', () => {
+  async function startShopWithProof() {
+    const shop = await startShop();
+    const sale = await saveBulbSale(shop);
+    await addAttachment(shop.services, shop.books, JPEG_IMAGE, sale.id);
+    await waitForEmptyOutbox(shop.books);
+    const counter = await startMemberDevice(shop, 'staff');
+    const proof = await waitUntil(() => listAttachments(counter.books.database, sale.id)[0]);
+    await loadAttachmentFile(counter.services, counter.books, proof);
+    return { shop, sale, counter };
+  }
+
+  async function removeFirstProof() {
+    await pressButton('Proof photo 1');
+    await pressButton('Remove photo');
+    await pressButton('Remove');
+    await screen.findByText('0 of 5');
+  }
+
+  it('works offline, and then deletes the photo from another device', async () => {
+    const { shop, sale, counter } = await startShopWithProof();
+    shop.services.network.setConnected(false);
+    renderApp(shop, `/invoices/${sale.id}`);
+
+    await removeFirstProof();
+    shop.services.network.setConnected(true);
+
+    await waitUntil(() => counter.services.files.contents.size === 0);
+    expect(listAttachments(counter.books.database, sale.id)).toEqual([]);
+  });
+
+  it('never uploads a photo that was removed while offline', async () => {
+    const { shop } = await openInvoice();
+    shop.services.network.setConnected(false);
+    await takeProofPhoto();
+    await removeFirstProof();
+    const readBase64 = jest.spyOn(shop.services.files, 'readBase64');
+
+    shop.services.network.setConnected(true);
+    await waitForEmptyOutbox(shop.books);
+
+    expect(readBase64).not.toHaveBeenCalled();
+    expect(shop.books.store.getState().rejectedChanges).toEqual([]);
+  });
+
+  it('is not offered to staff for the owner’s photo', async () => {
+    const { sale, counter } = await startShopWithProof();
+    renderApp(counter, `/invoices/${sale.id}`);
+
+    await pressButton('Proof photo 1');
+
+    await screen.findByText('Share photo');
+    expect(screen.queryByText('Remove photo')).toBeNull();
+  });
+});
+
 it('prints the owner’s logo on a PDF from a staff device', async () => {
   const shop = await startShop();
   const wrapper = ({ children }) => <ServicesContext value={shop.services}>{children}</ServicesContext>;
   const saveLogo = renderHook(useSaveLogo, { wrapper }).result.current;
-  const image = {
-    base64: JPEG_BYTES.toString('base64'),
-    mimeType: 'image/jpeg',
-    sizeBytes: JPEG_BYTES.length,
-  };
-  const dataUri = `data:image/jpeg;base64,${image.base64}`;
-  await saveLogo(shop.books, { dataUri, image });
+  const dataUri = `data:image/jpeg;base64,${JPEG_IMAGE.base64}`;
+  await saveLogo(shop.books, { dataUri, image: JPEG_IMAGE });
   await waitForEmptyOutbox(shop.books);
   const counter = await startMemberDevice(shop, 'staff');
   renderApp(counter, `/invoices/${(await saveBulbSale(counter)).id}`);

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { waitForEmptyOutbox } from '../../dev/node/device';
-import { getAccountBalance, getEstimate } from '../../src/database';
+import { getAccountBalance, getEstimate, getVoucher, listVouchers } from '../../src/database';
 import { createItemLine } from '../../src/domain';
 import { appendLine } from '../../src/features/billing/services/cart';
 import { createEmptyCart } from '../../src/features/billing/services/cartStore';
@@ -74,6 +74,25 @@ describe('an estimate', () => {
 
     await screen.findByText('Total ₹236.00');
     expect(getRow().estimate.number).toBe(number);
+  });
+
+  it('carries its delivery address into the invoice', async () => {
+    const { shop, estimateId } = await startShopWithEstimate();
+    renderApp(shop, `/estimates/${estimateId}`);
+    await pressButton('More actions');
+    await pressText('Edit estimate');
+    await pressText('Delivery address, note');
+    await fillField('Delivery address', 'Godown 2');
+    await pressButton('Done');
+    await pressButton('Save estimate');
+    await waitForEmptyOutbox(shop.books);
+
+    await pressButton('Convert to invoice');
+    await pressButton('Save bill');
+
+    await waitForInvoice();
+    const [{ id }] = listVouchers(shop.books.database, { types: ['sale'], limit: 1 });
+    expect(getVoucher(shop.books.database, id).deliveryAddress).toBe('Godown 2');
   });
 
   it('cannot be converted once cancelled', async () => {

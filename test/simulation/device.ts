@@ -146,6 +146,12 @@ export function createDevice(world: World, userId: string) {
       const state = process.session.store.getState();
       return state.phase === 'ready' && !process.status.hasCrashed ? state.books : null;
     },
+    /** Presses "Open" on the setup form's invitation, if it shows one. */
+    async openInvitedBusiness() {
+      const state = process.session.store.getState();
+      const membership = state.phase === 'needsBusiness' ? state.memberships[0] : undefined;
+      if (membership) await process.session.switchBusiness(membership.businessId);
+    },
     kill: () => process.killProcess(),
     /** Kills the process without a shutdown and starts the app, signing in if it is signed out. */
     async restart() {

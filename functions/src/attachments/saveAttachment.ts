@@ -4,7 +4,14 @@ import { HttpsError } from 'firebase-functions/https';
 import { canEditRecord, isVisibleToStaff, LIMITS, type Member, type Voucher } from '../../../src/domain';
 import { createReasonError } from '../common/callable';
 import { firestore, getBusinessReference, readData } from '../common/firestore';
-import { commitAttachment, getAttachmentCollection, writeChunks, type StoredAttachment } from './storage';
+import {
+  commitAttachment,
+  getAttachmentCollection,
+  isTombstone,
+  writeChunks,
+  type AttachmentDocument,
+  type StoredAttachment,
+} from './storage';
 
 export interface Upload {
   businessId: string;
@@ -49,9 +56,16 @@ async function checkUpload(
   upload: Upload,
 ): Promise<{ attachment: StoredAttachment; isStored: boolean }> {
   const { businessId, attachmentId, voucherId, member } = upload;
-  const stored = readData<StoredAttachment>(
+  const stored = readData<AttachmentDocument>(
     await transaction.get(getAttachmentCollection(businessId).doc(attachmentId)),
   );
+  if (stored && isTombstone(stored)) {
+    throw createReasonError(
+      'failed-precondition',
+      'attachmentRemoved',
+      `attachmentId "${attachmentId}" was removed`,
+    );
+  }
   if (stored?.createdBy === member.userId && stored.voucherId === voucherId)
     return { attachment: stored, isStored: true };
   if (stored)

@@ -1,7 +1,7 @@
 import { FieldValue, Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import range from 'lodash/range';
 
-import { DAY_MS, type Attachment } from '../../../src/domain';
+import { DAY_MS, type Attachment, type AttachmentTombstone } from '../../../src/domain';
 import { addServerTimestamp, firestore, getBusinessReference } from '../common/firestore';
 
 /** Below Firestore's limit of 1 MiB a document. */
@@ -11,6 +11,15 @@ const CHUNK_BYTES = 900_000;
 export interface StoredAttachment extends Attachment {
   isVisibleToStaff: boolean;
 }
+
+export interface StoredTombstone extends AttachmentTombstone {
+  isVisibleToStaff: boolean;
+}
+
+export type AttachmentDocument = StoredAttachment | StoredTombstone;
+
+export const isTombstone = (document: AttachmentDocument): document is StoredTombstone =>
+  'removedAt' in document;
 
 export const getAttachmentCollection = (businessId: string) =>
   getBusinessReference(businessId).collection('attachments');
@@ -58,11 +67,19 @@ export async function readChunks(attachment: DocumentReference, sizeBytes: numbe
   return Buffer.concat(chunks.map((chunk) => chunk.get('bytes')));
 }
 
+export function deleteChunks(
+  transaction: Transaction,
+  attachment: DocumentReference,
+  sizeBytes: number,
+): void {
+  for (const chunk of getChunkReferences(attachment, sizeBytes)) transaction.delete(chunk);
+}
+
 export function deleteAttachment(
   transaction: Transaction,
   reference: DocumentReference,
   attachment: StoredAttachment,
 ): void {
   transaction.delete(reference);
-  for (const chunk of getChunkReferences(reference, attachment.sizeBytes)) transaction.delete(chunk);
+  deleteChunks(transaction, reference, attachment.sizeBytes);
 }

@@ -2,7 +2,12 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { hasPermission } from '../../../src/domain';
 import { isId } from '../../../src/domain/shape';
-import { getAttachmentCollection, readChunks, type StoredAttachment } from '../attachments/storage';
+import {
+  getAttachmentCollection,
+  isTombstone,
+  readChunks,
+  type AttachmentDocument,
+} from '../attachments/storage';
 import { requireMember } from '../members/memberships';
 import { defineCallable, parseRequest, requireUserId, TRANSFER_TIMEOUT_SECONDS } from '../common/callable';
 import { readData } from '../common/firestore';
@@ -15,8 +20,10 @@ export const downloadAttachment = defineCallable<'downloadAttachment'>(
     const { role } = await requireMember(businessId, userId);
 
     const reference = getAttachmentCollection(businessId).doc(attachmentId);
-    const attachment = readData<StoredAttachment>(await reference.get());
-    if (!attachment) throw new HttpsError('not-found', `attachmentId "${attachmentId}" does not exist`);
+    const attachment = readData<AttachmentDocument>(await reference.get());
+    if (!attachment || isTombstone(attachment)) {
+      throw new HttpsError('not-found', `attachmentId "${attachmentId}" does not exist`);
+    }
     if (!attachment.isVisibleToStaff && !hasPermission(role, 'viewBooks')) {
       throw new HttpsError('permission-denied', `Role "${role}" cannot read attachmentId "${attachmentId}"`);
     }

@@ -65,8 +65,9 @@ export const updateMember = defineCallable<'updateMember'>({}, async (request) =
   }
 
   const { userId } = parseRequest(request, { userId: isId });
-  const isOwnRename = action === 'rename' && userId === callerId;
-  await requireMember(businessId, callerId, isOwnRename ? undefined : 'manage');
+  // Any member can rename themselves or leave.
+  const isOwnChange = action !== 'changeRole' && userId === callerId;
+  await requireMember(businessId, callerId, isOwnChange ? undefined : 'manage');
   await applyChange(businessId, userId, parseChange(request, action));
   return {};
 });

@@ -32,7 +32,12 @@ export function acceptInvitation(reference: DocumentReference, userId: string): 
 
     const isActiveMember = member?.removedAt === null;
     if (business && !isActiveMember) {
-      saveMember(transaction, business, { userId, email, displayName, role, removedAt: null });
+      saveMember(
+        transaction,
+        business,
+        { userId, email, displayName, role, removedAt: null },
+        { joinedAt: Date.now() },
+      );
     }
     transaction.delete(reference);
   });

@@ -43,8 +43,14 @@ export function saveMember(
   transaction: Transaction,
   business: Pick<Business, 'id' | 'name'>,
   member: Member,
+  extraFields: Pick<Membership, 'joinedAt'> = {},
 ): void {
-  const membership: Membership = { businessId: business.id, businessName: business.name, role: member.role };
+  const membership: Membership = {
+    businessId: business.id,
+    businessName: business.name,
+    role: member.role,
+    ...extraFields,
+  };
   const entry = member.removedAt === null ? membership : FieldValue.delete();
   transaction.set(getMemberReference(business.id, member.userId), member);
   transaction.set(

@@ -128,6 +128,12 @@ export const attachments = sqliteTable(
   ],
 );
 
+/** Hides an attachment, whichever of it and its removal is stored first. */
+export const attachmentRemovals = sqliteTable('attachmentRemovals', {
+  id: text().primaryKey(),
+  isPending: createBooleanColumn(),
+});
+
 export const cursors = sqliteTable('cursors', {
   name: text().primaryKey(),
   value: text().notNull(),

@@ -7,6 +7,7 @@ import { useTranslation } from '../../i18n';
 import { useSession, useSessionState } from '../session';
 import { RetryActions } from './RetryActions';
 import { StartupScreen } from './StartupScreen';
+import { useSessionEvents } from './useSessionEvents';
 import { useStackOptions } from './useStackOptions';
 
 function RootNavigator() {
@@ -14,6 +15,7 @@ function RootNavigator() {
   const session = useSession();
   const state = useSessionState();
   const stackOptions = useStackOptions();
+  useSessionEvents();
 
   if (state.phase === 'starting' || state.phase === 'opening') return <StartupScreen />;
   if (state.phase === 'failed') {

@@ -84,7 +84,7 @@ export const billing = {
     open: {
       sale: 'Date, place of supply, note',
       purchase: 'Round-off, GST credit, note',
-      estimate: 'Place of supply, note',
+      estimate: 'Delivery address, note',
     },
     title: {
       sale: 'Bill details',

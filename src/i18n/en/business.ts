@@ -18,7 +18,7 @@ export const business = {
   pricesInclude: 'Yes, like MRP',
   moreDetails: 'Logo, bill numbers, UPI and bank',
   staffHint:
-    'Joining someone’s shop? Ask the owner to invite this e-mail address, and their shop opens here.',
+    'Joining someone’s shop? Ask the owner to invite this e-mail address, and their shop appears here.',
   phone: 'Mobile number',
   upiId: 'UPI id',
   upiIdHint: 'Customers scan a QR code to pay this id.',

@@ -49,6 +49,19 @@ export const settings = {
     unsent_one: '{{count}} change not synced',
     unsent_other: '{{count}} changes not synced',
     failed: 'That business could not be opened. Opening it for the first time needs the internet.',
+    joined: 'You were added to {{name}} as {{role}}.',
+    joinedHint: 'To open it, use Settings > Switch business.',
+    open: 'Open',
+    refused: 'Not synced in {{name}}: {{reason}}',
+  },
+  leaving: {
+    title: 'Leave this business',
+    confirmTitle: 'Leave {{name}}?',
+    message:
+      'You will no longer see its books. The bills you made stay in them. To come back, you need a new invitation from the owner.',
+    unsent: 'Some changes on this phone have not synced. Sync or discard them before you leave.',
+    confirm: 'Leave',
+    done: 'You left {{name}}',
   },
   signOut: {
     title: 'Sign out?',
@@ -202,6 +215,7 @@ export const settings = {
       estimates: 'Estimate',
       logo: 'Shop logo',
       proof: 'Proof photo',
+      proofRemoval: 'Removal of a proof photo',
     },
     andMore: '{{name}} and {{count}} more',
     correctBill: 'Correct bill',

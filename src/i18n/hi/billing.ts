@@ -86,7 +86,7 @@ export const billing: typeof english = {
     open: {
       sale: 'तारीख, सप्लाई की जगह, नोट',
       purchase: 'राउंड-ऑफ़, GST क्रेडिट, नोट',
-      estimate: 'सप्लाई की जगह, नोट',
+      estimate: 'डिलीवरी का पता, नोट',
     },
     title: {
       sale: 'बिल की जानकारी',

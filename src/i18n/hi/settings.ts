@@ -50,6 +50,19 @@ export const settings: typeof english = {
     unsent_one: '{{count}} बदलाव सिंक नहीं हुआ',
     unsent_other: '{{count}} बदलाव सिंक नहीं हुए',
     failed: 'वह दुकान नहीं खुल पाई। पहली बार खोलने के लिए इंटरनेट चाहिए।',
+    joined: 'आपको {{name}} में {{role}} के तौर पर जोड़ा गया है।',
+    joinedHint: 'खोलने के लिए सेटिंग > दुकान बदलें पर जाएँ।',
+    open: 'खोलें',
+    refused: '{{name}} में सिंक नहीं हुआ: {{reason}}',
+  },
+  leaving: {
+    title: 'यह दुकान छोड़ें',
+    confirmTitle: '{{name}} छोड़ें?',
+    message:
+      'इसका हिसाब आपके फ़ोन से हट जाएगा, और आपके बनाए बिल हिसाब में बने रहेंगे। वापस आने के लिए मालिक को आपको फिर से जोड़ना होगा।',
+    unsent: 'इस फ़ोन के कुछ बदलाव सिंक नहीं हुए हैं। छोड़ने से पहले उन्हें सिंक करें या हटाएँ।',
+    confirm: 'छोड़ें',
+    done: 'आपने {{name}} छोड़ दी',
   },
   signOut: {
     title: 'साइन आउट करें?',
@@ -199,6 +212,7 @@ export const settings: typeof english = {
       estimates: 'एस्टिमेट',
       logo: 'दुकान का लोगो',
       proof: 'सबूत की फ़ोटो',
+      proofRemoval: 'सबूत की फ़ोटो हटाना',
     },
     andMore: '{{name}} और {{count}} अन्य',
     correctBill: 'बिल सुधारें',

@@ -2,7 +2,7 @@ import type { Membership } from '../../domain';
 import { openBooks, type SyncDependencies } from '../books';
 import { loadOutbox } from '../outbox/outbox';
 import { getBooksStorage } from '../storage';
-import type { Books, SessionUser } from '../types';
+import type { Books, SessionEvent, SessionUser } from '../types';
 
 /** Syncs the businesses that are not on screen, until their outboxes have no pending change. */
 export interface BackgroundBooks {
@@ -18,6 +18,7 @@ export function createBackgroundBooks(
   dependencies: SyncDependencies,
   user: SessionUser,
   runInBackground: (task: () => Promise<void>) => void,
+  emitEvent: (event: SessionEvent) => void,
 ): BackgroundBooks {
   const booksByBusinessId = new Map<string, Books>();
 
@@ -26,7 +27,8 @@ export function createBackgroundBooks(
     await books.close();
   }
 
-  async function openIfPending({ businessId, role }: Membership) {
+  async function openIfPending(membership: Membership) {
+    const { businessId, role } = membership;
     if (booksByBusinessId.has(businessId)) return;
     const outbox = await loadOutbox(
       getBooksStorage(dependencies.storage, { userId: user.userId, businessId }),
@@ -35,6 +37,9 @@ export function createBackgroundBooks(
 
     const books = await openBooks(dependencies, { user, businessId, role });
     booksByBusinessId.set(businessId, books);
+    books.subscribe((event) => {
+      if (event.type === 'changeRefused') emitEvent({ ...event, membership });
+    });
     const unsubscribe = books.store.subscribe(({ status }) => {
       if (status.pendingCount > 0) return;
       unsubscribe();

@@ -14,7 +14,7 @@ import {
   writeJson,
 } from '../storage';
 import { logDeviceError, TransportError, type Unsubscribe } from '../transport';
-import type { Session, SessionState, SessionUser } from '../types';
+import type { Session, SessionEvent, SessionState, SessionUser } from '../types';
 import { createUserSession, readAccount, type UserSession } from './userSession';
 import { watchAccount } from './watchAccount';
 
@@ -37,6 +37,7 @@ export function createSessionController(dependencies: SyncDependencies): Session
   const { backend, storage } = dependencies;
   const store = createStore<SessionState>(() => ({ phase: 'starting' }));
   const mutex = createMutex();
+  const listeners = new Set<(event: SessionEvent) => void>();
   let current: { session: UserSession; stopWatching: Unsubscribe } | null = null;
   // Deleting an account can sign its user out before `eraseLocalData` is called.
   let lastUserId: string | null = null;
@@ -71,7 +72,11 @@ export function createSessionController(dependencies: SyncDependencies): Session
     // An event that was queued before a sign-out must not act on the next user's session.
     const runInBackground = (task: () => Promise<void>) =>
       void mutex.runExclusive(() => (current?.session === session ? runReportingFailure(task) : undefined));
-    const session = createUserSession(dependencies, user, publishState, runInBackground);
+    const session = createUserSession(dependencies, user, {
+      publishState,
+      runInBackground,
+      emitEvent: (event) => listeners.forEach((listener) => listener(event)),
+    });
     const stopWatching = watchAccount(dependencies, user.userId, {
       onMemberships: (memberships) => runInBackground(() => session.updateMemberships(memberships)),
       onReconnect: session.retryDepartures,
@@ -145,6 +150,10 @@ export function createSessionController(dependencies: SyncDependencies): Session
         await signOut();
         if (lastUserId !== null) await eraseUserData(dependencies, lastUserId);
       }),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     stop: () => mutex.runExclusive(closeUserSession),
   };
 }

@@ -1,4 +1,6 @@
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
+import minBy from 'lodash/minBy';
 import union from 'lodash/union';
 import without from 'lodash/without';
 
@@ -6,7 +8,7 @@ import type { Membership } from '../../domain';
 import { openBooks, type SyncDependencies } from '../books';
 import { loadOutbox } from '../outbox/outbox';
 import { getBooksStorage, getUserStorage, readJson, writeJson } from '../storage';
-import type { Books, OutboxSummary, SessionState, SessionUser } from '../types';
+import type { Books, OutboxSummary, SessionEvent, SessionState, SessionUser } from '../types';
 import { createBackgroundBooks } from './backgroundBooks';
 import { startDeparture, type Departure } from './departure';
 
@@ -31,6 +33,7 @@ export interface UserSession {
   restore(options: { prefersServer: boolean }): Promise<void>;
   updateMemberships(memberships: Membership[]): Promise<void>;
   openNewBusiness(membership: Membership): Promise<void>;
+  /** Null returns to the setup form. */
   switchBusiness(businessId: string | null): Promise<void>;
   getActiveBusinessId(): string | null;
   listOutboxes(): Promise<OutboxSummary[]>;
@@ -41,15 +44,28 @@ export interface UserSession {
   close(): Promise<void>;
 }
 
+interface UserSessionHost {
+  publishState(state: SessionState): void;
+  emitEvent(event: SessionEvent): void;
+  /** Queues `task` among the serialised calls. */
+  runInBackground(task: () => Promise<void>): void;
+}
+
+const isOwned = ({ role }: Membership) => role === 'owner';
+
+/** Anyone can invite any address, so a new invitation must not decide which business opens. */
+function selectDefaultMembership(memberships: Membership[]): Membership | undefined {
+  return memberships.find(isOwned) ?? minBy(memberships, ({ joinedAt }) => joinedAt ?? 0);
+}
+
 export function createUserSession(
   dependencies: SyncDependencies,
   user: SessionUser,
-  publishState: (state: SessionState) => void,
-  runInBackground: (task: () => Promise<void>) => void,
+  { publishState, emitEvent, runInBackground }: UserSessionHost,
 ): UserSession {
   const { userId } = user;
   const departures = new Map<string, Departure>();
-  const backgroundBooks = createBackgroundBooks(dependencies, user, runInBackground);
+  const backgroundBooks = createBackgroundBooks(dependencies, user, runInBackground, emitEvent);
   let account: StoredAccount = { memberships: [], activeBusinessId: null, storedBusinessIds: [] };
   let isAccountStored = false;
   let open: { membership: Membership; books: Books } | null = null;
@@ -122,8 +138,13 @@ export function createUserSession(
     return departure;
   }
 
-  async function openBusiness(memberships: Membership[], preferredBusinessId: string | null) {
-    const membership = findMembership(memberships, preferredBusinessId) ?? memberships[0];
+  function openBusiness(memberships: Membership[], preferredBusinessId: string | null) {
+    const membership =
+      findMembership(memberships, preferredBusinessId) ?? selectDefaultMembership(memberships);
+    return activateMembership(memberships, membership);
+  }
+
+  async function activateMembership(memberships: Membership[], membership: Membership | undefined) {
     const isAlreadyOpen =
       open?.membership.businessId === membership?.businessId && open?.membership.role === membership?.role;
     if (!isAlreadyOpen) {
@@ -139,7 +160,7 @@ export function createUserSession(
     await updateDepartures();
     // Queued, so that it neither delays the business on screen nor depends on its opening.
     runInBackground(() => backgroundBooks.openPending(getBackgroundMemberships()));
-    if (!membership) return publishState({ phase: 'needsBusiness', user });
+    if (!membership) return publishState({ phase: 'needsBusiness', user, memberships: account.memberships });
 
     const { businessId, role } = membership;
     const isNewBusiness = businessId === unconfirmedBusinessId;
@@ -162,7 +183,18 @@ export function createUserSession(
     async updateMemberships(memberships) {
       if (unconfirmedBusinessId !== null && !findMembership(memberships, unconfirmedBusinessId)) return;
       unconfirmedBusinessId = null;
+      // An invitation must not close the setup form, which offers to open that business instead.
+      const isInSetup = isAccountStored && account.activeBusinessId === null && !memberships.some(isOwned);
+      if (isInSetup) return activateMembership(memberships, undefined);
+
+      const newMemberships = isAccountStored
+        ? differenceBy(memberships, account.memberships, 'businessId')
+        : [];
       await openBusiness(memberships, account.activeBusinessId);
+      for (const membership of newMemberships) {
+        if (!isOwned(membership) && membership.businessId !== account.activeBusinessId)
+          emitEvent({ type: 'joinedBusiness', membership });
+      }
     },
     async openNewBusiness(membership) {
       const { businessId } = membership;
@@ -171,7 +203,10 @@ export function createUserSession(
       unconfirmedBusinessId = businessId;
       await openBusiness([...account.memberships, membership], businessId);
     },
-    switchBusiness: (businessId) => openBusiness(account.memberships, businessId),
+    switchBusiness: (businessId) =>
+      businessId === null
+        ? activateMembership(account.memberships, undefined)
+        : openBusiness(account.memberships, businessId),
     getActiveBusinessId: () => account.activeBusinessId,
     listOutboxes: () => Promise.all(account.storedBusinessIds.map(summarizeOutbox)),
     async syncNow() {

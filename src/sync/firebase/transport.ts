@@ -101,6 +101,9 @@ export function createFirebaseTransport(
       ),
     uploadAttachment: async (request) =>
       (await runCallable('uploadAttachment', { businessId, ...request }, MAX_TIMEOUT_MS)).attachment,
+    async removeAttachment(attachmentId) {
+      await runCallable('removeAttachment', { businessId, attachmentId }, REQUEST_TIMEOUT_MS);
+    },
 
     async getBusiness() {
       const business = await readDocument(queries.business);

@@ -15,6 +15,10 @@ export function getUploadIds(change: Change): string[] {
   return change.kind === 'attachment' ? [change.upload.attachmentId] : [];
 }
 
+export function getRemovalIds(change: Change): string[] {
+  return change.kind === 'attachmentRemoval' ? [change.attachmentId] : [];
+}
+
 export function getRecordKey({ collection, record }: CollectionRecord): RecordKey {
   return { collection, id: record.id };
 }

@@ -17,8 +17,8 @@ export const OUTBOX_SCOPE = 'outbox';
 export interface Outbox {
   /** Pending entries by key, oldest first. */
   readonly pending: ReadonlyMap<string, PendingEntry>;
-  /** The pending entries of kind 'attachment'. */
-  readonly pendingUploads: ReadonlyMap<string, PendingEntry>;
+  /** The pending entries that upload or remove an attachment. */
+  readonly pendingAttachments: ReadonlyMap<string, PendingEntry>;
   readonly rejected: ReadonlyMap<string, RejectedEntry>;
   findPendingVoucher(voucherId: string): Voucher | null;
   /** Returns the number of pending entries that write the record. */
@@ -35,7 +35,7 @@ export interface Outbox {
 export async function loadOutbox(booksStorage: KeyValueStorage): Promise<Outbox> {
   const { store, entries } = await loadEntryStore(createScopedStorage(booksStorage, OUTBOX_SCOPE));
   const pending = new Map<string, PendingEntry>();
-  const pendingUploads = new Map<string, PendingEntry>();
+  const pendingAttachments = new Map<string, PendingEntry>();
   const rejected = new Map<string, RejectedEntry>();
   const vouchersById = new Map<string, Voucher>();
   const editCountsByPath = new Map<string, number>();
@@ -54,7 +54,8 @@ export async function loadOutbox(booksStorage: KeyValueStorage): Promise<Outbox>
       return;
     }
     pending.set(entry.key, entry);
-    if (entry.change.kind === 'attachment') pendingUploads.set(entry.key, entry);
+    if (entry.change.kind === 'attachment' || entry.change.kind === 'attachmentRemoval')
+      pendingAttachments.set(entry.key, entry);
     getVouchers(entry.change).forEach((voucher) => vouchersById.set(voucher.id, voucher));
     addToEditCounts(entry.change, 1);
   }
@@ -64,7 +65,7 @@ export async function loadOutbox(booksStorage: KeyValueStorage): Promise<Outbox>
     const entry = pending.get(key);
     if (!entry) return;
     pending.delete(key);
-    pendingUploads.delete(key);
+    pendingAttachments.delete(key);
     getVouchers(entry.change).forEach((voucher) => vouchersById.delete(voucher.id));
     addToEditCounts(entry.change, -1);
   }
@@ -79,7 +80,7 @@ export async function loadOutbox(booksStorage: KeyValueStorage): Promise<Outbox>
 
   return {
     pending,
-    pendingUploads,
+    pendingAttachments,
     rejected,
     findPendingVoucher: (voucherId) => vouchersById.get(voucherId) ?? null,
     countPendingEdits: (key) => editCountsByPath.get(formatRecordKey(key)) ?? 0,

@@ -1,8 +1,9 @@
 import chunk from 'lodash/chunk';
 
-import { applyServerAttachments, applyServerRecords } from '../../database';
+import { applyServerAttachments, applyServerRecords, applyServerRemovals } from '../../database';
 import type { Database } from '../../database/types';
-import { isAttachment } from '../../domain/recordSchemas';
+import { isAttachment, isAttachmentTombstone } from '../../domain/recordSchemas';
+import { deleteAttachmentFiles } from '../booksFiles';
 import type { BooksContext } from '../context';
 import { parseRecord } from '../parseRecord';
 import { yieldToEventLoop } from '../runtime/scheduler';
@@ -49,10 +50,16 @@ export function hasUnreadOverlap(database: Database, collection: PulledCollectio
   return readCollectionProgress(database, collection).overlapStartMicros !== null;
 }
 
+function listRemovedIds(collection: PulledCollection, documents: PulledDocument[]): string[] {
+  if (collection !== 'attachments') return [];
+  return documents.filter(({ data }) => isAttachmentTombstone(data)).map(({ id }) => id);
+}
+
 /** Skips malformed documents, which must not block the ones after them. */
 function applyDocuments(database: Database, collection: PulledCollection, documents: PulledDocument[]) {
   if (collection === 'attachments') {
     applyServerAttachments(database, documents.map(({ data }) => data).filter(isAttachment));
+    applyServerRemovals(database, listRemovedIds(collection, documents));
   } else {
     applyServerRecords(
       database,
@@ -85,6 +92,7 @@ export async function pullDocumentPage(context: BooksContext, collection: Pulled
   const committedMicros = getCommittedTimeMicros(context);
   let progress = rewindIfOverlapIsDue(readCollectionProgress(database, collection), committedMicros);
   const page = await transport.getDocuments(collection, progress.cursor, DOCUMENTS_PER_PAGE);
+  await deleteAttachmentFiles(context, listRemovedIds(collection, page));
 
   for (const [index, documents] of chunk(page, DOCUMENTS_PER_TRANSACTION).entries()) {
     if (index > 0) await yieldToEventLoop(scheduler);

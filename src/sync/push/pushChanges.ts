@@ -22,7 +22,7 @@ const VOUCHER_BATCHES_PER_STEP = 10;
 /** Attachments have their own queue, so that a slow upload never delays a bill. */
 function* iterateQueue(outbox: Outbox): Generator<PendingEntry> {
   for (const entry of outbox.pending.values()) {
-    if (entry.change.kind !== 'attachment') yield entry;
+    if (!outbox.pendingAttachments.has(entry.key)) yield entry;
   }
 }
 
@@ -116,7 +116,7 @@ async function pushProfile(
 }
 
 export function hasChangesToPush(outbox: Outbox): boolean {
-  return outbox.pending.size > outbox.pendingUploads.size;
+  return outbox.pending.size > outbox.pendingAttachments.size;
 }
 
 /** Sends the oldest pending change, or the consecutive vouchers from it, at most `batchSize` in a call. */

@@ -2,8 +2,15 @@ import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
-import { getAttachment, getHighestCounters, getRecord, getVoucher } from '../../database';
 import {
+  getAttachment,
+  getHighestCounters,
+  getRecord,
+  getVoucher,
+  isAttachmentRemoved,
+} from '../../database';
+import {
+  canEditRecord,
   getFirstCounter,
   getSeries,
   VoucherError,
@@ -129,6 +136,15 @@ export async function saveAttachment(context: BooksContext, upload: AttachmentUp
   assertPermission(context, upload.voucherId === null ? 'manage' : 'sell');
   if (getAttachment(context.database, upload.attachmentId)) return;
   await enqueueChange(context, { kind: 'attachment', upload });
+}
+
+export async function removeAttachment(context: BooksContext, attachmentId: string): Promise<void> {
+  const attachment = getAttachment(context.database, attachmentId);
+  if (!attachment || isAttachmentRemoved(context.database, attachmentId)) return;
+  if (!canEditRecord(context, attachment)) {
+    throw new VoucherError('roleNotAllowed', `attachmentId "${attachmentId}" belongs to another member`);
+  }
+  await enqueueChange(context, { kind: 'attachmentRemoval', attachmentId });
 }
 
 export async function reserveEstimateNumber(context: BooksContext, date: CalendarDate): Promise<string> {

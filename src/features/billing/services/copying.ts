@@ -38,7 +38,7 @@ export function copyBill(
   database: Database,
   business: Business,
   cart: Cart,
-  bill: Bill & { note: string },
+  bill: Bill & { note: string; deliveryAddress?: string },
 ): Cart {
   const isPurchase = cart.kind === 'purchase';
   const { registration, stateCode } = bill.business;
@@ -51,6 +51,7 @@ export function copyBill(
     nextLineKey: bill.lines.length,
     billDiscountPaise: bill.billDiscountPaise,
     note: bill.note,
+    deliveryAddress: bill.deliveryAddress ?? '',
     isGst: isPurchase || registration === business.registration ? bill.isGst : null,
     placeOfSupply: bill.placeOfSupply === earlierDefaultPlaceOfSupply ? null : bill.placeOfSupply,
   };
@@ -67,7 +68,6 @@ function copyVoucher(books: Books, emptyCart: Cart, voucher: Voucher): Cart {
   return {
     ...copyBill(books.database, business, emptyCart, voucher),
     date: canKeepDate ? voucher.date : null,
-    deliveryAddress: voucher.deliveryAddress,
     supplierBillNumber: voucher.supplierBillNumber,
     supplierBillDate: voucher.supplierBillDate,
     supplierTotalPaise: hasCustomRoundOff ? voucher.totals.totalPaise : null,

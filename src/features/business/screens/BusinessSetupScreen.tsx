@@ -22,6 +22,7 @@ import { useSignOut } from '../../settings/hooks/useSignOut';
 import { SheetHost } from '../../shell/SheetHost';
 import { ContactFields, NumberingFields } from '../components/detailFields';
 import { IdentityFields } from '../components/IdentityFields';
+import { InvitationNotices } from '../components/InvitationNotices';
 import { profileSchema, toProfile, toProfileValues } from '../services/profileForm';
 
 const BLANK_PROFILE = createDefaultProfile('', '');
@@ -72,11 +73,14 @@ export function BusinessSetupScreen() {
           />
         }
         footer={
-          <FormFooter
-            errorMessage={hasFailed ? t('common.serverUnreachable') : null}
-            label={t('business.create')}
-            onPress={createBusiness}
-          />
+          <>
+            <InvitationNotices />
+            <FormFooter
+              errorMessage={hasFailed ? t('common.serverUnreachable') : null}
+              label={t('business.create')}
+              onPress={createBusiness}
+            />
+          </>
         }
       >
         <ScrollBody>

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, ErrorState, Icon, Notice, Sheet, Touchable } from '../../../components';
+import { Button, confirmAction, ErrorState, Icon, Notice, Sheet, Touchable } from '../../../components';
 import type { AttachmentRow } from '../../../database/rows';
+import { canEditRecord } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { createStylesHook, radius, spacing, useTheme } from '../../../theme';
+import { getSaveErrorMessage, useBooks, useMember } from '../../session';
 import { useAttachmentFile, type AttachmentFile } from '../hooks/useAttachmentFile';
 import { attemptSharing } from '../services/sharing/attemptSharing';
 
-const VIEWER_HEIGHT_RATIO = 0.55;
+const VIEWER_HEIGHT_RATIO = 0.5;
 
 interface ProofSheetProps {
   title: string;
@@ -21,6 +23,8 @@ interface ProofSheetProps {
 function ProofSheet({ title, attachment, file: { uri, hasFailed, retry }, onClose }: ProofSheetProps) {
   const { t } = useTranslation();
   const { feedback, sharing } = useServices();
+  const books = useBooks();
+  const canRemove = canEditRecord(useMember(), attachment);
   const { colors } = useTheme();
   const styles = useStyles();
   const height = useWindowDimensions().height * VIEWER_HEIGHT_RATIO;
@@ -29,6 +33,19 @@ function ProofSheet({ title, attachment, file: { uri, hasFailed, retry }, onClos
     attemptSharing(feedback, () =>
       sharing.shareFile({ uri: photoUri, fileName: title, mimeType: attachment.mimeType }),
     );
+
+  async function removePhoto() {
+    const isConfirmed = await confirmAction({
+      title: t('documents.proofs.removeTitle'),
+      message: t('documents.proofs.removeMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await books
+      .removeAttachment(attachment.id)
+      .then(onClose, (error: unknown) => feedback.showToast(getSaveErrorMessage(error)));
+  }
 
   return (
     <Sheet title={title} onClose={onClose}>
@@ -57,6 +74,14 @@ function ProofSheet({ title, attachment, file: { uri, hasFailed, retry }, onClos
           icon="share-social-outline"
           variant="secondary"
           onPress={() => sharePhoto(uri)}
+        />
+      )}
+      {canRemove && (
+        <Button
+          label={t('documents.proofs.remove')}
+          icon="trash-outline"
+          variant="danger"
+          onPress={removePhoto}
         />
       )}
     </Sheet>

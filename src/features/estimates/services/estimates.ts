@@ -43,6 +43,7 @@ export async function saveEstimateCart(books: Books, cart: Cart): Promise<void> 
     date,
     // A cart that was left past its chosen validity is valid for the day of saving.
     validUntil: validUntil < date ? date : validUntil,
+    deliveryAddress: cart.deliveryAddress,
     note: cart.note,
     isCancelled: previous?.estimate.isCancelled ?? false,
   };

@@ -7,10 +7,11 @@ import { useExportAllData } from '../../reports/hooks/useExportAllData';
 import { routes } from '../../routes';
 import { usePermission } from '../../session';
 import { useHeldVouchers } from '../hooks/useHeldVouchers';
+import { useLeaveBusiness } from '../hooks/useLeaveBusiness';
 import { useMemberships } from '../hooks/useMemberships';
 import { SwitchBusinessSheet } from './SwitchBusinessSheet';
 
-/** The owner's pages, and switching for a user with several businesses. */
+/** The owner's pages, leaving for other members, and switching for a user with several businesses. */
 export function BusinessSection() {
   const { t } = useTranslation();
   const isOwner = usePermission('manage');
@@ -18,7 +19,7 @@ export function BusinessSection() {
   const { heldCount } = useHeldVouchers();
   const { exportAllData, progressSheet } = useExportAllData();
   const [isSwitching, setIsSwitching] = useState(false);
-  if (!isOwner && businessCount <= 1) return null;
+  const leaveBusiness = useLeaveBusiness();
 
   return (
     <>
@@ -59,6 +60,13 @@ export function BusinessSection() {
               subtitle={t('settings.export.hint')}
               leading={<IconTile name="download-outline" tone="success" />}
               onPress={() => void exportAllData()}
+            />
+          )}
+          {!isOwner && (
+            <ListRow
+              title={t('settings.leaving.title')}
+              leading={<IconTile name="exit-outline" tone="neutral" />}
+              onPress={() => void leaveBusiness()}
             />
           )}
         </RowGroup>

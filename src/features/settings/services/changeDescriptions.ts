@@ -75,5 +75,11 @@ export function describeChange(change: Change): ChangeDescription {
       const kind = change.upload.voucherId === null ? 'logo' : 'proof';
       return { title: i18n.t(`settings.changes.kinds.${kind}`), detail: '', icon: { name: 'image-outline' } };
     }
+    case 'attachmentRemoval':
+      return {
+        title: i18n.t('settings.changes.kinds.proofRemoval'),
+        detail: '',
+        icon: { name: 'trash-outline' },
+      };
   }
 }

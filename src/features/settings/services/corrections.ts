@@ -30,7 +30,6 @@ const PERMANENT_REASONS: RefusalReason[] = [
   'discardedByOwner',
   'notImage',
   'fileTooLarge',
-  'tooManyAttachments',
 ];
 
 export const canRetry = (reason: RefusalReason) => !PERMANENT_REASONS.includes(reason);
@@ -96,6 +95,8 @@ function getEditor(database: Database, role: Role, change: Change): Href | null 
       if (!hasPermission(role, voucherId === null ? 'manage' : 'sell')) return null;
       return voucherId === null ? routes.businessProfile : routes.voucher(voucherId);
     }
+    case 'attachmentRemoval':
+      return null;
   }
 }
 

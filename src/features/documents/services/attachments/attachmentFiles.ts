@@ -1,14 +1,9 @@
 import type { Attachment } from '../../../../domain';
 import type { Services } from '../../../../services';
-import { writeBooksFile } from '../../../../sync/booksFiles';
+import { getAttachmentFileName, writeBooksFile } from '../../../../sync/booksFiles';
 import { callFunction } from '../../../../sync/firebase/callFunction';
 import type { Books } from '../../../../sync/types';
 import type { PickedImage } from '../../hooks/usePickImage';
-
-/** iOS needs the extension to load the file as an image. */
-function getFileName({ id, mimeType }: Pick<Attachment, 'id' | 'mimeType'>): string {
-  return `attachment-${id}.${mimeType.replace('image/', '')}`;
-}
 
 /** Stores `image` on the device and queues its upload. `voucherId` is null for the logo. Returns its id. */
 export async function addAttachment(
@@ -19,7 +14,7 @@ export async function addAttachment(
 ): Promise<string> {
   const { base64, mimeType, sizeBytes } = image;
   const attachmentId = createId();
-  const fileName = getFileName({ id: attachmentId, mimeType });
+  const fileName = getAttachmentFileName({ id: attachmentId, mimeType });
   await writeBooksFile(files, books.storage, fileName, base64);
   try {
     await books.saveAttachment({ attachmentId, voucherId, fileName, mimeType, sizeBytes });
@@ -35,7 +30,7 @@ export function findAttachmentFile(
   { files }: Services,
   attachment: Pick<Attachment, 'id' | 'mimeType'>,
 ): Promise<string | null> {
-  return files.findDocument(getFileName(attachment));
+  return files.findDocument(getAttachmentFileName(attachment));
 }
 
 /** Returns the URI of the attachment's file, which it downloads on first use. */
@@ -48,5 +43,5 @@ export async function loadAttachmentFile(
   if (storedUri) return storedUri;
   const request = { businessId: books.store.getState().business.id, attachmentId: attachment.id };
   const { base64 } = await callFunction(services.firebase, 'downloadAttachment', request);
-  return writeBooksFile(services.files, books.storage, getFileName(attachment), base64);
+  return writeBooksFile(services.files, books.storage, getAttachmentFileName(attachment), base64);
 }

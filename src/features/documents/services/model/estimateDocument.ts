@@ -18,7 +18,7 @@ export function createEstimateDocument(estimate: Estimate, business: BusinessPro
     isCancelled: estimate.isCancelled,
     declaration: getDeclaration(estimate) || 'This is not a tax invoice',
     partyLabel: 'Prepared for',
-    deliveryAddress: '',
+    deliveryAddress: estimate.deliveryAddress ?? '',
     details: listDetails(estimate, [{ label: 'Valid until', value: formatDate(estimate.validUntil) }]),
     payments: [],
     balancePaise: null,

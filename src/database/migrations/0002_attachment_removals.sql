@@ -1,0 +1,4 @@
+CREATE TABLE `attachmentRemovals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`isPending` integer NOT NULL
+);
