@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Other text that a search for the option matches. */
+  keywords?: string;
 }
 
 export interface ChoiceProps<Value> {

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import isEqualWith from 'lodash/isEqualWith';
-import { isValidElement, memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '../i18n';
 import { createStylesHook, radius, spacing, useWindowClass } from '../theme';
+import { MemoizedRow } from './MemoizedRow';
 import { useBottomClearance } from './Screen';
 
 interface PagedListProps<Row> {
@@ -17,21 +17,6 @@ interface PagedListProps<Row> {
   header?: ReactElement | null;
   empty: ReactElement;
 }
-
-/** An element refers to React's whole tree, so one that is passed as a prop is compared by identity. */
-const compareElementProp = (previous: unknown, next: unknown) =>
-  isValidElement(previous) ? previous === next : undefined;
-
-/** Each query returns new row objects, so props are compared by value to skip the rows that did not change. */
-const MemoizedRow = memo(
-  function MemoizedRow({ element }: { element: ReactElement }) {
-    return element;
-  },
-  ({ element: previous }, { element: next }) =>
-    previous.type === next.type &&
-    previous.key === next.key &&
-    isEqualWith(previous.props, next.props, compareElementProp),
-);
 
 /** A virtualised list that fills the body of a `Screen`. */
 export function PagedList<Row>({

@@ -8,9 +8,11 @@ import { spacing } from '../theme';
 import { Divider } from './Card';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { MemoizedRow } from './MemoizedRow';
 import { SheetFrame, type SheetCloseProps } from './SheetFrame';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface SheetTitleProps {
   title: string;
@@ -64,7 +66,9 @@ interface ListSheetProps<Item> extends SheetTitleProps {
   header?: ReactNode;
   rows: readonly Item[];
   getKey: (row: Item) => string;
+  /** The row's content. A new function among its props would make it render on each keystroke. */
   renderRow: (row: Item) => ReactElement;
+  onPick: (row: Item) => void;
   onEndReached?: () => void;
   empty?: ReactElement;
 }
@@ -75,6 +79,7 @@ export function ListSheet<Item>({
   rows,
   getKey,
   renderRow,
+  onPick,
   onEndReached,
   empty,
   ...titleProps
@@ -89,7 +94,11 @@ export function ListSheet<Item>({
       <BottomSheetFlatList
         data={rows}
         keyExtractor={getKey}
-        renderItem={({ item }: { item: Item }) => renderRow(item)}
+        renderItem={({ item }: { item: Item }) => (
+          <Touchable onPress={() => onPick(item)}>
+            <MemoizedRow element={renderRow(item)} />
+          </Touchable>
+        )}
         initialNumToRender={14}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={empty}

@@ -40,7 +40,7 @@ export function DateDialog(props: DatePickerProps) {
 }
 
 function DateSheet(props: DatePickerProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { isDark } = useTheme();
   const [date, setDate] = useState(props.value);
   return (
@@ -48,6 +48,7 @@ function DateSheet(props: DatePickerProps) {
       <DateTimePicker
         {...getPickerOptions({ ...props, value: date })}
         display="inline"
+        locale={`${i18n.language}-IN`}
         themeVariant={isDark ? 'dark' : 'light'}
         onChange={(_event, pickedDate) => pickedDate && setDate(getIndiaDate(pickedDate.getTime()))}
       />

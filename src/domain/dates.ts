@@ -22,6 +22,11 @@ export function getIndiaDate(timestampMs: number): CalendarDate {
   return new Date(timestampMs + INDIA_UTC_OFFSET_MINUTES * 60_000).toISOString().slice(0, 10);
 }
 
+export function getIndiaTime(timestampMs: number): { hour: number; minute: number } {
+  const time = moment(timestampMs).utcOffset(INDIA_UTC_OFFSET_MINUTES);
+  return { hour: time.hour(), minute: time.minute() };
+}
+
 export function isCalendarDate(text: string): boolean {
   return parseDate(text).isValid();
 }

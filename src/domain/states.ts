@@ -39,9 +39,11 @@ export const STATES = [
   { code: '97', name: 'Other Territory' },
 ] as const;
 
+export type StateCode = (typeof STATES)[number]['code'];
+
 const UTGST_STATE_CODES = ['04', '26', '31', '35', '38', '97'];
 
-export function isStateCode(code: string): boolean {
+export function isStateCode(code: string): code is StateCode {
   return STATES.some((state) => state.code === code);
 }
 

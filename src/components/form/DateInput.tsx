@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { formatDate, getIndiaDate, type CalendarDate } from '../../domain';
+import { getIndiaDate, type CalendarDate } from '../../domain';
+import { formatLocalizedDate } from '../../i18n/formatting';
 import { useServices } from '../../services';
 import type { FieldFrameProps } from './FieldFrame';
 import { PressableInput } from './SelectInput';
@@ -21,7 +22,7 @@ export function DateInput({ value, onChange, minimum, maximum, ...inputProps }: 
       <PressableInput
         {...inputProps}
         icon="calendar-outline"
-        text={value ? formatDate(value) : ''}
+        text={value ? formatLocalizedDate(value) : ''}
         onPress={() => setInitialDate(value ?? getIndiaDate(Date.now()))}
       />
       {initialDate && (

@@ -59,26 +59,28 @@ export function OptionSheet<Value>({
 }: ChoiceProps<Value> & { title: string; onClose: () => void }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const matches = options.filter((option) =>
-    option.label.toLowerCase().includes(search.trim().toLowerCase()),
+  const matches = options.filter(({ label, keywords = '' }) =>
+    `${label} ${keywords}`.toLowerCase().includes(search.trim().toLowerCase()),
   );
 
-  const renderOption = (option: Option<Value>) => (
-    <ListRow
-      key={String(option.value)}
-      title={option.label}
-      trailing={option.value === value && <Icon name="checkmark-circle" color="primary" />}
-      onPress={() => {
-        onClose();
-        onChange(option.value);
-      }}
-    />
-  );
+  const getRowProps = (option: Option<Value>) => ({
+    title: option.label,
+    trailing: option.value === value && <Icon name="checkmark-circle" color="primary" />,
+  });
+
+  function pickOption(option: Option<Value>) {
+    onClose();
+    onChange(option.value);
+  }
 
   if (options.length < MIN_OPTIONS_FOR_SEARCH) {
     return (
       <Sheet title={title} onClose={onClose}>
-        <RowGroup>{options.map(renderOption)}</RowGroup>
+        <RowGroup>
+          {options.map((option) => (
+            <ListRow key={String(option.value)} {...getRowProps(option)} onPress={() => pickOption(option)} />
+          ))}
+        </RowGroup>
       </Sheet>
     );
   }
@@ -91,7 +93,8 @@ export function OptionSheet<Value>({
       }
       rows={matches}
       getKey={(option) => String(option.value)}
-      renderRow={renderOption}
+      renderRow={(option) => <ListRow {...getRowProps(option)} />}
+      onPick={pickOption}
       empty={<EmptyState icon="search" message={t('common.noResults', { search })} />}
     />
   );

@@ -1,7 +1,6 @@
 import {
   addDays,
   addMonths,
-  formatDate,
   getFinancialYear,
   getMonthRange,
   isCalendarDate,
@@ -9,6 +8,7 @@ import {
   type DateRange,
 } from '../../domain';
 import { i18n } from '../../i18n';
+import { formatLocalizedDate } from '../../i18n/formatting';
 
 export const RANGE_PRESETS = [
   'today',
@@ -44,6 +44,6 @@ export function parseRange({ from = '', to = '' }: Partial<DateRange>): DateRang
 
 export function formatRange({ from, to }: DateRange): string {
   return from === to
-    ? formatDate(from)
-    : i18n.t('common.ranges.span', { from: formatDate(from), to: formatDate(to) });
+    ? formatLocalizedDate(from)
+    : i18n.t('common.ranges.span', { from: formatLocalizedDate(from), to: formatLocalizedDate(to) });
 }

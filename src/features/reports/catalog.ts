@@ -45,7 +45,7 @@ const COMMON_GROUPS: ReportGroup[] = [
   { id: 'accounts', tone: 'success', names: ['trial-balance', 'profit-and-loss', 'balance-sheet'] },
 ];
 
-const TAX_REPORTS: ReportName[] = [
+export const TAX_REPORTS: ReportName[] = [
   'gstr-1',
   'gst-to-pay',
   'hsn-summary',

@@ -1,12 +1,8 @@
-import memoize from 'lodash/memoize';
-
-import { formatAmount, formatDate, formatPercent, formatQty, ONE_UNIT_MILLI } from '../../domain';
+import { formatAmount, formatPercent, formatQty, ONE_UNIT_MILLI } from '../../domain';
+import { formatLocalizedDate } from '../../i18n/formatting';
 import type { CellValue, ReportColumn, ValueKind } from './model';
 
 export const BLANK_CELL = '—';
-
-// Parsing a date costs more than formatting the rest of a row.
-const formatCellDate = memoize((date: string) => formatDate(date));
 
 /** "1,00,000" */
 export function formatCount(count: number): string {
@@ -20,7 +16,7 @@ export function isNumeric({ kind }: ReportColumn): boolean {
 /** Formats a value for the screen and the PDF. */
 export function formatCell(value: CellValue | undefined, kind: ValueKind): string {
   if (value === null || value === undefined) return '';
-  if (typeof value === 'string') return kind === 'date' ? formatCellDate(value) : value;
+  if (typeof value === 'string') return kind === 'date' ? formatLocalizedDate(value) : value;
   switch (kind) {
     case 'amount':
       return value === 0 ? BLANK_CELL : formatAmount(value);

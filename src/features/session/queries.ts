@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Database } from '../../database/types';
+import type { Database, Page } from '../../database';
 import { useBooks, useBooksState } from './contexts';
+import { createRowReader } from './createRowReader';
 
 const PAGE_SIZE = 40;
 
@@ -38,12 +39,22 @@ export function usePageLimit(filter: unknown): { limit: number; loadMore: () => 
   return { limit, loadMore };
 }
 
-/** Runs a list query for `PagedList`. `loadMore` is undefined on the last page. */
-export function usePagedQuery<Filter extends { limit: number }, Row>(
+/**
+ * Runs a list query for `PagedList`, one page at a time. `loadMore` is undefined on the last page.
+ * `query` must be a module-level function, and `filter` must hold JSON values.
+ */
+export function usePagedQuery<Filter extends Page, Row>(
   query: (database: Database, filter: Filter) => Row[],
-  filter: Omit<Filter, 'limit'>,
+  filter: Omit<Filter, keyof Page>,
 ): { rows: Row[]; loadMore: (() => void) | undefined } {
+  const { database } = useBooks();
   const { limit, loadMore } = usePageLimit(filter);
-  const rows = useQuery(query, { ...filter, limit } as Filter);
+  const cacheKey = JSON.stringify([useRevision(), filter]);
+  const readRows = useMemo(
+    () => createRowReader((page) => query(database, { ...filter, ...page } as Filter)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- cacheKey compares the filter by value.
+    [database, query, cacheKey],
+  );
+  const rows = readRows(limit);
   return { rows, loadMore: rows.length >= limit ? loadMore : undefined };
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { confirmAction } from '../../components';
 import { getRecord } from '../../database';
 import {
-  formatDate,
   VoucherError,
   type RecordCollection,
   type RecordTypes,
@@ -11,6 +10,7 @@ import {
   type VoucherDraft,
 } from '../../domain';
 import { i18n } from '../../i18n';
+import { formatLocalizedDate } from '../../i18n/formatting';
 import { useServices } from '../../services';
 import type { Books } from '../../sync/types';
 import { useBooks } from './contexts';
@@ -39,7 +39,7 @@ export function getLatestRecord<Collection extends RecordCollection>(
 export async function confirmDeviceDate(books: Books): Promise<boolean> {
   if (!books.needsDateConfirmation()) return true;
   const isConfirmed = await confirmAction({
-    title: i18n.t('common.confirmDate.title', { date: formatDate(books.getToday()) }),
+    title: i18n.t('common.confirmDate.title', { date: formatLocalizedDate(books.getToday()) }),
     message: i18n.t('common.confirmDate.message'),
     confirmLabel: i18n.t('common.confirmDate.confirm'),
     cancelLabel: i18n.t('common.confirmDate.cancel'),

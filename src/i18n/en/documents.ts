@@ -25,6 +25,19 @@ export const documents = {
     check: 'Check the printer',
   },
   share: {
+    /** By the title that the document prints. */
+    titles: {
+      Invoice: 'Invoice',
+      'Tax Invoice': 'Tax Invoice',
+      'Bill of Supply': 'Bill of Supply',
+      Purchase: 'Purchase',
+      'Credit Note': 'Credit Note',
+      'Debit Note': 'Debit Note',
+      Receipt: 'Receipt',
+      Payment: 'Payment',
+      Quotation: 'Quotation',
+      'Proforma Invoice': 'Proforma Invoice',
+    },
     title: 'Send the PDF',
     mobile: 'Mobile number',
     mobileHint: 'For WhatsApp and SMS',

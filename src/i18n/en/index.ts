@@ -5,12 +5,14 @@ import { common } from './common';
 import { dashboard } from './dashboard';
 import { documents } from './documents';
 import { estimates } from './estimates';
+import { formats } from './formats';
 import { importing } from './importing';
 import { items } from './items';
 import { parties } from './parties';
 import { printing } from './printing';
 import { reports } from './reports';
 import { settings } from './settings';
+import { states } from './states';
 import { validation } from './validation';
 import { voucherErrors } from './voucherErrors';
 import { vouchers } from './vouchers';
@@ -23,12 +25,14 @@ export const en = {
   dashboard,
   documents,
   estimates,
+  formats,
   importing,
   items,
   parties,
   printing,
   reports,
   settings,
+  states,
   validation,
   voucherErrors,
   vouchers,

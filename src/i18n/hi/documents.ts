@@ -27,6 +27,18 @@ export const documents: typeof english = {
     check: 'प्रिंटर जाँचें',
   },
   share: {
+    titles: {
+      Invoice: 'बिल',
+      'Tax Invoice': 'टैक्स इनवॉइस',
+      'Bill of Supply': 'बिल ऑफ़ सप्लाई',
+      Purchase: 'खरीद',
+      'Credit Note': 'क्रेडिट नोट',
+      'Debit Note': 'डेबिट नोट',
+      Receipt: 'रसीद',
+      Payment: 'भुगतान',
+      Quotation: 'कोटेशन',
+      'Proforma Invoice': 'प्रोफ़ॉर्मा इनवॉइस',
+    },
     title: 'PDF भेजें',
     mobile: 'मोबाइल नंबर',
     mobileHint: 'WhatsApp और SMS के लिए',

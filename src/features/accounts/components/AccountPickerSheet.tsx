@@ -85,10 +85,9 @@ export function AccountPickerSheet({
           title={getAccountName(account)}
           subtitle={t(`vouchers.accounts.groups.${account.group}`)}
           leading={<IconTile {...getAccountAppearance(account)} />}
-          trailing={null}
-          onPress={() => pickAccount(account)}
         />
       )}
+      onPick={pickAccount}
       empty={<EmptyState icon="search" message={t('common.noResults', { search })} />}
     />
   );

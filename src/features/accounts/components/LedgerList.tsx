@@ -2,11 +2,19 @@ import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 
 import { EmptyState, IconTile, ListRow, PagedList, Text } from '../../../components';
-import { getLedger, type LedgerEntry, type VoucherSummary } from '../../../database';
-import { formatDate, formatRupees, isBill, isBounce, joinDetails, type DateRange } from '../../../domain';
+import {
+  getAccountTotals,
+  getLedger,
+  type Database,
+  type LedgerEntry,
+  type Page,
+  type VoucherSummary,
+} from '../../../database';
+import { formatRupees, isBill, isBounce, joinDetails, type DateRange } from '../../../domain';
 import { i18n, useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useWindowClass } from '../../../theme';
-import { usePageLimit, useQuery } from '../../session';
+import { usePagedQuery, useQuery } from '../../session';
 import { useCounterpartyName, VoucherListRow } from '../../vouchers/components/VoucherRow';
 import { getVoucherTitle } from '../../vouchers/services/voucherAppearance';
 import { formatBalance, type Side } from '../services/balances';
@@ -17,6 +25,13 @@ interface LedgerProps {
   accountId: string;
   /** The side on which the balance grows. Its entries show a plus sign. */
   normalSide: Side;
+}
+
+function listEntries(
+  database: Database,
+  query: Page & { accountId: string; range: DateRange },
+): LedgerEntry[] {
+  return getLedger(database, query.accountId, query).entries;
 }
 
 function describeVoucher(voucher: VoucherSummary): string {
@@ -67,15 +82,15 @@ export function LedgerList({
   ...ledgerProps
 }: LedgerProps & { range: DateRange; header: ReactElement }) {
   const { t } = useTranslation();
-  const { limit, loadMore } = usePageLimit(range);
-  const { entries, openingPaise } = useQuery(getLedger, ledgerProps.accountId, { range, limit });
+  const { accountId } = ledgerProps;
+  const { rows: entries, loadMore } = usePagedQuery(listEntries, { accountId, range });
+  const { openingPaise } = useQuery(getAccountTotals, accountId, range);
   const { isNarrow } = useWindowClass();
-  const isComplete = entries.length < limit;
 
   const openingRow = (
     <ListRow
       title={t('vouchers.ledger.broughtForward')}
-      subtitle={formatDate(range.from)}
+      subtitle={formatLocalizedDate(range.from)}
       leading={!isNarrow && <IconTile name="time-outline" tone="neutral" />}
       trailing={<Text variant="bodyStrong">{formatBalance(openingPaise)}</Text>}
     />
@@ -83,10 +98,10 @@ export function LedgerList({
   return (
     <PagedList<LedgerEntry | 'opening'>
       header={header}
-      rows={isComplete && openingPaise !== 0 ? [...entries, 'opening'] : entries}
+      rows={!loadMore && openingPaise !== 0 ? [...entries, 'opening'] : entries}
       getKey={(row) => (row === 'opening' ? row : row.voucher.id)}
       renderRow={(row) => (row === 'opening' ? openingRow : <LedgerRow entry={row} {...ledgerProps} />)}
-      onEndReached={isComplete ? undefined : loadMore}
+      onEndReached={loadMore}
       empty={<EmptyState icon="book-outline" message={t('vouchers.ledger.empty')} />}
     />
   );

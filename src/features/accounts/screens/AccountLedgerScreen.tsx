@@ -12,8 +12,9 @@ import {
   Screen,
 } from '../../../components';
 import { getAccount, getLedger, getParty, type AccountRow } from '../../../database';
-import { formatDate, type DateRange } from '../../../domain';
+import { type DateRange } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { DateRangeChips, formatRange, parseRange, useDateRange } from '../../dateRange';
 import { routes } from '../../routes';
 import { NotFoundScreen, requirePermission, usePermission, useQuery } from '../../session';
@@ -41,7 +42,7 @@ function PeriodTotals({ account, range }: Pick<AccountRow, 'account'> & { range:
       <DetailRow label={`${t(`vouchers.ledger.${creditLabel}`)} (${t('vouchers.creditShort')})`}>
         <AmountText variant="labelStrong" paise={totals.creditPaise} />
       </DetailRow>
-      <DetailRow label={t('vouchers.ledger.closing', { date: formatDate(range.to) })}>
+      <DetailRow label={t('vouchers.ledger.closing', { date: formatLocalizedDate(range.to) })}>
         {formatBalance(totals.closingPaise)}
       </DetailRow>
     </Card>

@@ -6,8 +6,8 @@ import {
   ChipsField,
   DateField,
   FormSheet,
+  listStateOptions,
   SelectField,
-  STATE_OPTIONS,
   SwitchField,
   TextField,
 } from '../../../components';
@@ -126,7 +126,7 @@ export function DetailsSheet({ editor }: EditorProps) {
           name="placeOfSupply"
           label={t('billing.details.placeOfSupply')}
           hint={t('billing.details.placeOfSupplyHint')}
-          options={STATE_OPTIONS}
+          options={listStateOptions()}
         />
       )}
       {editor.kind === 'sale' && (

@@ -15,8 +15,9 @@ import {
   Sheet,
   TextInput,
 } from '../../../components';
-import { formatDate, formatRupees, formatTime, getIndiaDate, LIMITS } from '../../../domain';
+import { formatRupees, getIndiaDate, LIMITS } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatDayAndMonth, formatTime } from '../../../i18n/formatting';
 import { getSaveErrorMessage, useBooks, useBusiness } from '../../session';
 import type { Cart } from '../services/cart';
 import { clearCart, createEmptyCart, deleteHeldCart, switchCart, type HeldCart } from '../services/cartStore';
@@ -35,7 +36,7 @@ function HeldCartRow({ heldCart: { name, heldAt, cart }, onResume, onDelete }: H
   const subtitle = [
     formatRupees(priceCart(cart, useBusiness()).bill.totals.totalPaise),
     t('billing.lineCount', { count: cart.lines.length }),
-    `${formatDate(getIndiaDate(heldAt), 'D MMM')}, ${formatTime(heldAt)}`,
+    `${formatDayAndMonth(getIndiaDate(heldAt))}, ${formatTime(heldAt)}`,
   ].join(' · ');
   return (
     <Row gap="none">

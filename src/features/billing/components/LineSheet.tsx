@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { getAccount } from '../../../database';
 import { useTranslation } from '../../../i18n';
+import { getUnitLabel } from '../../../i18n/formatting';
 import { AccountPickerSheet } from '../../accounts/components/AccountPickerSheet';
 import { getAccountName } from '../../accounts/services/accountNames';
 import { useBusiness, useQuery } from '../../session';
@@ -131,7 +132,7 @@ export function LineSheet({
             {...getNumberProps('qty')}
             kind="decimal"
             label={t('billing.line.qty')}
-            suffix={input.unitLabel}
+            suffix={getUnitLabel(input)}
           />
         )}
         <TextField

@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 import { Avatar, Column, RowGroup, Text, Touchable } from '../../../components';
 import { getAccountBalance } from '../../../database';
 import type { Database } from '../../../database/types';
-import { formatDate, formatRupees, getStateName, joinDetails, type CalendarDate } from '../../../domain';
+import { formatRupees, joinDetails, type CalendarDate } from '../../../domain';
 import { useTranslation, type TFunction } from '../../../i18n';
+import { formatLocalizedDate, getLocalizedStateName } from '../../../i18n/formatting';
 import { sizes, spacing, useWindowClass } from '../../../theme';
 import { useBooks, useBusiness, useQuery } from '../../session';
 import { useCartValue, usePartyRefresh } from '../hooks/useCart';
@@ -22,13 +23,14 @@ function getPartyBalance(database: Database, partyId: string | null): number {
 
 /** Returns '' for a sale dated today, which has nothing to point out. */
 function formatDetails(t: TFunction, cart: Cart, today: CalendarDate): string {
-  const parts = cart.date === null ? [] : [t('billing.details.dated', { date: formatDate(cart.date) })];
+  const parts =
+    cart.date === null ? [] : [t('billing.details.dated', { date: formatLocalizedDate(cart.date) })];
   if (cart.kind === 'purchase') {
     const number = cart.supplierBillNumber;
     parts.push(number ? t('billing.details.supplierBill', { number }) : t('billing.details.addSupplierBill'));
   }
   if (cart.kind === 'estimate') {
-    const date = formatDate(getValidUntil(cart, today));
+    const date = formatLocalizedDate(getValidUntil(cart, today));
     parts.push(t(`estimates.kinds.${cart.estimateKind}`), t('estimates.validUntilDate', { date }));
   }
   return parts.join(' · ');
@@ -51,7 +53,7 @@ export const PartyCard = memo(function PartyCard({ editor }: EditorProps) {
   const isPurchase = editor.kind === 'purchase';
   const amount = formatRupees(Math.abs(balancePaise));
   const subtitle = joinDetails(
-    isPurchase ? party?.gstin : getStateName(placeOfSupply),
+    isPurchase ? party?.gstin : getLocalizedStateName(placeOfSupply),
     balancePaise !== 0 && t(balancePaise > 0 ? 'billing.party.owesYou' : 'billing.party.youOwe', { amount }),
   );
 

@@ -1,7 +1,7 @@
 import { findPurchaseBySupplierBill } from '../../../database';
 import type { Database } from '../../../database/types';
-import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useQuery } from '../../session';
 
 function findEarlierPurchase(database: Database, partyId: string | undefined, billNumber: string) {
@@ -17,6 +17,6 @@ export function useRepeatedBillWarning(
   const purchase = useQuery(findEarlierPurchase, partyId, supplierBillNumber.trim());
   return (
     purchase &&
-    t('billing.warnings.repeatedBill', { number: purchase.number, date: formatDate(purchase.date) })
+    t('billing.warnings.repeatedBill', { number: purchase.number, date: formatLocalizedDate(purchase.date) })
   );
 }

@@ -1,6 +1,6 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { ChipsField, SelectField, STATE_OPTIONS, TextField } from '../../../components';
+import { ChipsField, listStateOptions, SelectField, TextField } from '../../../components';
 import { getGstinStateCode, isValidGstin } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import type { ProfileValues } from '../services/profileForm';
@@ -29,7 +29,12 @@ export function IdentityFields({ form }: { form: UseFormReturn<ProfileValues> })
         isOptional
         onChangeText={fillStateFromGstin}
       />
-      <SelectField control={control} name="stateCode" label={t('common.state')} options={STATE_OPTIONS} />
+      <SelectField
+        control={control}
+        name="stateCode"
+        label={t('common.state')}
+        options={listStateOptions()}
+      />
       {hasGstin && (
         <ChipsField
           control={control}

@@ -1,9 +1,11 @@
+import range from 'lodash/range';
 import { useController, useWatch, type Control } from 'react-hook-form';
 
 import { Button, DateInput, PickerField, SwitchField, TextField } from '../../../components';
 import { addDays, formatFinalNumber, type CalendarDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { getInvoiceSeries, MONTH_OPTIONS, type ProfileValues } from '../services/profileForm';
+import { getMonthName } from '../../../i18n/formatting';
+import { getInvoiceSeries, type ProfileValues } from '../services/profileForm';
 
 interface FieldsProps {
   control: Control<ProfileValues>;
@@ -73,7 +75,7 @@ export function NumberingFields({ control, today, getSeriesState }: NumberingFie
         name="fyStartMonth"
         label={t('business.fyStartMonth')}
         hint={gstin ? t('business.fyStartMonthHint') : undefined}
-        options={MONTH_OPTIONS}
+        options={range(1, 13).map((month) => ({ value: month, label: getMonthName(month) }))}
       />
     </>
   );

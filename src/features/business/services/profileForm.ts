@@ -1,5 +1,4 @@
 import pick from 'lodash/pick';
-import moment from 'moment';
 import { boolean, mixed, number, object, string, type InferType } from 'yup';
 
 import {
@@ -57,8 +56,6 @@ export const profileSchema = object({
 });
 
 export type ProfileValues = InferType<typeof profileSchema>;
-
-export const MONTH_OPTIONS = moment.months().map((label, index) => ({ value: index + 1, label }));
 
 export function toProfileValues(profile: BusinessProfile): ProfileValues {
   const scheme = profile.registration === 'composition' ? 'composition' : 'regular';

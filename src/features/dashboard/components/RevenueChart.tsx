@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { AmountText, Badge, Text } from '../../../components';
-import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatDayAndMonth } from '../../../i18n/formatting';
 import { formatRange } from '../../dateRange';
 import { calculateWeeklyChangePercent, type WeekRevenue } from '../services/dashboardFigures';
 import { formatAxisAmount } from '../services/formatAxisAmount';
@@ -34,7 +34,7 @@ export function RevenueChart({ title, weeks }: { title: string; weeks: WeekReven
         <LineChart
           accessibilityLabel={title}
           data={weeks.map((week) => ({
-            label: formatDate(week.to, 'D MMM'),
+            label: formatDayAndMonth(week.to),
             revenuePaise: week.revenuePaise,
           }))}
           xKey="label"

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
 import { AmountText, Row, Text } from '../../../components';
-import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatMonth, formatMonthAndYear } from '../../../i18n/formatting';
 import { radius, useTheme } from '../../../theme';
 import type { DashboardFigures } from '../services/dashboardFigures';
 import { formatAxisAmount } from '../services/formatAxisAmount';
@@ -46,7 +46,7 @@ export function TradeChart({
       renderChart={(width, height) => (
         <BarChart
           accessibilityLabel={t('dashboard.lastTwelveMonths')}
-          data={months.map((month) => ({ ...month, label: formatDate(`${month.month}-01`, 'MMM') }))}
+          data={months.map((month) => ({ ...month, label: formatMonth(month.month) }))}
           xKey="label"
           series={series}
           width={width}
@@ -65,7 +65,7 @@ export function TradeChart({
         selected && (
           <>
             <Text variant="label" color="textSecondary">
-              {formatDate(`${selected.month}-01`, 'MMM YYYY')}
+              {formatMonthAndYear(selected.month)}
             </Text>
             <Row gap="md">
               {series.map(({ yKey, color }) => (

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { Column, Header, Row, Screen, ScrollBody } from '../../../components';
 import { getVoucherSummary } from '../../../database';
-import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useWindowClass } from '../../../theme';
 import { NotFoundScreen, usePermission, useQuery } from '../../session';
 import { VoucherActionsButton } from '../../vouchers/components/VoucherActions';
@@ -34,7 +34,7 @@ export function InvoiceScreen() {
       header={
         <Header
           title={voucher.number}
-          subtitle={`${formatDate(voucher.date)} · ${partyName}`}
+          subtitle={`${formatLocalizedDate(voucher.date)} · ${partyName}`}
           actions={<VoucherActionsButton voucherId={voucher.id} />}
         />
       }

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { AmountText, IconTile, ListRow, RowGroup, type IconName } from '../../../components';
 import type { EstimateRow, EstimateStatus } from '../../../database';
-import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { routes } from '../../routes';
 import { STATUS_TONES } from '../services/statuses';
 
@@ -17,7 +17,7 @@ const STATUS_ICONS: Record<EstimateStatus, IconName> = {
 /** A converted estimate's card opens its invoice. */
 export function EstimateStatusCard({ row: { estimate, status, saleId, saleNumber } }: { row: EstimateRow }) {
   const { t } = useTranslation();
-  const date = formatDate(estimate.validUntil);
+  const date = formatLocalizedDate(estimate.validUntil);
   const subtitles: Record<EstimateStatus, string> = {
     open: t('estimates.validUntilDate', { date }),
     converted: t('estimates.convertedTo', { number: saleNumber }),

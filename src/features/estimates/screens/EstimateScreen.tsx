@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { Header, Screen, ScrollBody } from '../../../components';
 import { getEstimate } from '../../../database';
-import { formatDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { DocumentActions } from '../../documents/components/DocumentActions';
 import { DocumentPreview } from '../../documents/components/DocumentPreview';
 import { NotFoundScreen, useMember, usePermission, useQuery, useToday } from '../../session';
@@ -27,7 +27,7 @@ export function EstimateScreen() {
       header={
         <Header
           title={estimate.number}
-          subtitle={`${formatDate(estimate.date)} · ${estimate.party?.name ?? t('common.walkIn')}`}
+          subtitle={`${formatLocalizedDate(estimate.date)} · ${estimate.party?.name ?? t('common.walkIn')}`}
           actions={canChangeEstimate(member, row) && <EstimateMenuButton estimate={estimate} />}
         />
       }

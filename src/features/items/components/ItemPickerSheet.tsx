@@ -28,9 +28,9 @@ export function ItemPickerSheet({ onPick, onClose }: { onPick: (item: Item) => v
               {item.tracksStock ? formatItemQty(item, qtyMilli) : t('items.notTracked')}
             </Text>
           }
-          onPress={() => onPick(item)}
         />
       )}
+      onPick={(row) => onPick(row.item)}
       empty={
         <EmptyState
           icon="cube-outline"

@@ -12,11 +12,11 @@ import {
   Screen,
   Text,
 } from '../../../components';
-import { getItem, listItemMoves, type ItemRow } from '../../../database';
+import { getItem, listItemMoves, type Database, type ItemRow, type Page } from '../../../database';
 import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
-import { NotFoundScreen, usePageLimit, usePermission, useQuery } from '../../session';
+import { NotFoundScreen, usePagedQuery, usePermission, useQuery } from '../../session';
 import { ArchiveItemButton, RestoreItemButton } from '../components/ArchiveItemButton';
 import { ItemFacts } from '../components/ItemFacts';
 import { StockMoveRow } from '../components/StockMoveRow';
@@ -96,13 +96,16 @@ function ItemFooter({ row }: { row: ItemRow }) {
   );
 }
 
+function listMoves(database: Database, query: Page & { itemId: string }) {
+  return listItemMoves(database, query.itemId, query);
+}
+
 export function ItemDetailScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const canManage = usePermission('manage');
   const row = useQuery(getItem, id);
-  const { limit, loadMore } = usePageLimit(id);
-  const moves = useQuery(listItemMoves, id, { limit });
+  const { rows: moves, loadMore } = usePagedQuery(listMoves, { itemId: id });
   if (!row) return <NotFoundScreen />;
 
   const { item } = row;
@@ -121,7 +124,7 @@ export function ItemDetailScreen() {
           </>
         }
         rows={moves}
-        onEndReached={moves.length === limit ? loadMore : undefined}
+        onEndReached={loadMore}
         getKey={(move) => move.id}
         renderRow={(move) => <StockMoveRow item={item} move={move} />}
         empty={

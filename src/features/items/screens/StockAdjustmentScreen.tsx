@@ -21,6 +21,7 @@ import {
 import { getItem } from '../../../database';
 import { createAdjustment, parsePaise } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { getUnitLabel } from '../../../i18n/formatting';
 import { useServices } from '../../../services';
 import { requirePermission, useBooks, useQuery, useSaveVoucher } from '../../session';
 import { ItemPickerSheet } from '../components/ItemPickerSheet';
@@ -117,7 +118,7 @@ function StockAdjustmentForm() {
             name="qty"
             kind="decimal"
             label={t(mode === 'count' ? 'items.adjustment.countedQty' : 'items.adjustment.qty')}
-            suffix={row?.item.unitLabel}
+            suffix={row ? getUnitLabel(row.item) : undefined}
           />
           {row && (
             <Row>

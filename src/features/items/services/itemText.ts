@@ -1,6 +1,7 @@
 import type { ItemRow } from '../../../database';
 import { formatPercent, formatQty, formatRupees, joinDetails, type Item } from '../../../domain';
 import { i18n } from '../../../i18n';
+import { getUnitLabel } from '../../../i18n/formatting';
 import type { Tone } from '../../../theme';
 
 export function getStockAlert({ item, qtyMilli, isLowStock }: ItemRow): { label: string; tone: Tone } | null {
@@ -10,12 +11,12 @@ export function getStockAlert({ item, qtyMilli, isLowStock }: ItemRow): { label:
   return isLowStock ? { label: i18n.t('items.lowStock'), tone: 'warning' } : null;
 }
 
-export function formatItemQty(item: Pick<Item, 'unitLabel'>, qtyMilli: number): string {
-  return `${formatQty(qtyMilli)} ${item.unitLabel}`.trim();
+export function formatItemQty(item: Pick<Item, 'unit' | 'unitLabel'>, qtyMilli: number): string {
+  return `${formatQty(qtyMilli)} ${getUnitLabel(item)}`.trim();
 }
 
 export function formatItemRate(item: Pick<Item, 'unit' | 'unitLabel'>, ratePaise: number): string {
-  return item.unit === 'pcs' ? formatRupees(ratePaise) : `${formatRupees(ratePaise)} / ${item.unitLabel}`;
+  return item.unit === 'pcs' ? formatRupees(ratePaise) : `${formatRupees(ratePaise)} / ${getUnitLabel(item)}`;
 }
 
 /** "RICE-01 · GST 5%" */

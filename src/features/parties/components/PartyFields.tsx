@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { Notice, SelectField, STATE_OPTIONS, TextField } from '../../../components';
+import { listStateOptions, Notice, SelectField, TextField } from '../../../components';
 import { getGstinStateCode, hasValidGstinChecksum } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { OpeningBalanceFields } from '../../accounts/components/OpeningBalanceFields';
@@ -38,7 +38,7 @@ export function TaxFields({ form: { control, setValue } }: { form: PartyForm }) 
         control={control}
         name="stateCode"
         label={t('common.state')}
-        options={[{ value: '', label: t('parties.form.sameState') }, ...STATE_OPTIONS]}
+        options={[{ value: '', label: t('parties.form.sameState') }, ...listStateOptions()]}
       />
       <TextField control={control} name="address" multiline isOptional label={t('parties.form.address')} />
     </>

@@ -46,22 +46,13 @@ export function PartyPickerSheet({
   }
 
   function renderRow(row: PartyRow | null) {
-    if (!row)
-      return (
-        <ListRow
-          title={noneLabel ?? ''}
-          leading={<Avatar />}
-          trailing={null}
-          onPress={() => pickParty(null)}
-        />
-      );
+    if (!row) return <ListRow title={noneLabel ?? ''} leading={<Avatar />} />;
     return (
       <ListRow
         title={row.party.name}
         subtitle={row.party.phone || row.party.gstin}
         leading={<Avatar name={row.party.name} />}
         trailing={row.balancePaise !== 0 && <PartyBalance balancePaise={row.balancePaise} />}
-        onPress={() => pickParty(row.party)}
       />
     );
   }
@@ -99,6 +90,7 @@ export function PartyPickerSheet({
       rows={noneLabel && !name ? [null, ...rows] : rows}
       getKey={(row) => row?.party.id ?? 'none'}
       renderRow={renderRow}
+      onPick={(row) => pickParty(row?.party ?? null)}
       onEndReached={loadMore}
       empty={
         <EmptyState

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { AmountText, EmptyState, PagedList, Text } from '../../../components';
-import { listOpenItems, type OpenItemRow } from '../../../database';
-import { formatRupees, formatShortDate } from '../../../domain';
+import { listOpenItems, type Database, type OpenItemRow, type Page } from '../../../database';
+import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatShortDate } from '../../../i18n/formatting';
 import type { Side } from '../../accounts/services/balances';
-import { useBooks, usePageLimit, useQuery } from '../../session';
+import { useBooks, usePagedQuery } from '../../session';
 import { VoucherListRow } from '../../vouchers/components/VoucherRow';
 import { getVoucherTitle } from '../../vouchers/services/voucherAppearance';
+
+function listUnpaidBills(database: Database, query: Page & { partyId: string; side: Side }): OpenItemRow[] {
+  return listOpenItems(database, query.partyId, query);
+}
 
 function UnpaidBillRow({ voucher, remainingPaise }: OpenItemRow) {
   const { t } = useTranslation();
@@ -44,15 +49,14 @@ export function UnpaidBillList({
   header: ReactElement;
 }) {
   const { t } = useTranslation();
-  const { limit, loadMore } = usePageLimit(partyId);
-  const rows = useQuery(listOpenItems, partyId, { side, limit });
+  const { rows, loadMore } = usePagedQuery(listUnpaidBills, { partyId, side });
   return (
     <PagedList
       header={header}
       rows={rows}
       getKey={(row) => row.voucher.id}
       renderRow={(row) => <UnpaidBillRow {...row} />}
-      onEndReached={rows.length < limit ? undefined : loadMore}
+      onEndReached={loadMore}
       empty={<EmptyState icon="checkmark-done" tone="success" message={t('parties.detail.noUnpaidBills')} />}
     />
   );

@@ -3,8 +3,9 @@ import { useState } from 'react';
 
 import { Button, ChipGroup, FieldError, Header, Row, Screen } from '../../../components';
 import { countOpenItems, type PartyRow } from '../../../database';
-import { canEditRecord, getPartyPermission, getStateName, joinDetails, type Party } from '../../../domain';
+import { canEditRecord, getPartyPermission, joinDetails, type Party } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { getLocalizedStateName } from '../../../i18n/formatting';
 import { ArchivedNotice } from '../../accounts/components/ArchivedNotice';
 import { BalanceHeadline } from '../../accounts/components/BalanceHeadline';
 import { LedgerList } from '../../accounts/components/LedgerList';
@@ -75,7 +76,7 @@ function PartyDetail({ row }: { row: PartyRow }) {
       header={
         <Header
           title={party.name}
-          subtitle={joinDetails(t(`common.partyTypes.${party.type}`), getStateName(party.stateCode))}
+          subtitle={joinDetails(t(`common.partyTypes.${party.type}`), getLocalizedStateName(party.stateCode))}
           actions={
             !party.deleted && <PartyMenu row={row} canEdit={canEdit} onArchive={() => setArchived(true)} />
           }

@@ -1,6 +1,7 @@
 import type { PartyRow } from '../../../database';
-import { countDaysBetween, formatShortDate, type CalendarDate } from '../../../domain';
+import { countDaysBetween, type CalendarDate } from '../../../domain';
 import { i18n } from '../../../i18n';
+import { formatShortDate } from '../../../i18n/formatting';
 
 /** Returns the status line of a party: overdue, due, in advance, or its last bill. */
 export function getPartyStatus(row: PartyRow, today: CalendarDate): { text: string; isOverdue: boolean } {

@@ -62,11 +62,11 @@ function listOutwardLines({ t }: ReportContext, supplies: SupplyTotals[]): TaxLi
   }));
 }
 
-function listInterStateLines(supplies: SupplyTotals[]): TaxLine[] {
+function listInterStateLines({ t }: ReportContext, supplies: SupplyTotals[]): TaxLine[] {
   const unregistered = supplies.filter((row) => row.isInterState && !row.hasGstin && row.section !== 'nil');
   return groupSupplies(unregistered, ['placeOfSupply']).map((row) => ({
     ...row,
-    label: formatPlaceOfSupply(row.placeOfSupply),
+    label: formatPlaceOfSupply(row.placeOfSupply, t),
   }));
 }
 
@@ -133,7 +133,7 @@ function* buildGstr3b(context: ReportContext): Task<ReportContent> {
     tables: [
       createPaymentTable(context, setOff),
       createTaxTable(context, 'outward', listOutwardLines(context, supplies)),
-      createTaxTable(context, 'interState', listInterStateLines(supplies)),
+      createTaxTable(context, 'interState', listInterStateLines(context, supplies)),
       createTaxTable(context, 'inward', inwardLines),
     ],
     conclusion: { tone: 'primary', message: t('reports.gstr3b.asPerBooks') },

@@ -58,7 +58,7 @@ function createDocumentTable(
     // A bill with several rates has several rows, so the sum of this column would overstate.
     { ...billValueColumn, isExcludedFromTotal: true },
     createColumn(t('reports.columns.placeOfSupply'), 'text', 'csvOnly', (row) =>
-      formatPlaceOfSupply(row.placeOfSupply),
+      formatPlaceOfSupply(row.placeOfSupply, t),
     ),
     createColumn(t('reports.columns.rate'), 'rate', 'caption', (row) => row.gstRateBps),
     ...defineTaxColumns(context),
@@ -79,7 +79,7 @@ function createB2csTable(context: ReportContext, rows: SupplyTotals[]): ReportTa
   const createColumn = defineColumn<SupplyTotals>;
   const columns = [
     createColumn(t('reports.columns.placeOfSupply'), 'text', 'title', (row) =>
-      formatPlaceOfSupply(row.placeOfSupply),
+      formatPlaceOfSupply(row.placeOfSupply, t),
     ),
     createColumn(t('reports.columns.rate'), 'rate', 'caption', (row) => row.gstRateBps),
     ...defineTaxColumns(context),

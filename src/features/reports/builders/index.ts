@@ -1,6 +1,7 @@
 import type { Task } from '../../../database/reports';
-import { formatDate, type DateRange } from '../../../domain';
+import { type DateRange } from '../../../domain';
 import type { TFunction } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import type { Report, ReportContent, ReportName } from '../model';
 import type { ReportContext } from './context';
 import { buildDayBook } from './dayBook';
@@ -41,7 +42,7 @@ const BUILDERS: Record<ReportName, (context: ReportContext) => ReportContent | T
 const POSITION_REPORTS: readonly ReportName[] = ['dues-by-age', 'balance-sheet'];
 
 export function formatPeriod(name: ReportName, range: DateRange, t: TFunction): string {
-  const dates = { from: formatDate(range.from), to: formatDate(range.to) };
+  const dates = { from: formatLocalizedDate(range.from, t), to: formatLocalizedDate(range.to, t) };
   if (POSITION_REPORTS.includes(name)) return t('reports.asOn', { date: dates.to });
   return range.from === range.to ? dates.to : t('common.ranges.span', dates);
 }

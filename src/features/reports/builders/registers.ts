@@ -73,7 +73,7 @@ export function* buildSalesRegister(context: ReportContext): Task<ReportContent>
   return {
     ...createRegister(context, list, [
       createColumn(t('reports.columns.placeOfSupply'), 'text', 'csvOnly', (sale) =>
-        formatPlaceOfSupply(sale.placeOfSupply),
+        formatPlaceOfSupply(sale.placeOfSupply, t),
       ),
     ]),
     subject: userId === null ? undefined : getUserName(context, userId),

@@ -6,6 +6,7 @@ import {
   type Task,
 } from '../../../database/reports';
 import { roundMicroToPaise } from '../../../domain';
+import { getUnitLabel } from '../../../i18n/formatting';
 import type { ReportContent } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, createTotalRow, defineColumn, splitIntoPages } from './tables';
@@ -21,7 +22,7 @@ export function* buildStockSummary({ database, range, t }: ReportContext): Task<
   const valueColumn = createColumn(t('reports.columns.value'), 'amount', 'primary', (row) => row.valuePaise);
   const columns = [
     createColumn(t('reports.columns.item'), 'text', 'title', (row) => row.item.name),
-    createColumn(t('reports.columns.unit'), 'text', 'caption', (row) => row.item.unitLabel),
+    createColumn(t('reports.columns.unit'), 'text', 'caption', (row) => getUnitLabel(row.item)),
     createColumn('SKU', 'text', 'csvOnly', (row) => row.item.sku),
     createColumn('HSN', 'text', 'csvOnly', (row) => row.item.hsn),
     createColumn(t('reports.columns.opening'), 'qty', 'detail', (row) => row.openingMilli),

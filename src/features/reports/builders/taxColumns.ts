@@ -1,4 +1,6 @@
-import { getStateName, getStateTaxLabel, sumTaxAmounts, sumTaxes, type TaxAmounts } from '../../../domain';
+import { getStateTaxLabel, sumTaxAmounts, sumTaxes, type TaxAmounts } from '../../../domain';
+import { type TFunction } from '../../../i18n';
+import { getLocalizedStateName } from '../../../i18n/formatting';
 import type { ReportColumn, ReportFigure } from '../model';
 import type { ReportContext } from './context';
 import { defineColumn, type ColumnDefinition } from './tables';
@@ -19,8 +21,8 @@ export function defineTaxColumns(
 }
 
 /** "27-Maharashtra", as the GST portal writes it. */
-export function formatPlaceOfSupply(stateCode: string): string {
-  return `${stateCode}-${getStateName(stateCode)}`;
+export function formatPlaceOfSupply(stateCode: string, t?: TFunction): string {
+  return `${stateCode}-${getLocalizedStateName(stateCode, t)}`;
 }
 
 export function createTaxFigures({ t }: ReportContext, rows: readonly TaxAmounts[]): ReportFigure[] {

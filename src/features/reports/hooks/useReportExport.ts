@@ -8,6 +8,7 @@ import { readStoredLogo } from '../../documents/services/attachments/logo';
 import { useBooks } from '../../session';
 import { runTask } from '../../tasks/runTask';
 import { buildReport, type ReportParameters } from '../builders';
+import { TAX_REPORTS } from '../catalog';
 import { createCsvChunks } from '../export/csv';
 import { exceedsPdfLimit, MAX_PDF_ROW_COUNT, renderReportHtml } from '../export/pdf';
 import { formatCount } from '../formatting';
@@ -29,8 +30,8 @@ async function readConsistently<Result>(books: Books, readResult: () => Promise<
   throw new ExportRefusedError(i18n.t('reports.export.keptChanging'));
 }
 
-function getFileStem(name: ReportName, { from, to }: DateRange): string {
-  return [i18n.t(`reports.names.${name}`), ...(from === to ? [to] : [from, to])].join(' ');
+function getFileStem(name: ReportName, { from, to }: DateRange, t = i18n.t): string {
+  return [t(`reports.names.${name}`), ...(from === to ? [to] : [from, to])].join(' ');
 }
 
 export function describePdfLimit(report: Report): string {
@@ -46,10 +47,12 @@ export function useReportExport() {
   const { runExport, exportFile, progressSheet } = useExportRunner();
 
   function exportCsv(name: ReportName, parameters: ReportParameters): Promise<void> {
-    const file = { fileName: `${getFileStem(name, parameters.range)}.csv`, mimeType: 'text/csv' };
+    // A GST file goes to an accountant or to the portal, which expect English.
+    const t = TAX_REPORTS.includes(name) ? i18n.getFixedT('en') : i18n.t;
+    const file = { fileName: `${getFileStem(name, parameters.range, t)}.csv`, mimeType: 'text/csv' };
     return exportFile(file, (writeFile, options) =>
       readConsistently(books, async () => {
-        const context = createReportContext(books, parameters);
+        const context = { ...createReportContext(books, parameters), t };
         const report = await runTask(buildReport(name, context), options);
         return writeFile(createCsvChunks(report, context.business.name));
       }),

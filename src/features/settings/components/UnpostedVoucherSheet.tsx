@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { AmountText, Card, DetailRow, Sheet } from '../../../components';
-import { formatDate, getDisplayNumber, type Voucher } from '../../../domain';
+import { getDisplayNumber, type Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useBooks } from '../../session';
 import { VoucherLines } from '../../vouchers/components/VoucherLines';
 import { VoucherPayments } from '../../vouchers/components/VoucherPayments';
@@ -27,7 +28,7 @@ export function UnpostedVoucherSheet({ voucher, children, onClose }: UnpostedVou
           <AmountText variant="heading" paise={voucher.totals.totalPaise} />
         </DetailRow>
         <DetailRow label={t('settings.voucher.number')}>{getDisplayNumber(voucher)}</DetailRow>
-        <DetailRow label={t('common.date')}>{formatDate(voucher.date)}</DetailRow>
+        <DetailRow label={t('common.date')}>{formatLocalizedDate(voucher.date)}</DetailRow>
         <DetailRow label={t('settings.voucher.madeBy')}>{voucher.createdByName}</DetailRow>
         <DetailRow label={t('settings.voucher.madeAt')}>
           {formatTimestamp(voucher.createdAt, today)}

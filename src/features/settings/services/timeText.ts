@@ -1,5 +1,6 @@
-import { DAY_MS, formatDate, formatTime, getIndiaDate, type CalendarDate } from '../../../domain';
+import { DAY_MS, getIndiaDate, type CalendarDate } from '../../../domain';
 import { i18n } from '../../../i18n';
+import { formatLocalizedDate, formatTime } from '../../../i18n/formatting';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -8,7 +9,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 export function formatTimestamp(timestampMs: number, today: CalendarDate): string {
   const date = getIndiaDate(timestampMs);
   const time = formatTime(timestampMs);
-  return date === today ? i18n.t('settings.time.today', { time }) : `${formatDate(date)}, ${time}`;
+  return date === today ? i18n.t('settings.time.today', { time }) : `${formatLocalizedDate(date)}, ${time}`;
 }
 
 /** Formats `durationMs` in its largest whole unit, such as "3 hours". */

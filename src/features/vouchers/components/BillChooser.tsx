@@ -18,8 +18,9 @@ import {
 } from '../../../components';
 import { getVoucherSummary, listOpenItems, type OpenItemRow } from '../../../database';
 import type { Database } from '../../../database/types';
-import { formatDecimal, formatRupees, formatShortDate, joinDetails, SCALE } from '../../../domain';
+import { formatDecimal, formatRupees, joinDetails, SCALE } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatShortDate } from '../../../i18n/formatting';
 import { spacing } from '../../../theme';
 import { useBooks, useQuery } from '../../session';
 import { previewSettlement, type ChosenBill } from '../services/allocations';

@@ -14,15 +14,9 @@ import {
   TextField,
 } from '../../../components';
 import type { VoucherDetail } from '../../../database';
-import {
-  canKeepPaymentsAsAdvance,
-  createReversal,
-  formatDate,
-  formatRupees,
-  isBill,
-  sumAmounts,
-} from '../../../domain';
+import { canKeepPaymentsAsAdvance, createReversal, formatRupees, isBill, sumAmounts } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useServices } from '../../../services';
 import { routes } from '../../routes';
 import { useBooks, useBusiness } from '../../session';
@@ -133,7 +127,9 @@ export function CancelSheet(props: CancelSheetProps) {
   if (!blocker) return <CancelFormSheet {...props} />;
 
   const blockerMessages = {
-    locked: t('vouchers.cancel.locked', { date: booksLockedThrough && formatDate(booksLockedThrough) }),
+    locked: t('vouchers.cancel.locked', {
+      date: booksLockedThrough && formatLocalizedDate(booksLockedThrough),
+    }),
     hasNotes: t('voucherErrors.hasNotes'),
     hasBounces: t('voucherErrors.hasBounces'),
   };

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 
 import { Avatar, Card, DetailRow, IconTile, ListRow, Notice, RowGroup } from '../../../components';
 import type { VoucherDetail } from '../../../database';
-import { formatDate, formatRupees, formatTime, getStateName, isBounce, joinDetails } from '../../../domain';
+import { formatRupees, isBounce, joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate, formatTime, getLocalizedStateName } from '../../../i18n/formatting';
 import { routes } from '../../routes';
 import { useCounterpartyName } from './VoucherRow';
 
@@ -69,16 +70,16 @@ export function VoucherShortcuts({
 export function VoucherFacts({ detail: { voucher, summary } }: { detail: VoucherDetail }) {
   const { t } = useTranslation();
   const facts: [label: string, value: string | null][] = [
-    [t('common.date'), formatDate(voucher.date)],
-    [t('vouchers.detail.dueDate'), voucher.dueDate && formatDate(voucher.dueDate)],
+    [t('common.date'), formatLocalizedDate(voucher.date)],
+    [t('vouchers.detail.dueDate'), voucher.dueDate && formatLocalizedDate(voucher.dueDate)],
     [
       t('vouchers.detail.supplierBill'),
       joinDetails(
         voucher.supplierBillNumber,
-        voucher.supplierBillDate && formatDate(voucher.supplierBillDate),
+        voucher.supplierBillDate && formatLocalizedDate(voucher.supplierBillDate),
       ),
     ],
-    [t('vouchers.detail.placeOfSupply'), voucher.isGst ? getStateName(voucher.placeOfSupply) : null],
+    [t('vouchers.detail.placeOfSupply'), voucher.isGst ? getLocalizedStateName(voucher.placeOfSupply) : null],
     [t('vouchers.detail.provisionalNumber'), summary.isPending ? null : voucher.provisionalNumber],
     [t('vouchers.detail.enteredBy'), joinDetails(voucher.createdByName, formatTime(voucher.createdAt))],
     [t('common.note'), voucher.note],

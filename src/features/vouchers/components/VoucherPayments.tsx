@@ -6,8 +6,9 @@ import {
   type VoucherSummary,
 } from '../../../database';
 import type { Database } from '../../../database/types';
-import { formatDate, isBill, isBounce, isNote, joinDetails, type Voucher } from '../../../domain';
+import { isBill, isBounce, isNote, joinDetails, type Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useQuery } from '../../session';
 import { getVoucherTitle, METHOD_APPEARANCES } from '../services/voucherAppearance';
 import { LineGroup } from './LineGroup';
@@ -28,7 +29,7 @@ export function VoucherPayments({ voucher }: { voucher: Voucher }) {
             title={t(`common.methods.${payment.method}`)}
             subtitle={joinDetails(
               payment.chequeNo,
-              payment.chequeDate && formatDate(payment.chequeDate),
+              payment.chequeDate && formatLocalizedDate(payment.chequeDate),
               payment.reference,
             )}
             leading={<IconTile name={METHOD_APPEARANCES[payment.method].name} tone="success" />}

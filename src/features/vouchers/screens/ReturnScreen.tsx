@@ -20,16 +20,9 @@ import {
   useLeaveGuard,
 } from '../../../components';
 import { getVoucherDetail, type VoucherDetail } from '../../../database';
-import {
-  findMissedDeadline,
-  formatDate,
-  formatDecimal,
-  formatRupees,
-  isBill,
-  joinDetails,
-  SCALE,
-} from '../../../domain';
+import { findMissedDeadline, formatDecimal, formatRupees, isBill, joinDetails, SCALE } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { routes } from '../../routes';
 import { NotFoundScreen, requirePermission, useBooks, useBooksState, useQuery } from '../../session';
 import { DateAndNoteCard } from '../components/DateAndNoteCard';
@@ -160,7 +153,10 @@ function ReturnForm({ bill }: { bill: VoucherDetail }) {
     >
       <ScrollBody>
         {missedDeadline && (
-          <Notice tone="warning" message={t('vouchers.return.late', { date: formatDate(missedDeadline) })} />
+          <Notice
+            tone="warning"
+            message={t('vouchers.return.late', { date: formatLocalizedDate(missedDeadline) })}
+          />
         )}
         <Section title={t('vouchers.return.items')}>
           <LineGroup

@@ -7,7 +7,7 @@ export function createShareMessage(document: PrintableDocument): string {
   const { title, number, business, totalPaise, balancePaise, upi } = document;
   return [
     i18n.t('documents.share.message', {
-      title,
+      title: i18n.t(`documents.share.titles.${title}`),
       number,
       business: business.name,
       total: formatRupees(totalPaise),

@@ -2,7 +2,7 @@ import { formatDate, type BusinessProfile, type Estimate } from '../../../../dom
 import { createBillContent, createUpiRequest, getDeclaration, listDetails } from './billContent';
 import type { PrintableDocument } from './types';
 
-const TITLES = { quotation: 'Quotation', proforma: 'Proforma Invoice' };
+const TITLES = { quotation: 'Quotation', proforma: 'Proforma Invoice' } as const;
 
 export function createEstimateDocument(estimate: Estimate, business: BusinessProfile): PrintableDocument {
   const requestsPayment = estimate.kind === 'proforma' && !estimate.isCancelled;

@@ -1,4 +1,5 @@
 import type { CalendarDate, TaxAmounts, VoucherLine } from '../../../../domain';
+import type { en } from '../../../../i18n/en';
 
 // Printed tax documents are in English, so every label here is final text and not a translation key.
 
@@ -56,7 +57,7 @@ export interface PrintableDocument {
   id: string;
   kind: DocumentKind;
   /** "Tax Invoice", "Bill of Supply", "Credit Note" and so on. */
-  title: string;
+  title: keyof typeof en.documents.share.titles;
   /** The caption of each copy of a tax invoice, the original first. Empty on any other document. */
   copyCaptions: string[];
   number: string;

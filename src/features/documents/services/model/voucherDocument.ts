@@ -20,7 +20,7 @@ const LABELS = {
   debitNote: { title: 'Debit Note', party: 'Supplier', withoutParty: 'Cash purchase' },
   receipt: { title: 'Receipt', party: 'Received from', withoutParty: 'Other' },
   payment: { title: 'Payment', party: 'Paid to', withoutParty: 'Other' },
-};
+} as const;
 
 const METHOD_LABELS = { cash: 'Cash', upi: 'UPI', card: 'Card', netbanking: 'Net banking', cheque: 'Cheque' };
 const DEDUCTION_LABELS = { discountAllowed: 'Discount', discountReceived: 'Discount', tdsReceivable: 'TDS' };
@@ -54,7 +54,7 @@ function listCopyCaptions(voucher: Voucher): string[] {
     : ['Original for recipient', 'Duplicate for supplier'];
 }
 
-function getSaleTitle(sale: Voucher): string {
+function getSaleTitle(sale: Voucher): PrintableDocument['title'] {
   if (!sale.isGst || sale.business.gstin === '') return LABELS.sale.title;
   return chargesTax(sale) ? 'Tax Invoice' : 'Bill of Supply';
 }
