@@ -39,8 +39,7 @@ export async function openImportShop(kind) {
 
   async function planLines(lines: string[], settings = {}) {
     const table = await runTask(readTable(createCsv(...lines), kind));
-    const suggestion = suggestSettings(table, books.store.getState().business);
-    return runTask(planImport(books, table, { ...suggestion, ...settings }));
+    return runTask(planImport(books, table, { ...suggestSettings(table), ...settings }));
   }
 
   async function importLines(lines: string[], settings = {}) {

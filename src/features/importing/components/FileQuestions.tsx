@@ -1,7 +1,8 @@
 import { ChipGroup, FieldFrame, GST_RATE_OPTIONS, SelectInput } from '../../../components';
+import { getItemTotals } from '../../../database';
 import { PARTY_TYPES } from '../../../domain';
 import { useTranslation } from '../../../i18n';
-import { useBusiness } from '../../session';
+import { useBusiness, useQuery } from '../../session';
 import { hasEmptyCell } from '../services/settings';
 import type { Table } from '../services/table/readTable';
 import type { ImportSettings } from '../services/types';
@@ -17,21 +18,56 @@ const SUPPLIER_SIGN_OPTIONS = [
   { value: true, label: '−500' },
 ];
 
+const TAX_QUESTIONS = [
+  { rateField: 'saleRate', flagField: 'isSaleTaxInclusive' },
+  { rateField: 'purchaseRate', flagField: 'isPurchaseTaxInclusive' },
+] as const;
+
+interface TaxQuestionProps {
+  label: string;
+  answer: boolean | null;
+  onChange: (answer: boolean | null) => void;
+}
+
+/** Without stored items, a null `answer` means only the business's setting, and is shown as that. */
+function TaxQuestion({ label, answer, onChange }: TaxQuestionProps) {
+  const { t } = useTranslation();
+  const { pricesIncludeGst } = useBusiness();
+  const { itemCount, archivedCount } = useQuery(getItemTotals);
+  const hasItems = itemCount + archivedCount > 0;
+  const hint = t(`importing.columns.asSavedHint.${pricesIncludeGst ? 'inclusive' : 'exclusive'}`);
+  return (
+    <FieldFrame label={label} hint={hasItems && answer === null ? hint : undefined}>
+      <ChipGroup<boolean | null>
+        options={[
+          { value: false, label: t('importing.columns.no') },
+          { value: true, label: t('importing.columns.yes') },
+          ...(hasItems ? [{ value: null, label: t('importing.columns.asSaved') }] : []),
+        ]}
+        value={hasItems ? answer : (answer ?? pricesIncludeGst)}
+        onChange={onChange}
+      />
+    </FieldFrame>
+  );
+}
+
 export function ItemQuestions({ table, settings, onChange }: QuestionsProps) {
   const { t } = useTranslation();
   const { registration } = useBusiness();
+  const taxQuestions = TAX_QUESTIONS.filter(
+    ({ rateField, flagField }) =>
+      settings.mapping[rateField] !== undefined && hasEmptyCell(table, settings.mapping[flagField]),
+  );
   return (
     <>
-      <FieldFrame label={t('business.pricesIncludeGst')} hint={t('importing.columns.pricesHint')}>
-        <ChipGroup
-          options={[
-            { value: false, label: t('business.pricesExclude') },
-            { value: true, label: t('business.pricesInclude') },
-          ]}
-          value={settings.pricesIncludeGst}
-          onChange={(pricesIncludeGst) => onChange({ pricesIncludeGst })}
+      {taxQuestions.map(({ flagField }) => (
+        <TaxQuestion
+          key={flagField}
+          label={t(`importing.columns.${flagField}`)}
+          answer={settings[flagField]}
+          onChange={(answer) => onChange({ [flagField]: answer })}
         />
-      </FieldFrame>
+      ))}
       {registration === 'regular' && hasEmptyCell(table, settings.mapping.gstRate) && (
         <SelectInput<number | null>
           label={t('importing.columns.defaultGstRate')}

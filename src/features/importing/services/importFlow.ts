@@ -80,8 +80,7 @@ export function createImportFlow(books: Books, files: FileStore) {
     const options = startWork('reading', 0);
     try {
       const table = await runTask(readTable(await files.readBytes(file.uri), kind, sheetIndex), options);
-      const settings = suggestSettings(table, books.store.getState().business);
-      showStep({ name: 'columns', draft: { file, table, settings } });
+      showStep({ name: 'columns', draft: { file, table, settings: suggestSettings(table) } });
     } catch (error) {
       endWork(error, getFileErrorMessage(error));
     }

@@ -1,9 +1,11 @@
 import times from 'lodash/times';
 
-import { listProblems, openImportShop } from '../../../../test/support/importing';
+import { createCsv, listProblems, openImportShop } from '../../../../test/support/importing';
 import { getAccountBalance } from '../../../database';
-import { TaskCancelledError } from '../../tasks/runTask';
+import { runTask, TaskCancelledError } from '../../tasks/runTask';
 import { savePlan } from './savePlan';
+import { suggestSettings, updateSettings } from './settings';
+import { readTable } from './table/readTable';
 
 const HEADER = 'Name,SKU,Barcode,Unit,Sale rate,Purchase rate,GST,HSN,Opening stock';
 const RICE = 'Basmati rice,007,8901234567890,Kgs,120,96,5%,1006,10';
@@ -89,8 +91,61 @@ describe('cells', () => {
   });
 
   test('applies the answers about GST to new items', async () => {
-    await shop.importLines(['Name,Price', 'Tea,10'], { defaultGstRateBps: 500, pricesIncludeGst: true });
+    await shop.importLines(['Name,Price', 'Tea,10'], { defaultGstRateBps: 500, isSaleTaxInclusive: true });
     expect(shop.listItemRows()[0].item).toMatchObject({ gstRateBps: 500, isSaleTaxInclusive: true });
+  });
+});
+
+describe('whether rates include GST', () => {
+  const getFlags = () => {
+    const [{ item, cost }] = shop.listItemRows();
+    return { sale: item.isSaleTaxInclusive, purchase: cost.isPurchaseTaxInclusive };
+  };
+  const importBulb = (isInclusive) =>
+    shop.importLines(['Name,Price,Cost,GST', 'Bulb,100,50,18'], {
+      isSaleTaxInclusive: isInclusive,
+      isPurchaseTaxInclusive: isInclusive,
+    });
+
+  test.each([true, false])('the answer %s applies to the new rate of a stored item', async (answer) => {
+    await importBulb(!answer);
+    await shop.importLines(['Name,Price', 'Bulb,118'], { isSaleTaxInclusive: answer });
+    expect(getFlags()).toEqual({ sale: answer, purchase: !answer });
+  });
+
+  test('importing the same rates again corrects a wrong answer', async () => {
+    await importBulb(false);
+    await importBulb(true);
+    expect(getFlags()).toEqual({ sale: true, purchase: true });
+  });
+
+  test('a stored item keeps its flags when there is no answer', async () => {
+    await importBulb(true);
+    await shop.importLines(['Name,Price,Cost', 'Bulb,110,55']);
+    expect(getFlags()).toEqual({ sale: true, purchase: true });
+  });
+
+  test('an answer does not apply to a rate that an empty cell keeps', async () => {
+    await importBulb(false);
+    await shop.importLines(['Name,Price,HSN', 'Bulb,,8539'], { isSaleTaxInclusive: true });
+    expect(getFlags().sale).toBe(false);
+  });
+
+  test('a cell overrides the answer', async () => {
+    await shop.importLines(['Name,Price,GST,Tax inclusive', 'Bulb,100,18,No'], { isSaleTaxInclusive: true });
+    expect(getFlags().sale).toBe(false);
+  });
+
+  test('the heading MRP makes the sale rate inclusive, and not the purchase rate', async () => {
+    await importBulb(false);
+    await shop.importLines(['Name,MRP,Cost', 'Bulb,118,55']);
+    expect(getFlags()).toEqual({ sale: true, purchase: false });
+  });
+
+  test('choosing another rate column suggests the answer again', async () => {
+    const table = await runTask(readTable(createCsv('Name,Price,MRP', 'Bulb,100,118'), 'items'));
+    const settings = updateSettings(table, suggestSettings(table), { mapping: { name: 0, saleRate: 2 } });
+    expect(settings.isSaleTaxInclusive).toBe(true);
   });
 });
 
@@ -126,7 +181,7 @@ describe('saving', () => {
   });
 
   test('leaves claimable GST out of the cost of opening stock', async () => {
-    await shop.importLines([HEADER, 'Bulb,,,,150,118,18,,1'], { pricesIncludeGst: true });
+    await shop.importLines([HEADER, 'Bulb,,,,150,118,18,,1'], { isPurchaseTaxInclusive: true });
     expect(shop.listItemRows()).toMatchObject([{ valuePaise: 10_000 }]);
   });
 
@@ -167,7 +222,7 @@ describe('saving', () => {
 });
 
 describe('importing again', () => {
-  beforeEach(() => shop.importLines([HEADER, RICE], { pricesIncludeGst: true }));
+  beforeEach(() => shop.importLines([HEADER, RICE], { isSaleTaxInclusive: true }));
 
   test('the same file changes nothing', async () => {
     const plan = await shop.planLines([HEADER, RICE]);

@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
 import sum from 'lodash/sum';
 
-import type { BusinessProfile, PartyType } from '../../../domain';
+import type { PartyType } from '../../../domain';
 import { matchColumns } from './columns';
-import type { ColumnMapping } from './fields';
+import type { ColumnMapping, Field } from './fields';
 import { parseBalance } from './rows/balances';
 import { getCellText } from './rows/cells';
 import { findPartyType } from './rows/partyCells';
@@ -33,40 +33,42 @@ function hasNegativeSupplierCredits(table: Table, mapping: ColumnMapping, defaul
   return sum(signs) < 0;
 }
 
+/** Returns whether the heading of a rate column says that it includes GST, or null when it does not say. */
+function findTaxInclusion(table: Table, columnIndex: number | undefined): boolean | null {
+  const heading = getHeading(table, columnIndex);
+  if (/excl|without/i.test(heading)) return false;
+  return /mrp|incl|with /i.test(heading) ? true : null;
+}
+
 /** Applies `changes`, and suggests again the answers that depend on what they change. */
 export function updateSettings(
   table: Table,
   settings: ImportSettings,
   changes: Partial<ImportSettings>,
 ): ImportSettings {
-  const { mapping, defaultPartyType } = { ...settings, ...changes };
-  const changesSuppliers =
-    defaultPartyType !== settings.defaultPartyType ||
-    mapping.balance !== settings.mapping.balance ||
-    mapping.type !== settings.mapping.type;
-  if (!changesSuppliers) return { ...settings, ...changes };
-  return {
-    ...settings,
-    isSupplierCreditNegative: hasNegativeSupplierCredits(table, mapping, defaultPartyType),
-    ...changes,
-  };
+  const updated = { ...settings, ...changes };
+  const { mapping, defaultPartyType } = updated;
+  const isRemapped = (field: Field) => mapping[field] !== settings.mapping[field];
+
+  if (isRemapped('saleRate')) updated.isSaleTaxInclusive = findTaxInclusion(table, mapping.saleRate);
+  if (isRemapped('purchaseRate'))
+    updated.isPurchaseTaxInclusive = findTaxInclusion(table, mapping.purchaseRate);
+  if (defaultPartyType !== settings.defaultPartyType || isRemapped('balance') || isRemapped('type')) {
+    updated.isSupplierCreditNegative = hasNegativeSupplierCredits(table, mapping, defaultPartyType);
+  }
+  return updated;
 }
 
-/** Returns the mapping and the answers that the headings and the business imply. */
-export function suggestSettings(
-  table: Table,
-  business: Pick<BusinessProfile, 'pricesIncludeGst'>,
-): ImportSettings {
+/** Returns the mapping and the answers that the headings imply. */
+export function suggestSettings(table: Table): ImportSettings {
   const mapping = matchColumns(table.headings, table.kind);
-  const rateHeading = getHeading(table, mapping.saleRate);
   const defaultPartyType = /supplier|vendor|सप्लायर/i.test(getHeading(table, mapping.name))
     ? 'supplier'
     : 'customer';
   return {
     mapping,
-    pricesIncludeGst:
-      /mrp|incl|with /i.test(rateHeading) ||
-      (business.pricesIncludeGst && !/excl|without/i.test(rateHeading)),
+    isSaleTaxInclusive: findTaxInclusion(table, mapping.saleRate),
+    isPurchaseTaxInclusive: findTaxInclusion(table, mapping.purchaseRate),
     defaultGstRateBps: null,
     defaultPartyType,
     isSupplierCreditNegative: hasNegativeSupplierCredits(table, mapping, defaultPartyType),

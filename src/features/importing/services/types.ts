@@ -5,8 +5,10 @@ import type { ColumnMapping, Field, ImportKind } from './fields';
 /** The user's answers about a file. */
 export interface ImportSettings {
   mapping: ColumnMapping;
-  /** Applies to new items. Stored items keep their own flags. */
-  pricesIncludeGst: boolean;
+  /** For each sale rate in the file. With null, a stored item keeps its flag and a new one takes the business's. */
+  isSaleTaxInclusive: boolean | null;
+  /** The same for each purchase rate. */
+  isPurchaseTaxInclusive: boolean | null;
   /** For a new item whose row has no rate. Null makes such a row faulty. */
   defaultGstRateBps: number | null;
   /** For a row that does not name its type. */

@@ -92,7 +92,7 @@ export function createItemPlanner(
 ): RowPlanner<Partial<ItemValues>, StoredItem> {
   const { database } = books;
   const { business } = books.store.getState();
-  const blankValues = createBlankItemValues({ ...business, pricesIncludeGst: settings.pricesIncludeGst });
+  const blankValues = createBlankItemValues(business);
   blankValues.gstRateBps ??= settings.defaultGstRateBps;
   const restoreBarcode = createBarcodeRestorer(table.rows, settings.mapping.barcode);
 
@@ -107,6 +107,9 @@ export function createItemPlanner(
 
     readRow(reader) {
       const values = readItemCells(reader);
+      // An answer describes the file's rates, so it does not apply to a stored rate that an empty cell keeps.
+      if (values.saleRate) values.isSaleTaxInclusive ??= settings.isSaleTaxInclusive ?? undefined;
+      if (values.purchaseRate) values.isPurchaseTaxInclusive ??= settings.isPurchaseTaxInclusive ?? undefined;
       const restoredBarcode = values.barcode && restoreBarcode(values.barcode);
       // A stored item that has the code as written shows that no zero is missing.
       if (
