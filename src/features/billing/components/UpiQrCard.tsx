@@ -1,14 +1,15 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { Column, Notice, Text } from '../../../components';
 import { createUpiLink, formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, radius, spacing, useTheme } from '../../../theme';
+import { createQrDrawing } from '../../documents/services/invoice/qrCode';
 import { useBusiness } from '../../session';
 
-const QR_SIZE = 120;
+const QR_SIZE = 132;
 
 export const UpiQrCard = memo(function UpiQrCard({ amountPaise }: { amountPaise: number }) {
   const { t } = useTranslation();
@@ -18,11 +19,13 @@ export const UpiQrCard = memo(function UpiQrCard({ amountPaise }: { amountPaise:
   if (upiId === '')
     return <Notice tone="neutral" icon="qr-code-outline" message={t('billing.upi.missingId')} />;
 
-  const link = createUpiLink({ upiId, payeeName: name, amountPaise, note: '' });
+  const { path, viewBox } = createQrDrawing(createUpiLink({ upiId, payeeName: name, amountPaise, note: '' }));
   return (
     <View style={styles.card}>
       <View accessible role="img" aria-label={t('billing.upi.qrCode')} style={styles.paper}>
-        <QRCode value={link} size={QR_SIZE} color={colors.ink} backgroundColor={colors.paper} />
+        <Svg width={QR_SIZE} height={QR_SIZE} viewBox={viewBox}>
+          <Path d={path} fill={colors.ink} />
+        </Svg>
       </View>
       <Column fills gap="xs">
         <Text variant="bodyStrong">{t('billing.upi.scanToPay', { amount: formatRupees(amountPaise) })}</Text>
@@ -46,5 +49,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceMuted,
   },
-  paper: { padding: spacing.sm + 2, borderRadius: radius.badge, backgroundColor: colors.paper },
+  paper: { padding: spacing.xs, borderRadius: radius.badge, backgroundColor: colors.paper },
 }));
