@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 
 import { createItemLine, createLine, createReversal, LIMITS, parseNumber } from '../../src/domain';
+import { fromFirestoreDocument } from '../../src/domain/voucher/firestoreDocument';
 import { buildItem, buildParty, buildPendingVoucher } from '../support/builders';
 import { adminFirestore, readCollection, readDocument } from '../support/serverData';
 import { buildCurrentContext, buildCurrentSale, createShop, retryWhileUnavailable } from './shop';
@@ -25,7 +26,7 @@ describe('finalizeInvoiceNumber', () => {
 
     const [{ number, postedAt }] = await shop.push([sale]);
 
-    expect(await readDocument(`${shop.root}/vouchers/${sale.id}`)).toEqual({
+    expect(fromFirestoreDocument(await readDocument(`${shop.root}/vouchers/${sale.id}`))).toEqual({
       ...buildPendingVoucher(sale),
       number,
       sequence: 1,

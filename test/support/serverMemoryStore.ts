@@ -35,6 +35,8 @@ export function createMemoryVoucherStore(business: Business) {
       getBusiness: () => runRead(() => state.business),
       getAll: (collection, ids) =>
         runRead(() => new Map([...documents[collection]].filter(([id]) => ids.includes(id)))),
+      findExistingIds: (collection, ids) =>
+        runRead(() => new Set(ids.filter((id) => documents[collection].has(id)))),
       findVouchers: (field, ids) =>
         runRead(() =>
           [...documents.vouchers.values()].filter((voucher) => ids.some((id) => id === voucher[field])),

@@ -27,9 +27,9 @@ async function requireAttachableVoucher(
   transaction: Transaction,
   { businessId, member }: Upload,
   voucherId: string,
-): Promise<Voucher> {
+): Promise<Pick<Voucher, 'type' | 'party'>> {
   const reference = getBusinessReference(businessId).collection('vouchers').doc(voucherId);
-  const voucher = readData<Voucher>(await transaction.get(reference));
+  const voucher = readData<Pick<Voucher, 'type' | 'party' | 'createdBy'>>(await transaction.get(reference));
   if (!voucher) {
     throw createReasonError(
       'failed-precondition',

@@ -41,11 +41,11 @@ export async function loadBatchContext(
     .filter((id) => !isSystemAccountId(id));
   const itemIds = vouchers.flatMap((voucher) => voucher.lines.flatMap((line) => line.itemId ?? []));
 
-  const [linkedVouchers, parties, accounts, items] = await Promise.all([
+  const [linkedVouchers, parties, accountIds, existingItemIds] = await Promise.all([
     loadLinkedVouchers(transaction, vouchers),
     transaction.getAll('parties', targetIds),
-    transaction.getAll('accounts', targetIds),
-    transaction.getAll('items', itemIds),
+    transaction.findExistingIds('accounts', targetIds),
+    transaction.findExistingIds('items', itemIds),
   ]);
   // Read last, because other transactions of the business contend for this document until the commit.
   const counters = await transaction.getAll('counters', vouchers.length > 0 ? [COUNTERS_ID] : []);
@@ -53,7 +53,7 @@ export async function loadBatchContext(
     counters: counters.get(COUNTERS_ID) ?? { lastSequence: 0, lastCounterBySeries: {} },
     linkedVouchers,
     parties,
-    accountIds: new Set(accounts.keys()),
-    itemIds: new Set(items.keys()),
+    accountIds,
+    itemIds: existingItemIds,
   };
 }

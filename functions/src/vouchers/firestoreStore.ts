@@ -1,8 +1,9 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, ReadOptions, Transaction } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import uniq from 'lodash/uniq';
 
 import type { Business, Voucher } from '../../../src/domain';
+import { fromFirestoreDocument, toFirestoreDocument } from '../../../src/domain/voucher/firestoreDocument';
 import { addServerTimestamp, firestore, getBusinessReference, readData } from '../common/firestore';
 import type { BusinessCollection, BusinessDocuments, BusinessTransaction, VoucherStore } from './store';
 
@@ -14,9 +15,36 @@ const TIMESTAMPED_COLLECTIONS: BusinessCollection[] = ['parties', 'items', 'acco
 /** Most businesses have no document in these, and a missing document is still a billed read. */
 const SPARSE_COLLECTIONS: BusinessCollection[] = ['rejectedVouchers', 'discardedVouchers'];
 
+const VOUCHER_COLLECTIONS: BusinessCollection[] = ['vouchers', 'staffVouchers'];
+
+function encodeDocument(collection: BusinessCollection, document: object): object {
+  if (VOUCHER_COLLECTIONS.includes(collection)) return toFirestoreDocument(document as Voucher);
+  return TIMESTAMPED_COLLECTIONS.includes(collection) ? addServerTimestamp(document) : document;
+}
+
+/** `snapshot` must exist. */
+function decodeDocument<Collection extends BusinessCollection>(
+  collection: Collection,
+  snapshot: DocumentSnapshot,
+): BusinessDocuments[Collection] {
+  const data = readData<object>(snapshot) ?? {};
+  const document = VOUCHER_COLLECTIONS.includes(collection) ? fromFirestoreDocument(data) : data;
+  return document as BusinessDocuments[Collection];
+}
+
 function wrapTransaction(transaction: Transaction, business: DocumentReference): BusinessTransaction {
   async function isCollectionEmpty(collection: BusinessCollection): Promise<boolean> {
     return (await transaction.get(business.collection(collection).select().limit(1))).empty;
+  }
+
+  async function getExistingSnapshots(
+    collection: BusinessCollection,
+    ids: readonly string[],
+    options: ReadOptions = {},
+  ): Promise<DocumentSnapshot[]> {
+    const references = uniq(ids).map((id) => business.collection(collection).doc(id));
+    const snapshots = references.length > 0 ? await transaction.getAll(...references, options) : [];
+    return snapshots.filter((snapshot) => snapshot.exists);
   }
 
   return {
@@ -26,14 +54,13 @@ function wrapTransaction(transaction: Transaction, business: DocumentReference):
       const isSparseBatch = ids.length > 1 && SPARSE_COLLECTIONS.includes(collection);
       if (isSparseBatch && (await isCollectionEmpty(collection))) return new Map();
 
-      const references = uniq(ids).map((id) => business.collection(collection).doc(id));
-      const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-      const documents = new Map<string, BusinessDocuments[Collection]>();
-      for (const snapshot of snapshots) {
-        const document = readData<BusinessDocuments[Collection]>(snapshot);
-        if (document) documents.set(snapshot.id, document);
-      }
-      return documents;
+      const snapshots = await getExistingSnapshots(collection, ids);
+      return new Map(snapshots.map((snapshot) => [snapshot.id, decodeDocument(collection, snapshot)]));
+    },
+
+    async findExistingIds(collection, ids) {
+      const snapshots = await getExistingSnapshots(collection, ids, { fieldMask: [] });
+      return new Set(snapshots.map((snapshot) => snapshot.id));
     },
 
     async findVouchers(field, ids) {
@@ -42,12 +69,11 @@ function wrapTransaction(transaction: Transaction, business: DocumentReference):
           transaction.get(business.collection('vouchers').where(field, 'in', values)),
         ),
       );
-      return results.flatMap((result) => result.docs.map((snapshot) => snapshot.data() as Voucher));
+      return results.flatMap((result) => result.docs.map((snapshot) => decodeDocument('vouchers', snapshot)));
     },
 
     set(collection, id, document) {
-      const data = TIMESTAMPED_COLLECTIONS.includes(collection) ? addServerTimestamp(document) : document;
-      transaction.set(business.collection(collection).doc(id), data);
+      transaction.set(business.collection(collection).doc(id), encodeDocument(collection, document));
     },
 
     delete(collection, id) {

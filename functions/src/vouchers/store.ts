@@ -41,6 +41,8 @@ export interface BusinessTransaction {
     collection: Collection,
     ids: readonly string[],
   ): Promise<Map<string, BusinessDocuments[Collection]>>;
+  /** Returns those of `ids` that exist, without reading their fields. */
+  findExistingIds(collection: BusinessCollection, ids: readonly string[]): Promise<Set<string>>;
   /** Returns the posted vouchers whose `field` is one of `ids`. */
   findVouchers(field: VoucherLinkField, ids: readonly string[]): Promise<Voucher[]>;
   set<Collection extends BusinessCollection>(

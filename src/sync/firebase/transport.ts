@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import type { Business, CallableName, Callables, Member, PostedVoucher, Role } from '../../domain';
+import { fromFirestoreDocument } from '../../domain/voucher/firestoreDocument';
 import type { FirebaseClient } from '../../services/firebase';
 import type { BooksId } from '../storage';
 import { TransportError, type Transport } from '../transport';
@@ -116,7 +117,7 @@ export function createFirebaseTransport(
       (await readQuery(queries.queryDocumentPage(collection, after, limit))).docs.map(toPulledDocument),
     async getVouchers(afterSequence, limit) {
       const snapshot = await readQuery(queries.queryVoucherPage(afterSequence, limit));
-      return snapshot.docs.map((voucher) => voucher.data() as PostedVoucher);
+      return snapshot.docs.map((voucher) => fromFirestoreDocument<PostedVoucher>(voucher.data()));
     },
     getLatestSequence: async () => readLatestSequence(await readQuery(queries.latestVoucher)),
     watchChanges: (collections, listener) => watchChanges(queries, collections, listener),
