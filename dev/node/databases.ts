@@ -1,10 +1,12 @@
+import { once } from 'node:events';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { Worker } from 'node:worker_threads';
 
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 
-import type { DatabaseProvider } from '../../src/services/databases';
+import { FILE_PRAGMAS, type DatabaseProvider } from '../../src/services/databases';
 
 /** Keeps each database in memory. Its content survives `close` and is there on the next `open`. */
 export function createMemoryDatabaseProvider(): DatabaseProvider {
@@ -31,15 +33,35 @@ export function createMemoryDatabaseProvider(): DatabaseProvider {
   };
 }
 
-/** Keeps each database as a file in `directory`, with the journal settings of the phone. */
+/** Stands in for the native thread of expo-sqlite. It is text, so that a bundle needs no second file. */
+const CHECKPOINT_WORKER_SOURCE = `
+  const { parentPort } = require('node:worker_threads');
+  const Sqlite = require('better-sqlite3');
+  parentPort.on('message', (filePath) => {
+    new Sqlite(filePath).exec('PRAGMA wal_checkpoint').close();
+    parentPort.postMessage('done');
+  });`;
+
+/** Keeps each database as a file in `directory`, with the settings of the phone. */
 export function createFileDatabaseProvider(directory: string): DatabaseProvider {
   return {
     async open(name) {
       await mkdir(directory, { recursive: true });
-      const client = new Sqlite(path.join(directory, name));
-      client.pragma('journal_mode = WAL');
-      client.pragma('synchronous = NORMAL');
-      return { database: drizzle(client), close: () => client.close() };
+      const filePath = path.join(directory, name);
+      const client = new Sqlite(filePath).exec(FILE_PRAGMAS);
+      let worker: Worker | undefined;
+      return {
+        database: drizzle(client),
+        async checkpoint() {
+          worker ??= new Worker(CHECKPOINT_WORKER_SOURCE, { eval: true });
+          worker.postMessage(filePath);
+          await once(worker, 'message');
+        },
+        close() {
+          void worker?.terminate();
+          client.close();
+        },
+      };
     },
     async delete(name) {
       for (const suffix of ['', '-wal', '-shm'])

@@ -4,6 +4,7 @@ import {
   eq,
   getTableColumns,
   sql,
+  type Column,
   type Placeholder,
   type SQL,
   type SQLWrapper,
@@ -19,7 +20,9 @@ export function defineStatement<Statement>(
 ): (database: Database) => Statement {
   const statements = new WeakMap<Database, Statement>();
   return (database) => {
-    const statement = statements.get(database) ?? buildQuery(database).prepare();
+    const cachedStatement = statements.get(database);
+    if (cachedStatement) return cachedStatement;
+    const statement = buildQuery(database).prepare();
     statements.set(database, statement);
     return statement;
   };
@@ -71,8 +74,14 @@ export function sumIntegers(expression: SQLWrapper): SQL<number> {
   return sql<number>`coalesce(sum(${expression}), 0)`;
 }
 
+/** Drizzle binds a value several times faster when it need not pass it through the column's encoder. */
+function createColumnParameter(column: Column, name: string): SQL | Placeholder {
+  const needsEncoding = column.dataType !== 'string' && column.dataType !== 'number';
+  return needsEncoding ? sql.placeholder(name) : bindParameter(name);
+}
+
 function insertPlaceholders<Table extends SQLiteTable>(database: Database, table: Table) {
-  const placeholders = mapValues(getTableColumns(table), (_column, name) => sql.placeholder(name));
+  const placeholders = mapValues(getTableColumns(table), createColumnParameter);
   return database.insert(table).values(placeholders as SQLiteInsertValue<Table>);
 }
 

@@ -70,6 +70,20 @@ it('closes after statements have failed', async () => {
   expect(connection.isOpen).toBe(false);
 });
 
+it('runs a checkpoint on a new connection, and closes it even after a failure', async () => {
+  const { checkpoint } = await openFakeDatabase();
+  const newConnection = {
+    execAsync: jest.fn().mockRejectedValue(new Error('disk is full')),
+    closeAsync: jest.fn(),
+  };
+  openDatabaseAsync.mockResolvedValue(newConnection);
+
+  await expect(checkpoint()).rejects.toThrow('disk is full');
+
+  expect(openDatabaseAsync.mock.lastCall).toMatchObject(['books.db', { useNewConnection: true }]);
+  expect(newConnection.closeAsync).toHaveBeenCalled();
+});
+
 it('deletes the write-ahead log with its database', async () => {
   for (const name of ['books.db', 'books.db-wal', 'books.db-shm', 'other.db']) mockFileNames.add(name);
 

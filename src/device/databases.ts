@@ -9,7 +9,11 @@ import {
 } from 'expo-sqlite';
 import attempt from 'lodash/attempt';
 
-import type { DatabaseProvider } from '../services/databases';
+import { FILE_PRAGMAS, type DatabaseProvider } from '../services/databases';
+
+// By default, closing also finalizes the statements that FTS owns. SQLite then frees them a second
+// time and the process crashes: https://github.com/expo/expo/issues/38168
+const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
 
 const getDatabaseFile = (fileName: string) => new File(`file://${defaultDatabaseDirectory}`, fileName);
 
@@ -29,16 +33,24 @@ function cacheStatements(connection: SQLiteDatabase): () => void {
   return () => statements.forEach((statement) => attempt(() => statement.finalizeSync()));
 }
 
+/** Uses a connection of its own, because a busy connection blocks the synchronous queries of screens. */
+async function runCheckpoint(name: string): Promise<void> {
+  const connection = await openDatabaseAsync(name, { ...OPEN_OPTIONS, useNewConnection: true });
+  try {
+    await connection.execAsync('PRAGMA wal_checkpoint');
+  } finally {
+    await connection.closeAsync();
+  }
+}
+
 export const databases: DatabaseProvider = {
   async open(name) {
-    // By default, closing also finalizes the statements that FTS owns. SQLite then frees them a second
-    // time and the process crashes: https://github.com/expo/expo/issues/38168
-    const connection = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false });
-    // A commit lost to a power cut is restored from the outbox or the server, so NORMAL is safe.
-    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
+    const connection = await openDatabaseAsync(name, OPEN_OPTIONS);
+    await connection.execAsync(FILE_PRAGMAS);
     const finalizeStatements = cacheStatements(connection);
     return {
       database: drizzle(connection),
+      checkpoint: () => runCheckpoint(name),
       close() {
         finalizeStatements();
         connection.closeSync();

@@ -1,3 +1,5 @@
+import type { Voucher } from '../domain';
+
 /** Returns the size of `value` as UTF-8 JSON. */
 export function countJsonBytes(value: unknown): number {
   return new TextEncoder().encode(JSON.stringify(value)).length;
@@ -8,22 +10,42 @@ export interface BatchLimits {
   maxBytes: number;
 }
 
-/** Splits `values` in order, and reads them lazily. A value above `maxBytes` is a batch of its own. */
-export function* splitIntoBatches<Value>(values: Iterable<Value>, limits: BatchLimits): Generator<Value[]> {
+/** Splits `values` in order, and reads them lazily. A value above `maxSize` is a batch of its own. */
+function* splitBySize<Value>(
+  values: Iterable<Value>,
+  getSize: (value: Value) => number,
+  maxSize: number,
+  maxCount = Infinity,
+): Generator<Value[]> {
   let batch: Value[] = [];
-  let batchBytes = 0;
+  let batchSize = 0;
   for (const value of values) {
-    const valueBytes = countJsonBytes(value);
-    if (batch.length > 0 && (batch.length === limits.maxCount || batchBytes + valueBytes > limits.maxBytes)) {
+    const size = getSize(value);
+    if (batch.length > 0 && (batch.length === maxCount || batchSize + size > maxSize)) {
       yield batch;
       batch = [];
-      batchBytes = 0;
+      batchSize = 0;
     }
     batch.push(value);
-    batchBytes += valueBytes;
+    batchSize += size;
   }
   if (batch.length > 0) yield batch;
 }
 
-/** Bounds one SQLite transaction of vouchers, so that the UI can run between them. A line is about 550 bytes. */
-export const VOUCHER_TRANSACTION_LIMITS: BatchLimits = { maxCount: 10, maxBytes: 30_000 };
+/** Splits `values` in order. A value above `maxBytes` is a batch of its own. */
+export function splitIntoBatches<Value>(values: Iterable<Value>, limits: BatchLimits): Generator<Value[]> {
+  return splitBySize(values, countJsonBytes, limits.maxBytes, limits.maxCount);
+}
+
+const MAX_ROWS_PER_TRANSACTION = 150;
+
+const countRows = ({ lines, stockMoves, postings }: Voucher) =>
+  1 + lines.length + stockMoves.length + postings.length;
+
+/** Splits `values` into SQLite transactions that are short enough for the UI to run between them. */
+export function splitIntoTransactions<Value>(
+  values: Iterable<Value>,
+  getVoucher: (value: Value) => Voucher,
+): Generator<Value[]> {
+  return splitBySize(values, (value) => countRows(getVoucher(value)), MAX_ROWS_PER_TRANSACTION);
+}

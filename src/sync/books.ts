@@ -2,7 +2,7 @@ import once from 'lodash/once';
 
 import type { Database } from '../database/types';
 import { createBusinessSnapshot, type Role } from '../domain';
-import type { DatabaseProvider } from '../services/databases';
+import type { DatabaseConnection, DatabaseProvider } from '../services/databases';
 import type { FileStore } from '../services/files';
 import type { NetworkMonitor } from '../services/network';
 import type { KeyValueStorage } from '../services/storage';
@@ -64,8 +64,9 @@ function readInitialStatus(database: Database) {
 async function loadContext(
   { backend, storage, scheduler, files, logError }: SyncDependencies,
   { user, businessId, role, isNewBusiness }: BooksOptions,
-  database: Database,
+  connection: DatabaseConnection,
 ): Promise<BooksContext> {
+  const { database } = connection;
   const { userId } = user;
   const booksStorage = getBooksStorage(storage, { userId, businessId });
   const deviceStorage = getDeviceStorage(storage);
@@ -93,7 +94,7 @@ async function loadContext(
     replica: createReplica({
       userId,
       role,
-      database,
+      connection,
       outbox,
       scheduler,
       logError,
@@ -108,7 +109,7 @@ export async function openBooks(dependencies: SyncDependencies, options: BooksOp
   const { storage, network, createId, pushBatchSize } = dependencies;
   const booksId = { userId: options.user.userId, businessId: options.businessId };
   const connection = await openReplicaFile(dependencies, booksId, options.role);
-  const context = await loadContext(dependencies, options, connection.database).catch((error) => {
+  const context = await loadContext(dependencies, options, connection).catch((error) => {
     connection.close();
     throw error;
   });

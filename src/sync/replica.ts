@@ -17,15 +17,16 @@ import {
   removePendingAttachments,
   removePendingVouchers,
 } from '../database';
-import type { Database } from '../database/types';
 import { hasPermission, redactForStaff, type Role, type Voucher } from '../domain';
+import type { DatabaseConnection } from '../services/databases';
 import { getRecords, getRemovalIds, getUploadIds, getVouchers } from './outbox/changes';
 import type { Outbox } from './outbox/outbox';
 import { createMutex } from './runtime/mutex';
 import { yieldToEventLoop, type Scheduler } from './runtime/scheduler';
 import type { Change } from './types';
 
-const MAX_SLICE_MS = 30;
+const MAX_SLICE_MS = 15;
+const MIN_CHECKPOINT_INTERVAL_MS = 1000;
 
 /** Returns the copies of `vouchers` that a device of `role` stores. */
 export function redactForRole(role: Role, vouchers: Voucher[]): Voucher[] {
@@ -54,7 +55,7 @@ export interface Replica {
 interface ReplicaOptions {
   userId: string;
   role: Role;
-  database: Database;
+  connection: DatabaseConnection;
   outbox: Outbox;
   scheduler: Scheduler;
   onRepaired(): void;
@@ -62,10 +63,12 @@ interface ReplicaOptions {
 }
 
 export function createReplica(options: ReplicaOptions): Replica {
-  const { userId, role, database, outbox, scheduler, onRepaired, logError } = options;
+  const { userId, role, connection, outbox, scheduler, onRepaired, logError } = options;
+  const { database } = connection;
   const mutex = createMutex();
   let isClosed = false;
   let needsRepair = true;
+  let lastCheckpointTime = scheduler.getTime();
 
   function applyChange(change: Change, savedAt: number): string[] {
     if (change.kind === 'profile') return [];
@@ -85,9 +88,9 @@ export function createReplica(options: ReplicaOptions): Replica {
     });
   }
 
-  function removeOrphanedRows() {
+  function removeOrphanedRows(pendingVoucherIds: string[]) {
     const attachmentChanges = [...outbox.pendingAttachments.values()].map((entry) => entry.change);
-    const voucherIds = listPendingVoucherIds(database).filter((id) => !outbox.findPendingVoucher(id));
+    const voucherIds = pendingVoucherIds.filter((id) => !outbox.findPendingVoucher(id));
     const recordKeys = listPendingRecordKeys(database).filter((key) => outbox.countPendingEdits(key) === 0);
     const attachmentIds = difference(
       listPendingAttachmentIds(database),
@@ -117,9 +120,10 @@ export function createReplica(options: ReplicaOptions): Replica {
   }
 
   async function repair() {
-    removeOrphanedRows();
-    const appliedVoucherIds = new Set(listPendingVoucherIds(database));
     let sliceStart = scheduler.getTime();
+    const pendingVoucherIds = listPendingVoucherIds(database);
+    removeOrphanedRows(pendingVoucherIds);
+    const appliedVoucherIds = new Set(pendingVoucherIds);
     for (const { change, savedAt } of outbox.pending.values()) {
       const unappliedPart = findUnappliedPart(change, appliedVoucherIds);
       if (unappliedPart) applyChange(unappliedPart, savedAt);
@@ -131,9 +135,21 @@ export function createReplica(options: ReplicaOptions): Replica {
     needsRepair = false;
   }
 
+  async function checkpointIfDue() {
+    // The difference is negative after the device's clock was set back.
+    if (Math.abs(scheduler.getTime() - lastCheckpointTime) < MIN_CHECKPOINT_INTERVAL_MS) return;
+    await connection.checkpoint?.().catch(logError);
+    lastCheckpointTime = scheduler.getTime();
+  }
+
   return {
-    runExclusive: (task) =>
-      isClosed ? Promise.reject(new Error('The books are closed')) : mutex.runExclusive(task),
+    runExclusive(task) {
+      if (isClosed) return Promise.reject(new Error('The books are closed'));
+      const result = mutex.runExclusive(task);
+      // The next task waits for the checkpoint, and this one does not.
+      void mutex.runExclusive(checkpointIfDue);
+      return result;
+    },
     applyChange,
     needsRepair: () => needsRepair,
     markForRepair() {

@@ -60,32 +60,32 @@ function joinParts(parts: Part[]): Change {
 }
 
 async function readValues<Value>(storage: KeyValueStorage, keys: readonly string[]): Promise<Value[]> {
-  const values: Value[] = [];
-  for (const keyChunk of chunk(keys, KEYS_PER_READ)) {
-    const jsonByKey = new Map(await storage.multiGet(keyChunk));
-    for (const key of keyChunk) {
-      const json = jsonByKey.get(key);
-      if (json) values.push(JSON.parse(json));
-    }
-  }
-  return values;
+  const jsonByKey = new Map(await storage.multiGet(keys));
+  return keys.flatMap((key) => {
+    const json = jsonByKey.get(key);
+    return json ? [JSON.parse(json)] : [];
+  });
 }
 
-/** Returns the stored entries, oldest first. */
+/** Passes the stored entries to `onEntry`, oldest first. The UI runs while it waits for each page. */
 export async function loadEntryStore(
   storage: KeyValueStorage,
-): Promise<{ store: EntryStore; entries: OutboxEntry[] }> {
+  onEntry: (entry: OutboxEntry) => void,
+): Promise<EntryStore> {
   const allKeys = await storage.getAllKeys();
   const allPartKeys = allKeys.filter((key) => key.startsWith(PART_PREFIX));
   const entryKeys = difference(allKeys, allPartKeys).sort();
   const partKeysByEntry = new Map<string, string[]>();
   let lastCounter = allKeys.reduce((max, key) => Math.max(max, Number(key.slice(-KEY_DIGIT_COUNT))), 0);
 
-  const entries: OutboxEntry[] = [];
-  for (const { partKeys, ...entry } of await readValues<StoredEntry>(storage, entryKeys)) {
-    const change = partKeys.length > 0 ? joinParts(await readValues(storage, partKeys)) : entry.change;
-    partKeysByEntry.set(entry.key, partKeys);
-    entries.push({ ...entry, change });
+  for (const pageKeys of chunk(entryKeys, KEYS_PER_READ)) {
+    for (const { partKeys, ...entry } of await readValues<StoredEntry>(storage, pageKeys)) {
+      if (partKeys.length > 0) {
+        entry.change = joinParts(await readValues(storage, partKeys));
+        partKeysByEntry.set(entry.key, partKeys);
+      }
+      onEntry(entry);
+    }
   }
 
   // A part that no entry names is unreachable. If removing it fails, the next load removes it.
@@ -113,5 +113,5 @@ export async function loadEntryStore(
     keys.forEach((key) => partKeysByEntry.delete(key));
   }
 
-  return { store: { createKey, writeEntry, removeEntries }, entries };
+  return { createKey, writeEntry, removeEntries };
 }

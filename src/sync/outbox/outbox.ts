@@ -33,12 +33,12 @@ export interface Outbox {
 }
 
 export async function loadOutbox(booksStorage: KeyValueStorage): Promise<Outbox> {
-  const { store, entries } = await loadEntryStore(createScopedStorage(booksStorage, OUTBOX_SCOPE));
   const pending = new Map<string, PendingEntry>();
   const pendingAttachments = new Map<string, PendingEntry>();
   const rejected = new Map<string, RejectedEntry>();
   const vouchersById = new Map<string, Voucher>();
   const editCountsByPath = new Map<string, number>();
+  const store = await loadEntryStore(createScopedStorage(booksStorage, OUTBOX_SCOPE), addToIndexes);
 
   function addToEditCounts(change: Change, increment: number) {
     for (const path of getRecords(change).map(getRecordKey).map(formatRecordKey)) {
@@ -75,8 +75,6 @@ export async function loadOutbox(booksStorage: KeyValueStorage): Promise<Outbox>
     removeFromIndexes(entry.key);
     addToIndexes(entry);
   }
-
-  entries.forEach(addToIndexes);
 
   return {
     pending,

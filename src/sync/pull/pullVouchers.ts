@@ -1,7 +1,7 @@
 import { applyVouchers } from '../../database';
 import type { Database } from '../../database/types';
 import type { PostedVoucher } from '../../domain';
-import { splitIntoBatches, VOUCHER_TRANSACTION_LIMITS } from '../batches';
+import { splitIntoTransactions } from '../batches';
 import type { BooksContext } from '../context';
 import { yieldToEventLoop } from '../runtime/scheduler';
 import { removeSupersededRejections } from '../save/rejectedChanges';
@@ -32,7 +32,7 @@ async function storeVouchers(context: BooksContext, vouchers: PostedVoucher[]) {
 export async function pullVoucherPage(context: BooksContext): Promise<number> {
   const { database, replica, transport, scheduler } = context;
   const page = await transport.getVouchers(getPulledSequence(database), VOUCHERS_PER_PAGE);
-  for (const [index, vouchers] of [...splitIntoBatches(page, VOUCHER_TRANSACTION_LIMITS)].entries()) {
+  for (const [index, vouchers] of [...splitIntoTransactions(page, (voucher) => voucher)].entries()) {
     if (index > 0) await yieldToEventLoop(scheduler);
     await replica.runExclusive(() => storeVouchers(context, vouchers));
   }

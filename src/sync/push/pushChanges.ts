@@ -5,7 +5,7 @@ import {
   removePendingVouchers,
 } from '../../database';
 import { LIMITS, type Voucher } from '../../domain';
-import { splitIntoBatches, VOUCHER_TRANSACTION_LIMITS } from '../batches';
+import { splitIntoBatches, splitIntoTransactions } from '../batches';
 import type { BooksContext } from '../context';
 import { getRecordKey, getRecords, getVouchers } from '../outbox/changes';
 import type { PendingEntry } from '../outbox/entryStore';
@@ -63,7 +63,7 @@ async function settleVouchers(
   voucherResults: VoucherResult[],
 ) {
   const unsettledEntries = [...entries];
-  for (const resultBatch of splitIntoBatches(voucherResults, VOUCHER_TRANSACTION_LIMITS)) {
+  for (const resultBatch of splitIntoTransactions(voucherResults, ({ voucher }) => voucher)) {
     const entryResults = unsettledEntries
       .splice(0, resultBatch.length)
       .map((entry, index) => createEntryResult(entry, resultBatch[index]?.refusal ?? null));
