@@ -37,3 +37,6 @@ export function usePermission(permission: Permission): boolean {
 }
 
 export const useIsOnline = () => useBooksState((state) => state.status.isOnline);
+
+/** False during a first sync, while balances and stock lack the vouchers that are still to arrive. */
+export const useIsHistoryComplete = () => useBooksState((state) => state.status.historyProgress === null);

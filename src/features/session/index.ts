@@ -1,5 +1,5 @@
 export * from './access';
+export * from './clock';
 export * from './contexts';
 export * from './queries';
 export * from './saving';
-export * from './useToday';

@@ -12,14 +12,14 @@ import {
 } from '../../../components';
 import { getItem, hasItemHistory, type ItemRow } from '../../../database';
 import { useTranslation } from '../../../i18n';
-import { NotFoundScreen, requirePermission, useBooksState, useQuery } from '../../session';
+import { NotFoundScreen, requirePermission, useIsHistoryComplete, useQuery } from '../../session';
 import { CodeFields, CostFields, SaleFields, StockFields } from '../components/itemFields';
 import { useItemForm, type InitialItemFields } from '../hooks/useItemForm';
 
 function ItemForm({ existing, initial }: { existing: ItemRow | null; initial: InitialItemFields }) {
   const { t } = useTranslation();
   const hasHistory = useQuery(hasItemHistory, existing?.item.id ?? '');
-  const isHistoryComplete = useBooksState((state) => state.status.historyProgress === null);
+  const isHistoryComplete = useIsHistoryComplete();
   const { form, saveError, saveItem } = useItemForm({
     existing,
     initial,

@@ -8,7 +8,7 @@ import { createStylesHook, radius, spacing } from '../../../theme';
 import { DateRangeChips, formatRange, type DateRangeState } from '../../dateRange';
 import { useShareText } from '../../documents/hooks/useShareText';
 import { useSharePartyStatement } from '../../reports/hooks/useSharePartyStatement';
-import { useBooksState, useBusiness, usePermission } from '../../session';
+import { useBusiness, useIsHistoryComplete, usePermission } from '../../session';
 import { createReminderText } from '../services/reminder';
 
 interface ShortcutProps {
@@ -65,7 +65,7 @@ export function PartyShortcuts({ row, dateRange }: { row: PartyRow; dateRange: D
   const shareText = useShareText();
   const canRemind = usePermission('sell') && (party.type === 'customer' || balancePaise > 0);
   // A partial history would put a wrong amount in front of the party.
-  const isHistoryIncomplete = useBooksState((state) => state.status.historyProgress !== null);
+  const isHistoryComplete = useIsHistoryComplete();
   const [isStatementOpen, setIsStatementOpen] = useState(false);
 
   async function callParty() {
@@ -79,7 +79,7 @@ export function PartyShortcuts({ row, dateRange }: { row: PartyRow; dateRange: D
         <Shortcut
           label={t('parties.detail.sendReminder')}
           icon="logo-whatsapp"
-          isDisabled={balancePaise <= 0 || isHistoryIncomplete}
+          isDisabled={balancePaise <= 0 || !isHistoryComplete}
           onPress={() =>
             shareText({ message: createReminderText(business, party.name, balancePaise), phone: party.phone })
           }
@@ -88,7 +88,7 @@ export function PartyShortcuts({ row, dateRange }: { row: PartyRow; dateRange: D
       <Shortcut
         label={t('parties.detail.sendStatement')}
         icon="document-text-outline"
-        isDisabled={isHistoryIncomplete}
+        isDisabled={!isHistoryComplete}
         onPress={() => setIsStatementOpen(true)}
       />
       {party.phone !== '' && (

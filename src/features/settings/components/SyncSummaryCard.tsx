@@ -1,5 +1,3 @@
-import { useEffect, useState } from 'react';
-
 import {
   Button,
   Card,
@@ -13,20 +11,13 @@ import {
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
-import { useBooks, useBooksState, useToday } from '../../session';
+import { useBooks, useBooksState, useNow, useToday } from '../../session';
 import { selectSyncState, SYNC_STATE_ICONS } from '../services/syncState';
 import { formatDuration, formatTimestamp } from '../services/timeText';
 
-const CLOCK_INTERVAL_MS = 30_000;
-
 function PendingAgeRow({ oldestPendingAt }: { oldestPendingAt: number }) {
   const { t } = useTranslation();
-  const books = useBooks();
-  const [now, setNow] = useState(() => books.getNow());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(books.getNow()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [books]);
+  const now = useNow();
   return <DetailRow label={t('settings.sync.oldest')}>{formatDuration(now - oldestPendingAt)}</DetailRow>;
 }
 

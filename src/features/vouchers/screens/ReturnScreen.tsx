@@ -24,11 +24,12 @@ import { findMissedDeadline, formatDecimal, formatRupees, isBill, joinDetails, S
 import { useTranslation } from '../../../i18n';
 import { formatLocalizedDate } from '../../../i18n/formatting';
 import { routes } from '../../routes';
-import { NotFoundScreen, requirePermission, useBooks, useBooksState, useQuery } from '../../session';
+import { NotFoundScreen, requirePermission, useBooks, useIsHistoryComplete, useQuery } from '../../session';
 import { DateAndNoteCard } from '../components/DateAndNoteCard';
 import { LineGroup } from '../components/LineGroup';
 import { PaymentFields } from '../components/PaymentFields';
 import { ReturnLineRow } from '../components/ReturnLineRow';
+import { useVoucherEntry } from '../hooks/useVoucherEntry';
 import { canReturnItems } from '../services/cancellation';
 import {
   createReturnSchema,
@@ -38,7 +39,6 @@ import {
   toReturnNote,
   type ReturnValues,
 } from '../services/returnForm';
-import { useVoucherEntry } from '../hooks/useVoucherEntry';
 
 interface ReturnPartProps {
   control: Control<ReturnValues>;
@@ -180,12 +180,12 @@ function ReturnRoute() {
   const { t } = useTranslation();
   const bill = useQuery(getVoucherDetail, String(useLocalSearchParams().billId));
   // Earlier notes may be missing from a partial history, and they set the amounts of this one.
-  const isHistoryIncomplete = useBooksState((state) => state.status.historyProgress !== null);
+  const isHistoryComplete = useIsHistoryComplete();
   // Saving the last return must not replace the form before it navigates.
   const [wasReturnable, setWasReturnable] = useState(false);
   if (!bill || !isBill(bill.voucher)) return <NotFoundScreen />;
 
-  const isReturnable = !isHistoryIncomplete && canReturnItems(bill);
+  const isReturnable = isHistoryComplete && canReturnItems(bill);
   if (isReturnable && !wasReturnable) setWasReturnable(true);
   if (isReturnable || wasReturnable) return <ReturnForm bill={bill} />;
 
@@ -197,7 +197,7 @@ function ReturnRoute() {
       <EmptyState
         icon="return-down-back"
         tone="neutral"
-        message={t(isHistoryIncomplete ? 'vouchers.historyIncomplete' : closedReason)}
+        message={t(isHistoryComplete ? closedReason : 'vouchers.historyIncomplete')}
       />
     </Screen>
   );
