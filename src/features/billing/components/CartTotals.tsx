@@ -2,24 +2,14 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AmountText, Column, FieldError, Icon, Row, Text } from '../../../components';
+import { AmountText, Column, FieldError, Row, Text } from '../../../components';
 import { formatRupeesWithPaise, sumTaxes, type Bill } from '../../../domain';
 import { useTranslation, type TFunction } from '../../../i18n';
 import { usePricedCart } from '../hooks/useCart';
 import { useRepeatedBillWarning } from '../hooks/useRepeatedBillWarning';
 import type { EditorProps } from '../services/editor';
 import { listSaleWarnings } from '../services/warnings';
-
-export function WarningLine({ message }: { message: string }) {
-  return (
-    <Row gap="xs" align="flex-start" aria-live="polite">
-      <Icon name="warning" size={16} color="warning" />
-      <Text variant="captionStrong" color="warning" style={styles.fills}>
-        {message}
-      </Text>
-    </Row>
-  );
-}
+import { WarningLine } from './WarningLine';
 
 function formatBreakdown(t: TFunction, { totals, isInterState, lines }: Bill): string[] {
   const taxPaise = sumTaxes(totals);
@@ -66,4 +56,4 @@ export function CartTotals({ editor }: EditorProps) {
   );
 }
 
-const styles = StyleSheet.create({ fills: { flex: 1 }, total: { maxWidth: '65%' } });
+const styles = StyleSheet.create({ total: { maxWidth: '65%' } });

@@ -25,7 +25,7 @@ import {
   type DetailsValues,
 } from '../services/detailsForm';
 import { closeSheet, type EditorProps } from '../services/editor';
-import { WarningLine } from './CartTotals';
+import { WarningLine } from './WarningLine';
 
 interface FieldsProps {
   control: Control<DetailsValues>;

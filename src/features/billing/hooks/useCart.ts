@@ -1,12 +1,8 @@
-import isEqual from 'lodash/isEqual';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { getParty } from '../../../database';
 import type { Business } from '../../../domain';
-import { useBooks, useBusiness, useRevision } from '../../session';
-import { createCartParty, setParty, type Cart } from '../services/cart';
-import { updateCart } from '../services/cartStore';
+import { useBusiness } from '../../session';
+import type { Cart } from '../services/cart';
 import type { Editor } from '../services/editor';
 import { priceCart, type Pricing } from '../services/pricing';
 
@@ -29,18 +25,4 @@ export function useCartValue<Value>(editor: Editor, selector: (cart: Cart) => Va
 export function usePricedCart(editor: Editor): Pricing & { cart: Cart } {
   const cart = useCartValue(editor, (currentCart) => currentCart);
   return { cart, ...getPricing(cart, useBusiness()) };
-}
-
-/** Keeps the cart's copy of its party equal to the party's record, which can be edited meanwhile. */
-export function usePartyRefresh(editor: Editor): void {
-  const { database } = useBooks();
-  const revision = useRevision();
-  const cartParty = useCartValue(editor, (cart) => cart.party);
-
-  useEffect(() => {
-    const party = cartParty && getParty(database, cartParty.id)?.party;
-    if (party && !isEqual(createCartParty(party), cartParty)) {
-      updateCart(editor.cartStore, (cart) => setParty(cart, party));
-    }
-  }, [editor, database, cartParty, revision]);
 }

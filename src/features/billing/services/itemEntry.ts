@@ -3,6 +3,8 @@ import { LIMITS, ONE_UNIT_MILLI, parseDecimal, SCALE } from '../../../domain';
 /** A barcode must leave the camera's view for this long before it counts as a new scan. */
 const RESCAN_GAP_MS = 1000;
 const MIN_CODE_LENGTH = 6;
+/** More letters narrow the search faster than scrolling does. */
+export const MAX_SEARCH_RESULTS = 15;
 
 /** Splits "3*milk" into a quantity and a search term. Other text is a term for one unit. */
 export function parseSearch(text: string): { qtyMilli: number; term: string } {
@@ -26,6 +28,3 @@ export function createScanFilter(): (code: string, nowMs: number) => boolean {
     return lastSeenMs === undefined || nowMs - lastSeenMs >= RESCAN_GAP_MS;
   };
 }
-
-/** More letters narrow the search faster than scrolling does. */
-export const MAX_SEARCH_RESULTS = 15;
