@@ -1,9 +1,15 @@
 import sortBy from 'lodash/sortBy';
 
 export interface Random {
+  /** Returns a number in [0, 1). */
+  getFraction(): number;
   /** Both bounds are inclusive. */
   getInteger(minimum: number, maximum: number): number;
+  hasChance(probability: number): boolean;
+  /** Throws when `values` is empty. */
   pickOne<const Value>(values: readonly Value[]): Value;
+  /** Returns undefined when `values` is empty. */
+  pickOptional<Value>(values: readonly Value[]): Value | undefined;
   pickSeveral<Value>(values: readonly Value[], count: number): Value[];
 }
 
@@ -19,10 +25,17 @@ export function createRandom(seed: number): Random {
     return minimum + (state % (maximum - minimum + 1));
   }
 
+  const getFraction = () => getInteger(0, MODULUS - 1) / MODULUS;
+  const pickOptional = <Value>(values: readonly Value[]) =>
+    values.length === 0 ? undefined : values[getInteger(0, values.length - 1)];
+
   return {
+    getFraction,
     getInteger,
+    hasChance: (probability) => getFraction() < probability,
+    pickOptional,
     pickOne(values) {
-      const value = values[getInteger(0, values.length - 1)];
+      const value = pickOptional(values);
       if (value === undefined) throw new RangeError('values must not be empty');
       return value;
     },

@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 
+import type { Random } from '../../dev/node/random';
 import {
   getVoucher,
   getVoucherReferences,
@@ -23,6 +24,7 @@ import {
   createReversal,
   getReturnableQtys,
   PAYMENT_METHODS,
+  pricePurchase,
   priceReturn,
   type PartyType,
   type VoucherDraft,
@@ -30,7 +32,6 @@ import {
 } from '../../src/domain';
 import type { Books } from '../../src/sync/types';
 import { buildSale } from '../support/builders';
-import type { Random } from './random';
 
 const PAGE = { limit: 100 };
 
@@ -49,12 +50,13 @@ export function createDraftBuilders(
 
   const pickAmount = () => random.getInteger(1, 50_000);
   const pickPayment = (amountPaise: number) => createPayment(random.pickOne(PAYMENT_METHODS), amountPaise);
-  const pickItem = () => random.pickOne(listRecords(database, 'items', PAGE));
+  const pickItem = () => random.pickOptional(listRecords(database, 'items', PAGE));
   const pickParty = (type: PartyType) =>
-    random.pickOne(listRecords(database, 'parties', PAGE).filter((party) => party.type === type)) ?? null;
+    random.pickOptional(listRecords(database, 'parties', PAGE).filter((party) => party.type === type)) ??
+    null;
 
   function pickVoucher(types?: VoucherType[]) {
-    const summary = random.pickOne(listVouchers(database, { types, ...PAGE }));
+    const summary = random.pickOptional(listVouchers(database, { types, ...PAGE }));
     return summary ? getVoucher(database, summary.id) : null;
   }
 
@@ -75,7 +77,7 @@ export function createDraftBuilders(
         accountId: type === 'receipt' ? 'otherIncome' : 'rent',
         payments,
       });
-    const bill = random.pickOne(
+    const bill = random.pickOptional(
       listOpenItems(database, party.id, { side: type === 'receipt' ? 'debit' : 'credit', ...PAGE }),
     );
     const allocations = bill && random.hasChance(0.5) ? [{ voucherId: bill.voucher.id, amountPaise }] : [];
@@ -100,7 +102,7 @@ export function createDraftBuilders(
     sale() {
       const party = random.hasChance(0.6) ? pickParty('customer') : null;
       const estimate = random.hasChance(0.3)
-        ? random.pickOne(listRecords(database, 'estimates', PAGE))
+        ? random.pickOptional(listRecords(database, 'estimates', PAGE))
         : undefined;
       const settlement = party && random.hasChance(0.4) ? { payments: [pickPayment(400)] } : {};
       const fields = {
@@ -121,7 +123,9 @@ export function createDraftBuilders(
         payments: [],
         claimsInputCredit: true,
       };
-      return party && createPurchase(context, input);
+      if (party) return createPurchase(context, input);
+      const { totalPaise } = pricePurchase(context.business, input).totals;
+      return createPurchase(context, { ...input, payments: [pickPayment(totalPaise)] });
     },
     receipt: () => buildMoneyVoucher('receipt'),
     payment: () => buildMoneyVoucher('payment'),

@@ -57,7 +57,7 @@ function injectDeviceFaults({ faults, random, server }: World, { hardware }: Dev
 }
 
 async function resolveHeldVoucher({ server, random }: World, history: History) {
-  const voucherId = random.pickOne([...server.documents.rejectedVouchers.keys()]);
+  const voucherId = random.pickOptional([...server.documents.rejectedVouchers.keys()]);
   if (!voucherId) return;
   const action = random.hasChance(0.8) ? 'post' : 'discard';
   if (action === 'discard') history.discardedIds.add(voucherId);

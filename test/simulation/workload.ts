@@ -112,7 +112,7 @@ export function createUser({ random }: World, device: Device, history: History) 
 
   async function editRecord(books: Books) {
     const collection = random.pickOne(['items', 'parties'] as const);
-    const record = random.pickOne(listRecords(books.database, collection, PAGE));
+    const record = random.pickOptional(listRecords(books.database, collection, PAGE));
     const name = `Name ${random.getInteger(1, 9999)}`;
     if (record) await books.saveRecords([{ collection, record: { ...record, name } }]);
   }
@@ -144,7 +144,7 @@ export function createUser({ random }: World, device: Device, history: History) 
   const editProfile = (books: Books) => books.saveProfile({ terms: `Terms ${random.getInteger(1, 9999)}` });
 
   async function attachProof(books: Books) {
-    const sale = random.pickOne(
+    const sale = random.pickOptional(
       listVouchers(books.database, { types: ['sale'], createdBy: device.userId, ...PAGE }),
     );
     if (!sale) return;
@@ -160,7 +160,7 @@ export function createUser({ random }: World, device: Device, history: History) 
   }
 
   async function resolveRejectedChange(books: Books) {
-    const rejected = random.pickOne(books.store.getState().rejectedChanges);
+    const rejected = random.pickOptional(books.store.getState().rejectedChanges);
     if (!rejected) return;
     if (random.hasChance(0.7)) return books.retryRejectedChange(rejected.key);
     getVouchers(rejected.change).forEach(({ id }) => history.discardedIds.add(id));

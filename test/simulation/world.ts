@@ -1,5 +1,5 @@
+import { createRandom } from '../../dev/node/random';
 import { createFaults } from './faults';
-import { createRandom } from './random';
 import { createServer, type ServerOptions } from './server';
 import { createTimeline } from './timeline';
 
