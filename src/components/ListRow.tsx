@@ -12,16 +12,18 @@ interface ListRowProps {
   /** Text, or an element such as a date with a badge. */
   subtitle?: ReactNode;
   leading?: ReactNode;
+  /** Cells between the title and `trailing`, which line up from row to row. For a wide window. */
+  columns?: ReactNode[];
   /** A pressable row shows a chevron when this is undefined. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, titleColor, subtitle, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({ title, titleColor, subtitle, leading, columns, trailing, onPress }: ListRowProps) {
   const content = (
     <>
       {leading}
-      <View style={styles.body}>
+      <View style={[styles.body, columns && styles.bodyBesideColumns]}>
         <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
           {title}
         </Text>
@@ -33,7 +35,18 @@ export function ListRow({ title, titleColor, subtitle, leading, trailing, onPres
             )
           : subtitle}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {columns?.map((cell, index) => (
+        <View key={index} style={styles.column}>
+          {typeof cell === 'string' ? (
+            <Text variant="label" color="textSecondary">
+              {cell}
+            </Text>
+          ) : (
+            cell
+          )}
+        </View>
+      ))}
+      {trailing ? <View style={[styles.trailing, columns && styles.trailingColumn]}>{trailing}</View> : null}
       {trailing === undefined && onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
@@ -49,7 +62,7 @@ export function ListRow({ title, titleColor, subtitle, leading, trailing, onPres
 export function DetailRow({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View style={styles.detail}>
-      <Text variant="label" color="textSecondary" style={styles.shrinks}>
+      <Text variant="label" color="textSecondary" style={styles.detailLabel}>
         {label}
       </Text>
       {typeof children === 'string' ? (
@@ -73,7 +86,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm + 2,
   },
   body: { flex: 1, gap: 1 },
+  bodyBesideColumns: { flex: 4 },
+  column: { flex: 2, flexDirection: 'row' },
+  trailingColumn: { flex: 3 },
   trailing: { alignItems: 'flex-end', maxWidth: '55%' },
   detail: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.lg },
+  // The label wraps before the value does, but keeps room for a word.
+  detailLabel: { flexShrink: 100, minWidth: '30%' },
   shrinks: { flexShrink: 1 },
 });

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '../i18n';
 import { createStylesHook, radius, spacing, useWindowClass } from '../theme';
+import { RowGroup } from './Card';
 import { MemoizedRow } from './MemoizedRow';
 import { useBottomClearance } from './Screen';
 
@@ -12,8 +13,11 @@ interface PagedListProps<Row> {
   getKey: (row: Row) => string;
   renderRow: (row: Row, index: number) => ReactElement;
   onEndReached?: () => void;
-  /** 'grouped' joins the rows into one card. 'cards' spaces them, in two columns on a tablet. */
-  appearance?: 'grouped' | 'cards';
+  /**
+   * 'grouped' joins the rows into one card. 'cards' spaces rows that are cards, in two columns in a wide
+   * window. 'adaptive' groups the rows, but in a wide window makes a card of each.
+   */
+  appearance?: 'grouped' | 'cards' | 'adaptive';
   header?: ReactElement | null;
   empty: ReactElement;
 }
@@ -32,10 +36,12 @@ export function PagedList<Row>({
   const styles = useStyles();
   const { isWide } = useWindowClass();
   const clearance = useBottomClearance();
-  const columnCount = appearance === 'cards' && isWide ? 2 : 1;
+  const columnCount = appearance !== 'grouped' && isWide ? 2 : 1;
+  const framesRows = appearance === 'adaptive' && isWide;
+  const RowFrame = framesRows ? RowGroup : Fragment;
 
   const getCellStyle = (index: number) =>
-    appearance === 'cards'
+    appearance === 'cards' || framesRows
       ? styles.cardCell
       : [styles.groupedCell, index === 0 && styles.firstCell, index === rows.length - 1 && styles.lastCell];
 
@@ -48,7 +54,9 @@ export function PagedList<Row>({
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View style={getCellStyle(index)}>
-          <MemoizedRow element={renderRow(item, index)} />
+          <RowFrame>
+            <MemoizedRow element={renderRow(item, index)} />
+          </RowFrame>
         </View>
       )}
       onEndReached={onEndReached}

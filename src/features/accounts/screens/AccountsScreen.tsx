@@ -93,6 +93,7 @@ function AccountList() {
       }
     >
       <PagedList
+        appearance="adaptive"
         rows={rows}
         getKey={(row) => row.account.id}
         renderRow={(row) => <AccountListRow {...row} />}

@@ -16,7 +16,7 @@ import {
   SearchField,
 } from '../../../components';
 import { listEstimates, type EstimateRow, type EstimateStatus } from '../../../database';
-import { formatDate } from '../../../domain';
+import { formatDate, joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
@@ -25,11 +25,14 @@ import { ESTIMATE_STATUSES, STATUS_TONES } from '../services/statuses';
 
 function EstimateListRow({ row: { estimate, status } }: { row: EstimateRow }) {
   const { t } = useTranslation();
-  const { isNarrow } = useWindowClass();
+  const { isNarrow, isWide } = useWindowClass();
+  const kind = t(`estimates.kinds.${estimate.kind}`);
+  const date = formatDate(estimate.date);
   return (
     <ListRow
       title={estimate.party?.name ?? t('common.walkIn')}
-      subtitle={`${estimate.number}\n${t(`estimates.kinds.${estimate.kind}`)} · ${formatDate(estimate.date)}`}
+      subtitle={isWide ? estimate.number : `${estimate.number}\n${joinDetails(kind, date)}`}
+      columns={isWide ? [date, kind] : undefined}
       leading={!isNarrow && <IconTile name="document-text-outline" tone="warning" />}
       trailing={
         <Column gap="xs" align="flex-end">

@@ -4,21 +4,27 @@ import { IconTile, ListRow, Text } from '../../../components';
 import type { listItemMoves } from '../../../database';
 import { formatDate, joinDetails, type Item } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { formatItemQty } from '../services/itemText';
 
 export function StockMoveRow({ item, move }: { item: Item; move: ReturnType<typeof listItemMoves>[number] }) {
   const { t } = useTranslation();
+  const { isNarrow, isWide } = useWindowClass();
   const { voucher, qtyMilli, runningQtyMilli } = move;
   const isIncoming = qtyMilli > 0;
   const detail = voucher.type === 'adjustment' ? voucher.note : voucher.partyName || voucher.number;
+  const date = formatDate(voucher.date);
   return (
     <ListRow
       leading={
-        <IconTile name={isIncoming ? 'arrow-down' : 'arrow-up'} tone={isIncoming ? 'success' : 'primary'} />
+        !isNarrow && (
+          <IconTile name={isIncoming ? 'arrow-down' : 'arrow-up'} tone={isIncoming ? 'success' : 'primary'} />
+        )
       }
       title={voucher.type === 'opening' ? t('items.openingStock') : t(`common.voucherTypes.${voucher.type}`)}
-      subtitle={joinDetails(formatDate(voucher.date), detail)}
+      subtitle={isWide ? detail : joinDetails(date, detail)}
+      columns={isWide ? [date] : undefined}
       trailing={
         <>
           <Text variant="bodyStrong" color={isIncoming ? 'success' : 'text'}>

@@ -86,6 +86,16 @@ export function MoreScreen() {
   const business = useBusiness();
   const isPermitted = ({ permission }: Link) => permission === null || hasPermission(role, permission);
   const entryLinks = ENTRY_LINKS.filter(isPermitted);
+  const pageRows = PAGE_LINKS.filter(isPermitted).map(({ name, icon, tone, href }) => (
+    <ListRow
+      key={name}
+      title={t(`dashboard.shortcuts.${name}`)}
+      subtitle={t(`dashboard.hints.${name}`)}
+      leading={<IconTile name={icon} tone={tone} />}
+      trailing={name === 'settings' ? <SettingsBadge /> : undefined}
+      onPress={() => router.push(href)}
+    />
+  ));
 
   return (
     <Screen
@@ -98,18 +108,15 @@ export function MoreScreen() {
       }
     >
       <ScrollBody isFullWidth>
-        <RowGroup>
-          {PAGE_LINKS.filter(isPermitted).map(({ name, icon, tone, href }) => (
-            <ListRow
-              key={name}
-              title={t(`dashboard.shortcuts.${name}`)}
-              subtitle={t(`dashboard.hints.${name}`)}
-              leading={<IconTile name={icon} tone={tone} />}
-              trailing={name === 'settings' ? <SettingsBadge /> : undefined}
-              onPress={() => router.push(href)}
-            />
-          ))}
-        </RowGroup>
+        {isWide ? (
+          <Grid columnCount={2}>
+            {pageRows.map((row) => (
+              <RowGroup key={row.key}>{row}</RowGroup>
+            ))}
+          </Grid>
+        ) : (
+          <RowGroup>{pageRows}</RowGroup>
+        )}
         {entryLinks.length > 0 && (
           <Section title={t('dashboard.newEntry')}>
             <Grid columnCount={isWide ? 6 : 3}>

@@ -10,7 +10,6 @@ import {
   HeaderButton,
   ListRow,
   PagedList,
-  RowGroup,
   Screen,
   SearchField,
   SegmentedControl,
@@ -30,9 +29,9 @@ const VIEWS = ['highestDue', 'overdue', 'name', 'recent', 'archived'] as const;
 type ListView = (typeof VIEWS)[number];
 
 function PartyListRow({ row, today }: { row: PartyRow; today: CalendarDate }) {
-  const { isNarrow, isWide } = useWindowClass();
+  const { isNarrow } = useWindowClass();
   const status = getPartyStatus(row, today);
-  const listRow = (
+  return (
     <ListRow
       title={row.party.name}
       subtitle={
@@ -45,7 +44,6 @@ function PartyListRow({ row, today }: { row: PartyRow; today: CalendarDate }) {
       onPress={() => router.push(routes.party(row.party.id))}
     />
   );
-  return isWide ? <RowGroup>{listRow}</RowGroup> : listRow;
 }
 
 interface EmptyPartiesProps {
@@ -85,7 +83,6 @@ function EmptyParties({ type, view, search, canAdd }: EmptyPartiesProps) {
 
 export function PartiesScreen() {
   const { t } = useTranslation();
-  const { isWide } = useWindowClass();
   const today = useToday();
   const canViewSuppliers = usePermission('viewBooks');
   const parameters = useLocalSearchParams<{ type?: string }>();
@@ -156,7 +153,7 @@ export function PartiesScreen() {
       }
     >
       <PagedList
-        appearance={isWide ? 'cards' : 'grouped'}
+        appearance="adaptive"
         header={
           hasNoParties && !hasArchived ? null : (
             <ChipGroup

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AmountText, Badge, IconTile, ListRow, Row, Text } from '../../../components';
 import { getAccount, type VoucherSummary } from '../../../database';
 import type { Database } from '../../../database/types';
-import { formatRupees, formatShortDate, isBill, joinDetails } from '../../../domain';
+import { formatDate, formatRupees, formatShortDate, isBill, joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
 import { getAccountName } from '../../accounts/services/accountNames';
@@ -16,7 +16,7 @@ import { getStatusBadge, getTypeLabel, VOUCHER_APPEARANCES } from '../services/v
 interface VoucherListRowProps {
   voucher: VoucherSummary;
   title: string;
-  /** Follows the date. */
+  /** Stands under the title. */
   detail?: string;
   trailing: ReactNode;
 }
@@ -24,21 +24,27 @@ interface VoucherListRowProps {
 /** The icon, date, status and link that every row about a voucher has. */
 export function VoucherListRow({ voucher, title, detail, trailing }: VoucherListRowProps) {
   const today = useBooks().getToday();
-  const { isNarrow } = useWindowClass();
-  const badge = getStatusBadge(voucher, today);
+  const { isNarrow, isWide } = useWindowClass();
+  const status = getStatusBadge(voucher, today);
+  const badge = status && <Badge {...status} />;
   return (
     <ListRow
       title={title}
       titleColor={voucher.isCancelled ? 'textSecondary' : undefined}
       leading={!isNarrow && <IconTile {...VOUCHER_APPEARANCES[voucher.type]} />}
       subtitle={
-        <Row wraps gap="xs">
-          <Text variant="caption" color="textSecondary" style={styles.detail}>
-            {joinDetails(formatShortDate(voucher.date, today), detail)}
-          </Text>
-          {badge && <Badge {...badge} />}
-        </Row>
+        isWide ? (
+          detail
+        ) : (
+          <Row wraps gap="xs">
+            <Text variant="caption" color="textSecondary" style={styles.detail}>
+              {joinDetails(formatShortDate(voucher.date, today), detail)}
+            </Text>
+            {badge}
+          </Row>
+        )
       }
+      columns={isWide ? [formatDate(voucher.date), badge] : undefined}
       trailing={trailing}
       onPress={voucher.isRedacted ? undefined : () => router.push(routes.voucher(voucher.id))}
     />
