@@ -35,3 +35,8 @@ export function formatCell(value: CellValue | undefined, kind: ValueKind): strin
 export function formatHeading({ label, kind }: ReportColumn): string {
   return kind === 'amount' || kind === 'balance' ? `${label} ₹` : label;
 }
+
+/** A heading that may wrap, with a no-break space so that ₹ never stands on a line alone. */
+export function formatWrappingHeading(column: ReportColumn): string {
+  return formatHeading(column).replace(' ₹', '\u00a0₹');
+}

@@ -3,17 +3,23 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BrandGradient, Column, Logo, Text } from '../../../components';
+import { BrandGradient, Column, Logo, Row, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { createStylesHook, radius, spacing } from '../../../theme';
+import { createStylesHook, radius, spacing, useWindowClass } from '../../../theme';
 
 /** Keeps the error and the button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
+const HERO_PADDING = 56;
 
 export function WelcomeLayout({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isShort } = useWindowClass();
+  const heroPadding = isShort
+    ? { paddingTop: insets.top + spacing.md, paddingBottom: radius.sheet + spacing.md }
+    : { paddingTop: insets.top + HERO_PADDING, paddingBottom: HERO_PADDING };
+  const Brand = isShort ? Row : Column;
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -21,9 +27,9 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
       bounces={false}
       style={styles.page}
     >
-      <BrandGradient style={[styles.hero, { paddingTop: insets.top + 56 }]}>
+      <BrandGradient style={[styles.hero, heroPadding]}>
         <View style={styles.circle} />
-        <Column gap="md" style={styles.column}>
+        <Brand gap="md" style={styles.column}>
           <Logo />
           <Column>
             <Text variant="display" color="onHeader">
@@ -31,7 +37,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
             </Text>
             <Text color="onHeader">{t('auth.tagline')}</Text>
           </Column>
-        </Column>
+        </Brand>
       </BrandGradient>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
         <Column gap="lg" style={styles.column}>
@@ -44,7 +50,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
 
 const useStyles = createStylesHook((colors) => ({
   page: { backgroundColor: colors.surface },
-  hero: { paddingBottom: 56, overflow: 'hidden' },
+  hero: { overflow: 'hidden' },
   circle: {
     position: 'absolute',
     top: -80,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Row, Text } from '../../../components';
 import { joinDetails } from '../../../domain';
 import { spacing, type ColorName, type TextVariant } from '../../../theme';
-import { BLANK_CELL, formatCell, formatHeading } from '../formatting';
+import { BLANK_CELL, formatCell, formatWrappingHeading } from '../formatting';
 import type { ReportRow } from '../model';
 import { COLUMN_GAP, type PositionedColumn, type TableLayout } from '../tableLayout';
 
@@ -40,7 +40,7 @@ function Line({ layout, title, renderCell }: LineProps) {
 export function HeadingLine({ layout }: { layout: TableLayout }) {
   const renderHeading = (column: PositionedColumn) => (
     <Text variant="captionStrong" color="textSecondary" align={column.role === 'title' ? 'left' : 'right'}>
-      {formatHeading(column)}
+      {formatWrappingHeading(column)}
     </Text>
   );
   const title = layout.title && !layout.isStacked && renderHeading(layout.title);

@@ -21,7 +21,7 @@ import {
   type TableRow,
 } from '../../documents/services/html/table';
 import { splitIntoPages } from '../builders/tables';
-import { formatCell, formatHeading, isNumeric } from '../formatting';
+import { formatCell, formatWrappingHeading, isNumeric } from '../formatting';
 import {
   countRows,
   type Report,
@@ -98,7 +98,7 @@ function selectColumns({ columns }: ReportTable) {
 }
 
 function toPdfColumn(column: ReportColumn): Column {
-  const label = formatHeading(column).replace(' ₹', '\u00a0₹');
+  const label = formatWrappingHeading(column);
   if (isNumeric(column)) return { label, widthPercent: 12, isNumeric: true };
   if (column.role === 'title') return { label, widthPercent: 30 };
   return { label, widthPercent: column.kind === 'date' ? 15 : 22 };

@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { joinDetails, type Voucher } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { requirePermission, useBooks, useBusiness, useIsOnline } from '../../session';
 import { HeldVoucherSheet } from '../components/HeldVoucherSheet';
 import { ServerNotice } from '../components/ServerNotice';
@@ -26,12 +27,13 @@ import { useServerCall } from '../hooks/useServerCall';
 
 function HeldVoucherRow({ voucher, onPress }: { voucher: Voucher; onPress: () => void }) {
   const today = useBooks().getToday();
+  const { isNarrow } = useWindowClass();
   const { title, icon } = describeVoucher(voucher);
   return (
     <ListRow
       title={title}
       subtitle={joinDetails(voucher.createdByName, formatTimestamp(voucher.createdAt, today))}
-      leading={<IconTile {...icon} />}
+      leading={!isNarrow && <IconTile {...icon} />}
       trailing={<AmountText paise={voucher.totals.totalPaise} />}
       onPress={onPress}
     />
