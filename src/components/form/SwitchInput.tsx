@@ -1,7 +1,7 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 
-import { sizes, useTheme } from '../../theme';
-import { Column, Row } from '../layout';
+import { sizes, spacing, useTheme } from '../../theme';
+import { Column } from '../layout';
 import { Text } from '../Text';
 
 export interface SwitchInputProps {
@@ -14,7 +14,8 @@ export interface SwitchInputProps {
 export function SwitchInput({ label, hint, value, onChange }: SwitchInputProps) {
   const { colors } = useTheme();
   return (
-    <Row gap="md" style={styles.row}>
+    // The switch alone is smaller than a touch target. Screen readers still focus on it, not on the row.
+    <Pressable accessible={false} focusable={false} onPress={() => onChange(!value)} style={styles.row}>
       <Column fills>
         <Text variant="labelStrong">{label}</Text>
         {hint ? (
@@ -30,8 +31,10 @@ export function SwitchInput({ label, hint, value, onChange }: SwitchInputProps) 
         thumbColor={colors.paper}
         trackColor={{ false: colors.borderStrong, true: colors.primary }}
       />
-    </Row>
+    </Pressable>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: sizes.touchTarget } });
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

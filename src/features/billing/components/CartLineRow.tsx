@@ -19,7 +19,12 @@ const MAX_INLINE_RATE_PAISE = 999_999;
 const MAX_INLINE_AMOUNT_PAISE = 9_999_999;
 const MAX_INLINE_QTY_LENGTH = 6;
 
-const STEPPER_HIT_SLOP = { top: 6, bottom: 6, left: 8, right: 8 };
+/** The step buttons extend outwards only, so that they take no touches from the quantity. */
+const STEPPER_HIT_SLOPS = {
+  decrease: { top: 6, bottom: 6, left: 16 },
+  qty: { top: 6, bottom: 6 },
+  increase: { top: 6, bottom: 6, right: 16 },
+};
 
 function StockWarning({ itemId, soldQtyMilli }: { itemId: string; soldQtyMilli: number }) {
   const { t } = useTranslation();
@@ -44,7 +49,7 @@ function QtyStepper({ editor, line: { key, input } }: EditorProps & { line: Cart
     <View style={styles.stepper}>
       <Touchable
         aria-label={t(removesLine ? 'billing.line.remove' : 'billing.line.decrease', { name })}
-        hitSlop={STEPPER_HIT_SLOP}
+        hitSlop={STEPPER_HIT_SLOPS.decrease}
         onPress={() => stepQty(-ONE_UNIT_MILLI)}
         style={styles.step}
       >
@@ -53,7 +58,7 @@ function QtyStepper({ editor, line: { key, input } }: EditorProps & { line: Cart
       <Touchable
         aria-label={t('billing.line.qtyOf', { name })}
         aria-valuetext={formatQty(input.qtyMilli)}
-        hitSlop={{ top: 6, bottom: 6 }}
+        hitSlop={STEPPER_HIT_SLOPS.qty}
         onPress={() => openSheet(editor, { name: 'line', lineKey: key, input, focusedField: 'qty' })}
         style={styles.qty}
       >
@@ -61,7 +66,7 @@ function QtyStepper({ editor, line: { key, input } }: EditorProps & { line: Cart
       </Touchable>
       <Touchable
         aria-label={t('billing.line.increase', { name })}
-        hitSlop={STEPPER_HIT_SLOP}
+        hitSlop={STEPPER_HIT_SLOPS.increase}
         onPress={() => stepQty(ONE_UNIT_MILLI)}
         style={styles.step}
       >
@@ -153,6 +158,6 @@ const useStyles = createStylesHook((colors) => ({
   figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   amount: { minWidth: 74, flexGrow: 1, flexShrink: 1 },
   stepper: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.surfaceMuted },
-  step: { width: 34, minHeight: 38, alignItems: 'center', justifyContent: 'center' },
-  qty: { minWidth: 40, alignItems: 'center', justifyContent: 'center' },
+  step: { width: 32, minHeight: 38, alignItems: 'center', justifyContent: 'center' },
+  qty: { minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
 }));
