@@ -4,7 +4,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A button without a look of its own. It dims while pressed or disabled. */
+/** An unstyled button. It dims while pressed or disabled. */
 export function Touchable({ style, disabled, role = 'button', ...props }: TouchableProps) {
   return (
     <Pressable

@@ -150,7 +150,7 @@ export type SessionState =
   | { phase: 'needsBusiness'; user: SessionUser; memberships: Membership[] }
   | { phase: 'ready'; user: SessionUser; memberships: Membership[]; books: Books };
 
-/** Something that happened in a business that is not on screen. */
+/** An event of a business that is not on screen. */
 export type SessionEvent =
   | { type: 'joinedBusiness'; membership: Membership }
   | { type: 'changeRefused'; membership: Membership; rejected: RejectedChange };

@@ -37,7 +37,7 @@ interface WindowClass {
   /** Also true when a large font leaves as little room as a narrow window does. */
   isNarrow: boolean;
   isShort: boolean;
-  /** Wide and not short. A phone on its side is wide too. */
+  /** Wide and not short. A phone in landscape is wide too. */
   isTablet: boolean;
   /** False for a phone's split screen, which is wider than it is tall but is too narrow. */
   isLandscape: boolean;

@@ -8,7 +8,7 @@ export const sizes = {
   wideWindow: 768,
   /** Below this window width, dense rows stack. */
   narrowWindow: 360,
-  /** Below this window height, which is a phone on its side, bars and footers keep to one row. */
+  /** Below this window height, which is a phone in landscape, bars and footers keep to one row. */
   shortWindow: 480,
   maxFormWidth: 640,
   /** Bottom padding that keeps a list's last row clear of the floating button. */

@@ -61,7 +61,7 @@ export function countLedgerEntries(database: Database, partyId: string, range: D
   return countRows(database, postings, isInLedger);
 }
 
-/** Reads the party's ledger oldest first, with balances that run on from `openingPaise`. */
+/** Reads the party's ledger oldest first, with running balances that start at `openingPaise`. */
 export function* readLedgerPages(
   database: Database,
   partyId: string,

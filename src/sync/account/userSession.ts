@@ -26,7 +26,7 @@ export function readAccount({ storage }: SyncDependencies, userId: string): Prom
   return readJson(getUserStorage(storage, userId), ACCOUNT_KEY);
 }
 
-/** Keeps the open books in line with one user's memberships. The caller serialises its calls. */
+/** Keeps the open books consistent with one user's memberships. The caller serialises its calls. */
 export interface UserSession {
   readonly user: SessionUser;
   /** Opens the books from the stored memberships, or the server's when `prefersServer` is set or none are stored. */

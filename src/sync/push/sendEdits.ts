@@ -8,7 +8,7 @@ import { TransportError } from '../transport';
 import type { Change, RefusalReason } from '../types';
 import { sendIsolatingFailures } from './isolateFailures';
 
-// An edit must still beat the version that it replaces, which a device with a slightly faster clock
+// An edit must still be later than the version that it replaces, which a device with a slightly faster clock
 // may have written. The rules accept up to 5 minutes.
 const MAX_CLOCK_LEAD_MS = 60_000;
 // The rules are evaluated for each document, and the SDK processes a batch without yielding.

@@ -3,7 +3,7 @@ import type { Scheduler } from './scheduler';
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** Exponential backoff. The jitter takes off up to half, so devices do not retry in step. */
+/** Exponential backoff. The jitter subtracts up to half, so devices do not retry simultaneously. */
 export function calculateRetryDelay(failureCount: number, random: number): number {
   const ceilingMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return Math.round(ceilingMs * (1 - random / 2));

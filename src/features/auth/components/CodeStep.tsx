@@ -37,7 +37,7 @@ export function CodeStep({ request, onRequested, onChangeEmail }: CodeStepProps)
   }
 
   function handleCodeChange(enteredCode: string) {
-    // A seventh digit leaves the code unchanged, and must not use up another attempt.
+    // A seventh digit leaves the code unchanged, and must not consume another attempt.
     if (isVerifying || enteredCode === code) return;
     setCode(enteredCode);
     setError(undefined);

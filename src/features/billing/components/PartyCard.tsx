@@ -22,7 +22,7 @@ function getPartyBalance(database: Database, partyId: string | null): number {
   return partyId === null ? 0 : getAccountBalance(database, partyId);
 }
 
-/** Returns '' for a sale dated today, which has nothing to point out. */
+/** Returns '' for a sale dated today, which has no details to show. */
 function formatDetails(t: TFunction, cart: Cart, today: CalendarDate): string {
   const parts =
     cart.date === null ? [] : [t('billing.details.dated', { date: formatLocalizedDate(cart.date) })];

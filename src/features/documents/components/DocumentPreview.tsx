@@ -12,7 +12,7 @@ import { getDocument } from '../services/model/queries';
 import type { DocumentSource } from '../services/model/types';
 
 const INITIAL_HEIGHT = 420;
-/** A taller document scrolls in a frame, which bounds the web view's memory and keeps the proofs in reach. */
+/** A taller document scrolls in a frame, which bounds the web view's memory and limits the scroll to the proofs. */
 const MAX_FITTED_HEIGHT = 2400;
 const FRAME_HEIGHT_RATIO = 0.5;
 

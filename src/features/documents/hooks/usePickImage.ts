@@ -12,7 +12,7 @@ export interface PickedImage {
 
 /**
  * Returns a function that takes or picks an image and shrinks it to `format`. That function resolves
- * with null when the user backs out, or after it has shown why the image cannot be used.
+ * with null when the user cancels, or after it has shown why the image cannot be used.
  */
 export function usePickImage(format: ImageFormat) {
   const { t } = useTranslation();

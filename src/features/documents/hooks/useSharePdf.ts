@@ -25,7 +25,7 @@ async function sendDirectly(sharing: Sharing, { channel, address }: Destination,
   }
 }
 
-/** Each function resolves with false when the user backs out or after it has shown a failure. */
+/** Each function resolves with false when the user cancels or after it has shown a failure. */
 export function useSharePdf() {
   const { feedback, pdf, sharing } = useServices();
 

@@ -10,7 +10,7 @@ const EXAMPLES = {
   parties: { fields: ['name', 'state', 'balance'], first: ['Goa', '1,200 Dr'], second: ['Bihar', '500 Cr'] },
 } as const;
 
-/** A drawing of a spreadsheet that shows the shape of a file. */
+/** A drawing of a spreadsheet that shows the layout of a file. */
 export function ExampleSheet({ kind }: { kind: ImportKind }) {
   const { t } = useTranslation();
   const styles = useStyles();

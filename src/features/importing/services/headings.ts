@@ -1,7 +1,7 @@
 import type { ItemField, PartyField } from './fields';
 
 // The headings that Tarazu, Vyapar, myBillBook, Tally and handmade lists use, separated by commas.
-// An earlier heading wins, so a file that has both closing and opening figures gives its closing ones.
+// An earlier heading takes precedence, so a file that has both closing and opening figures gives its closing ones.
 
 export const ITEM_HEADINGS: Record<ItemField, string> = {
   name: `item name, product name, name of item, name of the item, stock item name, stock item,

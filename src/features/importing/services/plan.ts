@@ -85,7 +85,7 @@ function* planRows<Values, Stored>(
   return plan;
 }
 
-/** Works out what each row of `table` would do to the books. It writes nothing. */
+/** Determines what each row of `table` would do to the books. It writes nothing. */
 export function* planImport(books: PlanningBooks, table: Table, settings: ImportSettings): Task<ImportPlan> {
   const hasHistory = books.store.getState().status.historyProgress === null;
   const plan = yield* table.kind === 'items'

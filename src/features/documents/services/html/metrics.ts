@@ -14,7 +14,7 @@ function estimateCharacterWidth(character: string): number {
   return MEDIUM_CHARACTER_PATTERN.test(character) ? 7 : 9;
 }
 
-/** Errs on the wide side, because the device's fonts cannot be measured from here. */
+/** Overestimates, because the device's fonts cannot be measured in JavaScript. */
 export function estimateTextWidth(text: string): number {
   return sumBy([...text], estimateCharacterWidth);
 }

@@ -5,7 +5,7 @@ const RUPEES_PER_CRORE = 10_000_000;
 
 const converter = new ToWords();
 
-/** Crores are counted apart, because the library would write 100 crore as "One Arab". */
+/** Crores are converted separately, because the library would write 100 crore as "One Arab". */
 function formatRupeesInWords(rupees: number): string {
   const croreCount = Math.floor(rupees / RUPEES_PER_CRORE);
   const remainder = rupees % RUPEES_PER_CRORE;

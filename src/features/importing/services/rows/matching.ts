@@ -130,7 +130,7 @@ export function createMatcher<Stored>(source: MatchSource<Stored>) {
     if (first && second) return createProblem('name', 'severalMatches', { name: first.displayName });
     if (first) return claimRecord(first, rowNumber);
 
-    // The row may be this record with changed details, or another one. Either guess can corrupt the books.
+    // The row may be this record with changed details, or another one. Either assumption can corrupt the books.
     const similar = candidates.find((candidate) => !candidate.isArchived);
     if (!similar) return { stored: null };
     const cause = similar.identity.name === identity.name ? 'nameTaken' : 'codeTaken';
