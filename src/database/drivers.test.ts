@@ -38,7 +38,7 @@ it('a reopened database keeps its content through migrateDatabase', async () => 
   expect(getCursor(database, 'vouchers')).toBe('12');
 });
 
-it.each(['accountTotals', 'postings', 'stockMoves', 'voucherLines', 'voucherPayments'])(
+it.each(['accountTotals', 'costedMoves', 'postings', 'stockMoves', 'voucherLines', 'voucherPayments'])(
   'the migrations create %s without a rowid',
   (tableName) => {
     expect(createTestDatabase().values(sql`select wr from pragma_table_list(${tableName})`)).toEqual([[1]]);

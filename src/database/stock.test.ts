@@ -74,6 +74,16 @@ describe('moves', () => {
     ]);
   });
 
+  it('have the running quantity on a later page', () => {
+    postVouchers(
+      database,
+      buildItemPurchase(item, 10, 50),
+      ...[1, 2, 3].map((qty) => buildItemSale(item, qty)),
+    );
+    const moves = listItemMoves(database, item.id, { limit: 2, offset: 1 });
+    expect(moves.map((move) => move.runningQtyMilli)).toEqual([7000, 9000]);
+  });
+
   it('of opening stock do not count before their date', () => {
     postVouchers(
       database,

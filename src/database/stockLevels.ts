@@ -1,25 +1,46 @@
-import { and, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { stockMoves } from './schema';
-import { ONE_ROW } from './statements';
+import type { StockLevel } from '../domain';
+import { costedMoves, stockMoves } from './schema';
+import { defineStatement, ONE_ROW, sumIntegers } from './statements';
 import type { Database } from './types';
 
-/** Returns the selection of the stock level after the last move of `itemId` that meets `condition`. */
-export function selectStockLevel(database: Database, itemId: SQLWrapper, condition?: SQL) {
-  const selectLast = (
-    column: typeof stockMoves.runningQtyMilli | typeof stockMoves.avgCostMicro,
-    extraCondition?: SQL,
-  ) => {
-    const lastValue = database
+/** Sorts after the key of every move. */
+const END_OF_MOVES_KEY = '~';
+
+/**
+ * Returns the selection of the stock level of `itemId` before the move key `endKey`: the level after
+ * its last costed move, plus the quantities of the moves since then.
+ */
+export function selectStockLevel(database: Database, itemId: SQLWrapper, endKey: SQLWrapper) {
+  const selectLastCosted = (column: SQLiteColumn) =>
+    database
       .select({ value: column })
-      .from(stockMoves)
-      .where(and(eq(stockMoves.itemId, itemId), condition, extraCondition))
-      .orderBy(desc(stockMoves.sortKey))
+      .from(costedMoves)
+      .where(and(eq(costedMoves.itemId, itemId), lt(costedMoves.sortKey, endKey)))
+      .orderBy(desc(costedMoves.sortKey))
       .limit(ONE_ROW);
-    return sql<number>`coalesce(${lastValue}, 0)`;
-  };
+  const startKey = sql`coalesce(${selectLastCosted(costedMoves.sortKey)}, '')`;
+  const laterQty = database
+    .select({ value: sumIntegers(stockMoves.qtyMilli) })
+    .from(stockMoves)
+    .where(
+      and(eq(stockMoves.itemId, itemId), gt(stockMoves.sortKey, startKey), lt(stockMoves.sortKey, endKey)),
+    );
   return {
-    qtyMilli: selectLast(stockMoves.runningQtyMilli),
-    avgCostMicro: selectLast(stockMoves.avgCostMicro, isNotNull(stockMoves.costMicro)),
+    qtyMilli: sql<number>`coalesce(${selectLastCosted(costedMoves.runningQtyMilli)}, 0) + ${laterQty}`,
+    avgCostMicro: sql<number>`coalesce(${selectLastCosted(costedMoves.avgCostMicro)}, 0)`,
   };
+}
+
+const selectLevel = defineStatement((database) =>
+  database
+    .select(selectStockLevel(database, sql.placeholder('itemId'), sql.placeholder('endKey')))
+    .from(sql`(select 1)`),
+);
+
+/** Returns the item's level before the move key `endKey`, by default after all of its moves. */
+export function getStockLevel(database: Database, itemId: string, endKey = END_OF_MOVES_KEY): StockLevel {
+  return selectLevel(database).get({ itemId, endKey }) as StockLevel;
 }

@@ -11,7 +11,7 @@ import type { ItemMoveRow, Page, StockLevelRow } from '../rows';
 import { items, stockMoves } from '../schema';
 import { getEndOfDateKey, MOVE_KEY_PREFIX } from '../sortKeys';
 import { defineStatement, LIMIT_PARAMETER, matchAny, matchColumns } from '../statements';
-import { selectStockLevel } from '../stockLevels';
+import { getStockLevel, selectStockLevel } from '../stockLevels';
 import type { Database } from '../types';
 import { attachVoucherSummaries } from './voucherSummaries';
 
@@ -27,7 +27,6 @@ export function listItemMoves(
       voucherId: stockMoves.voucherId,
       qtyMilli: stockMoves.qtyMilli,
       costMicro: stockMoves.costMicro,
-      runningQtyMilli: stockMoves.runningQtyMilli,
     })
     .from(stockMoves)
     .where(eq(stockMoves.itemId, itemId))
@@ -35,11 +34,21 @@ export function listItemMoves(
     .limit(limit)
     .offset(offset)
     .all();
-  return attachVoucherSummaries(database, moves);
+  const [newestMove] = moves;
+  if (!newestMove) return [];
+
+  let qtyMilli = getStockLevel(database, itemId, newestMove.id).qtyMilli + newestMove.qtyMilli;
+  const runningMoves = moves.map((move) => {
+    const runningQtyMilli = qtyMilli;
+    qtyMilli -= move.qtyMilli;
+    return { runningQtyMilli, ...move };
+  });
+  return attachVoucherSummaries(database, runningMoves);
 }
 
 const dateParameter = sql.placeholder('date');
-const isThroughDate = lt(stockMoves.sortKey, sql.placeholder('endKey'));
+const endKeyParameter = sql.placeholder('endKey');
+const isThroughDate = lt(stockMoves.sortKey, endKeyParameter);
 
 function selectLevels(database: Database) {
   const laterOpenings = database
@@ -55,7 +64,7 @@ function selectLevels(database: Database) {
   return database
     .select({
       itemId: items.id,
-      ...selectStockLevel(database, items.id, isThroughDate),
+      ...selectStockLevel(database, items.id, endKeyParameter),
       hasLaterOpening: exists(laterOpenings).mapWith(Boolean),
     })
     .from(items)

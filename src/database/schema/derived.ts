@@ -15,23 +15,22 @@ export const stockMoves = sqliteTable(
     date: text().notNull(),
     qtyMilli: integer().notNull(),
     costMicro: integer(),
-    runningQtyMilli: integer().notNull(),
-    /** The average after this move. Null when `costMicro` is, because such a move cannot change it. */
-    avgCostMicro: integer(),
   },
-  (table) => [
-    primaryKey({ columns: [table.itemId, table.sortKey] }),
-    index('costedStockMoves')
-      .on(
-        table.itemId,
-        table.sortKey,
-        table.qtyMilli,
-        table.costMicro,
-        table.runningQtyMilli,
-        table.avgCostMicro,
-      )
-      .where(sql`${table.costMicro} is not null`),
-  ],
+  (table) => [primaryKey({ columns: [table.itemId, table.sortKey] })],
+);
+
+/** The moves that have a cost, each with the stock level after it. No other move can change the average. */
+export const costedMoves = sqliteTable(
+  'costedMoves',
+  {
+    itemId: text().notNull(),
+    sortKey: text().notNull(),
+    qtyMilli: integer().notNull(),
+    costMicro: integer().notNull(),
+    runningQtyMilli: integer().notNull(),
+    avgCostMicro: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.itemId, table.sortKey] })],
 );
 
 /** One row for each voucher and party. The three remainders are signed: a debit is positive. */

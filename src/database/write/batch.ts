@@ -56,9 +56,10 @@ export function createBatch(database: Database): Batch {
 }
 
 export function getOrInsert<Key, Value>(map: Map<Key, Value>, key: Key, initialValue: Value): Value {
-  const value = map.get(key) ?? initialValue;
-  map.set(key, value);
-  return value;
+  const value = map.get(key);
+  if (value !== undefined) return value;
+  map.set(key, initialValue);
+  return initialValue;
 }
 
 export function getItemChange(batch: Batch, itemId: string): ItemChange {

@@ -7,6 +7,8 @@ import { createSearchTerms, getItemDocid } from '../searchTerms';
 import { defineDelete, defineInsert } from '../statements';
 import { getOrInsert, type Batch, type Direction } from './batch';
 
+type IndexedItem = Pick<typeof items.$inferSelect, 'key' | 'record' | 'saleCount' | 'isArchived'>;
+
 const insertSearchRow = defineInsert(itemSearch);
 const deleteSearchRow = defineDelete(itemSearch, itemSearch.docid);
 
@@ -14,7 +16,7 @@ const BASE_MERGE_PAGE_COUNT = 32;
 const MIN_MERGE_SEGMENT_COUNT = 2;
 
 /** Adds the item to the search index or removes it. `flushItemTerms` must follow. */
-export function writeItemTerms(batch: Batch, row: typeof items.$inferSelect, direction: Direction): void {
+export function writeItemTerms(batch: Batch, row: IndexedItem, direction: Direction): void {
   const terms = createSearchTerms([row.record.name, row.record.sku]);
   const before = direction === 1 ? null : terms;
   const change = getOrInsert(batch.itemTerms, getItemDocid(row), { before, after: before });

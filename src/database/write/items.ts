@@ -1,4 +1,4 @@
-import { and, count, eq, max, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, max } from 'drizzle-orm';
 
 import { calculateStockValue, type Item, type StockLevel } from '../../domain';
 import { items, voucherLines, vouchers } from '../schema';
@@ -11,22 +11,22 @@ import {
   isFalse,
   matchColumns,
 } from '../statements';
-import { selectStockLevel } from '../stockLevels';
+import { getStockLevel } from '../stockLevels';
 import type { Batch, Direction } from './batch';
 import { writeItemTerms } from './itemSearch';
-import { updateRunningLevels } from './stockMoves';
+import { updateCostedMoves } from './stockMoves';
 import { addBusinessTotal } from './totals';
 
-type StoredItem = typeof items.$inferSelect;
+/** An item's row without the columns by which it is looked up. */
+type StoredItem = Omit<typeof items.$inferSelect, 'id' | 'nameKey' | 'skuKey' | 'barcodeKey'>;
 
 const insertItemRow = defineInsert(items);
 const deleteItemRow = defineDelete(items, items.key);
 
-const selectItem = defineStatement((database) => database.select().from(items).where(matchColumns(items.id)));
-
-const selectLevel = defineStatement((database) =>
-  database.select(selectStockLevel(database, sql.placeholder('itemId'))).from(sql`(select 1)`),
-);
+const selectItem = defineStatement((database) => {
+  const { id, nameKey, skuKey, barcodeKey, ...columns } = getTableColumns(items);
+  return database.select(columns).from(items).where(matchColumns(id));
+});
 
 const selectSaleCount = defineStatement((database) =>
   database
@@ -59,14 +59,19 @@ const updateFigures = defineStatement((database) =>
     .where(matchColumns(items.key)),
 );
 
-function calculateFigures(batch: Batch, item: Item) {
-  const level = selectLevel(batch.database).get({ itemId: item.id }) as StockLevel;
+function createStoredItem(key: number, item: Item, level: StockLevel, saleCount: number): StoredItem {
+  const { qtyMilli, avgCostMicro } = level;
   const isStocked = item.tracksStock && !item.deleted;
   return {
-    ...level,
+    key,
+    record: item,
+    isArchived: item.deleted,
+    qtyMilli,
+    avgCostMicro,
     valuePaise: calculateStockValue(level),
-    isLowStock: isStocked && item.reorderLevelMilli !== null && level.qtyMilli <= item.reorderLevelMilli,
-    isOutOfStock: isStocked && level.qtyMilli <= 0,
+    saleCount,
+    isLowStock: isStocked && item.reorderLevelMilli !== null && qtyMilli <= item.reorderLevelMilli,
+    isOutOfStock: isStocked && qtyMilli <= 0,
   };
 }
 
@@ -91,18 +96,16 @@ export function deleteItem(batch: Batch, id: string): StoredItem | undefined {
 export function writeItem(batch: Batch, item: Item): void {
   const { database } = batch;
   const previousRow = deleteItem(batch, item.id);
-  const row: StoredItem = {
-    key: previousRow?.key ?? (selectLastKey(database).get()?.key ?? 0) + 1,
+  const key = previousRow?.key ?? (selectLastKey(database).get()?.key ?? 0) + 1;
+  const saleCount = (previousRow ?? selectSaleCount(database).get({ itemId: item.id }))?.saleCount ?? 0;
+  const row = createStoredItem(key, item, previousRow ?? getStockLevel(database, item.id), saleCount);
+  insertItemRow(database, {
     id: item.id,
-    record: item,
     nameKey: normalizeText(item.name),
     skuKey: normalizeText(item.sku),
     barcodeKey: normalizeBarcode(item.barcode),
-    isArchived: item.deleted,
-    saleCount: (previousRow ?? selectSaleCount(database).get({ itemId: item.id }))?.saleCount ?? 0,
-    ...calculateFigures(batch, item),
-  };
-  insertItemRow(database, row);
+    ...row,
+  });
   writeItemTerms(batch, row, 1);
   addItemTotals(batch, row, 1);
 }
@@ -112,15 +115,16 @@ export function flushItems(batch: Batch): string[] {
   const { database } = batch;
   const lowStockItemIds: string[] = [];
   for (const [id, change] of batch.items) {
-    updateRunningLevels(database, id, change);
+    const avgCostMicro = updateCostedMoves(database, id, change);
     const previousRow = selectItem(database).get({ id });
     if (!previousRow) continue;
+    // Posting a pending voucher usually changes no figure.
+    if (change.qtyMilli === 0 && change.saleCount === 0 && avgCostMicro === previousRow.avgCostMicro)
+      continue;
 
-    const row = {
-      ...previousRow,
-      ...calculateFigures(batch, previousRow.record),
-      saleCount: previousRow.saleCount + change.saleCount,
-    };
+    const { key, record, saleCount } = previousRow;
+    const level = { qtyMilli: previousRow.qtyMilli + change.qtyMilli, avgCostMicro };
+    const row = createStoredItem(key, record, level, saleCount + change.saleCount);
     updateFigures(database).run({
       ...row,
       isLowStock: Number(row.isLowStock),

@@ -1,8 +1,8 @@
-import { and, between, desc, eq, gt, gte, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, gte, sql } from 'drizzle-orm';
 import pick from 'lodash/pick';
 
-import { applyStockChange } from '../../domain';
-import { stockMoves } from '../schema';
+import { applyStockChange, type StockLevel } from '../../domain';
+import { costedMoves, stockMoves } from '../schema';
 import { createMoveKey } from '../sortKeys';
 import {
   bindParameter,
@@ -12,107 +12,80 @@ import {
   matchColumns,
   ONE_ROW,
 } from '../statements';
+import { getStockLevel } from '../stockLevels';
 import type { Database } from '../types';
 import { getItemChange, type Batch, type Direction, type ItemChange, type StoredVoucher } from './batch';
 
 const insertMove = defineInsert(stockMoves);
 const deleteMove = defineDelete(stockMoves, stockMoves.itemId, stockMoves.sortKey);
+const insertCostedMove = defineInsert(costedMoves);
+const deleteCostedMove = defineDelete(costedMoves, costedMoves.itemId, costedMoves.sortKey);
 
-/** Adds or removes a voucher's moves. `updateRunningLevels` must follow for each of its items. */
+/** Adds or removes a voucher's moves. `updateCostedMoves` must follow for each of its items. */
 export function writeStockMoves(batch: Batch, stored: StoredVoucher, direction: Direction): void {
   const { id: voucherId, type, date } = stored.voucher;
-  stored.voucher.stockMoves.forEach((move, moveIndex) => {
+  const writeMove = direction === 1 ? insertMove : deleteMove;
+  const writeCostedMove = direction === 1 ? insertCostedMove : deleteCostedMove;
+  stored.voucher.stockMoves.forEach(({ itemId, qtyMilli, costMicro }, moveIndex) => {
     const sortKey = createMoveKey(stored.sortKey, moveIndex, type === 'opening');
-    const row = { ...move, sortKey, voucherId, date, runningQtyMilli: 0, avgCostMicro: null };
-    (direction === 1 ? insertMove : deleteMove)(batch.database, row);
+    writeMove(batch.database, { itemId, sortKey, voucherId, date, qtyMilli, costMicro });
+    if (costMicro !== null) {
+      const row = { itemId, sortKey, qtyMilli, costMicro, runningQtyMilli: 0, avgCostMicro: 0 };
+      writeCostedMove(batch.database, row);
+    }
 
-    const change = getItemChange(batch, move.itemId);
-    change.qtyMilli += direction * move.qtyMilli;
+    const change = getItemChange(batch, itemId);
+    change.qtyMilli += direction * qtyMilli;
     change.moveKeys ??= { first: sortKey, last: sortKey };
     if (sortKey < change.moveKeys.first) change.moveKeys.first = sortKey;
     if (sortKey > change.moveKeys.last) change.moveKeys.last = sortKey;
   });
 }
 
-const isSameItem = matchColumns(stockMoves.itemId);
-const isCosted = isNotNull(stockMoves.costMicro);
-const firstKey = sql.placeholder('first');
-const lastKey = sql.placeholder('last');
-
-const sumQuantitiesInRange = defineStatement((database) => {
-  const previousQty = database
-    .select({ qtyMilli: stockMoves.runningQtyMilli })
-    .from(stockMoves)
-    .where(and(isSameItem, lt(stockMoves.sortKey, firstKey)))
-    .orderBy(desc(stockMoves.sortKey))
-    .limit(ONE_ROW);
-  const sums = database
-    .select({
-      sortKey: stockMoves.sortKey,
-      sumMilli: sql`sum(${stockMoves.qtyMilli}) over (order by ${stockMoves.sortKey})`.as('sumMilli'),
-    })
-    .from(stockMoves)
-    .where(and(isSameItem, between(stockMoves.sortKey, firstKey, lastKey)))
-    .as('sums');
-  return database
-    .update(stockMoves)
-    .set({ runningQtyMilli: sql`coalesce(${previousQty}, 0) + ${sums.sumMilli}` })
-    .from(sums)
-    .where(and(isSameItem, eq(stockMoves.sortKey, sums.sortKey)));
-});
-
-const shiftLaterQuantities = defineStatement((database) =>
+const selectLastCostedMove = defineStatement((database) =>
   database
-    .update(stockMoves)
-    .set({ runningQtyMilli: sql`${stockMoves.runningQtyMilli} + ${sql.placeholder('qtyMilli')}` })
-    .where(and(isSameItem, gt(stockMoves.sortKey, lastKey))),
-);
-
-const selectLaterCostedMoves = defineStatement((database) =>
-  database
-    .select(pick(stockMoves, 'sortKey', 'qtyMilli', 'costMicro', 'runningQtyMilli', 'avgCostMicro'))
-    .from(stockMoves)
-    .where(and(isSameItem, isCosted, gte(stockMoves.sortKey, firstKey)))
-    .orderBy(stockMoves.sortKey),
-);
-
-const selectPreviousAverage = defineStatement((database) =>
-  database
-    .select({ avgCostMicro: stockMoves.avgCostMicro })
-    .from(stockMoves)
-    .where(and(isSameItem, isCosted, lt(stockMoves.sortKey, firstKey)))
-    .orderBy(desc(stockMoves.sortKey))
+    .select(pick(costedMoves, 'sortKey', 'avgCostMicro'))
+    .from(costedMoves)
+    .where(matchColumns(costedMoves.itemId))
+    .orderBy(desc(costedMoves.sortKey))
     .limit(ONE_ROW),
 );
 
-const updateAverage = defineStatement((database) =>
+type ReplayedMove = [sortKey: string, qtyMilli: number, costMicro: number, runningQtyMilli: number];
+
+const selectLaterCostedMoves = defineStatement((database) =>
   database
-    .update(stockMoves)
-    .set({ avgCostMicro: bindParameter('avgCostMicro') })
-    .where(matchColumns(stockMoves.itemId, stockMoves.sortKey)),
+    .select(pick(costedMoves, 'sortKey', 'qtyMilli', 'costMicro', 'runningQtyMilli'))
+    .from(costedMoves)
+    .where(and(matchColumns(costedMoves.itemId), gte(costedMoves.sortKey, sql.placeholder('first'))))
+    .orderBy(costedMoves.sortKey),
 );
 
-function replayAverages(database: Database, itemId: string, first: string): void {
-  const moves = selectLaterCostedMoves(database).all({ itemId, first });
-  if (moves.length === 0) return;
+const updateLevel = defineStatement((database) =>
+  database
+    .update(costedMoves)
+    .set({ runningQtyMilli: bindParameter('qtyMilli'), avgCostMicro: bindParameter('avgCostMicro') })
+    .where(matchColumns(costedMoves.itemId, costedMoves.sortKey)),
+);
 
-  let avgCostMicro = selectPreviousAverage(database).get({ itemId, first })?.avgCostMicro ?? 0;
-  for (const move of moves) {
-    const previousLevel = { qtyMilli: move.runningQtyMilli - move.qtyMilli, avgCostMicro };
-    avgCostMicro = applyStockChange(previousLevel, move).avgCostMicro;
-    if (avgCostMicro !== move.avgCostMicro)
-      updateAverage(database).run({ itemId, sortKey: move.sortKey, avgCostMicro });
-  }
-}
+/** Corrects the levels of the costed moves from the first changed move onwards. Returns the last average. */
+export function updateCostedMoves(database: Database, itemId: string, change: ItemChange): number {
+  const { moveKeys } = change;
+  const lastMove = selectLastCostedMove(database).get({ itemId });
+  if (!lastMove || !moveKeys || lastMove.sortKey < moveKeys.first) return lastMove?.avgCostMicro ?? 0;
 
-/**
- * Corrects the running quantity and average from the first changed move onwards. SQLite does the
- * quantities, so a back-dated voucher replays only the item's later purchases in JavaScript.
- */
-export function updateRunningLevels(database: Database, itemId: string, change: ItemChange): void {
-  const { moveKeys, qtyMilli } = change;
-  if (!moveKeys) return;
-  sumQuantitiesInRange(database).run({ itemId, ...moveKeys });
-  if (qtyMilli !== 0) shiftLaterQuantities(database).run({ itemId, qtyMilli, last: moveKeys.last });
-  replayAverages(database, itemId, moveKeys.first);
+  // A back-dated voucher can read thousands of rows, and mapping them to objects would double its time.
+  const moves = selectLaterCostedMoves(database).values({ itemId, first: moveKeys.first }) as ReplayedMove[];
+  let avgCostMicro = 0;
+  moves.forEach(([sortKey, qtyMilli, costMicro, runningQtyMilli], index) => {
+    // After the last changed move, every stored quantity is out by the same amount.
+    const previousLevel: StockLevel =
+      index > 0 && sortKey > moveKeys.last
+        ? { qtyMilli: runningQtyMilli + change.qtyMilli - qtyMilli, avgCostMicro }
+        : getStockLevel(database, itemId, sortKey);
+    const level = applyStockChange(previousLevel, { qtyMilli, costMicro });
+    avgCostMicro = level.avgCostMicro;
+    updateLevel(database).run({ itemId, sortKey, qtyMilli: level.qtyMilli, avgCostMicro });
+  });
+  return avgCostMicro;
 }

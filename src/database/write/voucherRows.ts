@@ -86,12 +86,12 @@ export function insertVoucherRows(database: Database, row: VoucherRow): void {
   insertHeader(database, createHeader(row));
   insertDocument(database, { key, voucher });
   insertSearchRow(database, { docid: key, terms: createVoucherTerms(voucher) });
-  voucher.lines.forEach((line, lineIndex) => insertLine(database, { ...line, voucherKey: key, lineIndex }));
+  voucher.lines.forEach((line, lineIndex) => insertLine(database, { voucherKey: key, lineIndex, ...line }));
   voucher.payments.forEach((payment, paymentIndex) =>
-    insertPayment(database, { ...payment, voucherKey: key, paymentIndex }),
+    insertPayment(database, { voucherKey: key, paymentIndex, ...payment }),
   );
   for (const posting of sumPostingsByAccount(voucher))
-    insertPosting(database, { ...posting, voucherId: voucher.id, sortKey });
+    insertPosting(database, { voucherId: voucher.id, sortKey, ...posting });
 }
 
 export function deleteVoucherRows(database: Database, { voucher, key, sortKey }: VoucherRow): void {
