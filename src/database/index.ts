@@ -1,4 +1,5 @@
 export * from './attachments';
+export * from './changeCount';
 export * from './cursors';
 export * from './migrate';
 export * from './queries/accounts';

@@ -19,6 +19,7 @@ import {
 } from '../database';
 import { hasPermission, redactForStaff, type Role, type Voucher } from '../domain';
 import type { DatabaseConnection } from '../services/databases';
+import { createCheckpointer } from './checkpoints';
 import { getRecords, getRemovalIds, getUploadIds, getVouchers } from './outbox/changes';
 import type { Outbox } from './outbox/outbox';
 import { createMutex } from './runtime/mutex';
@@ -26,7 +27,6 @@ import { yieldToEventLoop, type Scheduler } from './runtime/scheduler';
 import type { Change } from './types';
 
 const MAX_SLICE_MS = 15;
-const MIN_CHECKPOINT_INTERVAL_MS = 1000;
 
 /** Returns the copies of `vouchers` that a device of `role` stores. */
 export function redactForRole(role: Role, vouchers: Voucher[]): Voucher[] {
@@ -66,9 +66,9 @@ export function createReplica(options: ReplicaOptions): Replica {
   const { userId, role, connection, outbox, scheduler, onRepaired, logError } = options;
   const { database } = connection;
   const mutex = createMutex();
+  const checkpointIfDue = createCheckpointer(connection, scheduler);
   let isClosed = false;
   let needsRepair = true;
-  let lastCheckpointTime = scheduler.getTime();
 
   function applyChange(change: Change, savedAt: number): string[] {
     if (change.kind === 'profile') return [];
@@ -135,19 +135,12 @@ export function createReplica(options: ReplicaOptions): Replica {
     needsRepair = false;
   }
 
-  async function checkpointIfDue() {
-    // The difference is negative after the device's clock was set back.
-    if (Math.abs(scheduler.getTime() - lastCheckpointTime) < MIN_CHECKPOINT_INTERVAL_MS) return;
-    await connection.checkpoint?.().catch(logError);
-    lastCheckpointTime = scheduler.getTime();
-  }
-
   return {
     runExclusive(task) {
       if (isClosed) return Promise.reject(new Error('The books are closed'));
       const result = mutex.runExclusive(task);
       // The next task waits for the checkpoint, and this one does not.
-      void mutex.runExclusive(checkpointIfDue);
+      mutex.runExclusive(checkpointIfDue).catch(logError);
       return result;
     },
     applyChange,
