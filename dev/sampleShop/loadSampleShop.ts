@@ -14,7 +14,7 @@ import { SAMPLE_PROFILE } from './catalog';
 import { saveRecentEvents } from './recentEvents';
 import { saveSampleRecords } from './records';
 import {
-  depositTakings,
+  depositBalances,
   payMonthlyExpenses,
   restockItems,
   saveSale,
@@ -35,7 +35,7 @@ async function saveTradingDay(day: TradingDay, dayIndex: number): Promise<void> 
 
   if (dayIndex % 3 === 0) await settleDues(day, random.pickOne(records.customers));
   if (dayIndex % 14 === 6) {
-    await depositTakings(day);
+    await depositBalances(day);
     for (const supplier of records.suppliers) await settleDues(day, supplier);
     await restockItems(day);
   }

@@ -101,7 +101,7 @@ export async function settleDues({ books, random, date }: TradingDay, party: Par
   );
 }
 
-export async function depositTakings({ books, date }: TradingDay): Promise<void> {
+export async function depositBalances({ books, date }: TradingDay): Promise<void> {
   for (const fromAccountId of ['cash', 'upi', 'card']) {
     const amountPaise =
       getAccountBalance(books.database, fromAccountId) - (fromAccountId === 'cash' ? CASH_FLOAT_PAISE : 0);

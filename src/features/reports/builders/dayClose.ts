@@ -50,8 +50,8 @@ function createMethodTable({ t, member }: ReportContext, money: MoneyTotals[]): 
 
 function createSellerTable(context: ReportContext, money: MoneyTotals[]): ReportTable {
   const { t } = context;
-  const takings = money.filter((row) => row.inPaise !== 0);
-  const sellers = Object.entries(groupBy(takings, (row) => row.userId)).map(([userId, rows]) => ({
+  const moneyIn = money.filter((row) => row.inPaise !== 0);
+  const sellers = Object.entries(groupBy(moneyIn, (row) => row.userId)).map(([userId, rows]) => ({
     userId,
     name: getUserName(context, userId, rows[0]?.userName),
     rows,
@@ -63,7 +63,7 @@ function createSellerTable(context: ReportContext, money: MoneyTotals[]): Report
       title: t('reports.dayClose.bySeller'),
       columns: [
         createColumn(t('reports.columns.seller'), 'text', 'title', (seller) => seller.name),
-        ...listUsedMethods(takings).map((method) =>
+        ...listUsedMethods(moneyIn).map((method) =>
           createColumn(
             t(`common.methods.${method}`),
             'amount',
