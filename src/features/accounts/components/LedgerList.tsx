@@ -15,7 +15,8 @@ import { i18n, useTranslation } from '../../../i18n';
 import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useWindowClass } from '../../../theme';
 import { usePagedQuery, useQuery } from '../../session';
-import { useCounterpartyName, VoucherListRow } from '../../vouchers/components/VoucherRow';
+import { VoucherListRow } from '../../vouchers/components/VoucherRow';
+import { useCounterpartyName } from '../../vouchers/hooks/useCounterpartyName';
 import { getVoucherTitle } from '../../vouchers/services/voucherAppearance';
 import { formatBalance, type Side } from '../services/balances';
 

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AmountText, Badge, IconTile, ListRow, Row, Text } from '../../../components';
-import { getAccount, type VoucherSummary } from '../../../database';
-import type { Database } from '../../../database/types';
+import type { VoucherSummary } from '../../../database';
 import { formatDate, formatRupees, formatShortDate, isBill, joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
-import { getAccountName } from '../../accounts/services/accountNames';
 import { routes } from '../../routes';
-import { useBooks, useQuery } from '../../session';
+import { useBooks } from '../../session';
+import { useCounterpartyName } from '../hooks/useCounterpartyName';
 import { getStatusBadge, getTypeLabel, VOUCHER_APPEARANCES } from '../services/voucherAppearance';
 
 interface VoucherListRowProps {
@@ -49,19 +48,6 @@ export function VoucherListRow({ voucher, title, detail, trailing }: VoucherList
       onPress={voucher.isRedacted ? undefined : () => router.push(routes.voucher(voucher.id))}
     />
   );
-}
-
-function findAccount(database: Database, accountId: string | null) {
-  return accountId === null ? undefined : getAccount(database, accountId)?.account;
-}
-
-/** The party's or account's name, "Walk-in", or '' when the voucher has no counterparty. */
-export function useCounterpartyName(voucher: VoucherSummary): string {
-  const { t } = useTranslation();
-  const account = useQuery(findAccount, voucher.accountId);
-  if (account) return getAccountName(account);
-  const isWalkIn = voucher.partyId === null && (voucher.type === 'sale' || voucher.type === 'creditNote');
-  return isWalkIn ? t('common.walkIn') : voucher.partyName;
 }
 
 /** A voucher in a list. Pressing it opens the voucher. */

@@ -9,11 +9,14 @@ import { DocumentActions } from '../../documents/components/DocumentActions';
 import { ProofsCard } from '../../documents/components/ProofsCard';
 import { isPrintableVoucher } from '../../documents/services/model/voucherDocument';
 import { NotAllowedScreen, NotFoundScreen, useBooks, usePermission, useQuery } from '../../session';
+import { LinkedVouchers } from '../components/LinkedVouchers';
 import { VoucherActionsButton } from '../components/VoucherActions';
-import { VoucherFacts, VoucherNotices, VoucherShortcuts } from '../components/VoucherFacts';
+import { VoucherFacts } from '../components/VoucherFacts';
 import { VoucherLines } from '../components/VoucherLines';
-import { LinkedVouchers, VoucherPayments } from '../components/VoucherPayments';
+import { VoucherNotices } from '../components/VoucherNotices';
+import { VoucherPayments } from '../components/VoucherPayments';
 import { VoucherPostings } from '../components/VoucherPostings';
+import { VoucherShortcuts } from '../components/VoucherShortcuts';
 import { getStatusBadge, getTypeLabel } from '../services/voucherAppearance';
 import { getSettlementRoute } from '../services/voucherLinks';
 
