@@ -50,7 +50,7 @@ const rangeArbitrary = fc.tuple(dateArbitrary, dateArbitrary).map((dates) => {
 });
 const sortKeysArbitrary = fc.array(fc.nat(), { minLength: 50, maxLength: 50 });
 
-const shuffle = (vouchers, sortKeys) => sortBy(vouchers, ({ sequence }) => sortKeys[sequence - 1]);
+const shuffleVouchers = (vouchers, sortKeys) => sortBy(vouchers, ({ sequence }) => sortKeys[sequence - 1]);
 const assertProperty = (...args) => fc.assert(fc.property(...args), PARAMETERS);
 
 /** Applies one voucher at a time, as a device that is online does. */
@@ -203,7 +203,7 @@ describe('for any history', () => {
       fc.integer({ min: 1, max: 50 }),
       (history, sortKeys, pageSize) => {
         const database = createTestDatabase();
-        for (const page of chunk(shuffle(history.vouchers, sortKeys), pageSize))
+        for (const page of chunk(shuffleVouchers(history.vouchers, sortKeys), pageSize))
           applyVouchers(database, page);
         applyServerRecords(database, history.records);
         applyVouchers(database, history.vouchers);
@@ -214,7 +214,7 @@ describe('for any history', () => {
 
   it('posted copies that replace pending vouchers give the figures of a rebuild', () => {
     assertProperty(historyArbitrary, sortKeysArbitrary, (history, sortKeys) => {
-      const pendingVouchers = shuffle(history.vouchers, sortKeys).map(buildPendingVoucher);
+      const pendingVouchers = shuffleVouchers(history.vouchers, sortKeys).map(buildPendingVoucher);
       const database = buildDatabase({ ...history, vouchers: pendingVouchers });
       for (const page of chunk(history.vouchers, 3)) applyVouchers(database, page);
       expect(readFigures(database)).toEqual(readFigures(buildDatabase(history)));
@@ -228,7 +228,7 @@ describe('for any history', () => {
         isRefused(voucher) ? buildPendingVoucher(voucher) : voucher,
       );
       const database = buildDatabase({ ...history, vouchers });
-      for (const { id } of shuffle(history.vouchers, sortKeys)) removePendingVouchers(database, [id]);
+      for (const { id } of shuffleVouchers(history.vouchers, sortKeys)) removePendingVouchers(database, [id]);
 
       const acceptedVouchers = history.vouchers.filter((voucher) => !isRefused(voucher));
       expect(readFigures(database)).toEqual(

@@ -48,7 +48,7 @@ export async function createRulesEnvironment() {
     }),
   );
 
-  function seed(documentsByPath) {
+  function seedDocuments(documentsByPath) {
     return environment.withSecurityRulesDisabled(async (context) => {
       const firestore = context.firestore();
       await Promise.all(
@@ -65,7 +65,7 @@ export async function createRulesEnvironment() {
 
   const business = buildBusiness({ id: randomUUID() });
   const root = `businesses/${business.id}`;
-  await seed({
+  await seedDocuments({
     [root]: business,
     [`${root}/members/owner`]: { role: 'owner', removedAt: null },
     [`${root}/members/staff`]: { role: 'staff', removedAt: null },
@@ -79,7 +79,7 @@ export async function createRulesEnvironment() {
     root,
     clients,
     createClient,
-    seed,
+    seedDocuments,
     findAllowedActors,
     cleanUp: () => environment.cleanup(),
   };

@@ -37,7 +37,7 @@ let rules;
 
 beforeAll(async () => {
   rules = await createRulesEnvironment();
-  await rules.seed({
+  await rules.seedDocuments({
     [`${rules.root}/parties/customer`]: { type: 'customer' },
     [`${rules.root}/parties/supplier`]: { type: 'supplier' },
     [`${rules.root}/attachments/saleProof`]: { isVisibleToStaff: true },

@@ -15,7 +15,7 @@ const saveRecord = (client, name, record) =>
 
 async function seedRecord(name, fields) {
   const record = RECORD_BUILDERS[name](fields);
-  await rules.seed({ [`${rules.root}/${name}/${record.id}`]: record });
+  await rules.seedDocuments({ [`${rules.root}/${name}/${record.id}`]: record });
   return record;
 }
 
@@ -124,7 +124,7 @@ describe.each([
   const getReference = (client, id) => doc(client, template.replace('{business}', rules.root), id);
 
   beforeAll(() =>
-    rules.seed({ [getReference(rules.clients.owner, 'existing').path]: { createdBy: 'owner' } }),
+    rules.seedDocuments({ [getReference(rules.clients.owner, 'existing').path]: { createdBy: 'owner' } }),
   );
 
   it("denies a write under the caller's own user id", async () => {

@@ -34,7 +34,7 @@ function createHardware() {
 
 type Hardware = ReturnType<typeof createHardware>;
 
-/** One run of the app. After a crash none of its timers fires and none of its writes lands. */
+/** One run of the app. After a crash none of its timers fires and none of its writes is stored. */
 function launchProcess(world: World, hardware: Hardware) {
   const { timeline, faults, random } = world;
   const connections = new Set<DatabaseConnection>();

@@ -13,9 +13,9 @@ import {
 } from '../../src/database';
 import { createReversal, parseNumber } from '../../src/domain';
 import { DOCUMENTS_PER_PAGE } from '../../src/sync/pull/pullDocuments';
-import { buildItem } from '../support/builders';
+import { buildItem, buildProfile } from '../support/builders';
 import { saveItem, saveParty, saveSale, saveStockedItem, sellItem } from '../support/saving';
-import { buildProfile, signInUser } from '../support/server';
+import { signInUser } from '../support/server';
 import { adminFirestore, readCollection } from '../support/serverData';
 import { createDevice, disposeDevices, openShop, signInDevice, waitForState } from './devices';
 
@@ -77,7 +77,7 @@ test('replaying the queue twice gives one invoice of 236, one number and a stock
   expect(getItem(device.books.database, item.id).qtyMilli).toBe(8000);
 });
 
-test('three good bills sync after a refused change', async () => {
+test('three valid bills sync after a refused change', async () => {
   const { owner, device } = await openShop();
   const sale = await saveSale(device.books);
   await device.sync();
@@ -99,7 +99,7 @@ test('three good bills sync after a refused change', async () => {
   expect(getAccountBalance(device.books.database, 'cash')).toBe(300_000);
 });
 
-test('an edit from a device one hour fast does not beat a later edit', async () => {
+test('an edit from a device one hour fast does not replace a later edit', async () => {
   const { owner, device } = await openShop();
   const item = await saveStockedItem(device.books);
   await device.sync();
@@ -119,7 +119,7 @@ test('an edit from a device one hour fast does not beat a later edit', async () 
   }
 });
 
-test('an older offline edit yields to the newer one and is not listed as refused', async () => {
+test('an older offline edit is superseded by the newer one and is not listed as refused', async () => {
   const { owner, device } = await openShop();
   const party = await saveParty(device.books);
   await device.sync();

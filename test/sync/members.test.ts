@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
+import { waitUntil } from '../../dev/node/waitUntil';
 import { getAccountBalance, getItem, getParty, getVoucher } from '../../src/database';
+import { buildProfile } from '../support/builders';
 import { saveParty, saveSale, saveStockedItem, sellItem } from '../support/saving';
-import { buildProfile, callFunction, signInUser } from '../support/server';
+import { callFunction, signInUser } from '../support/server';
 import { readCollection } from '../support/serverData';
 import { createDevice, disposeDevices, openShop, signInDevice, waitForState } from './devices';
 
 afterEach(disposeDevices);
 
-async function waitForRejectedVoucherIds(businessId) {
-  for (let attempt = 0; attempt < 300; attempt += 1) {
+function waitForRejectedVoucherIds(businessId) {
+  return waitUntil(async () => {
     const rejectedVouchers = await readCollection(`businesses/${businessId}/rejectedVouchers`);
-    if (rejectedVouchers.length > 0) return rejectedVouchers.map(({ voucher }) => voucher.id);
-    await new Promise((resolve) => setTimeout(resolve, 200));
-  }
-  return [];
+    return rejectedVouchers.length > 0 && rejectedVouchers.map(({ voucher }) => voucher.id);
+  });
 }
 
 test('a staff device has true quantities and no costs, suppliers or cash postings', async () => {
@@ -33,7 +33,7 @@ test('a staff device has true quantities and no costs, suppliers or cash posting
   expect(getAccountBalance(database, 'cash')).toBe(0);
 });
 
-test('a user who is invited while on Business Setup lands in that business', async () => {
+test('a user who is invited while on Business Setup opens that business', async () => {
   const { owner, businessId } = await openShop();
   const user = await signInUser();
   const device = createDevice();

@@ -179,14 +179,14 @@ describe('a held voucher', () => {
     const sale = buildStaffSale(fields);
     ledger.revokeStaff({ removedAt: NOW });
     await ledger.push([sale]);
-    const resolve = (action) =>
+    const resolveHeldSale = (action) =>
       resolveVoucher(ledger.store, { businessId: 'business', voucherId: sale.id, action, now: NOW });
-    return { ledger, sale, resolve };
+    return { ledger, sale, resolveHeldSale };
   }
 
   it("is posted in its creator's name", async () => {
-    const { ledger, sale, resolve } = await holdSale();
-    await resolve('post');
+    const { ledger, sale, resolveHeldSale } = await holdSale();
+    await resolveHeldSale('post');
 
     expect(ledger.documents.vouchers.get(sale.id)).toMatchObject({
       number: FIRST_NUMBER,
@@ -196,30 +196,30 @@ describe('a held voucher', () => {
   });
 
   it('is posted once when the owner repeats the call', async () => {
-    const { resolve } = await holdSale();
-    await resolve('post');
+    const { resolveHeldSale } = await holdSale();
+    await resolveHeldSale('post');
 
-    expect(await resolve('post')).toMatchObject({ status: 'posted', sequence: 1 });
+    expect(await resolveHeldSale('post')).toMatchObject({ status: 'posted', sequence: 1 });
   });
 
   it('is deleted when the owner discards it', async () => {
-    const { ledger, resolve } = await holdSale();
-    await resolve('discard');
+    const { ledger, resolveHeldSale } = await holdSale();
+    await resolveHeldSale('discard');
 
     expect([ledger.documents.rejectedVouchers.size, ledger.documents.vouchers.size]).toEqual([0, 0]);
   });
 
   it('is not held again when its creator resends it after a discard', async () => {
-    const { ledger, sale, resolve } = await holdSale();
-    await resolve('discard');
+    const { ledger, sale, resolveHeldSale } = await holdSale();
+    await resolveHeldSale('discard');
 
     expect(await ledger.push([sale])).toEqual(['discardedByOwner']);
     expect(ledger.documents.rejectedVouchers.size).toBe(0);
   });
 
   it('is not posted when its reinstated creator resends it after a discard', async () => {
-    const { ledger, sale, resolve } = await holdSale();
-    await resolve('discard');
+    const { ledger, sale, resolveHeldSale } = await holdSale();
+    await resolveHeldSale('discard');
     ledger.documents.members.get('staff').removedAt = null;
 
     expect(await ledger.push([sale])).toEqual(['discardedByOwner']);
@@ -227,10 +227,10 @@ describe('a held voucher', () => {
   });
 
   it('stays held when its estimate has been converted since', async () => {
-    const { ledger, resolve } = await holdSale({ convertedFromEstimateId: 'estimate' });
+    const { ledger, resolveHeldSale } = await holdSale({ convertedFromEstimateId: 'estimate' });
     await ledger.push([buildSale({ convertedFromEstimateId: 'estimate' })]);
 
-    expect(await resolve('post')).toMatchObject({ status: 'refused', code: 'alreadyConverted' });
+    expect(await resolveHeldSale('post')).toMatchObject({ status: 'refused', code: 'alreadyConverted' });
     expect(ledger.documents.rejectedVouchers.size).toBe(1);
   });
 

@@ -77,7 +77,7 @@ describe('numbering', () => {
     expect(await createLedger({ invoicePrefix: 'SS' }).push([buildSale()])).toEqual(['SS/2627/0001']);
   });
 
-  it('spends no number on a refused voucher', async () => {
+  it('assigns no number to a refused voucher', async () => {
     const outcomes = await createLedger().push([buildSale(), { ...buildSale(), lines: 'none' }, buildSale()]);
 
     expect(outcomes).toEqual(['INV/2627/0001', 'malformed', 'INV/2627/0002']);

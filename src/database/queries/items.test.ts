@@ -30,7 +30,7 @@ beforeEach(() => {
 });
 
 const getItems = (rows) => rows.map((row) => row.item);
-const search = (text, limit = 10) => getItems(searchItems(database, text, limit));
+const findItems = (text, limit = 10) => getItems(searchItems(database, text, limit));
 
 describe('searchItems', () => {
   it.each([
@@ -41,22 +41,22 @@ describe('searchItems', () => {
     ['a barcode without its leading zero', '012345678905', flour],
     ['a Hindi prefix', 'दा', lentils],
   ])('finds %s', (_description, text, expected) => {
-    expect(search(text)).toEqual([expected]);
+    expect(findItems(text)).toEqual([expected]);
   });
 
   it.each(['"', '*', '%', 'rice OR flour', 'NEAR(', "'; drop table items; --"])(
     'treats %s as text',
     (text) => {
-      expect(search(text)).toEqual([]);
+      expect(findItems(text)).toEqual([]);
     },
   );
 
   it('requires every term, however many are typed', () => {
-    expect([search('basmati rice 5 g'), search('basmati rice 5 k')]).toEqual([[rice], []]);
+    expect([search('basmati rice 5 g'), findItems('basmati rice 5 k')]).toEqual([[rice], []]);
   });
 
   it('leaves out archived items', () => {
-    expect([...search('bran'), ...search('OLD')]).toEqual([]);
+    expect([...findItems('bran'), ...search('OLD')]).toEqual([]);
   });
 
   it('puts an often sold item first among more matches than the limit', () => {
@@ -68,32 +68,32 @@ describe('searchItems', () => {
       buildItemSale(bags[29], 1),
       buildItemSale(bags[20], 1),
     );
-    expect(search('r', 2)).toEqual([bags[29], bags[20]]);
+    expect(findItems('r', 2)).toEqual([bags[29], bags[20]]);
   });
 
   it('puts an exact SKU before an often sold item', () => {
     const cooker = buildItem({ name: 'Cooker', sku: 'Rice' });
     saveRecords(database, { items: [cooker] });
     postVouchers(database, buildItemSale(flour, 1));
-    expect(search('rice')).toEqual([cooker, flour, rice]);
+    expect(findItems('rice')).toEqual([cooker, flour, rice]);
   });
 
   it('lists an unsold item whose whole name is typed', () => {
     const plainRice = buildItem({ name: 'Rice' });
     saveRecords(database, { items: [plainRice] });
     postVouchers(database, buildItemSale(rice, 1), buildItemSale(flour, 1));
-    expect(search('rice', 2)).toEqual([rice, plainRice]);
+    expect(findItems('rice', 2)).toEqual([rice, plainRice]);
   });
 
   it('finds a renamed item by its new name only', () => {
     const renamed = { ...lentils, name: 'Toor dal', updatedAt: 2 };
     saveRecords(database, { items: [renamed] });
-    expect([search('toor'), search('तूर')]).toEqual([[renamed], []]);
+    expect([search('toor'), findItems('तूर')]).toEqual([[renamed], []]);
   });
 
   it('lists the often sold items for blank text', () => {
     postVouchers(database, buildItemSale(lentils, 1));
-    expect(search(' ')).toEqual([lentils, rice, flour]);
+    expect(findItems(' ')).toEqual([lentils, rice, flour]);
   });
 });
 

@@ -116,7 +116,7 @@ describe('Party Statement', () => {
     'Total | 1,253.00 | 553.00 | 1,200.00 Dr',
   ];
 
-  it('runs the balance on from the opening', async () => {
+  it('continues the running balance from the opening balance', async () => {
     expect(formatTable(await buildJuneReport('party-statement', { partyId: 'bakery' }), 'entries')).toEqual(
       BAKERY_ROWS,
     );

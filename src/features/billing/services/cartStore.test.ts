@@ -68,7 +68,7 @@ describe('holding', () => {
     expect(getCart()).toBe(cart);
   });
 
-  it('happens to the cart in progress when a link names another party', async () => {
+  it('applies to the cart in progress when a link names another party', async () => {
     const { id } = getCart();
 
     await openRequestedCart(books, store, { partyId: party.id });

@@ -28,7 +28,7 @@ it('stores the 10 digits of a mobile number', () => {
   expect(parseParty({ phone: '+91 98765-43210' }).phone).toBe('9876543210');
 });
 
-it('keeps 0 credit days apart from none', () => {
+it('distinguishes 0 credit days from null', () => {
   expect(['0', ''].map((creditDays) => parseParty({ creditDays }).creditDays)).toEqual([0, null]);
 });
 

@@ -34,7 +34,7 @@ describe('a shop with more rows than a page', () => {
     expect(getTotal(report, tableId, columnLabel)).toBe(ROW_COUNT * rowPaise);
   });
 
-  it('runs a statement’s balance across pages', async () => {
+  it('continues a statement’s running balance across pages', async () => {
     const report = await buildJuneReport('party-statement', { partyId: party.id });
 
     expect(readTableRows(report, 'entries').at(-1).cells.at(-1)).toBe(ROW_COUNT * 11_800);

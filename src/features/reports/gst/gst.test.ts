@@ -13,7 +13,7 @@ describe('calculateSetOff', () => {
     expect(setOff.unusedCreditPaise).toEqual(buildHeads(0, 300, 100));
   });
 
-  it('spends IGST credit on the head that lacks its own', () => {
+  it('applies IGST credit to the head that lacks its own', () => {
     expect(calculateSetOff(buildHeads(0, 300, 300), buildHeads(300, 300, 0)).cashPaise).toEqual(
       buildHeads(0, 0, 0),
     );
