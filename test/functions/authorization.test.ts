@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { createUniqueEmail } from '../../dev/mail/inbox';
-import { buildProfile, callAuth, callFunction, signInUser } from '../support/server';
+import { buildProfile } from '../support/builders';
+import { callAuth, callFunction, signInUser } from '../support/server';
 import { buildCurrentSale, createJpeg, createShop, getOutcome } from './shop';
 
 let shop;

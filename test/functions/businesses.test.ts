@@ -1,7 +1,8 @@
 import { createUniqueEmail } from '../../dev/mail/inbox';
 import { waitUntil } from '../../dev/node/waitUntil';
 import { SYSTEM_ACCOUNTS } from '../../src/domain';
-import { buildProfile, callAuth, callFunction, signInUser } from '../support/server';
+import { buildProfile } from '../support/builders';
+import { callAuth, callFunction, signInUser } from '../support/server';
 import { adminFirestore, readCollection, readDocument } from '../support/serverData';
 import { buildCurrentSale, createJpeg, createShop, getOutcome } from './shop';
 

@@ -11,7 +11,7 @@ import {
 } from '../../src/domain';
 import { getVouchers } from '../../src/sync/outbox/changes';
 import type { Books } from '../../src/sync/types';
-import { buildItem, buildParty } from '../support/builders';
+import { buildItem, buildItemCost, buildParty } from '../support/builders';
 import { InjectedError, type Device } from './device';
 import { createDraftBuilders } from './drafts';
 import type { World } from './world';
@@ -81,11 +81,7 @@ export function createUser({ random }: World, device: Device, history: History) 
 
   function addItem(books: Books) {
     const item = buildItem(books.createRecordMetadata());
-    const cost = {
-      ...books.createRecordMetadata(item.id),
-      purchaseRatePaise: 5000,
-      isPurchaseTaxInclusive: false,
-    };
+    const cost = buildItemCost(books.createRecordMetadata(item.id));
     const opening = createOpeningStock(books.createVoucherContext(), [
       { item, qtyMilli: 10_000, ratePaise: 5000 },
     ]);

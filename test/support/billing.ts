@@ -3,18 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getVoucher, listVouchers } from '../../src/database';
 import { createOpeningStock } from '../../src/domain';
 import { fillField, pressButton, pressText, renderApp, startShop } from './app';
-import { buildItem } from './builders';
+import { buildItem, buildItemCost } from './builders';
 
 export const SEARCH_LABEL = 'Name, SKU or barcode';
 
 /** Saves an item that sells at ₹100 plus 18%, with a purchase rate of ₹50 and 10 in stock. */
 export async function saveCostedItem(books, fields = {}) {
   const item = buildItem({ ...books.createRecordMetadata(), ...fields });
-  const cost = {
-    ...books.createRecordMetadata(item.id),
-    purchaseRatePaise: 5000,
-    isPurchaseTaxInclusive: false,
-  };
+  const cost = buildItemCost(books.createRecordMetadata(item.id));
   await books.saveRecords(
     [
       { collection: 'items', record: item },

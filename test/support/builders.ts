@@ -4,7 +4,9 @@ import {
   createPayment,
   createSale,
   type Business,
+  type BusinessProfile,
   type Item,
+  type ItemCost,
   type Party,
   type SaleInput,
   type Voucher,
@@ -23,17 +25,18 @@ const createMetadata = (prefix) => ({
   deleted: false,
 });
 
-/** A regular GST business in Maharashtra. */
-export function buildBusiness(fields: Partial<Business> = {}): Business {
+/** By default a regular GST business in Maharashtra. */
+export function buildProfile(fields: Partial<BusinessProfile> = {}): BusinessProfile {
   return {
     ...createDefaultProfile('Sample Stores', '27'),
-    id: 'business',
-    ownerId: 'owner',
-    updatedAt: 1,
     registration: 'regular',
     gstin: '27AAPFU0939F1ZV',
     ...fields,
   };
+}
+
+export function buildBusiness(fields: Partial<Business> = {}): Business {
+  return { ...buildProfile(), id: 'business', ownerId: 'owner', updatedAt: 1, ...fields };
 }
 
 /** An item that sells at ₹100 plus 18%. */
@@ -54,6 +57,11 @@ export function buildItem(fields: Partial<Item> = {}): Item {
     reorderLevelMilli: null,
     ...fields,
   };
+}
+
+/** A purchase rate of ₹50 without tax. An item's cost has the id of the item. */
+export function buildItemCost(fields: Partial<ItemCost> = {}): ItemCost {
+  return { ...createMetadata('item'), purchaseRatePaise: 5000, isPurchaseTaxInclusive: false, ...fields };
 }
 
 export function buildParty(fields: Partial<Party> = {}): Party {

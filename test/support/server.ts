@@ -4,7 +4,6 @@ import { createUniqueEmail, getSignInCode } from '../../dev/mail/inbox';
 import { DEMO_PROJECT_ID } from '../../dev/ports';
 import { emulators } from '../../firebase.json';
 import {
-  createDefaultProfile,
   FUNCTIONS_REGION,
   type Business,
   type BusinessProfile,
@@ -13,6 +12,7 @@ import {
   type Callables,
   type InvitedRole,
 } from '../../src/domain';
+import { buildProfile } from './builders';
 
 const FUNCTIONS_URL = `http://127.0.0.1:${emulators.functions.port}/${DEMO_PROJECT_ID}/${FUNCTIONS_REGION}`;
 const AUTH_URL = `http://127.0.0.1:${emulators.auth.port}/identitytoolkit.googleapis.com/v1`;
@@ -80,16 +80,6 @@ export async function signInUser(email = createUniqueEmail()): Promise<TestUser>
   });
   const { users } = await callAuth('lookup', { idToken });
   return { userId: users[0].localId, email, customToken, idToken };
-}
-
-/** By default a regular GST business in Maharashtra. */
-export function buildProfile(fields: Partial<BusinessProfile> = {}): BusinessProfile {
-  return {
-    ...createDefaultProfile('Sample Stores', '27'),
-    registration: 'regular',
-    gstin: '27AAPFU0939F1ZV',
-    ...fields,
-  };
 }
 
 export async function createTestBusiness(

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 
-import { buildItem, buildParty, buildSale } from './builders';
+import { buildItem, buildItemCost, buildParty, buildSale } from './builders';
 
 const buildMetadata = () => pick(buildItem(), 'id', 'createdBy', 'updatedAt', 'deleted');
 
@@ -19,12 +19,7 @@ const BILL_FIELDS = [
 export const RECORD_BUILDERS = {
   items: buildItem,
   parties: buildParty,
-  itemCosts: (fields = {}) => ({
-    ...buildMetadata(),
-    purchaseRatePaise: 6000,
-    isPurchaseTaxInclusive: false,
-    ...fields,
-  }),
+  itemCosts: buildItemCost,
   accounts: (fields = {}) => ({
     ...buildMetadata(),
     name: 'Transport',

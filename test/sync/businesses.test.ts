@@ -4,8 +4,9 @@ import { disableNetwork } from 'firebase/firestore';
 
 import { waitUntil } from '../../dev/node/waitUntil';
 import { getVoucher } from '../../src/database';
+import { buildProfile } from '../support/builders';
 import { saveSale } from '../support/saving';
-import { buildProfile, createTestBusiness } from '../support/server';
+import { createTestBusiness } from '../support/server';
 import { readDocument } from '../support/serverData';
 import { disposeDevices, openShop, waitForState } from './devices';
 
