@@ -90,20 +90,36 @@ test('a write that commits behind the cursor arrives with the overlap', async ()
   expect(getItem(books.database, lateItem.id)).not.toBeNull();
 });
 
-test("another device's sale raises lowStock, and a first sync does not", async () => {
-  const { world, books, waitFor, advanceTime } = await openSimulatedShop();
-  const item = await waitFor(saveStockedItem(books, { reorderLevelMilli: 9000 }));
-  await advanceTime(MINUTE_MS);
-  const [syncedListener, newListener] = [jest.fn(), jest.fn()];
-  (await startDevice(world, 'owner')).getBooks().subscribe(syncedListener);
-  await waitFor(sellItem(books, item, 1));
-  await advanceTime(MINUTE_MS);
+describe('a sale that reaches the reorder level', () => {
+  async function openShopNearReorderLevel() {
+    const shop = await openSimulatedShop();
+    const item = await shop.waitFor(saveStockedItem(shop.books, { reorderLevelMilli: 9000 }));
+    await shop.advanceTime(MINUTE_MS);
+    return { ...shop, item };
+  }
 
-  (await openNewDevice(world)).getBooks().subscribe(newListener);
-  await advanceTime(MINUTE_MS);
+  test('raises lowStock on another device', async () => {
+    const { world, books, item, waitFor, advanceTime } = await openShopNearReorderLevel();
+    const listener = jest.fn();
+    (await startDevice(world, 'owner')).getBooks().subscribe(listener);
 
-  expect(syncedListener.mock.calls).toEqual([[{ type: 'lowStock', itemIds: [item.id] }]]);
-  expect(newListener).not.toHaveBeenCalled();
+    await waitFor(sellItem(books, item, 1));
+    await advanceTime(MINUTE_MS);
+
+    expect(listener.mock.calls).toEqual([[{ type: 'lowStock', itemIds: [item.id] }]]);
+  });
+
+  test('raises no event during a first sync', async () => {
+    const { world, books, item, waitFor, advanceTime } = await openShopNearReorderLevel();
+    await waitFor(sellItem(books, item, 1));
+    await advanceTime(MINUTE_MS);
+    const listener = jest.fn();
+
+    (await openNewDevice(world)).getBooks().subscribe(listener);
+    await advanceTime(MINUTE_MS);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
 });
 
 test('a bulk pull increases the revision less often than once a page', async () => {
