@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, sizes, spacing } from '../theme';
+import { createStylesHook, sizes, spacing, useWindowClass } from '../theme';
 
 /** What covers the bottom of a screen's scrolling body, in points. */
 const BottomClearanceContext = createContext({ atRest: 0, aboveKeyboard: 0 });
@@ -25,10 +25,12 @@ export function Screen({ header, children, footer, floatingButton }: ScreenProps
   const [footerHeight, setFooterHeight] = useState(0);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // Above the keyboard, a short window has no room for both the focused input and the footer.
+  const { isShort } = useWindowClass();
   const bodyInset = footer ? 0 : bottomInset;
   const clearance = {
     atRest: bodyInset + (floatingButton ? sizes.floatingButtonClearance : spacing.lg),
-    aboveKeyboard: footer ? footerHeight : 0,
+    aboveKeyboard: footer && !isShort ? footerHeight : 0,
   };
 
   return (
@@ -41,7 +43,7 @@ export function Screen({ header, children, footer, floatingButton }: ScreenProps
         ) : null}
       </View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView enabled={!isShort} offset={{ opened: bottomInset }}>
           <View
             style={[
               styles.footer,

@@ -1,11 +1,12 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../theme';
 import { ModalContainer, useRegisterSheet } from './sheetModality';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
+import { useBackHandler } from './useBackHandler';
 
 const CLOSED_INDEX = -1;
 
@@ -14,7 +15,7 @@ export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
 
 export interface SheetCloseProps {
   onClose: () => void;
-  /** A swipe or a tap on the backdrop still calls `onClose`, but the sheet stays until it is unmounted. */
+  /** After a swipe or a tap on the backdrop, the sheet opens again and calls `onClose`. */
   preventsDismissal?: boolean;
 }
 
@@ -32,7 +33,7 @@ export function SheetFrame({ children, onClose, preventsDismissal, isTall }: She
   // The modal outlives this component by its closing animation, and still calls its callbacks.
   const closingModalRef = useRef<BottomSheetModal>(null);
   const [state, setState] = useState<'opening' | 'open'>('opening');
-  const closeSheet = useEffectEvent(onClose);
+  useBackHandler(onClose);
   useRegisterSheet(state === 'open');
 
   useEffect(() => {
@@ -41,29 +42,20 @@ export function SheetFrame({ children, onClose, preventsDismissal, isTall }: She
     // With a hardware keyboard, Android would move the focus to the Back button, where Enter presses it.
     if (Keyboard.isVisible()) Keyboard.dismiss();
     modal?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
     return () => {
       closingModalRef.current = modal;
-      subscription.remove();
       // Unmounting alone leaves the sheet in its portal when its opening animation has not started.
       modal?.dismiss();
     };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is not a dependency.
   }, []);
 
-  function handleAnimate(_fromIndex: number, toIndex: number) {
-    if (toIndex !== CLOSED_INDEX || !preventsDismissal || closingModalRef.current) return;
-    modalRef.current?.snapToIndex(0);
-    onClose();
-  }
-
   function handleChange(index: number) {
-    if (index !== CLOSED_INDEX) setState('open');
-    // Without `enableDismissOnClose`, only a dismissal of the closed modal removes it from its portal.
-    else if (preventsDismissal) closingModalRef.current?.dismiss();
+    if (index !== CLOSED_INDEX) return setState('open');
+    if (!preventsDismissal) return;
+    // Without `enableDismissOnClose`, a closed modal keeps its content until it is presented or dismissed.
+    if (closingModalRef.current) return closingModalRef.current.dismiss();
+    modalRef.current?.present();
+    onClose();
   }
 
   return (
@@ -71,7 +63,6 @@ export function SheetFrame({ children, onClose, preventsDismissal, isTall }: She
       ref={modalRef}
       enableDismissOnClose={!preventsDismissal}
       onDismiss={() => !closingModalRef.current && onClose()}
-      onAnimate={handleAnimate}
       onChange={handleChange}
       stackBehavior="push"
       accessible={false}

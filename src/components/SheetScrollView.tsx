@@ -3,7 +3,7 @@ import { createContext, useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, spacing } from '../theme';
+import { createStylesHook, spacing, useWindowClass } from '../theme';
 
 /** The space below a focused input, for its error or hint. */
 const INPUT_MARGIN = 40;
@@ -21,7 +21,11 @@ interface SheetScrollViewProps {
 export function SheetScrollView({ children, footer }: SheetScrollViewProps) {
   const styles = useStyles();
   const bottomPadding = useSafeAreaInsets().bottom + spacing.lg;
-  const [footerHeight, setFooterHeight] = useState(0);
+  // Above the keyboard, a short window has no room for both the focused input and a fixed footer.
+  const { isShort } = useWindowClass();
+  const hasFixedFooter = Boolean(footer) && !isShort;
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = hasFixedFooter ? measuredFooterHeight : 0;
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   const focusedInputRef = useRef<TextInput>(null);
@@ -58,19 +62,23 @@ export function SheetScrollView({ children, footer }: SheetScrollViewProps) {
         {/* The sheet takes its height from the scrolling content, which therefore includes the footer's. */}
         <View
           ref={contentRef}
-          style={[styles.content, { paddingBottom: footer ? footerHeight + spacing.xs : bottomPadding }]}
+          style={[
+            styles.content,
+            { paddingBottom: hasFixedFooter ? footerHeight + spacing.xs : bottomPadding },
+          ]}
         >
           <FocusedInputContext value={setFocusedInput}>{children}</FocusedInputContext>
+          {!hasFixedFooter && footer}
         </View>
       </BottomSheetScrollView>
-      {footer ? (
+      {hasFixedFooter && (
         <View
           style={[styles.content, styles.footer, { paddingBottom: bottomPadding }]}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => setMeasuredFooterHeight(nativeEvent.layout.height)}
         >
           {footer}
         </View>
-      ) : null}
+      )}
     </View>
   );
 }

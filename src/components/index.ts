@@ -43,3 +43,4 @@ export * from './states';
 export * from './Text';
 export * from './Tile';
 export * from './Touchable';
+export * from './useBackHandler';

@@ -1,26 +1,24 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { pressAndroidBack } from '../../../test/support/backButton';
 import { ConfirmationHost } from '../confirmation';
 import { FormSheet } from './FormSheet';
 import { TextInput } from './TextInput';
 
 const QUESTION = 'Leave without saving?';
 
-const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-
 const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 const CLOSING_ACTIONS = [
   ['the close button', () => pressButton('Close')],
-  ['Android back', () => act(async () => addBackListener.mock.lastCall[1]())],
-  // The library starts its closing animation for both gestures.
+  ['Android back', pressAndroidBack],
+  // The library reports the index -1 after both gestures.
   [
     'a swipe or a tap on the backdrop',
-    () => act(async () => screen.UNSAFE_getByType(BottomSheetModal).props.onAnimate(0, -1)),
+    () => act(async () => screen.UNSAFE_getByType(BottomSheetModal).props.onChange(-1)),
   ],
 ];
 

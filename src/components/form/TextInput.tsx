@@ -23,9 +23,11 @@ export interface TextInputProps extends FieldFrameProps, BareInputProps {
   kind?: keyof typeof KEYBOARDS;
   /** A unit, or an element such as a button, after the text. */
   suffix?: ReactNode;
+  /** No input follows, so the return key closes the keyboard. An input with `onSubmitEditing` does the same. */
+  isLast?: boolean;
 }
 
-/** A labelled text input. Unless `onSubmitEditing` is given, the return key moves to the next input. */
+/** A labelled text input. By default, the return key moves to the next input. */
 export function TextInput({
   label,
   isOptional,
@@ -34,6 +36,7 @@ export function TextInput({
   fills,
   kind = 'text',
   suffix,
+  isLast,
   onFocus,
   onBlur,
   ...props
@@ -47,7 +50,7 @@ export function TextInput({
         <BareInput
           aria-label={label}
           {...KEYBOARDS[kind]}
-          {...(!props.multiline && (props.onSubmitEditing ? LAST_INPUT_PROPS : NEXT_INPUT_PROPS))}
+          {...(!props.multiline && (isLast || props.onSubmitEditing ? LAST_INPUT_PROPS : NEXT_INPUT_PROPS))}
           style={props.multiline && styles.multiline}
           onFocus={(event) => {
             setIsFocused(true);

@@ -19,7 +19,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { isShort } = useWindowClass();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       {TABS.map(({ name, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'primaryText' : 'textSecondary';

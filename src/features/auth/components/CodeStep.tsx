@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, FieldError, Text, Touchable } from '../../../components';
+import { Button, Column, FieldError, Text, Touchable, useBackHandler } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useSession } from '../../session';
@@ -24,6 +24,7 @@ interface CodeStepProps {
 
 export function CodeStep({ request, onRequested, onChangeEmail }: CodeStepProps) {
   const { t } = useTranslation();
+  useBackHandler(onChangeEmail);
   const { firebase } = useServices();
   const session = useSession();
   const [code, setCode] = useState('');

@@ -19,6 +19,7 @@ import { PartyCard } from './PartyCard';
 
 const getLineKey = (line: CartLine) => String(line.key);
 
+/** In a narrow window it is as short as possible, so that the first line shows above the footer's warnings. */
 const CartHeader = memo(function CartHeader({ editor }: EditorProps) {
   const { t } = useTranslation();
   const { isWide, isNarrow } = useWindowClass();
@@ -26,12 +27,13 @@ const CartHeader = memo(function CartHeader({ editor }: EditorProps) {
   const sourceNumber = useCartValue(editor, (cart) => cart.source?.number);
   const isScanning = useStore(editor.viewStore, (state) => state.isScanning);
   return (
-    <Column gap="md" style={lineCount > 0 ? styles.headerAboveLines : styles.header}>
+    <Column gap="md" style={lineCount > 0 && !isNarrow ? styles.headerAboveLines : styles.header}>
       {sourceNumber !== undefined && <Notice message={t('billing.correcting', { number: sourceNumber })} />}
-      {isNarrow && <GstSwitch editor={editor} />}
       <PartyCard editor={editor} />
-      {!isWide && !isScanning && <ItemTiles editor={editor} columnCount={isNarrow ? 2 : 3} rowCount={2} />}
-      {lineCount > 0 && (
+      {!isWide && !isScanning && (
+        <ItemTiles editor={editor} columnCount={3} rowCount={2} isSingleRow={isNarrow} />
+      )}
+      {lineCount > 0 && !isNarrow && (
         <Text variant="labelStrong" color="textSecondary" role="heading">
           {t('billing.lineCount', { count: lineCount })}
         </Text>
@@ -70,7 +72,12 @@ export function CartList({ editor }: EditorProps) {
         />
       )}
       ListHeaderComponent={<CartHeader editor={editor} />}
-      ListFooterComponent={<CartActions editor={editor} />}
+      ListFooterComponent={
+        <Column gap="md">
+          <CartActions editor={editor} />
+          {isNarrow && <GstSwitch editor={editor} />}
+        </Column>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

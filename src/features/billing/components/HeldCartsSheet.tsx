@@ -7,12 +7,12 @@ import {
   confirmAction,
   EmptyState,
   FieldError,
+  FormSheet,
   IconButton,
   ListRow,
   Row,
   RowGroup,
   Section,
-  Sheet,
   TextInput,
 } from '../../../components';
 import { formatRupees, getIndiaDate, LIMITS } from '../../../domain';
@@ -48,7 +48,7 @@ function HeldCartRow({ heldCart: { name, heldAt, cart }, onResume, onDelete }: H
   );
 }
 
-function HeldCartsForm({ editor }: EditorProps) {
+export function HeldCartsSheet({ editor }: EditorProps) {
   const { t } = useTranslation();
   const books = useBooks();
   const { cartStore } = editor;
@@ -82,7 +82,7 @@ function HeldCartsForm({ editor }: EditorProps) {
   }
 
   return (
-    <>
+    <FormSheet title={t('billing.held.title')} isDirty={name !== ''} onClose={() => closeSheet(editor)}>
       {hasContent && (
         <>
           <TextInput
@@ -117,15 +117,6 @@ function HeldCartsForm({ editor }: EditorProps) {
         </Section>
       )}
       {!hasContent && heldCarts.length === 0 && <EmptyState icon="pause" message={t('billing.held.empty')} />}
-    </>
-  );
-}
-
-export function HeldCartsSheet({ editor }: EditorProps) {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t('billing.held.title')} onClose={() => closeSheet(editor)}>
-      <HeldCartsForm editor={editor} />
-    </Sheet>
+    </FormSheet>
   );
 }

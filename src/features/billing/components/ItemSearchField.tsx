@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { HardwareKeyInput, IconButton, SearchField } from '../../../components';
+import { HardwareKeyInput, IconButton, SearchField, useBackHandler } from '../../../components';
 import { LIMITS } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
@@ -45,7 +46,14 @@ export function ItemSearchField({ editor, onSubmitEmpty }: EditorProps & { onSub
   const { submitSearch } = useItemEntry(editor);
   const search = useStore(viewStore, (state) => state.search);
   const lines = useStore(cartStore, (state) => state.cart.lines);
+  const isScanning = useStore(viewStore, (state) => state.isScanning);
+  const isFocused = useIsFocused();
   const lastEnterMsRef = useRef(0);
+
+  useBackHandler(
+    () => viewStore.setState({ search: '', isScanning: false }),
+    isFocused && (search !== '' || isScanning),
+  );
 
   // A scan on the previous invoice may have opened this screen, with its second line break still to come.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card, EmptyState, Grid, Section, Text } from '../../../components';
 import { listOftenSoldItems } from '../../../database';
@@ -34,27 +34,51 @@ function NoItems({ editor }: EditorProps) {
 interface ItemTilesProps extends EditorProps {
   columnCount: number;
   rowCount: number;
+  /** Shows the same tiles in one row that scrolls sideways. */
+  isSingleRow?: boolean;
 }
 
-export const ItemTiles = memo(function ItemTiles({ editor, columnCount, rowCount }: ItemTilesProps) {
+export const ItemTiles = memo(function ItemTiles({
+  editor,
+  columnCount,
+  rowCount,
+  isSingleRow,
+}: ItemTilesProps) {
   const { t } = useTranslation();
   const { addItem } = useItemEntry(editor);
   const rows = useQuery(listOftenSoldItems, columnCount * rowCount);
   if (rows.length === 0) return <NoItems editor={editor} />;
+
+  const tiles = rows.map((row) => (
+    <Card
+      key={row.item.id}
+      style={[styles.tile, isSingleRow && styles.rowTile]}
+      onPress={() => addItem(row, 'tile')}
+    >
+      <Text variant="labelStrong" numberOfLines={isSingleRow ? 1 : 2}>
+        {row.item.name}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {formatUnitRate(createCartItemLine(editor.kind, row.item, row.cost))}
+      </Text>
+    </Card>
+  ));
+  if (isSingleRow) {
+    return (
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.rowContent}
+      >
+        {tiles}
+      </ScrollView>
+    );
+  }
   return (
     <Section title={t(editor.kind === 'purchase' ? 'billing.yourItems' : 'billing.oftenSold')}>
-      <Grid columnCount={columnCount}>
-        {rows.map((row) => (
-          <Card key={row.item.id} style={styles.tile} onPress={() => addItem(row, 'tile')}>
-            <Text variant="labelStrong" numberOfLines={2}>
-              {row.item.name}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {formatUnitRate(createCartItemLine(editor.kind, row.item, row.cost))}
-            </Text>
-          </Card>
-        ))}
-      </Grid>
+      <Grid columnCount={columnCount}>{tiles}</Grid>
     </Section>
   );
 });
@@ -68,4 +92,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm + 2,
     paddingRight: spacing.sm,
   },
+  row: { marginHorizontal: -spacing.lg },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  rowTile: { flexGrow: 0, minWidth: 96, maxWidth: 180 },
 });

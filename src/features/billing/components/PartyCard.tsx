@@ -68,7 +68,7 @@ export const PartyCard = memo(function PartyCard({ editor }: EditorProps) {
       >
         {!isNarrow && <Avatar name={party?.name} />}
         <Column fills>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={isNarrow ? 1 : 2}>
             {party?.name ?? t(isPurchase ? 'billing.party.noSupplier' : 'common.walkIn')}
           </Text>
           {subtitle !== '' && (

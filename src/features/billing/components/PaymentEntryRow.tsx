@@ -56,6 +56,7 @@ export function PaymentEntryRow(props: PaymentEntryRowProps) {
             onChangeText={(amount) => onChange({ amount: amount === '' ? null : amount })}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
+            returnKeyType="done"
             onSubmitEditing={onSubmit}
             style={styles.amount}
           />

@@ -33,6 +33,7 @@ function ShareSheet({ recipient }: { recipient: Recipient }) {
       <TextField
         control={control}
         name="phone"
+        isLast
         kind="phone"
         label={t('documents.share.mobile')}
         hint={t('documents.share.mobileHint')}

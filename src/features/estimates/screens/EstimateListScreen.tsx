@@ -16,8 +16,9 @@ import {
   SearchField,
 } from '../../../components';
 import { listEstimates, type EstimateRow, type EstimateStatus } from '../../../database';
-import { formatDate, joinDetails } from '../../../domain';
+import { joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { usePagedQuery, usePermission, useToday } from '../../session';
@@ -27,7 +28,7 @@ function EstimateListRow({ row: { estimate, status } }: { row: EstimateRow }) {
   const { t } = useTranslation();
   const { isNarrow, isWide } = useWindowClass();
   const kind = t(`estimates.kinds.${estimate.kind}`);
-  const date = formatDate(estimate.date);
+  const date = formatLocalizedDate(estimate.date);
   return (
     <ListRow
       title={estimate.party?.name ?? t('common.walkIn')}

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 
 import { IconTile, ListRow, Text } from '../../../components';
 import type { listItemMoves } from '../../../database';
-import { formatDate, joinDetails, type Item } from '../../../domain';
+import { joinDetails, type Item } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { formatItemQty } from '../services/itemText';
@@ -14,7 +15,7 @@ export function StockMoveRow({ item, move }: { item: Item; move: ReturnType<type
   const { voucher, qtyMilli, runningQtyMilli } = move;
   const isIncoming = qtyMilli > 0;
   const detail = voucher.type === 'adjustment' ? voucher.note : voucher.partyName || voucher.number;
-  const date = formatDate(voucher.date);
+  const date = formatLocalizedDate(voucher.date);
   return (
     <ListRow
       leading={

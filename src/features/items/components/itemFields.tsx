@@ -128,6 +128,7 @@ export function CodeFields({ control }: FieldsProps) {
           fills
           control={control}
           name="hsn"
+          isLast
           kind="digits"
           label={t('items.fields.hsn')}
           isOptional

@@ -152,7 +152,7 @@ function StockAdjustmentForm() {
           )}
         </Card>
         <Card>
-          <TextField control={control} name="reason" label={t('items.adjustment.reason')} />
+          <TextField control={control} name="reason" isLast label={t('items.adjustment.reason')} />
           <Row wraps>
             {SUGGESTED_REASONS[mode]
               .map((key) => t(`items.adjustment.reasons.${key}`))

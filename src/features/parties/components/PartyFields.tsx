@@ -64,6 +64,7 @@ export function KhataFields({ form: { control } }: { form: PartyForm }) {
       <TextField
         control={control}
         name="creditDays"
+        isLast
         kind="digits"
         isOptional
         label={t('parties.form.creditDays')}

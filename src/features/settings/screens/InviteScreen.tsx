@@ -64,6 +64,7 @@ function Invite() {
           <TextField
             control={control}
             name="email"
+            isLast
             kind="email"
             label={t('settings.invitations.email')}
             hint={t('settings.invitations.emailHint')}

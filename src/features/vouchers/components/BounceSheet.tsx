@@ -79,7 +79,7 @@ export function BounceSheet({ original, cheques, onClose }: BounceSheetProps) {
         label={t('vouchers.bounce.date')}
         minimum={original.date}
       />
-      <TextField control={control} name="note" isOptional label={t('common.note')} />
+      <TextField control={control} name="note" isLast isOptional label={t('common.note')} />
     </FormSheet>
   );
 }

@@ -102,7 +102,7 @@ function CancelFormSheet({ detail, isCorrection, onClose }: CancelSheetProps) {
       {settledPaise > 0 && (
         <Notice message={t('vouchers.cancel.laterPayments', { amount: formatRupees(settledPaise) })} />
       )}
-      <TextField control={control} name="reason" label={t('vouchers.fields.reason')} />
+      <TextField control={control} name="reason" isLast label={t('vouchers.fields.reason')} />
       {hasPaymentToUndo && !canKeepPaymentsAsAdvance(voucher) && (
         <DetailRow label={t('vouchers.cancel.moneyReturned')}>{paidAmount}</DetailRow>
       )}

@@ -33,6 +33,7 @@ export function DateAndNoteCard<Values extends DatedValues>({
       <TextField
         control={control}
         name={'note' as FieldPath<Values>}
+        isLast
         isOptional
         label={noteLabel ?? t('common.note')}
       />
