@@ -33,15 +33,25 @@ test('the owner imports the valid rows of a price list', async () => {
   await expectServerToAcceptChanges(shop.books);
 });
 
-test('the preview names the row, column and cause of a problem, and saves nothing', async () => {
-  const shop = await startShop();
-  await openFile(shop, PRICE_LIST);
-  await pressButton('Check the rows');
+describe('the preview', () => {
+  async function openPreview() {
+    const shop = await startShop();
+    await openFile(shop, PRICE_LIST);
+    await pressButton('Check the rows');
+    await screen.findByText('Row 3 · Rice');
+    return shop;
+  }
 
-  expect(await screen.findByText('Row 3 · Rice')).toBeOnTheScreen();
-  expect(screen.getByText('Column B, Price: “free”')).toBeOnTheScreen();
-  expect(screen.getByText('Enter an amount such as 1,200.50.')).toBeOnTheScreen();
-  expect(listItemRows(shop)).toEqual([]);
+  test('names the column and the cause of a row’s problem', async () => {
+    await openPreview();
+
+    expect(screen.getByText('Column B, Price: “free”')).toBeOnTheScreen();
+    expect(screen.getByText('Enter an amount such as 1,200.50.')).toBeOnTheScreen();
+  });
+
+  test('saves nothing', async () => {
+    expect(listItemRows(await openPreview())).toEqual([]);
+  });
 });
 
 test('the owner chooses the column of an unknown heading', async () => {
