@@ -85,7 +85,7 @@ describe('the party list and detail', () => {
     expect(screen.getByText('Overdue by 12 days')).toBeOnTheScreen();
   });
 
-  it('archives and restores a party', async () => {
+  it('archives a party after a confirmation', async () => {
     const shop = await startShop();
     const party = await saveParty(shop.books);
     renderApp(shop, `/parties/${party.id}`);
@@ -94,7 +94,15 @@ describe('the party list and detail', () => {
     await pressText('Archive');
     await screen.findByText('Archive Corner Bakery?');
     await pressButton('Archive');
+
     await waitFor(() => expect(countParties(shop.books.database, { isArchived: true })).toBe(1));
+  });
+
+  it('restores an archived party', async () => {
+    const shop = await startShop();
+    const party = await saveParty(shop.books, { deleted: true });
+    renderApp(shop, `/parties/${party.id}`);
+
     await pressButton('Restore');
 
     await waitFor(() => expect(getParty(shop.books.database, party.id).party.deleted).toBe(false));
