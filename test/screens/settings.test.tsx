@@ -280,10 +280,16 @@ describe('account deletion', () => {
 });
 
 describe.each(['staff', 'accountant'])('the %s role', (role) => {
-  it("has no link to the owner's settings and cannot open them by deep link", async () => {
+  it("has no link to the owner's settings", async () => {
     renderApp(await startMemberDevice(await startShop(), role), '/settings');
     await screen.findByText('Sync status');
+
     expect(screen.queryByText(/Business profile|Staff and roles|Export all data/)).toBeNull();
+  });
+
+  it("cannot open the owner's settings by deep link", async () => {
+    renderApp(await startMemberDevice(await startShop(), role), '/settings');
+    await screen.findByText('Sync status');
 
     for (const path of ['/settings/business', '/settings/staff', '/settings/invite', '/settings/review']) {
       act(() => router.push(path));
