@@ -180,9 +180,14 @@ describe('a refused conversion', () => {
     return { shop, sale };
   }
 
-  it('shows a toast with the reason, and is saved as a new bill', async () => {
-    const { shop, sale } = await refuseConversion();
+  it('shows a toast with the reason', async () => {
+    const { shop } = await refuseConversion();
+
     await expectToast(shop, 'Not synced: This estimate is already an invoice.');
+  });
+
+  it('is saved as a new bill', async () => {
+    const { shop, sale } = await refuseConversion();
 
     await pressButton('Save as new bill');
     await pressButton('Check payment and save');
