@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { waitUntil } from '../../dev/node/waitUntil';
-import { getVoucher } from '../../src/database';
 import { addDays, addMonths, createLine, createPayment, createPurchase } from '../../src/domain';
 import {
   fillField,
@@ -171,20 +170,28 @@ describe('the voucher list', () => {
 });
 
 describe('roles and links', () => {
-  it('lets staff record a receipt with no choice of date or account', async () => {
+  async function openStaffReceipt() {
     const { shop, books, party } = await startShopWithSale();
     await expectServerToAcceptChanges(books);
-    const staff = await startMemberDevice(shop, 'staff');
-    renderApp(staff, `/vouchers/receipt?partyId=${party.id}`);
-
+    renderApp(await startMemberDevice(shop, 'staff'), `/vouchers/receipt?partyId=${party.id}`);
     await pressButton('Full amount ₹1,000');
-    expect(screen.queryByLabelText('Date')).toBeNull();
-    expect(screen.queryByText('Other income')).toBeNull();
+    return { books, party };
+  }
+
+  it('lets staff record a receipt in their own name', async () => {
+    const { books, party } = await openStaffReceipt();
+
     await pressButton('Save');
 
     await waitForBalance(books, party.id, 0);
-    const [receipt] = listVouchersOfType(books, 'receipt');
-    expect(getVoucher(books.database, receipt.id).createdByName).toBe('Counter 1');
+    expect(listVouchersOfType(books, 'receipt')[0].createdByName).toBe('Counter 1');
+  });
+
+  it('offers staff no date or account on a receipt', async () => {
+    await openStaffReceipt();
+
+    expect(screen.queryByLabelText('Date')).toBeNull();
+    expect(screen.queryByText('Other income')).toBeNull();
   });
 
   it('refuses staff the links to the owner’s screens', async () => {
