@@ -237,13 +237,22 @@ describe('scanning', () => {
     expect(await screen.findByText('Cash ₹80')).toBeOnTheScreen();
   });
 
-  it('is hidden when the camera is refused, and search still works', async () => {
+  async function refuseCamera() {
     const shop = await startStockedShop();
     shop.services.scanner.getPermission.mockResolvedValue('undetermined');
     shop.services.scanner.requestPermission.mockResolvedValue('denied');
     renderApp(shop, '/bill');
     await pressButton('Scan barcode');
+  }
+
+  it('is hidden when the camera is refused', async () => {
+    await refuseCamera();
+
     await waitFor(() => expect(screen.queryByLabelText('Scan barcode')).toBeNull());
+  });
+
+  it('leaves the search usable when the camera is refused', async () => {
+    await refuseCamera();
 
     await fillField(SEARCH_LABEL, 'bulb');
     await pressText('10 pcs in stock');
