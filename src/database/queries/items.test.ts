@@ -52,11 +52,11 @@ describe('searchItems', () => {
   );
 
   it('requires every term, however many are typed', () => {
-    expect([search('basmati rice 5 g'), findItems('basmati rice 5 k')]).toEqual([[rice], []]);
+    expect([findItems('basmati rice 5 g'), findItems('basmati rice 5 k')]).toEqual([[rice], []]);
   });
 
   it('leaves out archived items', () => {
-    expect([...findItems('bran'), ...search('OLD')]).toEqual([]);
+    expect([...findItems('bran'), ...findItems('OLD')]).toEqual([]);
   });
 
   it('puts an often sold item first among more matches than the limit', () => {
@@ -88,7 +88,7 @@ describe('searchItems', () => {
   it('finds a renamed item by its new name only', () => {
     const renamed = { ...lentils, name: 'Toor dal', updatedAt: 2 };
     saveRecords(database, { items: [renamed] });
-    expect([search('toor'), findItems('तूर')]).toEqual([[renamed], []]);
+    expect([findItems('toor'), findItems('तूर')]).toEqual([[renamed], []]);
   });
 
   it('lists the often sold items for blank text', () => {
