@@ -10,7 +10,7 @@ import { getVoucherSummary } from './voucherSummaries';
 
 function selectDocuments(database: Database) {
   return database
-    .select({ voucher: voucherDocuments.voucher, key: vouchers.key })
+    .select({ voucher: voucherDocuments.voucher })
     .from(vouchers)
     .innerJoin(voucherDocuments, eq(voucherDocuments.key, vouchers.key));
 }
@@ -23,8 +23,14 @@ const selectDependents = defineStatement((database) =>
     .orderBy(vouchers.position),
 );
 
+const PAGE_SIZE = 20;
+
+/** Selects the stored text, so that the caller decides when each voucher is decoded. */
 const selectPage = defineStatement((database) =>
-  selectDocuments(database)
+  database
+    .select({ key: vouchers.key, storedText: sql<string>`${voucherDocuments.voucher}` })
+    .from(vouchers)
+    .innerJoin(voucherDocuments, eq(voucherDocuments.key, vouchers.key))
     .where(and(gt(vouchers.key, sql.placeholder('afterKey')), lte(vouchers.key, sql.placeholder('lastKey'))))
     .orderBy(vouchers.key)
     .limit(LIMIT_PARAMETER),
@@ -114,20 +120,20 @@ export function getLastVoucherKey(database: Database): number {
 }
 
 /**
- * Yields pages of the vouchers through `lastKey`, in the order in which they were stored. No statement
- * stays open between pages, and a voucher that is posted in between is still yielded exactly once.
+ * Yields the vouchers through `lastKey`, in the order in which they were stored. Each is decoded only
+ * when it is requested, because one can have 500 lines. No statement stays open between them, and a
+ * voucher that is posted in between is still yielded exactly once.
  */
-export function* iterateVouchers(
-  database: Database,
-  lastKey: number,
-  pageSize: number,
-): Generator<Voucher[]> {
-  let afterKey = 0;
-  for (;;) {
-    const rows = selectPage(database).all({ afterKey, lastKey, limit: pageSize });
-    const lastRow = rows[rows.length - 1];
-    if (!lastRow) return;
-    yield rows.map((row) => row.voucher);
-    afterKey = lastRow.key;
+export function* iterateVouchers(database: Database, lastKey: number): Generator<Voucher> {
+  let afterKey: number | undefined = 0;
+  while (afterKey !== undefined) {
+    const rows: { key: number; storedText: string }[] = selectPage(database).all({
+      afterKey,
+      lastKey,
+      limit: PAGE_SIZE,
+    });
+    for (const { storedText } of rows)
+      yield voucherDocuments.voucher.mapFromDriverValue(storedText) as Voucher;
+    afterKey = rows[PAGE_SIZE - 1]?.key;
   }
 }

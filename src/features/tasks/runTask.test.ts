@@ -1,11 +1,11 @@
-import { runTask, TaskCancelledError } from './runTask';
+import { runTask, streamChunks, TaskCancelledError } from './runTask';
 
 /** Each step takes 10 ms of the mocked clock. */
 function* runSteps(totalCount, onStep = () => {}) {
   for (let doneCount = 1; doneCount <= totalCount; doneCount++) {
     jest.spyOn(performance, 'now').mockReturnValue(doneCount * 10);
     onStep(doneCount);
-    yield { doneCount, totalCount };
+    yield { doneCount, totalCount, text: String(doneCount) };
   }
   return 'finished';
 }
@@ -28,6 +28,14 @@ it('lets a timer run before a long task finishes', async () => {
   events.push(await runTask(runSteps(7)));
 
   expect(events).toEqual(['timer', 'finished']);
+});
+
+it('streams the chunks of each time slice as one text', async () => {
+  const texts = [];
+
+  for await (const text of streamChunks(runSteps(5))) texts.push(text);
+
+  expect(texts).toEqual(['12', '34', '5']);
 });
 
 it('stops when the signal is aborted', async () => {

@@ -1,4 +1,5 @@
 import type { Progress, Task } from '../../database/reports';
+import { systemScheduler, yieldToEventLoop } from '../../sync/runtime/scheduler';
 
 export interface TaskOptions {
   signal?: AbortSignal;
@@ -19,36 +20,55 @@ export class TaskCancelledError extends Error {
 /** Well under the 50 ms that the UI may wait, because the last step of a slice overruns it. */
 const SLICE_MS = 15;
 
-/** Returns a function to await between steps. It releases the thread once the time slice is used. */
-function createThrottle({ signal, onProgress }: TaskOptions) {
+/** Times the slices of long work. Between steps, `await` its `endSlice` if `isSliceUsed`. */
+export function createSliceTimer() {
   let sliceStartMs = performance.now();
-  return async function yieldWhenDue({ doneCount, totalCount }: Progress): Promise<void> {
-    if (performance.now() - sliceStartMs >= SLICE_MS) {
-      onProgress?.({ doneCount, totalCount });
-      await new Promise((resolve) => setTimeout(resolve, 0));
+  return {
+    isSliceUsed: () => performance.now() - sliceStartMs >= SLICE_MS,
+    /** Lets the UI run, and then starts the next slice. */
+    async endSlice(): Promise<void> {
+      await yieldToEventLoop(systemScheduler);
       sliceStartMs = performance.now();
-    }
-    if (signal?.aborted) throw new TaskCancelledError();
+    },
   };
 }
 
-export async function runTask<Result>(task: Task<Result>, options: TaskOptions = {}): Promise<Result> {
-  const yieldWhenDue = createThrottle(options);
+export function assertNotCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new TaskCancelledError();
+}
+
+export async function runTask<Result>(
+  task: Task<Result>,
+  { signal, onProgress }: TaskOptions = {},
+): Promise<Result> {
+  const timer = createSliceTimer();
   for (;;) {
     const step = task.next();
     if (step.done) return step.value;
-    await yieldWhenDue(step.value);
+    if (timer.isSliceUsed()) {
+      onProgress?.(step.value);
+      await timer.endSlice();
+    }
+    assertNotCancelled(signal);
   }
 }
 
-/** Passes the text of `chunks` on to a file writer, as `runTask` runs a task. */
+/** Yields the text of `chunks` once for each time slice, because every write opens the file again. */
 export async function* streamChunks(
   chunks: Iterable<FileChunk>,
-  options: TaskOptions = {},
+  { signal, onProgress }: TaskOptions = {},
 ): AsyncGenerator<string> {
-  const yieldWhenDue = createThrottle(options);
-  for (const chunk of chunks) {
-    yield chunk.text;
-    await yieldWhenDue(chunk);
+  const timer = createSliceTimer();
+  let sliceText = '';
+  for (const { text, doneCount, totalCount } of chunks) {
+    sliceText += text;
+    if (timer.isSliceUsed()) {
+      yield sliceText;
+      sliceText = '';
+      onProgress?.({ doneCount, totalCount });
+      await timer.endSlice();
+    }
+    assertNotCancelled(signal);
   }
+  yield sliceText;
 }

@@ -6,8 +6,9 @@ import {
   linkOpening,
   type VoucherDraft,
 } from '../../../domain';
+import { systemScheduler, yieldToEventLoop } from '../../../sync/runtime/scheduler';
 import type { Books } from '../../../sync/types';
-import { TaskCancelledError, type TaskOptions } from '../../tasks/runTask';
+import { assertNotCancelled, type TaskOptions } from '../../tasks/runTask';
 import { countRowsToSave } from './plan';
 import { calculateOpeningValue } from './rows/itemPlanner';
 import type { ImportPlan, RowChange } from './types';
@@ -69,13 +70,13 @@ export async function savePlan(
   const totalCount = countRowsToSave(plan);
   let doneCount = 0;
   for (const batch of createBatches(plan)) {
-    if (signal?.aborted) throw new TaskCancelledError();
+    assertNotCancelled(signal);
     await books.saveRecords(
       batch.flatMap((change) => change.records),
       createOpeningVouchers(books, batch),
     );
     doneCount += batch.length;
     onProgress?.({ doneCount, totalCount });
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop(systemScheduler);
   }
 }

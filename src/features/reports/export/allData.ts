@@ -5,15 +5,13 @@ import type { FileChunk } from '../../tasks/runTask';
 
 const FORMAT_VERSION = 1;
 const RECORD_PAGE_SIZE = 100;
-/** Small, because a voucher can have 500 lines. */
-const VOUCHER_PAGE_SIZE = 10;
 const COLLECTIONS: RecordCollection[] = ['items', 'itemCosts', 'parties', 'accounts', 'estimates'];
 
-function* readRecordPages(database: Database, collection: RecordCollection): Generator<object[]> {
+function* iterateRecords(database: Database, collection: RecordCollection): Generator<object> {
   let afterId: string | undefined = '';
   while (afterId !== undefined) {
     const records: { id: string }[] = listRecords(database, collection, { afterId, limit: RECORD_PAGE_SIZE });
-    yield records;
+    yield* records;
     afterId = records[RECORD_PAGE_SIZE - 1]?.id;
   }
 }
@@ -31,13 +29,12 @@ export function* createDataExportChunks(
   let doneCount = 0;
   const createChunk = (text: string) => ({ text, doneCount, totalCount });
 
-  function* createArrayChunks(name: string, pages: Iterable<object[]>) {
+  function* createArrayChunks(name: string, entries: Iterable<object>) {
     let separator = '\n';
     yield createChunk(`,\n"${name}":[`);
-    for (const page of pages) {
-      if (page.length === 0) continue;
-      doneCount += page.length;
-      yield createChunk(separator + page.map((entry) => JSON.stringify(entry)).join(',\n'));
+    for (const entry of entries) {
+      doneCount++;
+      yield createChunk(separator + JSON.stringify(entry));
       separator = ',\n';
     }
     yield createChunk(']');
@@ -47,7 +44,7 @@ export function* createDataExportChunks(
   for (const [name, value] of Object.entries(header))
     yield createChunk(`,\n"${name}":${JSON.stringify(value)}`);
   for (const collection of COLLECTIONS)
-    yield* createArrayChunks(collection, readRecordPages(database, collection));
-  yield* createArrayChunks('vouchers', iterateVouchers(database, lastVoucherKey, VOUCHER_PAGE_SIZE));
+    yield* createArrayChunks(collection, iterateRecords(database, collection));
+  yield* createArrayChunks('vouchers', iterateVouchers(database, lastVoucherKey));
   yield createChunk('}\n');
 }

@@ -2,7 +2,7 @@ import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
 import chunk from 'lodash/chunk';
 
 import type { Bitmap, Rasterizer } from '../../../../services/printing';
-import { systemScheduler, yieldToEventLoop } from '../../../../sync/runtime/scheduler';
+import { createSliceTimer } from '../../../tasks/runTask';
 import type { PaperWidthMm } from '../settings';
 import { isPrintableAscii, sanitizeText } from './printerText';
 import { createQrBitmap } from './qrBitmap';
@@ -15,12 +15,13 @@ const MAX_LOGO_SIZE_DOTS = { width: 256, height: 144 };
 const TEXT_THRESHOLD = 160;
 /** Images are encoded and sent in bands, which bounds both the work between yields and the printer's buffer. */
 const BAND_HEIGHT_DOTS = 48;
-const TEXT_ROWS_PER_YIELD = 20;
+const ROWS_PER_FLUSH = 20;
 
 /** Accumulates the bytes of one receipt. */
 class ReceiptWriter {
   private readonly encoder: ReceiptPrinterEncoder;
   private readonly parts: Uint8Array[] = [];
+  readonly timer = createSliceTimer();
 
   constructor(
     private readonly columnCount: number,
@@ -58,9 +59,10 @@ class ReceiptWriter {
     }
   }
 
-  async flushAndYield(): Promise<void> {
+  /** Encodes what was written so far, and lets the UI run if the time slice is used. */
+  async flush(): Promise<void> {
     this.parts.push(this.encoder.encode());
-    await yieldToEventLoop(systemScheduler);
+    if (this.timer.isSliceUsed()) await this.timer.endSlice();
   }
 
   cutPaper(): Uint8Array {
@@ -123,7 +125,7 @@ class ReceiptWriter {
         data: data.subarray(top * bytesPerRow, bottom * bytesPerRow),
       };
       this.encoder.align('center').image(band, { algorithm, threshold: TEXT_THRESHOLD });
-      await this.flushAndYield();
+      await this.flush();
     }
   }
 }
@@ -135,9 +137,11 @@ export async function encodeReceipt(
   rasterizer: Rasterizer,
 ): Promise<Uint8Array> {
   const writer = new ReceiptWriter(COLUMN_COUNTS[widthMm], rasterizer);
-  for (const batch of chunk(rows, TEXT_ROWS_PER_YIELD)) {
+  // Creating the rows of a long bill has already used the caller's time slice.
+  await writer.timer.endSlice();
+  for (const batch of chunk(rows, ROWS_PER_FLUSH)) {
     for (const row of batch) await writer.writeRow(row);
-    await writer.flushAndYield();
+    await writer.flush();
   }
   return writer.cutPaper();
 }
