@@ -62,6 +62,6 @@ export function getLocalizedStateName(code: string, t = i18n.t): string {
 }
 
 /** A custom unit keeps the name that the owner typed, and a line without an item has no unit. */
-export function getUnitLabel({ unit, unitLabel }: Pick<Item, 'unit' | 'unitLabel'>): string {
-  return unit === 'custom' || unitLabel === '' ? unitLabel : i18n.t(`formats.units.${unit}`);
+export function getUnitLabel({ unit, unitLabel }: Pick<Item, 'unit' | 'unitLabel'>, t = i18n.t): string {
+  return unit === 'custom' || unitLabel === '' ? unitLabel : t(`formats.units.${unit}`);
 }

@@ -102,10 +102,10 @@ export function listStockMovements(database: Database, range: DateRange, itemIds
     const level = levels.get(itemId);
     if (!row || !level) return [];
     return {
-      ...row,
       closingMilli: level.qtyMilli,
       avgCostMicro: level.avgCostMicro,
       valuePaise: level.valuePaise,
+      ...row,
     };
   });
 }

@@ -113,7 +113,6 @@ export function toItemRecords(
 ): { item: Item; cost: ItemCost; openingStock: StockEntry | null } {
   const metadata = { id, createdBy, updatedAt, deleted };
   const item: Item = {
-    ...metadata,
     name: values.name,
     sku: values.sku,
     barcode: values.barcode,
@@ -126,11 +125,12 @@ export function toItemRecords(
     hsn: values.hsn,
     tracksStock: values.tracksStock,
     reorderLevelMilli: values.tracksStock && values.reorderLevel ? parseQtyMilli(values.reorderLevel) : null,
+    ...metadata,
   };
   const cost = {
-    ...metadata,
     purchaseRatePaise: parsePaise(values.purchaseRate),
     isPurchaseTaxInclusive: values.isPurchaseTaxInclusive,
+    ...metadata,
   };
   const qtyMilli = values.tracksStock ? parseQtyMilli(values.openingQty) : 0;
   const ratePaise = values.openingCost

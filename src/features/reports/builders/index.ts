@@ -1,6 +1,8 @@
+import memoize from 'lodash/memoize';
+
 import type { Task } from '../../../database/reports';
 import { type DateRange } from '../../../domain';
-import type { TFunction } from '../../../i18n';
+import type { TFunction, TranslationKey } from '../../../i18n';
 import { formatLocalizedDate } from '../../../i18n/formatting';
 import type { Report, ReportContent, ReportName } from '../model';
 import type { ReportContext } from './context';
@@ -47,10 +49,18 @@ export function formatPeriod(name: ReportName, range: DateRange, t: TFunction): 
   return range.from === range.to ? dates.to : t('common.ranges.span', dates);
 }
 
+/** A long table repeats a few labels in every row, and i18next is slow to look one up. */
+function memoizeLabels(t: TFunction): TFunction {
+  const getLabel = memoize((key: TranslationKey) => t(key));
+  const translate = (...parameters: Parameters<TFunction>) =>
+    parameters.length > 1 ? t(...parameters) : getLabel(parameters[0] as TranslationKey);
+  return translate as TFunction;
+}
+
 /** Computes the report's totals. Long tables read their rows later, on demand. */
 export function* buildReport(name: ReportName, context: ReportContext): Task<Report> {
   const { range, t } = context;
-  const result = BUILDERS[name](context);
+  const result = BUILDERS[name]({ ...context, t: memoizeLabels(t) });
   const content = 'tables' in result ? result : yield* result;
   return { ...content, name, title: t(`reports.names.${name}`), range, period: formatPeriod(name, range, t) };
 }

@@ -22,7 +22,7 @@ export function* buildStockSummary({ database, range, t }: ReportContext): Task<
   const valueColumn = createColumn(t('reports.columns.value'), 'amount', 'primary', (row) => row.valuePaise);
   const columns = [
     createColumn(t('reports.columns.item'), 'text', 'title', (row) => row.item.name),
-    createColumn(t('reports.columns.unit'), 'text', 'caption', (row) => getUnitLabel(row.item)),
+    createColumn(t('reports.columns.unit'), 'text', 'caption', (row) => getUnitLabel(row.item, t)),
     createColumn('SKU', 'text', 'csvOnly', (row) => row.item.sku),
     createColumn('HSN', 'text', 'csvOnly', (row) => row.item.hsn),
     createColumn(t('reports.columns.opening'), 'qty', 'detail', (row) => row.openingMilli),
