@@ -15,11 +15,11 @@ export function hasFields(value: unknown): value is Record<string, unknown> {
 
 /** Accepts an object that has exactly the fields of `shape`. */
 export function createObjectGuard<Value>(shape: Shape<Value>): Guard<Value> {
-  const fieldGuards = Object.entries<Guard<unknown>>(shape);
+  const fieldGuards = Object.entries<Guard<unknown>>(shape).map(([field, guard]) => ({ field, guard }));
   return (value): value is Value =>
     hasFields(value) &&
     Object.keys(value).length === fieldGuards.length &&
-    fieldGuards.every(([field, guard]) => guard(value[field]));
+    fieldGuards.every(({ field, guard }) => guard(value[field]));
 }
 
 export function createArrayGuard<Element>(guard: Guard<Element>, maxLength: number): Guard<Element[]> {
@@ -41,7 +41,7 @@ export function createIntegerGuard(minimum: number, maximum: number): Guard<numb
 }
 
 export function createEnumGuard<const Value>(allowedValues: readonly Value[]): Guard<Value> {
-  return (value): value is Value => allowedValues.some((allowedValue) => allowedValue === value);
+  return (value): value is Value => allowedValues.includes(value as Value);
 }
 
 export function allowNull<Value>(guard: Guard<Value>): Guard<Value | null> {

@@ -65,9 +65,14 @@ export function createLine(fields: Partial<LineInput> & Pick<LineInput, 'descrip
 /** Returns a line for one unit of `item` at its sale rate, with `fields` applied. */
 export function createItemLine(item: Item, fields: Partial<LineInput> = {}): LineInput {
   return createLine({
-    ...pick(item, 'hsn', 'unit', 'unitLabel', 'zeroRateKind', 'tracksStock', 'gstRateBps'),
     itemId: item.id,
     description: item.name,
+    hsn: item.hsn,
+    unit: item.unit,
+    unitLabel: item.unitLabel,
+    zeroRateKind: item.zeroRateKind,
+    tracksStock: item.tracksStock,
+    gstRateBps: item.gstRateBps,
     ratePaise: item.saleRatePaise,
     isTaxInclusive: item.isSaleTaxInclusive,
     ...fields,
