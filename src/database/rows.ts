@@ -99,7 +99,13 @@ export interface Ledger extends PeriodTotals {
   entries: LedgerEntry[];
 }
 
-export interface VoucherSummary {
+/** The first item of opening stock or of an adjustment, and its item count. '' and 0 for other vouchers. */
+export interface StockItems {
+  stockItemName: string;
+  stockItemCount: number;
+}
+
+export interface VoucherSummary extends StockItems {
   id: string;
   type: VoucherType;
   date: CalendarDate;

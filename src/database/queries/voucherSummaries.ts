@@ -5,6 +5,7 @@ import type { VoucherSummary } from '../rows';
 import { openItems, parties, vouchers } from '../schema';
 import { defineStatement, matchAny, matchColumns } from '../statements';
 import type { Database } from '../types';
+import { STOCK_ITEM_COLUMNS } from './stockItemColumns';
 
 /** The unsigned remainder of a row of `selectVoucherSummaries`. */
 export const remainingAmount = sql<number>`abs(coalesce(${openItems.remainingPaise}, 0))`;
@@ -27,6 +28,7 @@ export function selectVoucherSummaries(database: Database) {
       totalPaise: vouchers.totalPaise,
       paymentMethods: vouchers.paymentMethods,
       note: vouchers.note,
+      ...STOCK_ITEM_COLUMNS,
       originalVoucherId: vouchers.originalVoucherId,
       createdAt: vouchers.createdAt,
       createdBy: vouchers.createdBy,

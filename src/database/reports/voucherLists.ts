@@ -1,4 +1,4 @@
-import { and, count, eq, gt, lte, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, gt, lte, not, or, sql, type SQL } from 'drizzle-orm';
 
 import {
   calculateTotals,
@@ -7,7 +7,9 @@ import {
   type Totals,
   type VoucherType,
 } from '../../domain';
-import { voucherLines, vouchers } from '../schema';
+import { STOCK_ITEM_COLUMNS } from '../queries/stockItemColumns';
+import type { StockItems } from '../rows';
+import { vouchers } from '../schema';
 import { defineStatement, isTrue, sumIntegers } from '../statements';
 import type { Database } from '../types';
 import {
@@ -28,7 +30,7 @@ import type { Task } from './task';
 import { isInWindow, scanWindows, type VoucherWindow } from './windows';
 
 /** A voucher's header as it was saved. The amounts of a note are negative. */
-export interface ListedVoucher extends Totals {
+export interface ListedVoucher extends Totals, StockItems {
   id: string;
   type: VoucherType;
   date: CalendarDate;
@@ -37,9 +39,6 @@ export interface ListedVoucher extends Totals {
   partyGstin: string;
   accountId: string | null;
   note: string;
-  /** The first item of opening stock or of an adjustment, and the count of its items. Otherwise '' and 0. */
-  stockItemName: string;
-  stockItemCount: number;
   placeOfSupply: string;
   supplierBillNumber: string;
   supplierBillDate: CalendarDate | null;
@@ -62,11 +61,6 @@ export interface VoucherList {
 
 const TOTAL_FIELDS = [...TAX_FIELDS, 'roundOffPaise', 'totalPaise'] as const;
 
-const isStockVoucher = matchTypes('opening', 'adjustment');
-const isVoucherLine = eq(voucherLines.voucherKey, vouchers.key);
-const firstItemName = sql`(select ${voucherLines.description} from ${voucherLines} where ${isVoucherLine} and ${voucherLines.lineIndex} = 0)`;
-const lineCount = sql`(select count(*) from ${voucherLines} where ${isVoucherLine})`;
-
 const LISTED_COLUMNS = {
   id: vouchers.id,
   type: vouchers.type,
@@ -76,8 +70,7 @@ const LISTED_COLUMNS = {
   partyGstin: vouchers.partyGstin,
   accountId: vouchers.accountId,
   note: vouchers.note,
-  stockItemName: sql<string>`iif(${isStockVoucher}, coalesce(${firstItemName}, ''), '')`,
-  stockItemCount: sql<number>`iif(${isStockVoucher}, ${lineCount}, 0)`,
+  ...STOCK_ITEM_COLUMNS,
   placeOfSupply: vouchers.placeOfSupply,
   supplierBillNumber: vouchers.supplierBillNumber,
   supplierBillDate: vouchers.supplierBillDate,

@@ -2,20 +2,11 @@ import sumBy from 'lodash/sumBy';
 
 import { listAccounts } from '../../../database';
 import { listDayBookVouchers, sumMoney, type ListedVoucher, type Task } from '../../../database/reports';
-import { joinDetails } from '../../../domain';
+import { describeStockEntry } from '../../vouchers/services/stockEntryText';
 import type { ReportContent } from '../model';
 import type { ReportContext } from './context';
 import { createPagedTable, defineColumn } from './tables';
 import { decorateVoucherRow, defineVoucherColumns, getPartyLabel } from './voucherTables';
-
-function describeStockVoucher(
-  { t }: ReportContext,
-  { stockItemName: name, stockItemCount, note }: ListedVoucher,
-): string {
-  const items =
-    stockItemCount > 1 ? t('settings.changes.andMore', { name, count: stockItemCount - 1 }) : name;
-  return joinDetails(items, note);
-}
 
 export function* buildDayBook(context: ReportContext): Task<ReportContent> {
   const { database, range, t } = context;
@@ -26,9 +17,8 @@ export function* buildDayBook(context: ReportContext): Task<ReportContent> {
   );
 
   const getName = (voucher: ListedVoucher) =>
-    voucher.stockItemCount > 0
-      ? describeStockVoucher(context, voucher)
-      : (accountNames.get(voucher.accountId ?? '') ?? getPartyLabel(context, voucher));
+    describeStockEntry(t, voucher) ||
+    (accountNames.get(voucher.accountId ?? '') ?? getPartyLabel(context, voucher));
   const createColumn = defineColumn<ListedVoucher>;
   const { date, type, number } = defineVoucherColumns(context);
   const columns = [

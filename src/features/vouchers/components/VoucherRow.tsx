@@ -10,6 +10,7 @@ import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { useBooks } from '../../session';
 import { useCounterpartyName } from '../hooks/useCounterpartyName';
+import { describeStockEntry } from '../services/stockEntryText';
 import { getStatusBadge, getTypeLabel, VOUCHER_APPEARANCES } from '../services/voucherAppearance';
 
 interface VoucherListRowProps {
@@ -58,7 +59,7 @@ export function VoucherRow({ voucher }: { voucher: VoucherSummary }) {
   return (
     <VoucherListRow
       voucher={voucher}
-      title={name || voucher.note || getTypeLabel(voucher)}
+      title={name || describeStockEntry(t, voucher) || voucher.note || getTypeLabel(voucher)}
       detail={voucher.number}
       trailing={
         <>
