@@ -79,6 +79,7 @@ async function runWorkload(world: World, devices: Device[], history: History) {
     if (processStatus.hasCrashed || phase === 'failed' || phase === 'signedOut') action = device.restart();
     else if (random.hasChance(0.01)) action = device.getSession().signOut();
     else if (books) action = performAction(books);
+    else action = device.openInvitedBusiness();
     // Actions are not awaited, so they overlap with each other and with syncing.
     action?.catch(
       (error) => processStatus.hasCrashed || isExpectedError(error) || world.unexpectedErrors.push(error),
@@ -100,6 +101,8 @@ async function waitForRecovery({ faults, timeline }: World, devices: Device[]) {
   await timeline.advanceTime(120_000);
   for (const device of devices.filter((candidate) => !candidate.getBooks()))
     await timeline.waitFor(device.restart());
+  await timeline.advanceTime(120_000);
+  for (const device of devices) await timeline.waitFor(device.openInvitedBusiness());
   await timeline.advanceTime(2.5 * OVERLAP_MS);
 }
 
