@@ -2,15 +2,21 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { waitForEmptyOutbox } from '../../dev/node/device';
-import { getAccountBalance, getEstimate, getVoucher, listVouchers } from '../../src/database';
+import { getAccountBalance, getEstimate, getRecord } from '../../src/database';
 import { createItemLine } from '../../src/domain';
 import { appendLine } from '../../src/features/billing/services/cart';
 import { createEmptyCart } from '../../src/features/billing/services/cartStore';
 import { saveEstimateCart } from '../../src/features/estimates/services/estimates';
 import { fillField, pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
-import { BARCODE, startStockedShop, submitSearch, waitForInvoice } from '../support/billing';
+import {
+  BARCODE,
+  listSavedVouchers,
+  startStockedShop,
+  submitSearch,
+  waitForInvoice,
+} from '../support/billing';
 import { buildSale } from '../support/builders';
-import { saveParty } from '../support/saving';
+import { saveParty, saveStockedItem } from '../support/saving';
 
 describe('a purchase', () => {
   it('does not call its items often sold', async () => {
@@ -38,6 +44,22 @@ describe('a purchase', () => {
     await enterBillNumber();
 
     expect(screen.getByText(/This bill number is already in PUR\//)).toBeOnTheScreen();
+  });
+
+  it('gives its rate to an item that has no purchase rate', async () => {
+    const shop = await startShop();
+    const item = await saveStockedItem(shop.books, { barcode: BARCODE });
+    renderApp(shop, '/purchase');
+    await submitSearch(BARCODE);
+    await pressButton('Edit LED bulb');
+    await fillField('Rate', '24');
+    await pressButton('Done');
+
+    await pressButton('Cash ₹24');
+
+    await waitFor(() =>
+      expect(getRecord(shop.books.database, 'itemCosts', item.id)?.purchaseRatePaise).toBe(2400),
+    );
   });
 
   it('posts a line to the chosen expense account', async () => {
@@ -91,8 +113,7 @@ describe('an estimate', () => {
     await pressButton('Save bill');
 
     await waitForInvoice();
-    const [{ id }] = listVouchers(shop.books.database, { types: ['sale'], limit: 1 });
-    expect(getVoucher(shop.books.database, id).deliveryAddress).toBe('Godown 2');
+    expect(listSavedVouchers(shop.books)[0].deliveryAddress).toBe('Godown 2');
   });
 
   it('cannot be converted once cancelled', async () => {

@@ -107,6 +107,7 @@ export const billing = {
     deliveryAddressHint: 'Only if the goods go somewhere other than the customer’s address.',
   },
   totals: {
+    advance: 'Advance {{amount}} · {{due}} to pay',
     empty: 'Search, scan or tap an item',
     withGst: 'Taxable {{taxable}} · GST {{tax}}',
     withIgst: 'Taxable {{taxable}} · IGST {{tax}}',
@@ -152,6 +153,8 @@ export const billing = {
     cash: 'Cash {{amount}}',
     other: 'UPI, card, split',
     later: 'Pay later',
+    fromAdvance: 'From advance',
+    useAdvance: 'Use {{amount}} paid in advance',
     review: 'Check payment and save',
     title: {
       sale: 'Take payment',

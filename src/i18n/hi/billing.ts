@@ -109,6 +109,7 @@ export const billing: typeof english = {
     deliveryAddressHint: 'सिर्फ़ तब, जब माल ग्राहक के पते के अलावा कहीं और जाए।',
   },
   totals: {
+    advance: 'एडवांस {{amount}} · बाकी {{due}}',
     empty: 'सामान खोजें, स्कैन करें या चुनें',
     withGst: 'टैक्स योग्य {{taxable}} · GST {{tax}}',
     withIgst: 'टैक्स योग्य {{taxable}} · IGST {{tax}}',
@@ -154,6 +155,8 @@ export const billing: typeof english = {
     cash: 'नकद {{amount}}',
     other: 'UPI, कार्ड, अन्य',
     later: 'उधार',
+    fromAdvance: 'एडवांस से',
+    useAdvance: '{{amount}} का एडवांस काटें',
     review: 'भुगतान देखें और सेव करें',
     title: {
       sale: 'भुगतान लें',

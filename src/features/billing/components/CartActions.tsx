@@ -26,8 +26,8 @@ export const CartActions = memo(function CartActions({ editor }: EditorProps) {
         <>
           <ActionRow
             icon="pricetag-outline"
-            label={t(discountPaise > 0 ? 'billing.discount.label' : 'billing.discount.add')}
-            value={discountPaise > 0 ? formatRupeesWithPaise(-discountPaise) : undefined}
+            label={t(discountPaise > 0 ? 'vouchers.detail.billDiscount' : 'billing.discount.add')}
+            value={discountPaise > 0 ? formatRupeesWithPaise(discountPaise) : undefined}
             onPress={() => openSheet(editor, { name: 'discount' })}
           />
           <Divider />

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AmountText, Column, FieldError, Row, Text } from '../../../components';
-import { formatRupeesWithPaise, sumTaxes, type Bill } from '../../../domain';
+import { formatRupees, formatRupeesWithPaise, sumTaxes, type Bill } from '../../../domain';
 import { useTranslation, type TFunction } from '../../../i18n';
+import { useAdvance } from '../hooks/useAdvance';
 import { usePricedCart } from '../hooks/useCart';
 import { useRepeatedBillWarning } from '../hooks/useRepeatedBillWarning';
 import type { EditorProps } from '../services/editor';
@@ -29,6 +30,8 @@ export function CartTotals({ editor }: EditorProps) {
   const { cart, bill, error } = usePricedCart(editor);
   const saveError = useStore(editor.viewStore, (state) => (state.sheet ? null : state.saveError));
   const repeatedBillWarning = useRepeatedBillWarning(cart.party?.id, cart.supplierBillNumber);
+  const { totalPaise } = bill.totals;
+  const advancePaise = useAdvance(editor.kind, editor.kind === 'estimate' ? null : cart.party, totalPaise);
   const warnings = editor.kind === 'sale' ? listSaleWarnings(bill) : [];
   // An empty cart is an error only once the user tries to save it.
   const cartError = error && error !== 'noLines' ? t(`voucherErrors.${error}`) : undefined;
@@ -49,8 +52,16 @@ export function CartTotals({ editor }: EditorProps) {
               {text}
             </Text>
           ))}
+          {advancePaise > 0 && (
+            <Text variant="captionStrong" color="success">
+              {t('billing.totals.advance', {
+                amount: formatRupees(advancePaise),
+                due: formatRupees(totalPaise - advancePaise),
+              })}
+            </Text>
+          )}
         </Column>
-        <AmountText paise={bill.totals.totalPaise} variant="title" style={styles.total} />
+        <AmountText paise={totalPaise} variant="title" style={styles.total} />
       </Row>
     </>
   );

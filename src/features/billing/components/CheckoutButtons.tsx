@@ -4,6 +4,7 @@ import { Button, Column, Row } from '../../../components';
 import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
+import { useAdvance } from '../hooks/useAdvance';
 import { usePricedCart } from '../hooks/useCart';
 import { useCheckout } from '../hooks/useCheckout';
 import type { EditorProps } from '../services/editor';
@@ -17,14 +18,18 @@ export function CheckoutButtons({ editor }: EditorProps) {
   const { cart, bill } = usePricedCart(editor);
   const { saveCashBill, startPayment } = useCheckout(editor);
   const isSaving = useStore(editor.viewStore, (state) => state.isSaving);
-  const { totalPaise } = bill.totals;
+  const advancePaise = useAdvance(editor.kind, cart.party, bill.totals.totalPaise);
+  const duePaise = bill.totals.totalPaise - advancePaise;
 
   // A one-tap cash sale would silently replace the payments that were copied.
   if (cart.source) {
     return <Button label={t('billing.payment.review')} onPress={() => startPayment({ method: null })} />;
   }
 
-  const showsAmount = totalPaise > 0 && totalPaise <= MAX_LABELLED_PAISE;
+  const showsAmount = duePaise > 0 && duePaise <= MAX_LABELLED_PAISE;
+  const plainLabel = t(
+    advancePaise > 0 && duePaise === 0 ? 'billing.payment.fromAdvance' : 'common.methods.cash',
+  );
   // A party adds "Pay later". In a small window, a second row of buttons would leave too little height for the cart.
   const isCondensed = cart.party !== null && (isNarrow || isShort);
   const cashButton = (
@@ -32,13 +37,9 @@ export function CheckoutButtons({ editor }: EditorProps) {
       fills={!cart.party || isCondensed}
       isCompact={isCondensed}
       icon={isCondensed ? undefined : 'cash-outline'}
-      label={
-        showsAmount
-          ? t('billing.payment.cash', { amount: formatRupees(totalPaise) })
-          : t('common.methods.cash')
-      }
+      label={showsAmount ? t('billing.payment.cash', { amount: formatRupees(duePaise) }) : plainLabel}
       isBusy={isSaving}
-      onPress={saveCashBill}
+      onPress={() => saveCashBill(advancePaise)}
     />
   );
   const splitButton = (

@@ -129,7 +129,7 @@ export function DetailsSheet({ editor }: EditorProps) {
           options={listStateOptions()}
         />
       )}
-      {editor.kind === 'sale' && (
+      {editor.kind !== 'purchase' && (
         <TextField
           control={control}
           name="deliveryAddress"

@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Avatar, Column, RowGroup, Text, Touchable } from '../../../components';
-import { getAccountBalance } from '../../../database';
-import type { Database } from '../../../database/types';
 import { formatRupees, joinDetails, type CalendarDate } from '../../../domain';
 import { useTranslation, type TFunction } from '../../../i18n';
 import { formatLocalizedDate, getLocalizedStateName } from '../../../i18n/formatting';
 import { sizes, spacing, useWindowClass } from '../../../theme';
-import { useBooks, useBusiness, useQuery } from '../../session';
+import { useBooks, useBusiness } from '../../session';
+import { usePartyBalance } from '../hooks/useAdvance';
 import { useCartValue } from '../hooks/useCart';
 import { usePartyRefresh } from '../hooks/usePartyRefresh';
 import type { Cart } from '../services/cart';
@@ -17,10 +16,6 @@ import { getValidUntil } from '../services/detailsForm';
 import { openSheet, type EditorProps } from '../services/editor';
 import { getPlaceOfSupply } from '../services/pricing';
 import { ActionRow } from './ActionRow';
-
-function getPartyBalance(database: Database, partyId: string | null): number {
-  return partyId === null ? 0 : getAccountBalance(database, partyId);
-}
 
 /** Returns '' for a sale dated today, which has no details to show. */
 function formatDetails(t: TFunction, cart: Cart, today: CalendarDate): string {
@@ -48,7 +43,7 @@ export const PartyCard = memo(function PartyCard({ editor }: EditorProps) {
   const heldCount = useStore(editor.cartStore, (state) =>
     state.cart.lines.length > 0 ? 0 : state.heldCarts.length,
   );
-  const balancePaise = useQuery(getPartyBalance, party?.id ?? null);
+  const balancePaise = usePartyBalance(party);
   usePartyRefresh(editor);
 
   const isPurchase = editor.kind === 'purchase';

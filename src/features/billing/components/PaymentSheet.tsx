@@ -12,10 +12,12 @@ import {
   RowGroup,
   SheetBody,
   SheetFrame,
+  SwitchInput,
 } from '../../../components';
-import { PAYMENT_METHODS, type CalendarDate, type PaymentMethod } from '../../../domain';
+import { formatRupees, PAYMENT_METHODS, type CalendarDate, type PaymentMethod } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useBooks } from '../../session';
+import { useAdvance } from '../hooks/useAdvance';
 import type { CartParty } from '../services/cart';
 import {
   convertPaymentToEntry,
@@ -62,7 +64,12 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isPickingParty, setIsPickingParty] = useState(false);
 
-  const split = splitPayment(entries, totalPaise);
+  // The payments of a copied bill are what was really paid, so they start without the advance.
+  const [usesAdvance, setUsesAdvance] = useState(!copied?.payments.length);
+  const advancePaise = useAdvance(type, party, totalPaise);
+  const duePaise = usesAdvance ? totalPaise - advancePaise : totalPaise;
+
+  const split = splitPayment(entries, duePaise);
   const { payments, remainingPaise, changePaise } = split;
   const entryErrors = entries.map((entry) => validatePaymentEntry(entry, split));
   const hasEntryError = entryErrors.flatMap(Object.values).some(Boolean);
@@ -72,7 +79,7 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
       ? pickedDueDate
       : getDefaultDueDate(billDate, party?.creditDays ?? null);
   const upiPaise = getMethodPaise(split, 'upi');
-  const isCashOnly = type === 'sale' && payments.length === 1 && getMethodPaise(split, 'cash') === totalPaise;
+  const isCashOnly = type === 'sale' && payments.length === 1 && getMethodPaise(split, 'cash') === duePaise;
 
   const hasMethod = (method: PaymentMethod) => entries.some((entry) => entry.method === method);
 
@@ -115,10 +122,17 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
   return (
     <SheetBody
       title={t(`billing.payment.title.${type}`)}
-      trailing={<AmountText paise={totalPaise} variant="title" />}
+      trailing={<AmountText paise={duePaise} variant="title" />}
       footer={footer}
       onClose={props.onClose}
     >
+      {advancePaise > 0 && (
+        <SwitchInput
+          label={t('billing.payment.useAdvance', { amount: formatRupees(advancePaise) })}
+          value={usesAdvance}
+          onChange={setUsesAdvance}
+        />
+      )}
       <Row wraps gap="xs">
         {PAYMENT_METHODS.map((method) => (
           <Chip
@@ -138,9 +152,7 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
               key={entry.method}
               entry={entry}
               appliedPaise={getMethodPaise(split, entry.method)}
-              tenderSuggestions={
-                isCashOnly && entry.method === 'cash' ? listTenderSuggestions(totalPaise) : []
-              }
+              tenderSuggestions={isCashOnly && entry.method === 'cash' ? listTenderSuggestions(duePaise) : []}
               errors={isSubmitted ? (entryErrors[index] ?? {}) : {}}
               autoFocus={Boolean(props.focusesAmount) && index === 0}
               onChange={(fields) => updateEntry(entry.method, fields)}

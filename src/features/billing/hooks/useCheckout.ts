@@ -7,6 +7,7 @@ import { clearCart } from '../services/cartStore';
 import { confirmCashReceipt } from '../services/confirmCashReceipt';
 import { closeSheet, openSheet, type Editor, type EditorSheet } from '../services/editor';
 import { createCartVoucher, priceCart, type Settlement } from '../services/pricing';
+import { saveMissingPurchaseRates } from '../services/purchaseRates';
 import { useCartCheck } from './useCartCheck';
 
 /** The actions that turn a sale or purchase cart into a voucher. */
@@ -27,6 +28,8 @@ export function useCheckout(editor: Editor) {
     const isConfirmed = kind === 'purchase' || (await confirmCashReceipt(books, cart, settlement.payments));
     const voucher = isConfirmed ? await saveVoucher(createDraft) : null;
     if (!voucher) return viewStore.setState({ isSaving: false });
+    // The purchase is saved even if this fails.
+    if (kind === 'purchase') await saveMissingPurchaseRates(books, voucher).catch(console.warn);
 
     // `isSaving` stays true, so a late tap does nothing while this screen is replaced.
     closeSheet(editor);
@@ -36,9 +39,10 @@ export function useCheckout(editor: Editor) {
     );
   }
 
-  function saveCashBill(): Promise<void> {
+  function saveCashBill(advancePaise: number): Promise<void> {
     const { totalPaise } = priceCart(cartStore.getState().cart, books.store.getState().business).bill.totals;
-    return saveBill({ payments: totalPaise > 0 ? [createPayment('cash', totalPaise)] : [], dueDate: null });
+    const cashPaise = totalPaise - advancePaise;
+    return saveBill({ payments: cashPaise > 0 ? [createPayment('cash', cashPaise)] : [], dueDate: null });
   }
 
   function startPayment(options: Omit<Extract<EditorSheet, { name: 'payment' }>, 'name'>): void {
