@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { PORTS } from '../ports';
 import type { ReceivedMail } from './server';
@@ -16,4 +16,4 @@ export async function getSignInCode(address: string): Promise<string> {
   return latestCode;
 }
 
-export const createUniqueEmail = () => `user-${randomUUID()}@example.com`;
+export const createUniqueEmail = () => `user-${randomBytes(6).toString('hex')}@example.com`;

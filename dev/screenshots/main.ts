@@ -1,10 +1,30 @@
 // Writes screenshots of every screen to screenshots/. Arguments select scenes by name prefix.
+import { availableParallelism } from 'node:os';
+
+import chunk from 'lodash/chunk';
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
+import times from 'lodash/times';
+import type { Browser } from 'playwright-core';
 
 import { launchBrowser, openPreview, signInThroughScreens, waitForPreview } from '../browser/preview';
 import { runScenes } from './runScenes';
+import type { Scene } from './scene';
 import { SCENES } from './scenes';
-import { createShops } from './shops';
+import { createShops, signInMutex, type Emails } from './shops';
+
+const WORKER_COUNT = clamp(availableParallelism() - 1, 1, 4);
+const MAX_SCENES_PER_PAGE = 8;
+
+/** Runs `scenes`, which have the same user, on a new page. Returns the problems. */
+async function runBatch(browser: Browser, scenes: Scene[], emails: Emails): Promise<string[]> {
+  const page = await openPreview(browser);
+  const user = scenes[0]?.user;
+  if (user) await signInMutex.runExclusive(() => signInThroughScreens(page, emails[user]));
+  const problems = await runScenes(page, scenes, emails);
+  await page.context().close();
+  return problems;
+}
 
 async function main(): Promise<void> {
   const prefixes = process.argv.slice(2);
@@ -12,18 +32,18 @@ async function main(): Promise<void> {
     ({ name }) => prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix)),
   );
   if (scenes.length === 0) throw new Error(`No scene name starts with any of: ${prefixes.join(', ')}`);
+  const batchQueue = Object.values(groupBy(scenes, 'user'))
+    .flatMap((userScenes) => chunk(userScenes, MAX_SCENES_PER_PAGE))
+    .values();
 
   const [emails] = await Promise.all([createShops(), waitForPreview()]);
   const browser = await launchBrowser();
   const problems: string[] = [];
+  async function runWorker() {
+    for (const batch of batchQueue) problems.push(...(await runBatch(browser, batch, emails)));
+  }
   try {
-    for (const userScenes of Object.values(groupBy(scenes, 'user'))) {
-      const page = await openPreview(browser);
-      const user = userScenes[0]?.user;
-      if (user) await signInThroughScreens(page, emails[user]);
-      problems.push(...(await runScenes(page, userScenes)));
-      await page.context().close();
-    }
+    await Promise.all(times(WORKER_COUNT, runWorker));
   } finally {
     await browser.close();
   }

@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 
 import { createDriver, OUTPUT_DIRECTORY, type Driver } from './driver';
 import type { Scene } from './scene';
+import type { Emails } from './shops';
 import { applyVariant } from './variants';
 
 const STEP_TIMEOUT_MS = 20_000;
@@ -18,25 +19,22 @@ async function waitForRestoredBooks(page: Page): Promise<void> {
   await page.getByText(/^Restoring your books/).waitFor({ state: 'detached', timeout });
 }
 
-async function returnToHome(app: Driver): Promise<void> {
-  const hasButton = async (name: string) =>
-    (await app.page.getByRole('button', { name, exact: true }).count()) > 0;
-
+/** Undoes what the previous scene left behind, also after its failure. */
+async function resetApp(app: Driver): Promise<void> {
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' });
   await app.page.context().setOffline(false);
   await applyVariant(app.page, 'light');
-  while (await hasButton('Close')) await app.closeSheet();
-  while (await hasButton('Back')) {
-    await app.pressButton('Back');
-    if (await hasButton('Discard changes')) await app.pressButton('Discard changes');
-  }
-  await app.openPath('/');
+  await app.returnToHome();
 }
 
 /** Runs the scenes of the user who is signed in on `page`. Returns the failures and console errors. */
-export async function runScenes(page: Page, scenes: Scene[]): Promise<string[]> {
+export async function runScenes(page: Page, scenes: Scene[], emails: Emails): Promise<string[]> {
   const problems = new Set<string>();
-  let sceneName = 'startup';
-  const addProblem = (message: string) => problems.add(`${sceneName}: ${message}`);
+  let currentScene: Scene | null = null;
+  function addProblem(message: string) {
+    if (!currentScene?.expectedError?.test(message))
+      problems.add(`${currentScene?.name ?? 'startup'}: ${message}`);
+  }
 
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   page.on('pageerror', (error) => addProblem(error.message));
@@ -46,15 +44,15 @@ export async function runScenes(page: Page, scenes: Scene[]): Promise<string[]> 
   if (scenes[0]?.user) await waitForRestoredBooks(page);
 
   for (const scene of scenes) {
-    sceneName = scene.name;
-    console.log(`Capturing ${sceneName}`);
-    const app = createDriver(page, sceneName);
+    currentScene = scene;
+    console.log(`Capturing ${scene.name}`);
+    const app = createDriver(page, scene.name);
     try {
-      if (scene.user) await returnToHome(app);
-      await scene.run(app);
+      if (scene.user) await resetApp(app);
+      await scene.run(app, emails);
     } catch (error) {
       addProblem(String(error));
-      await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${sceneName}.failed.png`) });
+      await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${scene.name}.failed.png`) });
     }
   }
   return [...problems];

@@ -1,5 +1,6 @@
+import { createMutex } from '../../src/sync/runtime/mutex';
 import { createUniqueEmail } from '../mail/inbox';
-import { createBusiness, signIn, startDevice, stopDevice, type Device } from '../node/device';
+import { createBusiness, inviteMember, signIn, startDevice, stopDevice, type Device } from '../node/device';
 import { loadSampleShop } from '../sampleShop/loadSampleShop';
 import { loadWholesaler } from './wholesaler';
 
@@ -10,15 +11,21 @@ const DAY_STEP = 7;
 /** The first three belong to the sample shop. The others own an empty shop and the wholesaler. */
 export type UserName = 'owner' | 'staff' | 'accountant' | 'newOwner' | 'wholesaler';
 
-async function runAsUser(email: string, action: (device: Device) => Promise<unknown>): Promise<void> {
+export type Emails = Record<UserName, string>;
+
+/** An address has one sign-in code at a time. */
+export const signInMutex = createMutex();
+
+/** Runs `action` on a new device, without screens. */
+export async function runAsUser(email: string, action: (device: Device) => Promise<unknown>): Promise<void> {
   const device = await startDevice();
-  await signIn(device, email);
+  await signInMutex.runExclusive(() => signIn(device, email));
   await action(device);
   await stopDevice(device);
 }
 
 /** Creates the businesses that the scenes show. Returns each user's e-mail address. */
-export async function createShops(): Promise<Record<UserName, string>> {
+export async function createShops(): Promise<Emails> {
   const emails = {
     owner: createUniqueEmail(),
     staff: createUniqueEmail(),
@@ -33,5 +40,9 @@ export async function createShops(): Promise<Record<UserName, string>> {
     ),
     runAsUser(emails.wholesaler, loadWholesaler),
   ]);
+  // A second membership gives the wholesaler a business to switch to.
+  await runAsUser(emails.owner, (device) =>
+    inviteMember(device, { email: emails.wholesaler, role: 'accountant', displayName: 'Auditor' }),
+  );
   return emails;
 }

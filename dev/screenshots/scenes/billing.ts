@@ -39,18 +39,31 @@ export const BILLING_SCENES: Scene[] = [
       await app.pressButton('Edit Basmati rice');
       await app.captureState('line', PHONE_VARIANTS);
       await app.closeSheet();
+      await app.pressText('Add an amount');
+      await app.fillField('Amount', '50');
+      await app.pressButton('Add');
+      await app.captureState('amount-without-gst-rate', PHONE_VARIANTS);
+      await app.closeSheet();
       await app.pressText('Add discount or charges');
       await app.captureState('discount');
+      await app.pressText('Add a charge, such as delivery');
+      await app.captureState('charge');
       await app.closeSheet();
       await app.pressText('Date, place of supply, note');
       await app.captureState('details');
       await app.closeSheet();
       await app.pressButton('Hold or resume a bill');
       await app.captureState('hold');
-      await app.closeSheet();
+      await app.fillField('Name for this bill', 'Table 4');
+      await app.pressButton('Hold bill');
+      await app.pressButton('Hold or resume a bill');
+      await app.captureState('held', PHONE_VARIANTS);
+      await app.pressText('Table 4');
       await app.pressButton('Change customer');
       await app.captureState('customers');
-      await app.closeSheet();
+      await app.pressText('Add customer');
+      await app.captureState('new-customer');
+      await app.closeSheets();
 
       await app.pressButton('UPI, card, split');
       await app.page.getByRole('checkbox', { name: 'Cash' }).click();
@@ -71,6 +84,15 @@ export const BILLING_SCENES: Scene[] = [
       await app.closeSheet();
       await app.pressButton('Add proof photo');
       await app.captureState('proof-source');
+      await app.closeSheet();
+
+      const buffer = await app.page.getByTitle(/^Preview of/).screenshot();
+      await app.pressButton('Add proof photo');
+      await app.chooseFile('Choose from gallery', { name: 'proof.png', mimeType: 'image/png', buffer });
+      await app.pressButton('Proof photo 1');
+      await app.captureState('proof');
+      await app.closeSheet();
+      await app.captureState('invoice-with-proof');
     },
   },
   {
@@ -100,11 +122,13 @@ export const BILLING_SCENES: Scene[] = [
       await app.captureState('preview', PHONE_VARIANTS);
       await app.pressButton('More actions');
       await app.captureState('menu');
-      await app.closeSheet();
+      await app.pressText('Cancel estimate');
+      await app.captureState('cancel');
+      await app.returnToHome();
 
       await app.openPath('/estimates/edit');
       await addSampleLines(app);
-      await app.captureState('editor');
+      await app.captureState('editor', PHONE_VARIANTS);
     },
   },
   {

@@ -1,3 +1,4 @@
+import { REPORT_NAMES } from '../../../src/features/reports/model';
 import { createUniqueEmail, getSignInCode } from '../../mail/inbox';
 import type { Scene } from '../scene';
 import { ALL_VARIANTS, PHONE_VARIANTS } from '../variants';
@@ -8,8 +9,8 @@ const EMPTY_SCREENS = [
   'vouchers',
   'estimates',
   'bill',
-  'reports/day-book',
-  'reports/gstr-1',
+  'purchase',
+  'accounts/cash',
   'settings/staff',
   'settings/review',
 ];
@@ -26,6 +27,11 @@ export const FIRST_RUN_SCENES: Scene[] = [
       await app.captureState('email-error');
 
       await app.fillField('E-mail address', email);
+      await app.page.context().setOffline(true);
+      await app.pressButton('Send code');
+      await app.waitForText(/^Can't reach server/);
+      await app.captureState('offline');
+      await app.page.context().setOffline(false);
       await app.pressButton('Send code');
       await app.waitForText('Enter your code');
       const code = await getSignInCode(email);
@@ -40,6 +46,10 @@ export const FIRST_RUN_SCENES: Scene[] = [
       await app.captureState('setup-error');
       await app.pressButton('State');
       await app.captureState('setup-states');
+      await app.closeSheets();
+      await app.pressText('Logo, bill numbers, UPI and bank');
+      await app.page.getByLabel('UPI id').scrollIntoViewIfNeeded();
+      await app.captureState('setup-details');
     },
   },
   {
@@ -51,6 +61,7 @@ export const FIRST_RUN_SCENES: Scene[] = [
       for (const name of EMPTY_SCREENS) {
         await app.openPath(`/${name}`);
         await app.captureState(name.replace('/', '-'));
+        await app.returnToHome();
       }
 
       await app.openPath('/bill');
@@ -59,6 +70,26 @@ export const FIRST_RUN_SCENES: Scene[] = [
       await app.closeSheet();
       await app.openPath('/no-such-page');
       await app.captureState('not-found');
+    },
+  },
+  {
+    name: 'empty-report',
+    user: 'newOwner',
+    async run(app) {
+      await app.openPath('/reports/gstr-1');
+      await app.captureState('without-gstin');
+      await app.pressButton('Add GSTIN');
+      await app.fillField('GSTIN', '27AAPFU0939F1ZV');
+      await app.pressButton('Save');
+      await app.captureState('registration-change');
+      await app.pressButton('Change registration');
+      await app.returnToHome();
+
+      for (const name of REPORT_NAMES) {
+        await app.openPath(`/reports/${name}`);
+        await app.captureState(name);
+        await app.returnToHome();
+      }
     },
   },
 ];

@@ -10,10 +10,9 @@ const PRICE_LIST_ROWS = [
   'Jaggery,JAG-01,kg,sixty,48,0,10',
 ];
 
-async function chooseFile(app: Driver, name: string, content: string): Promise<void> {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Choose a file');
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+function chooseCsvFile(app: Driver, rows: string[]): Promise<void> {
+  const buffer = Buffer.from(rows.join('\n'));
+  return app.chooseFile('Choose a file', { name: 'prices.csv', mimeType: 'text/csv', buffer });
 }
 
 export const IMPORT_SCENES: Scene[] = [
@@ -24,9 +23,19 @@ export const IMPORT_SCENES: Scene[] = [
       await app.openPath('/import');
       await app.captureState('start', ALL_VARIANTS);
 
-      await chooseFile(app, 'prices.csv', PRICE_LIST_ROWS.join('\n'));
+      await app.pressText('Parties');
+      await app.captureState('start-parties');
+      await app.pressText('Items');
+      await chooseCsvFile(app, PRICE_LIST_ROWS.slice(0, 1));
+      await app.waitForText(/^This sheet has no rows/);
+      await app.captureState('file-error');
+
+      await chooseCsvFile(app, PRICE_LIST_ROWS);
       await app.waitForText('Match the columns');
       await app.captureState('columns', PHONE_VARIANTS);
+      await app.pressFirstRow('Sale rate');
+      await app.captureState('column-picker');
+      await app.closeSheet();
 
       await app.pressButton('Check the rows');
       await app.waitForText('Check and import');

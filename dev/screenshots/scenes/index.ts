@@ -1,5 +1,6 @@
 import { BILLING_SCENES } from './billing';
 import { BOOKS_SCENES } from './books';
+import { FAILURE_SCENES } from './failures';
 import { FIRST_RUN_SCENES } from './firstRun';
 import { IMPORT_SCENES } from './importing';
 import { LARGE_VALUE_SCENES } from './largeValues';
@@ -16,4 +17,5 @@ export const SCENES = [
   ...IMPORT_SCENES,
   ...ROLE_SCENES,
   ...LARGE_VALUE_SCENES,
+  ...FAILURE_SCENES,
 ];

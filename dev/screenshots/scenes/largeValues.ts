@@ -43,6 +43,10 @@ export const LARGE_VALUE_SCENES: Scene[] = [
       await app.pressText(/^Park School/);
       await app.captureState('cart', ALL_VARIANTS);
 
+      await app.pressButton(/^Cash/);
+      await app.captureState('cash-limit');
+      await app.closeSheets();
+
       await app.pressButton('Pay later');
       await app.captureState('payment', PHONE_VARIANTS);
       await app.pressButton('Save bill');

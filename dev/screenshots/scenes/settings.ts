@@ -38,7 +38,9 @@ export const SETTINGS_SCENES: Scene[] = [
       await app.closeSheet();
       await app.pressText(/^Evening counter/);
       await app.captureState('member');
-      await app.closeSheet();
+      await app.pressButton('Remove from business');
+      await app.captureState('remove');
+      await app.returnToHome();
 
       await app.openPath('/settings/invite');
       await app.pressButton('Send invitation');
@@ -47,7 +49,20 @@ export const SETTINGS_SCENES: Scene[] = [
       await app.openPath('/settings/review');
       await app.captureState('review', PHONE_VARIANTS);
       await app.pressFirstRow('Evening counter');
-      await app.captureState('review-entry');
+      await app.captureState('review-entry', PHONE_VARIANTS);
+    },
+  },
+  {
+    name: 'businesses',
+    user: 'wholesaler',
+    async run(app) {
+      await app.openPath('/settings');
+      await app.captureState('settings');
+      await app.pressText('Switch business');
+      await app.captureState('switch', PHONE_VARIANTS);
+      await app.closeSheet();
+      await app.openPath('/settings/delete-account');
+      await app.captureState('delete-account');
     },
   },
   {
@@ -62,6 +77,12 @@ export const SETTINGS_SCENES: Scene[] = [
       await app.pressButton('Save printer');
       await app.captureState('wifi-error');
       await app.closeSheet();
+
+      await app.pressButton('Add printer');
+      await app.pressText('USB');
+      await app.waitForText('No printers found');
+      await app.captureState('none-found');
+      await app.closeSheets();
 
       await app.pressButton('Add printer');
       await app.pressText('Bluetooth');
