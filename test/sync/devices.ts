@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createMemoryDatabaseProvider } from '../../dev/node/databases';
-import { createMemoryFileStore } from '../../dev/node/files';
-import { closeEmulatorClient, createEmulatorClient } from '../../dev/node/firebase';
-import { createSwitchableNetwork } from '../../dev/node/network';
-import { createMemoryStorage } from '../../dev/node/storage';
+import { createDeviceDependencies } from '../../dev/node/device';
+import { closeEmulatorClient } from '../../dev/node/firebase';
+import { waitUntil } from '../../dev/node/waitUntil';
 import type { InvitedRole } from '../../src/domain';
 import { systemScheduler } from '../../src/sync/runtime/scheduler';
 import { createSession } from '../../src/sync/session';
@@ -17,35 +13,20 @@ const WAIT_TIMEOUT_MS = 240_000;
 
 const openDevices: { dispose(): Promise<void> }[] = [];
 
-/** Resolves when `isMet` holds, checking after each change of `store`. */
-export function waitForState<State>(store: StoreApi<State>, isMet: (state: State) => boolean): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      unsubscribe();
-      reject(new Error(`${isMet} was not met within ${WAIT_TIMEOUT_MS} ms`));
-    }, WAIT_TIMEOUT_MS);
-    const unsubscribe = store.subscribe(checkState);
-    function checkState() {
-      if (!isMet(store.getState())) return;
-      clearTimeout(timer);
-      unsubscribe();
-      resolve();
-    }
-    checkState();
-  });
+/** Resolves when the state of `store` meets `isMet`. */
+export async function waitForState<State>(
+  store: StoreApi<State>,
+  isMet: (state: State) => boolean,
+): Promise<void> {
+  await waitUntil(() => isMet(store.getState()), WAIT_TIMEOUT_MS);
 }
 
 /** A device with its own storage and Firebase client, on the emulators. */
 export function createDevice() {
   const clock = { errorMs: 0 };
   const dependencies = {
-    firebase: createEmulatorClient(),
-    storage: createMemoryStorage(),
-    databases: createMemoryDatabaseProvider(),
-    network: createSwitchableNetwork(),
-    files: createMemoryFileStore(),
+    ...createDeviceDependencies(),
     scheduler: { ...systemScheduler, getTime: () => Date.now() + clock.errorMs },
-    createId: randomUUID,
   };
   const device = {
     clock,
