@@ -21,7 +21,8 @@ export const routes = {
   newPurchase: (parameters?: { partyId?: string; copyFromId?: string }) =>
     createHref('/purchase', parameters),
   /** The printable document of a sale, credit note or debit note. */
-  invoice: (id: string, parameters?: { justSaved?: 'true' }) => createHref(`/invoices/${id}`, parameters),
+  invoice: (id: string, parameters?: { justSaved?: 'true'; changePaise?: string }) =>
+    createHref(`/invoices/${id}`, parameters),
 
   estimates: '/estimates',
   estimate: (id: string) => `/estimates/${id}`,

@@ -86,6 +86,19 @@ describe('a cash sale', () => {
     expect(getAccountBalance(books.database, 'cash')).toBe(11_800);
   });
 
+  it('still shows the change to return once it is saved', async () => {
+    renderApp(await startStockedShop(), '/bill');
+    await submitSearch(BARCODE);
+    await pressButton('UPI, card, split');
+    await pressText('Cash');
+    await fillField('Cash amount', '500');
+
+    await pressButton('Save bill');
+
+    await waitForInvoice();
+    expect(screen.getByText('₹382')).toBeOnTheScreen();
+  });
+
   it('can be made with a keyboard alone', async () => {
     const shop = await startStockedShop();
     renderApp(shop, '/bill');
@@ -112,6 +125,14 @@ describe('a hardware scanner', () => {
     fireEvent.changeText(input, code);
     fireEvent(input, 'submitEditing', { nativeEvent: { text: code } });
   }
+
+  it('starts from an empty search after text that matched nothing', async () => {
+    renderApp(await startStockedShop(), '/bill');
+
+    await scanCode('bolb');
+
+    expect((await findKeyInput()).props.value).toBe('');
+  });
 
   it('adds an item without a tap on the search field', async () => {
     renderApp(await startStockedShop(), '/bill');

@@ -42,6 +42,7 @@ function ScanButton({ editor }: EditorProps) {
 /** Enter adds the best match and keeps the focus. Enter on an empty field calls `onSubmitEmpty`. */
 export function ItemSearchField({ editor, onSubmitEmpty }: EditorProps & { onSubmitEmpty: () => void }) {
   const { t } = useTranslation();
+  const { feedback } = useServices();
   const { cartStore, viewStore } = editor;
   const { submitSearch } = useItemEntry(editor);
   const search = useStore(viewStore, (state) => state.search);
@@ -82,6 +83,15 @@ export function ItemSearchField({ editor, onSubmitEmpty }: EditorProps & { onSub
     lastEnterMsRef.current = Date.now();
   }
 
+  // The key input shows no caret, so the next scan would be appended unnoticed to text that matched nothing.
+  function handleHardwareSubmit() {
+    handleSubmit();
+    const unmatchedText = viewStore.getState().search.trim();
+    if (unmatchedText === '' || !acceptsKeys()) return;
+    viewStore.setState({ search: '' });
+    feedback.showToast(t('common.noResults', { search: unmatchedText }));
+  }
+
   const inputProps = {
     value: search,
     maxLength: LIMITS.maxNameLength,
@@ -98,7 +108,7 @@ export function ItemSearchField({ editor, onSubmitEmpty }: EditorProps & { onSub
         blurOnSubmit={false}
         trailing={<ScanButton editor={editor} />}
       />
-      <HardwareKeyInput {...inputProps} refocusKey={lines} />
+      <HardwareKeyInput {...inputProps} onSubmitEditing={handleHardwareSubmit} refocusKey={lines} />
     </>
   );
 }

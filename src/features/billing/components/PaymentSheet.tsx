@@ -45,7 +45,7 @@ interface PaymentSheetProps {
   saveError: string | null;
   /** Lets the user name a party without losing the split. Without it, a walk-in pays in full. */
   renderPartyPicker?: (onClose: () => void) => ReactNode;
-  onSave: (settlement: Settlement) => Promise<void>;
+  onSave: (settlement: Settlement, changePaise: number) => Promise<void>;
   onClose: () => void;
 }
 
@@ -101,7 +101,7 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
   async function savePayment() {
     setIsSubmitted(true);
     if (!hasEntryError && !splitError)
-      await onSave({ payments, dueDate: remainingPaise > 0 ? dueDate : null });
+      await onSave({ payments, dueDate: remainingPaise > 0 ? dueDate : null }, changePaise);
   }
 
   const showsSplitError = splitError === 'overpaid' || (splitError !== null && isSubmitted);

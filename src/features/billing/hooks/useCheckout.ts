@@ -17,7 +17,7 @@ export function useCheckout(editor: Editor) {
   const checkCart = useCartCheck(editor);
   const saveVoucher = useSaveVoucher((saveError) => viewStore.setState({ saveError }));
 
-  async function saveBill(settlement: Settlement): Promise<void> {
+  async function saveBill(settlement: Settlement, changePaise = 0): Promise<void> {
     if (!checkCart()) return;
     viewStore.setState({ isSaving: true });
     const { cart } = cartStore.getState();
@@ -35,7 +35,12 @@ export function useCheckout(editor: Editor) {
     closeSheet(editor);
     clearCart(books, cartStore);
     router.replace(
-      kind === 'purchase' ? routes.voucher(voucher.id) : routes.invoice(voucher.id, { justSaved: 'true' }),
+      kind === 'purchase'
+        ? routes.voucher(voucher.id)
+        : routes.invoice(voucher.id, {
+            justSaved: 'true',
+            changePaise: changePaise > 0 ? String(changePaise) : undefined,
+          }),
     );
   }
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { Column, Header, Row, Screen, ScrollBody } from '../../../components';
+import { AmountText, Column, Header, Notice, Row, Screen, ScrollBody } from '../../../components';
 import { getVoucherSummary } from '../../../database';
 import { useTranslation } from '../../../i18n';
 import { formatLocalizedDate } from '../../../i18n/formatting';
@@ -16,7 +16,11 @@ import { isPrintableVoucher } from '../services/model/voucherDocument';
 
 export function InvoiceScreen() {
   const { t } = useTranslation();
-  const { id, justSaved } = useLocalSearchParams<{ id: string; justSaved?: string }>();
+  const { id, justSaved, changePaise } = useLocalSearchParams<{
+    id: string;
+    justSaved?: string;
+    changePaise?: string;
+  }>();
   const { isShort } = useWindowClass();
   const canSell = usePermission('sell');
   const voucher = useQuery(getVoucherSummary, String(id));
@@ -24,6 +28,7 @@ export function InvoiceScreen() {
 
   const source = { voucherId: voucher.id };
   const isJustSaved = justSaved === 'true';
+  const hasChange = Number.isSafeInteger(Number(changePaise)) && Number(changePaise) > 0;
   const isSale = voucher.type === 'sale';
   const partyName = voucher.partyName || t(isSale ? 'common.walkIn' : `common.voucherTypes.${voucher.type}`);
   const nextBillButton = isSale && canSell && <NextBillButton acceptsKeys={isJustSaved} />;
@@ -52,6 +57,13 @@ export function InvoiceScreen() {
     >
       <ScrollBody>
         <StatusNotice voucher={voucher} isJustSaved={isJustSaved} />
+        {hasChange && (
+          <Notice
+            icon="cash-outline"
+            message={t('billing.payment.change')}
+            trailing={<AmountText paise={Number(changePaise)} variant="title" color="primaryText" />}
+          />
+        )}
         <DocumentPreview source={source} />
         <ProofsCard voucherId={voucher.id} />
       </ScrollBody>
