@@ -37,6 +37,7 @@ import {
   listMonthlyTrade,
   listOpenItems,
   listStockLevels,
+  recomputeItemFigures,
   removePendingVouchers,
 } from '.';
 
@@ -210,6 +211,18 @@ describe('for any history', () => {
         expect(readFigures(database)).toEqual(readFigures(buildDatabase(history)));
       },
     );
+  });
+
+  it('deferred item figures equal those of a rebuild once they are recomputed', () => {
+    assertProperty(historyArbitrary, (history) => {
+      const database = buildDatabase({ ...history, vouchers: [] });
+      chunk(history.vouchers, 4).forEach((page, index) =>
+        applyVouchers(database, page, { defersItemFigures: index % 3 !== 2 }),
+      );
+      let afterKey = 0;
+      while (afterKey !== null) afterKey = recomputeItemFigures(database, afterKey, 2);
+      expect(readFigures(database)).toEqual(readFigures(buildDatabase(history)));
+    });
   });
 
   it('posted copies that replace pending vouchers give the figures of a rebuild', () => {

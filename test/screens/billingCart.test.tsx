@@ -51,6 +51,18 @@ describe('the cart', () => {
     expect(await screen.findByText('Cash ₹118')).toBeOnTheScreen();
   });
 
+  it('gives no stock warning before a first sync has computed the stock', async () => {
+    const shop = await startStockedShop();
+    const historyProgress = { loadedCount: 100, totalCount: 250 };
+    shop.books.store.setState(({ status }) => ({ status: { ...status, historyProgress } }));
+    renderApp(shop, '/bill');
+
+    await submitSearch('11*bulb');
+
+    await screen.findByText('Cash ₹1,298');
+    expect(screen.queryByText('Only 10 pcs in stock')).toBeNull();
+  });
+
   it('warns about selling below zero stock and still saves', async () => {
     const shop = await startStockedShop();
     renderApp(shop, '/bill');

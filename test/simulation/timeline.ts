@@ -44,6 +44,8 @@ export function createTimeline(startTime: number) {
       await runTimers(endTime);
       now = endTime;
     },
+    /** Stops between two timers as soon as `isDone` is true, even when both are due at the same time. */
+    advanceUntil: (isDone: () => boolean) => runTimers(now + MAX_WAIT_MS, isDone),
     /** Advances until `promise` settles, and returns its result. */
     async waitFor<Result>(promise: Promise<Result>): Promise<Result> {
       let isSettled = false;

@@ -34,6 +34,8 @@ export interface PartyChange {
 /** The deltas of one write. Each derived row is updated once, however many vouchers affect it. */
 export interface Batch {
   database: Database;
+  /** Leaves the rows of `items` as they are. */
+  defersItemFigures: boolean;
   items: Map<string, ItemChange>;
   /** By docid. */
   itemTerms: Map<number, TermsChange>;
@@ -43,9 +45,10 @@ export interface Batch {
   businessTotals: Map<BusinessTotalName, number>;
 }
 
-export function createBatch(database: Database): Batch {
+export function createBatch(database: Database, { defersItemFigures = false } = {}): Batch {
   return {
     database,
+    defersItemFigures,
     items: new Map(),
     itemTerms: new Map(),
     parties: new Map(),

@@ -1,4 +1,5 @@
-import { and, count, eq, getTableColumns, max } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, max, sql } from 'drizzle-orm';
+import omit from 'lodash/omit';
 
 import { calculateStockValue, type Item, type StockLevel } from '../../domain';
 import { items, voucherLines, vouchers } from '../schema';
@@ -9,24 +10,37 @@ import {
   defineInsert,
   defineStatement,
   isFalse,
+  LIMIT_PARAMETER,
   matchColumns,
 } from '../statements';
 import { getStockLevel } from '../stockLevels';
+import type { Database } from '../types';
 import type { Batch, Direction } from './batch';
 import { writeItemTerms } from './itemSearch';
 import { updateCostedMoves } from './stockMoves';
 import { addBusinessTotal } from './totals';
 
-/** An item's row without the columns by which it is looked up. */
-type StoredItem = Omit<typeof items.$inferSelect, 'id' | 'nameKey' | 'skuKey' | 'barcodeKey'>;
+const LOOKUP_COLUMN_NAMES = ['id', 'nameKey', 'skuKey', 'barcodeKey'] as const;
+
+type StoredItem = Omit<typeof items.$inferSelect, (typeof LOOKUP_COLUMN_NAMES)[number]>;
 
 const insertItemRow = defineInsert(items);
 const deleteItemRow = defineDelete(items, items.key);
 
-const selectItem = defineStatement((database) => {
-  const { id, nameKey, skuKey, barcodeKey, ...columns } = getTableColumns(items);
-  return database.select(columns).from(items).where(matchColumns(id));
-});
+const STORED_ITEM_COLUMNS = omit(getTableColumns(items), ...LOOKUP_COLUMN_NAMES);
+
+const selectItem = defineStatement((database) =>
+  database.select(STORED_ITEM_COLUMNS).from(items).where(matchColumns(items.id)),
+);
+
+const selectItemPage = defineStatement((database) =>
+  database
+    .select(STORED_ITEM_COLUMNS)
+    .from(items)
+    .where(gt(items.key, sql.placeholder('afterKey')))
+    .orderBy(items.key)
+    .limit(LIMIT_PARAMETER),
+);
 
 const selectSaleCount = defineStatement((database) =>
   database
@@ -58,6 +72,10 @@ const updateFigures = defineStatement((database) =>
     })
     .where(matchColumns(items.key)),
 );
+
+function countSales(database: Database, itemId: string): number {
+  return selectSaleCount(database).get({ itemId })?.saleCount ?? 0;
+}
 
 function createStoredItem(key: number, item: Item, level: StockLevel, saleCount: number): StoredItem {
   const { qtyMilli, avgCostMicro } = level;
@@ -97,7 +115,7 @@ export function writeItem(batch: Batch, item: Item): void {
   const { database } = batch;
   const previousRow = deleteItem(batch, item.id);
   const key = previousRow?.key ?? (selectLastKey(database).get()?.key ?? 0) + 1;
-  const saleCount = (previousRow ?? selectSaleCount(database).get({ itemId: item.id }))?.saleCount ?? 0;
+  const saleCount = previousRow?.saleCount ?? countSales(database, item.id);
   const row = createStoredItem(key, item, previousRow ?? getStockLevel(database, item.id), saleCount);
   insertItemRow(database, {
     id: item.id,
@@ -110,33 +128,52 @@ export function writeItem(batch: Batch, item: Item): void {
   addItemTotals(batch, row, 1);
 }
 
+/** Returns the item's new row. */
+function updateItem(batch: Batch, previousRow: StoredItem, level: StockLevel, saleCount: number): StoredItem {
+  const isUnchanged =
+    level.qtyMilli === previousRow.qtyMilli &&
+    level.avgCostMicro === previousRow.avgCostMicro &&
+    saleCount === previousRow.saleCount;
+  if (isUnchanged) return previousRow;
+
+  const row = createStoredItem(previousRow.key, previousRow.record, level, saleCount);
+  updateFigures(batch.database).run({
+    ...row,
+    isLowStock: Number(row.isLowStock),
+    isOutOfStock: Number(row.isOutOfStock),
+  });
+  addItemTotals(batch, previousRow, -1);
+  addItemTotals(batch, row, 1);
+  if (getItemDocid(row) !== getItemDocid(previousRow)) {
+    writeItemTerms(batch, previousRow, -1);
+    writeItemTerms(batch, row, 1);
+  }
+  return row;
+}
+
 /** Updates the items whose moves or sales changed. Returns the ids of those that became low on stock. */
 export function flushItems(batch: Batch): string[] {
   const { database } = batch;
   const lowStockItemIds: string[] = [];
-  for (const [id, change] of batch.items) {
+  batch.items.forEach((change, id) => {
     const avgCostMicro = updateCostedMoves(database, id, change);
-    const previousRow = selectItem(database).get({ id });
-    if (!previousRow) continue;
-    // Posting a pending voucher usually changes no figure.
-    if (change.qtyMilli === 0 && change.saleCount === 0 && avgCostMicro === previousRow.avgCostMicro)
-      continue;
+    const previousRow = batch.defersItemFigures ? undefined : selectItem(database).get({ id });
+    if (!previousRow) return;
 
-    const { key, record, saleCount } = previousRow;
     const level = { qtyMilli: previousRow.qtyMilli + change.qtyMilli, avgCostMicro };
-    const row = createStoredItem(key, record, level, saleCount + change.saleCount);
-    updateFigures(database).run({
-      ...row,
-      isLowStock: Number(row.isLowStock),
-      isOutOfStock: Number(row.isOutOfStock),
-    });
-    addItemTotals(batch, previousRow, -1);
-    addItemTotals(batch, row, 1);
-    if (getItemDocid(row) !== getItemDocid(previousRow)) {
-      writeItemTerms(batch, previousRow, -1);
-      writeItemTerms(batch, row, 1);
-    }
+    const row = updateItem(batch, previousRow, level, previousRow.saleCount + change.saleCount);
     if (row.isLowStock && !previousRow.isLowStock) lowStockItemIds.push(id);
-  }
+  });
   return lowStockItemIds;
+}
+
+/** Computes the figures of `limit` items from their vouchers. Returns the last key, or null at the end. */
+export function recomputeItemPage(batch: Batch, afterKey: number, limit: number): number | null {
+  const { database } = batch;
+  const rows = selectItemPage(database).all({ afterKey, limit });
+  for (const row of rows) {
+    const { id } = row.record;
+    updateItem(batch, row, getStockLevel(database, id), countSales(database, id));
+  }
+  return rows[limit - 1]?.key ?? null;
 }

@@ -7,6 +7,7 @@ import { bindParameter, defineStatement, matchColumns } from '../statements';
 import type { Database } from '../types';
 import { createBatch, getItemChange, type Batch, type Direction } from './batch';
 import { flushBatch, type WriteResult } from './flush';
+import { recomputeItemPage } from './items';
 import { deleteOpenItems, insertOpenItems } from './openItems';
 import { writeStockMoves } from './stockMoves';
 import { addAccountTotals, addVoucherTotals, raiseSeriesCounter } from './totals';
@@ -118,12 +119,28 @@ function applyVoucher(batch: Batch, voucher: Voucher): void {
 /**
  * Stores `incomingVouchers` and updates every derived figure. Posted vouchers can come in any order,
  * and pending ones come in outbox order. A posted copy replaces a pending one, and any other repeated
- * id is ignored. Call it inside a transaction.
+ * id is ignored. With `defersItemFigures`, the stock and sale counts of items are out of date until
+ * `recomputeItemFigures` has covered every item. Call it inside a transaction.
  */
-export function applyVouchers(database: Database, incomingVouchers: readonly Voucher[]): WriteResult {
-  const batch = createBatch(database);
+export function applyVouchers(
+  database: Database,
+  incomingVouchers: readonly Voucher[],
+  options?: { defersItemFigures: boolean },
+): WriteResult {
+  const batch = createBatch(database, options);
   for (const voucher of incomingVouchers) applyVoucher(batch, voucher);
   return flushBatch(batch);
+}
+
+/**
+ * Computes the figures of the `limit` items that follow `afterKey`, which starts at 0. Returns the next
+ * `afterKey`, or null after the last item. Call it inside a transaction.
+ */
+export function recomputeItemFigures(database: Database, afterKey: number, limit: number): number | null {
+  const batch = createBatch(database);
+  const lastKey = recomputeItemPage(batch, afterKey, limit);
+  flushBatch(batch);
+  return lastKey;
 }
 
 /** Undoes the pending vouchers among `ids`. Call it inside a transaction. */
@@ -142,6 +159,6 @@ export function listPendingVoucherIds(database: Database): string[] {
     .from(vouchers)
     .where(gt(vouchers.position, MAX_POSTED_POSITION))
     .orderBy(vouchers.position)
-    .all()
-    .map((row) => row.id);
+    .values()
+    .flat() as string[];
 }

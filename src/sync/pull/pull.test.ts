@@ -64,6 +64,49 @@ test('an interrupted first sync resumes after the pages that it stored', async (
   expect(device.hardware.link.pulledDocumentCount).toBeLessThanOrEqual(1100 + DOCUMENTS_PER_PAGE);
 });
 
+describe('the item figures that a first sync defers', () => {
+  /** Returns a new device that has every voucher, and has not computed every item. */
+  async function openDeviceBeforeLastItem() {
+    const shop = await openSimulatedShop();
+    const { world, server, books, waitFor, advanceTime } = shop;
+    async function saveItemBeforeOthers() {
+      const item = await waitFor(saveStockedItem(books));
+      await advanceTime(MINUTE_MS);
+      writeItems(server, 60);
+      await advanceTime(MINUTE_MS);
+      return item;
+    }
+    const firstItem = await saveItemBeforeOthers();
+    const lastItem = await saveItemBeforeOthers();
+
+    const device = await openNewDevice(world);
+    const hasFirstItemStock = () => getItem(device.getBooks().database, firstItem.id)?.qtyMilli > 0;
+    await world.timeline.advanceUntil(hasFirstItemStock);
+    expect(getItem(device.getBooks().database, lastItem.id).qtyMilli).toBe(0);
+    return { ...shop, device, items: [firstItem, lastItem] };
+  }
+
+  const getQtys = (device, items) => items.map(({ id }) => getItem(device.getBooks().database, id).qtyMilli);
+
+  test('are completed after a restart', async () => {
+    const { device, items, waitFor, advanceTime } = await openDeviceBeforeLastItem();
+
+    await waitFor(device.restart());
+    await advanceTime(MINUTE_MS);
+
+    expect(getQtys(device, items)).toEqual([10_000, 10_000]);
+  });
+
+  test('include the bills that are saved in the meantime', async () => {
+    const { device, items, waitFor, advanceTime } = await openDeviceBeforeLastItem();
+
+    await waitFor(Promise.all(items.map((item) => sellItem(device.getBooks(), item, 3))));
+    await advanceTime(MINUTE_MS);
+
+    expect(getQtys(device, items)).toEqual([7000, 7000]);
+  });
+});
+
 test('an import is read twice at most, however often the app starts', async () => {
   const { device, server, link, waitFor, advanceTime } = await openSimulatedShop();
   writeItems(server, 200);

@@ -1,4 +1,4 @@
-import { applyVouchers } from '../../database';
+import { applyVouchers, recomputeItemFigures } from '../../database';
 import type { Database } from '../../database/types';
 import type { PostedVoucher } from '../../domain';
 import { splitIntoTransactions } from '../batches';
@@ -8,6 +8,7 @@ import { removeSupersededRejections } from '../save/rejectedChanges';
 import { readProgress, writeProgress } from './progress';
 
 export const VOUCHERS_PER_PAGE = 100;
+const ITEMS_PER_TRANSACTION = 50;
 
 /** Returns the sequence through which the replica has every voucher. A push result never advances it. */
 export function getPulledSequence(database: Database): number {
@@ -20,12 +21,13 @@ async function storeVouchers(context: BooksContext, vouchers: PostedVoucher[]) {
     context,
     vouchers.map((voucher) => voucher.id),
   );
+  // A first sync computes each item once at its end, instead of after each of the item's vouchers.
+  const defersItemFigures = publisher.store.getState().status.historyProgress !== null;
   const { lowStockItemIds: itemIds } = database.transaction(() => {
     writeProgress(database, 'voucherSequence', Math.max(...vouchers.map((voucher) => voucher.sequence)));
-    return applyVouchers(database, vouchers);
+    return applyVouchers(database, vouchers, { defersItemFigures });
   });
-  const isFirstSync = publisher.store.getState().status.historyProgress !== null;
-  if (itemIds.length > 0 && !isFirstSync) publisher.emitEvent({ type: 'lowStock', itemIds });
+  if (itemIds.length > 0) publisher.emitEvent({ type: 'lowStock', itemIds });
 }
 
 /** Pulls and stores the next page of vouchers. Returns its voucher count. */
@@ -37,4 +39,13 @@ export async function pullVoucherPage(context: BooksContext): Promise<number> {
     await replica.runExclusive(() => storeVouchers(context, vouchers));
   }
   return page.length;
+}
+
+/** Computes a page of the figures that a first sync deferred. Returns the next `afterKey`, or null. */
+export async function recomputeNextItems(context: BooksContext, afterKey: number): Promise<number | null> {
+  const { database, replica, scheduler } = context;
+  await yieldToEventLoop(scheduler);
+  return replica.runExclusive(() =>
+    database.transaction(() => recomputeItemFigures(database, afterKey, ITEMS_PER_TRANSACTION)),
+  );
 }

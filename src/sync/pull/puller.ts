@@ -4,7 +4,7 @@ import { fetchProfile } from '../profileCache';
 import type { ChangeNotice, PulledCollection, PulledDocument } from '../transport';
 import { writeProgress } from './progress';
 import { DOCUMENTS_PER_PAGE, hasUnreadOverlap, pullDocumentPage, storeLiveDocuments } from './pullDocuments';
-import { getPulledSequence, pullVoucherPage, VOUCHERS_PER_PAGE } from './pullVouchers';
+import { getPulledSequence, pullVoucherPage, recomputeNextItems, VOUCHERS_PER_PAGE } from './pullVouchers';
 
 const STAFF_COLLECTIONS: PulledCollection[] = ['items', 'parties', 'estimates', 'attachments'];
 const ALL_COLLECTIONS: PulledCollection[] = [
@@ -38,6 +38,8 @@ export function createPuller(context: BooksContext): Puller {
   const staleSources = new Set(sourcesByPriority);
   const liveBatches: { collection: PulledCollection; documents: PulledDocument[] }[] = [];
   let latestSequence: number | null = null;
+  /** Not null while a first sync computes its items. After a restart it begins again. */
+  let recomputedItemKey: number | null = null;
   let hasUnannouncedData = false;
   let lastRevisionTime = -Infinity;
 
@@ -74,6 +76,14 @@ export function createPuller(context: BooksContext): Puller {
 
   /** Returns true when more pages may follow. */
   async function pullVouchers(): Promise<boolean> {
+    if (recomputedItemKey !== null) {
+      recomputedItemKey = await recomputeNextItems(context, recomputedItemKey);
+      hasUnannouncedData = true;
+      if (recomputedItemKey === null) await completeFirstSyncStage('hasHistory');
+      // Vouchers can have been announced in the meantime.
+      return true;
+    }
+
     const voucherCount = await pullVoucherPage(context);
     hasUnannouncedData ||= voucherCount > 0;
     const isPageFull = voucherCount === VOUCHERS_PER_PAGE;
@@ -86,9 +96,9 @@ export function createPuller(context: BooksContext): Puller {
         historyProgress: { loadedCount, totalCount: Math.max(loadedCount, latestSequence) },
       });
     } else {
-      await completeFirstSyncStage('hasHistory');
+      recomputedItemKey = 0;
     }
-    return isPageFull;
+    return true;
   }
 
   async function pullSource(source: Source) {

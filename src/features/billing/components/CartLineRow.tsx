@@ -7,7 +7,7 @@ import { formatQty, ONE_UNIT_MILLI } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, radius, sizes, spacing } from '../../../theme';
 import { formatItemQty } from '../../items/services/itemText';
-import { useQuery } from '../../session';
+import { useIsHistoryComplete, useQuery } from '../../session';
 import { changeQty, type CartLine } from '../services/cart';
 import { updateCart } from '../services/cartStore';
 import { openSheet, type EditorProps } from '../services/editor';
@@ -29,7 +29,8 @@ const STEPPER_HIT_SLOPS = {
 function StockWarning({ itemId, soldQtyMilli }: { itemId: string; soldQtyMilli: number }) {
   const { t } = useTranslation();
   const row = useQuery(getItem, itemId);
-  if (!row || soldQtyMilli <= row.qtyMilli) return null;
+  const isStockKnown = useIsHistoryComplete();
+  if (!row || !isStockKnown || soldQtyMilli <= row.qtyMilli) return null;
   const stock = formatItemQty(row.item, row.qtyMilli);
   return (
     <Text variant="captionStrong" color="warning">

@@ -9,7 +9,7 @@ import { amountRule, formatRupees, joinDetails, parsePaise } from '../../../doma
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, spacing } from '../../../theme';
 import { formatItemQty } from '../../items/services/itemText';
-import { usePermission, useQuery } from '../../session';
+import { useIsHistoryComplete, usePermission, useQuery } from '../../session';
 import { useItemEntry } from '../hooks/useItemEntry';
 import { useNewLine } from '../hooks/useNewLine';
 import { createCartItemLine } from '../services/cart';
@@ -21,9 +21,10 @@ import { ActionRow } from './ActionRow';
 function ResultRow({ editor, row, qtyMilli }: EditorProps & { row: ItemRow; qtyMilli: number }) {
   const { t } = useTranslation();
   const { addItem } = useItemEntry(editor);
+  const isStockKnown = useIsHistoryComplete();
   const { item } = row;
   const stock = t('billing.stock.onHand', { stock: formatItemQty(item, row.qtyMilli) });
-  const details = joinDetails(item.tracksStock && stock, item.sku);
+  const details = joinDetails(item.tracksStock && isStockKnown && stock, item.sku);
   return (
     <ListRow
       title={item.name}

@@ -3,7 +3,7 @@ import { ONE_UNIT_MILLI } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { formatItemQty } from '../../items/services/itemText';
-import { useBooks } from '../../session';
+import { useBooks, useIsHistoryComplete } from '../../session';
 import { addItemLine, createCartItemLine, sumStockQtys } from '../services/cart';
 import { openSheet, type Editor } from '../services/editor';
 import { isCodeLike, parseSearch } from '../services/itemEntry';
@@ -14,6 +14,7 @@ type EntryMethod = 'tile' | 'result' | 'keyboard' | 'camera';
 export function useItemEntry(editor: Editor) {
   const { t } = useTranslation();
   const { database } = useBooks();
+  const isStockKnown = useIsHistoryComplete();
   const { feedback } = useServices();
   const { kind, cartStore, viewStore } = editor;
 
@@ -25,7 +26,7 @@ export function useItemEntry(editor: Editor) {
   function warnBelowZero({ item, qtyMilli: stockMilli }: ItemRow, addedMilli: number) {
     const lines = cartStore.getState().cart.lines.map((line) => line.input);
     const cartMilli = sumStockQtys(lines).get(item.id);
-    if (kind !== 'sale' || cartMilli === undefined || cartMilli <= stockMilli) return;
+    if (kind !== 'sale' || !isStockKnown || cartMilli === undefined || cartMilli <= stockMilli) return;
     const wasAlreadyShort = cartMilli - addedMilli > Math.max(0, stockMilli);
     if (wasAlreadyShort) return;
     const stock = formatItemQty(item, stockMilli);
