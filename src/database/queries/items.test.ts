@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 
-import { buildItem } from '../../../test/support/builders';
+import { buildItem, buildItemCost } from '../../../test/support/builders';
 import { createTestDatabase, postVouchers, saveRecords } from '../../../test/support/database';
 import { buildItemSale, buildOpeningStock } from '../../../test/support/databaseDrafts';
 import {
@@ -143,6 +143,24 @@ describe('with stock', () => {
     [{ sort: 'value' }, [rice, flour, lentils]],
   ])('listItems applies %j', (query, expected) => {
     expect(getItems(listItems(database, { ...query, limit: 10 }))).toEqual(expected);
+  });
+
+  it('searchItems returns the rows that getItem does', () => {
+    const cost = { ...buildItemCost(), id: rice.id };
+    saveRecords(database, { itemCosts: [cost] });
+    expect(searchItems(database, 'rice', 10)).toEqual([rice, flour].map(({ id }) => getItem(database, id)));
+  });
+
+  it('listItems matches both names and barcodes when very many barcodes match', () => {
+    const nameMatch = buildItem({ name: 'Adapter 777' });
+    const barcodeMatches = times(1001, (index) =>
+      buildItem({ name: `Tea ${1000 + index}`, barcode: `777${index}` }),
+    );
+    saveRecords(database, { items: [nameMatch, ...barcodeMatches] });
+    expect(getItems(listItems(database, { search: '777', limit: 2 }))).toEqual([
+      nameMatch,
+      barcodeMatches[0],
+    ]);
   });
 
   it('getItemTotals counts and values the items', () => {

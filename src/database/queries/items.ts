@@ -60,6 +60,24 @@ function selectItems(database: Database) {
     .leftJoin(itemCosts, eq(itemCosts.id, items.id));
 }
 
+type ItemValues = [string, string | null, number, number, number, number];
+
+/** Runs a statement from `selectItems`. Drizzle's own mapping of the rows takes a third of a keystroke. */
+function readItemRows(
+  statement: { values(parameters: Record<string, unknown>): unknown[][] },
+  parameters: Record<string, unknown>,
+): ItemRow[] {
+  const rows = statement.values(parameters) as ItemValues[];
+  return rows.map(([itemJson, costJson, qtyMilli, avgCostMicro, valuePaise, isLowStock]) => ({
+    item: JSON.parse(itemJson),
+    cost: costJson === null ? null : JSON.parse(costJson),
+    qtyMilli,
+    avgCostMicro,
+    valuePaise,
+    isLowStock: isLowStock === 1,
+  }));
+}
+
 function selectMatchingKeys(database: Database, prefixQuery: SQLWrapper | string, condition?: SQL) {
   return database
     .select({ key: sql<number>`${itemSearch.docid} % ${sql.raw(String(ITEM_DOCID_STRIDE))}` })
@@ -167,13 +185,13 @@ export function searchItems(database: Database, search: string, limit: number): 
 
   const codeRows = selectByCode(database).all({ barcodeKey: normalizeBarcode(text), skuKey: text, limit });
   const { prefixQuery, otherTerms } = splitPrefixQuery(text);
-  const termRows = selectByTerms(database).all({
+  const termRows = readItemRows(selectByTerms(database), {
     prefixQuery,
     otherTermsJson: JSON.stringify(otherTerms),
     limit,
   });
   const otherRows =
-    termRows.length < limit ? selectByBarcodePrefix(database).all({ prefix: text, limit }) : [];
+    termRows.length < limit ? readItemRows(selectByBarcodePrefix(database), { prefix: text, limit }) : [];
   const rows: ItemRow[] = uniqBy([...codeRows, ...termRows, ...otherRows], (row) => row.item.id).slice(
     0,
     limit,
@@ -185,14 +203,28 @@ export function searchItems(database: Database, search: string, limit: number): 
   return namedRow && !isListed && codeRows.length < limit ? [...rows.slice(0, -1), namedRow] : rows;
 }
 
+const COMMON_BARCODE_COUNT = 1000;
+
+/** Returns a row when more than `COMMON_BARCODE_COUNT` barcodes start with the prefix. */
+const selectCommonBarcode = defineStatement((database) =>
+  database
+    .select({ key: items.key })
+    .from(items)
+    .where(matchBarcodePrefix(sql.placeholder('prefix')))
+    .limit(ONE_ROW)
+    .offset(COMMON_BARCODE_COUNT),
+);
+
 function matchSearch(database: Database, search: string): SQL | undefined {
   const text = normalizeText(search);
   if (text === '') return undefined;
+  const termKeys = selectMatchingKeys(database, createPrefixQuery(text));
+  // Most barcodes start with one country code. Testing rows until the limit is then faster than listing them.
+  if (selectCommonBarcode(database).get({ prefix: text })) {
+    return or(matchInSortOrder(items.key, termKeys), sql`+(${matchBarcodePrefix(text)})`);
+  }
   const barcodeKeys = database.select({ key: items.key }).from(items).where(matchBarcodePrefix(text));
-  return matchInSortOrder(
-    items.key,
-    selectMatchingKeys(database, createPrefixQuery(text)).unionAll(barcodeKeys),
-  );
+  return matchInSortOrder(items.key, termKeys.unionAll(barcodeKeys));
 }
 
 /** The index of each filter is in name order. In another order, testing the filter would read every item. */
