@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './api';
+export * from './booksLock';
 export * from './dates';
 export * from './decimal';
 export * from './dues';

@@ -3,6 +3,7 @@ import {
   canCreateVoucher,
   canEditRecord,
   hasPermission,
+  isDateLocked,
   validateReferences,
   validateVoucher,
   VoucherError,
@@ -29,7 +30,7 @@ function findVoucherError(context: BooksContext, voucher: Voucher): VoucherError
   if (!canCreateVoucher(role, voucher) || voucher.createdBy !== userId) return 'roleNotAllowed';
   if (voucher.date > today) return 'futureDate';
   if (voucher.date < today && !hasPermission(role, 'manage')) return 'roleNotAllowed';
-  if (booksLockedThrough !== null && voucher.date <= booksLockedThrough) return 'booksLocked';
+  if (isDateLocked(voucher.date, booksLockedThrough)) return 'booksLocked';
   if (countJsonBytes(voucher) > MAX_VOUCHER_BYTES_PER_CALL) return 'tooManyLines';
   return validateReferences(voucher, getVoucherReferences(database, voucher))[0];
 }

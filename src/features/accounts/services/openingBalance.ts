@@ -5,6 +5,7 @@ import {
   amountRule,
   createOpeningBalance,
   formatDecimal,
+  isDateLocked,
   linkOpening,
   negate,
   parsePaise,
@@ -70,7 +71,7 @@ export function createOpeningVouchers(
   if (differencePaise === 0 || signedPaise === parseSignedPaise(defaultValues)) return [];
 
   const { booksLockedThrough } = books.store.getState().business;
-  const isLocked = existing !== null && booksLockedThrough !== null && existing.date <= booksLockedThrough;
+  const isLocked = existing !== null && isDateLocked(existing.date, booksLockedThrough);
   const date = values.openingDate ?? (existing && !isLocked ? existing.date : books.getToday());
   const context = books.createVoucherContext({ id: voucherId, date });
   const note = existing ? i18n.t('vouchers.opening.correction') : '';

@@ -6,6 +6,7 @@ import {
   codeRule,
   formatDecimal,
   getDefaultPlaceOfSupply,
+  getFirstUnlockedDate,
   noteRule,
   parsePaise,
   SCALE,
@@ -24,8 +25,7 @@ export function getValidUntil(cart: Cart, today: CalendarDate): CalendarDate {
 
 /** The books lock applies to vouchers, and an estimate is not one. */
 export function getEarliestDate(cart: Cart, business: Business): CalendarDate | undefined {
-  const lockedThrough = cart.kind === 'estimate' ? null : business.booksLockedThrough;
-  return lockedThrough === null ? undefined : addDays(lockedThrough, 1);
+  return cart.kind === 'estimate' ? undefined : getFirstUnlockedDate(business.booksLockedThrough);
 }
 
 function parseSupplierTotal(text: string): number | null {

@@ -2,7 +2,7 @@ import max from 'lodash/max';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { DateField } from '../../../components';
-import { addDays, type CalendarDate } from '../../../domain';
+import { getFirstUnlockedDate, type CalendarDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useBooks, useBusiness } from '../../session';
 
@@ -22,7 +22,7 @@ export function VoucherDateField<Values extends FieldValues>({
   const { t } = useTranslation();
   const today = useBooks().getToday();
   const { booksLockedThrough } = useBusiness();
-  const firstDate = max([minimum, booksLockedThrough ? addDays(booksLockedThrough, 1) : undefined]);
+  const firstDate = max([minimum, getFirstUnlockedDate(booksLockedThrough)]);
   return (
     <DateField
       {...binding}

@@ -5,6 +5,7 @@ import {
   getMonthRange,
   getReturnableQtys,
   isBill,
+  isDateLocked,
   noteRule,
   REQUIRED_MESSAGE,
   type CalendarDate,
@@ -24,7 +25,7 @@ export function findCancellationBlocker(
   { voucher, notes, bounces }: Pick<VoucherDetail, 'voucher' | 'notes' | 'bounces'>,
   booksLockedThrough: CalendarDate | null,
 ): CancellationBlocker | null {
-  if (booksLockedThrough !== null && voucher.date <= booksLockedThrough) return 'locked';
+  if (isDateLocked(voucher.date, booksLockedThrough)) return 'locked';
   if (notes.length > 0) return 'hasNotes';
   return bounces.length > 0 ? 'hasBounces' : null;
 }
