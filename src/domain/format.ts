@@ -38,6 +38,11 @@ export function formatPercent(basisPoints: number): string {
   return `${formatDecimal(basisPoints, SCALE.basisPoints)}%`;
 }
 
+/** The rate of CGST or SGST. Half of 0.25% is 0.125%, so it has up to three decimals. */
+export function formatHalfRate(gstRateBps: number): string {
+  return `${formatDecimal(gstRateBps * 5, 3)}%`;
+}
+
 /** Joins the parts that are not blank with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -9,6 +9,7 @@ import {
   estimateLineCount,
   estimateParagraphsHeight,
   PAGE_WIDTH_PX,
+  SECTION_MARGIN_PX,
 } from '../../documents/services/html/metrics';
 import { renderPages } from '../../documents/services/html/page';
 import { renderParagraphs, splitParagraphs } from '../../documents/services/html/paragraphs';
@@ -35,7 +36,6 @@ import {
 export const MAX_PDF_ROW_COUNT = 2000;
 
 const LAYOUT_PAGE_SIZE = 20;
-const SECTION_MARGIN_PX = 12;
 const FIGURES_HEIGHT_PX = 66;
 
 const STYLES = html`<style>
@@ -126,9 +126,10 @@ function* layOutReportTable(table: ReportTable, progress: Progress): Task<TableL
   const longestCells = columns.map(
     (_column, index) => maxBy(rows, ({ cells }) => String(cells[index]).length)?.cells[index] ?? '',
   );
-  const heading = [table.title !== columns[0]?.label && table.title, fitsHeading(table) && table.description]
-    .filter(Boolean)
-    .join(' · ');
+  const heading = joinDetails(
+    table.title !== columns[0]?.label && table.title,
+    fitsHeading(table) && table.description,
+  );
   const layOutRows = (batch: TableRow[]) =>
     layOutTable({ heading, columns, rows: [{ cells: longestCells }, ...batch] });
 

@@ -6,6 +6,10 @@ export const PAGE_WIDTH_PX = 672;
 export const PAGE_HEIGHT_PX = 950;
 export const LINE_HEIGHT_PX = 15;
 
+// These match `section` and `h3` in pageStyles.ts.
+export const SECTION_MARGIN_PX = 12;
+export const HEADING_HEIGHT_PX = 20;
+
 const NARROW_CHARACTER_PATTERN = /[ .,:;'()/fijlrt-]/;
 const MEDIUM_CHARACTER_PATTERN = /[0-9a-ln-vx-z]/;
 

@@ -2,7 +2,7 @@ import { lightColors as colors } from '../../../../theme/colors';
 import { html } from './markup';
 import { LINE_HEIGHT_PX } from './metrics';
 
-// The paddings and margins here match the height estimates in table.ts and letterhead.ts.
+// The paddings and margins here match the height estimates in metrics.ts, table.ts and letterhead.ts.
 // The page margin is padding, because iOS ignores the margin of @page.
 export const PAGE_STYLES = html`<style>
   @page {

@@ -1,8 +1,10 @@
+import compact from 'lodash/compact';
+
 import { html, type Markup } from './markup';
 
-/** Returns the lines of `text` that are not blank. */
+/** Returns the lines of `text` that are not blank, trimmed. */
 export function splitParagraphs(text: string): string[] {
-  return text.split('\n').filter((line) => line.trim() !== '');
+  return compact(text.split('\n').map((line) => line.trim()));
 }
 
 export function renderParagraphs(paragraphs: readonly string[]): Markup[] {

@@ -2,7 +2,13 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
 import { html, type Markup } from './markup';
-import { estimateParagraphsHeight, estimateTextWidth, PAGE_WIDTH_PX } from './metrics';
+import {
+  estimateParagraphsHeight,
+  estimateTextWidth,
+  HEADING_HEIGHT_PX,
+  PAGE_WIDTH_PX,
+  SECTION_MARGIN_PX,
+} from './metrics';
 
 /** Markup that stays on one page, with its estimated printed height. */
 export interface Block {
@@ -41,8 +47,6 @@ export interface TableLayout {
 
 const CELL_PADDING_PX = 10;
 const ROW_PADDING_PX = 9;
-const TABLE_MARGIN_PX = 12;
-const HEADING_HEIGHT_PX = 20;
 const MIN_TEXT_COLUMN_PX = 70;
 /** Figures wider than this leave a phone no room for the text beside them, so it moves above them. */
 const MAX_PHONE_FIGURES_PX = 235;
@@ -105,7 +109,7 @@ export function layOutTable(table: Table): TableLayout {
   const tableClass = phoneFiguresPx > MAX_PHONE_FIGURES_PX ? 'grid stacked' : 'grid';
   return {
     headHeightPx:
-      TABLE_MARGIN_PX + (table.heading ? HEADING_HEIGHT_PX : 0) + estimateRowHeight(labels, columns),
+      SECTION_MARGIN_PX + (table.heading ? HEADING_HEIGHT_PX : 0) + estimateRowHeight(labels, columns),
     rows: table.rows.map(({ cells, isTotal }) => ({
       markup: html`<tr class="${isTotal && 'total'}">
         ${columns.map((column, index) => renderCell(cells[index], column))}

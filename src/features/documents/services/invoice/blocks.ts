@@ -1,16 +1,20 @@
 import { formatAmount, formatDate, formatRupees, formatRupeesWithPaise } from '../../../../domain';
 import { listContactLines } from '../html/letterhead';
 import { html, type Markup } from '../html/markup';
-import { estimateParagraphsHeight, LINE_HEIGHT_PX, PAGE_WIDTH_PX } from '../html/metrics';
+import {
+  estimateParagraphsHeight,
+  HEADING_HEIGHT_PX,
+  LINE_HEIGHT_PX,
+  PAGE_WIDTH_PX,
+  SECTION_MARGIN_PX,
+} from '../html/metrics';
 import { renderParagraphs, splitParagraphs } from '../html/paragraphs';
 import type { Block } from '../html/table';
 import type { PaymentRow, PrintableDocument } from '../model/types';
 import { renderQrCode } from './qrCode';
 
 // These match invoiceStyles.ts.
-const SECTION_MARGIN_PX = 12;
 const HALF_WIDTH_PX = PAGE_WIDTH_PX / 2 - 12;
-const HEADING_HEIGHT_PX = 20;
 const AMOUNT_ROW_HEIGHT_PX = 19;
 const GRAND_TOTAL_HEIGHT_PX = 32;
 const BANNER_HEIGHT_PX = 39;

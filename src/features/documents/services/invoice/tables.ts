@@ -1,6 +1,6 @@
 import {
   formatAmount,
-  formatDecimal,
+  formatHalfRate,
   formatPercent,
   formatQty,
   joinDetails,
@@ -54,11 +54,6 @@ function listLineColumns({ lines, tax }: PrintableDocument): ColumnOf<DocumentLi
 export function createLinesTable(document: PrintableDocument): Table {
   const columns = listLineColumns(document);
   return { columns, rows: document.lines.map((line, index) => ({ cells: listCells(columns, line, index) })) };
-}
-
-/** Half of 0.25% is 0.125%, so this has three decimals. */
-function formatHalfRate(gstRateBps: number): string {
-  return `${formatDecimal(gstRateBps * 5, 3)}%`;
 }
 
 function listTaxColumns(tax: TaxSummary): ColumnOf<TaxSummaryRow>[] {

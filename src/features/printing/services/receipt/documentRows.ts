@@ -3,34 +3,26 @@ import compact from 'lodash/compact';
 import {
   formatAmount,
   formatDate,
+  formatHalfRate,
   formatPercent,
   formatQty,
   formatRupeesWithPaise,
 } from '../../../../domain';
-import type {
-  DocumentLine,
-  DocumentParty,
-  PrintableDocument,
-  TaxSummary,
-} from '../../../documents/services/model/types';
+import { listContactLines } from '../../../documents/services/html/letterhead';
+import { splitParagraphs } from '../../../documents/services/html/paragraphs';
+import type { DocumentLine, PrintableDocument, TaxSummary } from '../../../documents/services/model/types';
 import { createCenteredRow, createTextRow, RULE_ROW, type ReceiptRow, type TextRow } from './rows';
-
-const splitLines = (text: string) => compact(text.split('\n').map((line) => line.trim()));
-const createParagraphRows = (text: string) => splitLines(text).map((line) => createTextRow(line));
+const createParagraphRows = (text: string) => splitParagraphs(text).map((line) => createTextRow(line));
 
 function createAmountRow(label: string, amountPaise: number, emphasis?: TextRow['emphasis']): TextRow {
   return createTextRow(label, formatAmount(amountPaise), emphasis);
-}
-
-function getContactLines({ address, phone, gstin }: DocumentParty): string[] {
-  return compact([...splitLines(address), phone && `Phone ${phone}`, gstin && `GSTIN ${gstin}`]);
 }
 
 function createLetterheadRows({ business }: PrintableDocument, logoDataUri: string | null): ReceiptRow[] {
   return compact([
     logoDataUri !== null && { kind: 'image', dataUri: logoDataUri },
     createCenteredRow(business.name, 'large'),
-    ...getContactLines(business).map((line) => createCenteredRow(line)),
+    ...listContactLines(business).map((line) => createCenteredRow(line)),
   ]);
 }
 
@@ -44,7 +36,7 @@ function createTitleRows(document: PrintableDocument): ReceiptRow[] {
     document.declaration && createCenteredRow(document.declaration),
     createTextRow(`No. ${document.number}`, formatDate(document.date), 'bold'),
     party.name && createTextRow(`${document.partyLabel}: ${party.name}`),
-    ...getContactLines(party).map((line) => createTextRow(line)),
+    ...listContactLines(party).map((line) => createTextRow(line)),
     document.partyId !== null && party.state && createTextRow('State', party.state),
     ...(document.deliveryAddress ? createParagraphRows(`Deliver to: ${document.deliveryAddress}`) : []),
     ...document.details.map(({ label, value }) => createTextRow(label, value)),
@@ -103,8 +95,7 @@ function createTaxRows({ byRate, isInterState, stateTaxLabel }: TaxSummary): Rec
     const taxableRow = createAmountRow(`Taxable at ${rate}`, taxablePaise);
     if (gstRateBps === 0) return [taxableRow];
     if (isInterState) return [taxableRow, createAmountRow(`IGST ${rate}`, igstPaise)];
-    // Half of 0.25% needs a third decimal, which formatPercent does not have.
-    const halfRate = `${gstRateBps / 200}%`;
+    const halfRate = formatHalfRate(gstRateBps);
     return [
       taxableRow,
       createAmountRow(`CGST ${halfRate}`, cgstPaise),
