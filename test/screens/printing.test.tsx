@@ -2,7 +2,7 @@ import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-n
 
 import { createMemoryStorage } from '../../dev/node/storage';
 import { wifiTransport } from '../../src/device/printing/wifi';
-import { usePrintReceipt } from '../../src/features/printing';
+import { usePrintReceipt } from '../../src/features/printing/hooks/usePrintReceipt';
 import { getPrinterStore } from '../../src/features/printing/services/store';
 import { ServicesContext } from '../../src/services';
 import { createFakePrintingServices, getPrintedText, pairTestPrinter } from '../fakes/printing';

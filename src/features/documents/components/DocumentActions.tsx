@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { ActionSheet, Button, Row } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
-import { usePrintReceipt } from '../../printing';
+import { usePrintReceipt } from '../../printing/hooks/usePrintReceipt';
 import { routes } from '../../routes';
 import { useBusiness, useQuery } from '../../session';
-import { useLogoDataUri } from '../services/attachments/logo';
 import { useDocumentDelivery } from '../hooks/useDocumentDelivery';
+import { useLogoDataUri } from '../hooks/useLogoDataUri';
 import { getDocument } from '../services/model/queries';
 import type { DocumentSource } from '../services/model/types';
 

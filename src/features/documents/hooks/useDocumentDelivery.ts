@@ -1,6 +1,6 @@
 import { getRecord } from '../../../database';
 import { useServices } from '../../../services';
-import { usePrintReceipt } from '../../printing';
+import { usePrintReceipt } from '../../printing/hooks/usePrintReceipt';
 import { useBooks } from '../../session';
 import { readStoredLogo } from '../services/attachments/logo';
 import { getDocument } from '../services/model/queries';

@@ -1,1 +1,0 @@
-export { usePrintReceipt } from './hooks/usePrintReceipt';
