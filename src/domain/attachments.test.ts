@@ -1,4 +1,4 @@
-import { detectImageMimeType, findAttachmentError } from './attachments';
+import { inspectImage } from './attachments';
 import { LIMITS } from './limits';
 
 function createFile(header, byteCount = 100) {
@@ -7,7 +7,7 @@ function createFile(header, byteCount = 100) {
   return bytes;
 }
 
-describe('detectImageMimeType', () => {
+describe('the type check of inspectImage', () => {
   it.each([
     ['image/jpeg', '\xff\xd8\xff\xe0'],
     ['image/png', '\x89PNG\r\n\x1a\n'],
@@ -15,7 +15,7 @@ describe('detectImageMimeType', () => {
     ['image/gif', 'GIF89a'],
     ['image/heic', '\0\0\0\x18ftypheic'],
   ])('detects %s', (expectedType, header) => {
-    expect(detectImageMimeType(createFile(header))).toBe(expectedType);
+    expect(inspectImage(createFile(header))).toEqual({ mimeType: expectedType });
   });
 
   it.each([
@@ -23,21 +23,23 @@ describe('detectImageMimeType', () => {
     ['SVG', '<svg xmlns='],
     ['WAV', 'RIFF\0\0\0\0WAVE'],
     ['MP4', '\0\0\0\x18ftypmp42'],
-  ])('returns null for %s', (_format, header) => {
-    expect(detectImageMimeType(createFile(header))).toBeNull();
+  ])('refuses %s', (_format, header) => {
+    expect(inspectImage(createFile(header))).toEqual({ error: 'notImage' });
   });
 });
 
-describe('findAttachmentError', () => {
+describe('the size check of inspectImage', () => {
   it('accepts an image of exactly 5 MB', () => {
-    expect(findAttachmentError(createFile('GIF89a', LIMITS.maxAttachmentBytes))).toBeNull();
+    expect(inspectImage(createFile('GIF89a', LIMITS.maxAttachmentBytes))).toEqual({ mimeType: 'image/gif' });
   });
 
   it('refuses an image one byte above 5 MB', () => {
-    expect(findAttachmentError(createFile('GIF89a', LIMITS.maxAttachmentBytes + 1))).toBe('fileTooLarge');
+    expect(inspectImage(createFile('GIF89a', LIMITS.maxAttachmentBytes + 1))).toEqual({
+      error: 'fileTooLarge',
+    });
   });
 
   it('refuses an empty file', () => {
-    expect(findAttachmentError(new Uint8Array())).toBe('notImage');
+    expect(inspectImage(new Uint8Array())).toEqual({ error: 'notImage' });
   });
 });

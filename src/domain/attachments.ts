@@ -12,12 +12,16 @@ const IMAGE_SIGNATURES = [
 ];
 
 /** Returns the type of the image that `bytes` starts with, or null for any other content. */
-export function detectImageMimeType(bytes: Uint8Array): string | null {
+function detectImageMimeType(bytes: Uint8Array): string | null {
   const header = String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTE_COUNT));
   return IMAGE_SIGNATURES.find(({ pattern }) => pattern.test(header))?.mimeType ?? null;
 }
 
-export function findAttachmentError(bytes: Uint8Array): 'notImage' | 'fileTooLarge' | null {
-  if (bytes.length > LIMITS.maxAttachmentBytes) return 'fileTooLarge';
-  return detectImageMimeType(bytes) === null ? 'notImage' : null;
+/** Returns the type of the image in `bytes`, or the reason that it cannot be attached. */
+export function inspectImage(
+  bytes: Uint8Array,
+): { mimeType: string } | { error: 'notImage' | 'fileTooLarge' } {
+  if (bytes.length > LIMITS.maxAttachmentBytes) return { error: 'fileTooLarge' };
+  const mimeType = detectImageMimeType(bytes);
+  return mimeType === null ? { error: 'notImage' } : { mimeType };
 }

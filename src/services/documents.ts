@@ -32,7 +32,7 @@ export interface Sharing {
 
 export type ImageSource = 'camera' | 'gallery';
 
-export type ImagePickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'refused' };
+export type ImagePickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
 
 export interface ImageFormat {
   maxEdgePx: number;

@@ -87,7 +87,7 @@ describe('proofs', () => {
 
   it('links to the system settings when the camera is refused', async () => {
     const { shop } = await openInvoice();
-    shop.services.images.pickImage.mockResolvedValue({ status: 'refused' });
+    shop.services.images.pickImage.mockResolvedValue({ status: 'denied' });
 
     await takeProofPhoto();
     await pressButton('Open phone settings');

@@ -1,11 +1,10 @@
 import omit from 'lodash/omit';
 
 import { LIMITS } from '../../../src/domain';
-import { detectImageMimeType, findAttachmentError } from '../../../src/domain/attachments';
+import { inspectImage } from '../../../src/domain/attachments';
 import { allowNull, isId, isString } from '../../../src/domain/shape';
 import { saveAttachment } from '../attachments/saveAttachment';
 import { getAttachmentCollection } from '../attachments/storage';
-import { requireMember } from '../members/memberships';
 import {
   createReasonError,
   defineCallable,
@@ -13,16 +12,16 @@ import {
   requireUserId,
   TRANSFER_TIMEOUT_SECONDS,
 } from '../common/callable';
+import { requireMember } from '../members/memberships';
 
 function decodeImage(base64: string): { bytes: Buffer; mimeType: string } {
   const bytes = Buffer.from(base64, 'base64');
-  const mimeType = detectImageMimeType(bytes);
-  const reason = findAttachmentError(bytes);
-  if (reason || !mimeType) {
-    const message = `base64 must hold an image of at most ${LIMITS.maxAttachmentBytes} bytes, got ${bytes.length} bytes of type ${mimeType}`;
-    throw createReasonError('invalid-argument', reason ?? 'notImage', message);
+  const result = inspectImage(bytes);
+  if ('error' in result) {
+    const message = `base64 must hold an image of at most ${LIMITS.maxAttachmentBytes} bytes, got ${bytes.length} bytes with error "${result.error}"`;
+    throw createReasonError('invalid-argument', result.error, message);
   }
-  return { bytes, mimeType };
+  return { bytes, mimeType: result.mimeType };
 }
 
 // The low concurrency bounds memory: each call holds several copies of a file of up to 5 MB.

@@ -9,7 +9,7 @@ const JPEG_QUALITY = 0.7;
 export const images: Images = {
   async pickImage(source) {
     // The system's photo picker needs no permission.
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'refused' };
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
     return asset ? { status: 'picked', uri: asset.uri } : { status: 'cancelled' };

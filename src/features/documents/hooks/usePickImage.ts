@@ -1,5 +1,5 @@
 import { confirmAction } from '../../../components';
-import { detectImageMimeType, findAttachmentError } from '../../../domain/attachments';
+import { inspectImage } from '../../../domain/attachments';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import type { ImageFormat, ImageSource } from '../../../services/documents';
@@ -29,20 +29,19 @@ export function usePickImage(format: ImageFormat) {
 
   async function readImage(uri: string): Promise<PickedImage | null> {
     const bytes = await files.readBytes(uri);
-    const mimeType = detectImageMimeType(bytes);
-    const error = findAttachmentError(bytes);
-    if (error || !mimeType) {
-      feedback.showToast(t(`documents.images.${error ?? 'notImage'}`));
+    const result = inspectImage(bytes);
+    if ('error' in result) {
+      feedback.showToast(t(`documents.images.${result.error}`));
       return null;
     }
-    return { base64: await files.readBase64(uri), mimeType, sizeBytes: bytes.length };
+    return { base64: await files.readBase64(uri), mimeType: result.mimeType, sizeBytes: bytes.length };
   }
 
   return async function pickImage(source: ImageSource): Promise<PickedImage | null> {
     try {
       const result = await images.pickImage(source);
       if (result.status === 'picked') return await readImage(await images.shrinkImage(result.uri, format));
-      if (result.status === 'refused') await offerSystemSettings();
+      if (result.status === 'denied') await offerSystemSettings();
     } catch {
       feedback.showToast(t('documents.images.unreadable'));
     }
