@@ -18,7 +18,8 @@ import { getFirstCounter, hasSameRegistration, type BusinessProfile } from '../.
 import { i18n, useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { LogoField } from '../../documents/components/LogoField';
-import { useLogoDataUri, useSaveLogo, type Logo } from '../../documents/services/attachments/logo';
+import { useLogoDataUri } from '../../documents/hooks/useLogoDataUri';
+import { saveLogo, type Logo } from '../../documents/services/attachments/logo';
 import { getSaveErrorMessage, requirePermission, useBooks, useBusiness } from '../../session';
 import { AccountingFields, ContactFields, NumberingFields } from '../components/detailFields';
 import { IdentityFields } from '../components/IdentityFields';
@@ -38,7 +39,7 @@ async function confirmRegistrationChange(current: BusinessProfile, next: Busines
 
 function BusinessProfileForm() {
   const { t } = useTranslation();
-  const { feedback } = useServices();
+  const services = useServices();
   const books = useBooks();
   const business = useBusiness();
   const today = books.getToday();
@@ -51,7 +52,6 @@ function BusinessProfileForm() {
   const savedLogoUri = useLogoDataUri();
   const savedLogo = savedLogoUri ? { dataUri: savedLogoUri } : null;
   const [changedLogo, setChangedLogo] = useState<Logo | null>();
-  const saveLogo = useSaveLogo();
   const allowLeaving = useLeaveGuard(form.formState.isDirty || changedLogo !== undefined);
 
   function getSeriesState(series: string) {
@@ -68,8 +68,8 @@ function BusinessProfileForm() {
     if (!(await confirmRegistrationChange(business, { ...business, ...edit }))) return;
     try {
       await books.saveProfile(edit);
-      if (changedLogo !== undefined) await saveLogo(books, changedLogo);
-      feedback.showToast(t('common.saved'));
+      if (changedLogo !== undefined) await saveLogo(services, books, changedLogo);
+      services.feedback.showToast(t('common.saved'));
       allowLeaving();
       goBack();
     } catch (error) {

@@ -15,8 +15,8 @@ import { createDefaultProfile, getIndiaDate } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { LogoField } from '../../documents/components/LogoField';
-import { useSaveLogo, type Logo } from '../../documents/services/attachments/logo';
-import { useSession, useSessionState } from '../../session';
+import { saveLogo, type Logo } from '../../documents/services/attachments/logo';
+import { useSession, useSessionState, useStableId } from '../../session';
 import { DeleteAccountButton } from '../../settings/components/DeleteAccountButton';
 import { useSignOut } from '../../settings/hooks/useSignOut';
 import { SheetHost } from '../../shell/SheetHost';
@@ -32,15 +32,14 @@ const getNewSeriesState = () => ({ nextCounter: 1, isUsed: false });
 
 export function BusinessSetupScreen() {
   const { t } = useTranslation();
-  const { createId, feedback } = useServices();
+  const services = useServices();
   const session = useSession();
   const signOut = useSignOut();
   const sessionState = useSessionState();
   // A retry after a lost reply sends the same id, so it cannot create a second business.
-  const [businessId] = useState(createId);
+  const businessId = useStableId();
   const [today] = useState(() => getIndiaDate(Date.now()));
   const [logo, setLogo] = useState<Logo | null>(null);
-  const saveLogo = useSaveLogo();
   const [hasFailed, setHasFailed] = useState(false);
   const form = useForm({
     resolver: yupResolver(profileSchema),
@@ -58,7 +57,9 @@ export function BusinessSetupScreen() {
     }
     const state = session.store.getState();
     if (state.phase !== 'ready') return;
-    await saveLogo(state.books, logo).catch(() => feedback.showToast(t('business.errors.logo')));
+    await saveLogo(services, state.books, logo).catch(() =>
+      services.feedback.showToast(t('business.errors.logo')),
+    );
   });
 
   return (

@@ -6,7 +6,7 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import { createStylesHook, radius, shadows } from '../../../theme';
 import { useBusiness, useQuery } from '../../session';
-import { useLogoDataUri } from '../services/attachments/logo';
+import { useLogoDataUri } from '../hooks/useLogoDataUri';
 import { renderPreviewHtml } from '../services/invoice/invoiceHtml';
 import { getDocument } from '../services/model/queries';
 import type { DocumentSource } from '../services/model/types';

@@ -11,7 +11,7 @@ import { ImageSourceSheet } from './ImageSourceSheet';
 
 const LOGO_SIZE = 56;
 
-/** Picks a logo without saving it. `useSaveLogo` saves the value. */
+/** Picks a logo without saving it. `saveLogo` saves the value. */
 export function LogoField({
   value,
   onChange,
