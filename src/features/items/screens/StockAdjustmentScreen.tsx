@@ -23,7 +23,7 @@ import { createAdjustment, parsePaise } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { getUnitLabel } from '../../../i18n/formatting';
 import { useServices } from '../../../services';
-import { requirePermission, useBooks, useQuery, useSaveVoucher } from '../../session';
+import { requirePermission, useBooks, useQuery, useSaveVoucher, useStableId } from '../../session';
 import { ItemPickerSheet } from '../components/ItemPickerSheet';
 import {
   ADJUSTMENT_MODES,
@@ -42,11 +42,11 @@ const SUGGESTED_REASONS = {
 
 function StockAdjustmentForm() {
   const { t } = useTranslation();
-  const { createId, feedback } = useServices();
+  const { feedback } = useServices();
   const books = useBooks();
   const parameters = useLocalSearchParams<{ itemId?: string; mode?: string }>();
   const isCount = parameters.mode === 'count';
-  const [voucherId] = useState(createId);
+  const voucherId = useStableId();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [saveError, setSaveError] = useState<string>();
   const saveVoucher = useSaveVoucher(setSaveError);
@@ -75,12 +75,9 @@ function StockAdjustmentForm() {
     }
 
     const entry = { item: row.item, qtyMilli, ratePaise: values.mode === 'in' ? parsePaise(values.rate) : 0 };
-    if (
-      !(await saveVoucher(() =>
-        createAdjustment(books.createVoucherContext({ id: voucherId }), [entry], values.reason),
-      ))
-    )
-      return;
+    const createDraft = () =>
+      createAdjustment(books.createVoucherContext({ id: voucherId }), [entry], values.reason);
+    if (!(await saveVoucher(createDraft))) return;
     feedback.showToast(t('items.adjustment.saved'));
     allowLeaving();
     goBack();

@@ -21,10 +21,10 @@ import { useVisibleParty } from '../hooks/useVisibleParty';
 function PartyEditor({ type, party, initialText }: { type: PartyType; party?: Party; initialText?: string }) {
   const { t } = useTranslation();
   const { form, submitForm, errorMessage } = usePartyForm({ type, party, initialText, onSaved: leaveScreen });
-  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   function leaveScreen() {
-    markSaved();
+    allowLeaving();
     goBack();
   }
 

@@ -28,12 +28,12 @@ function Invite() {
     resolver: yupResolver(invitationSchema),
     defaultValues: { displayName: '', email: '', role: 'staff' },
   });
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const allowLeaving = useLeaveGuard(formState.isDirty);
 
   const sendInvitation = handleSubmit(async (invitation) => {
     if (!(await callServer('inviteStaff', { businessId: business.id, ...invitation }))) return;
     feedback.showToast(t('settings.invitations.sent', { email: invitation.email }));
-    markSaved();
+    allowLeaving();
     goBack();
   });
 

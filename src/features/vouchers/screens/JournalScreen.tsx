@@ -69,13 +69,13 @@ function JournalForm() {
     defaultValues: { lines: [createBlankLine('debit'), createBlankLine('credit')], date: today, note: '' },
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const allowLeaving = useLeaveGuard(formState.isDirty);
 
   async function saveJournal({ lines, date, note }: JournalValues) {
     const postings = toPostings(lines);
     if (findJournalError(postings)) return feedback.vibrate('error');
     if (!(await saveEntry(date, (context) => createJournal(context, { postings, note })))) return;
-    markSaved();
+    allowLeaving();
     feedback.showToast(t('common.saved'));
     goBack();
   }

@@ -54,7 +54,7 @@ function MoneyScreen({ type }: { type: MoneyType }) {
   const schema = createMoneySchema((party) => getDuePaise(type, getAccountBalance(database, party.id)));
   const form = useForm<MoneyValues>({ resolver: yupResolver(schema), defaultValues: useInitialValues(type) });
   const { control, setValue } = form;
-  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const [counterparty, chosenParty] = useWatch({ control, name: ['counterparty', 'party'] });
   const party = counterparty === 'party' ? chosenParty : null;
 
@@ -76,7 +76,7 @@ function MoneyScreen({ type }: { type: MoneyType }) {
   async function saveMoneyVoucher(values: MoneyValues) {
     const voucher = await saveEntry(values.date, (context) => toMoneyVoucher(context, type, values));
     if (!voucher) return;
-    markSaved();
+    allowLeaving();
     feedback.showToast(
       t(`vouchers.money.${type}.saved`, { amount: formatRupees(voucher.totals.totalPaise) }),
     );

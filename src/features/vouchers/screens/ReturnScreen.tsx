@@ -111,7 +111,7 @@ function ReturnForm({ bill }: { bill: VoucherDetail }) {
     resolver: yupResolver(createReturnSchema(bill)),
     defaultValues,
   });
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const allowLeaving = useLeaveGuard(formState.isDirty);
   const missedDeadline = findMissedDeadline(voucher, useWatch({ control, name: 'date' }));
   const returnableLines = voucher.lines
     .map((line, index) => ({
@@ -133,7 +133,7 @@ function ReturnForm({ bill }: { bill: VoucherDetail }) {
     if (!hasReturnedLines(values.lines)) return;
     const note = await saveEntry(values.date, (context) => toReturnNote(context, bill, values));
     if (!note) return;
-    markSaved();
+    allowLeaving();
     router.replace(routes.invoice(note.id));
   }
 

@@ -60,7 +60,7 @@ function TransferForm() {
     resolver: yupResolver(transferSchema),
     defaultValues: { fromAccountId: 'cash', toAccountId: 'bank', amount: '', fee: '', date: today, note: '' },
   });
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const allowLeaving = useLeaveGuard(formState.isDirty);
   const [fromAccountId, toAccountId, amount, fee] = useWatch({
     control,
     name: ['fromAccountId', 'toAccountId', 'amount', 'fee'],
@@ -85,7 +85,7 @@ function TransferForm() {
   async function saveTransfer(values: TransferValues) {
     const note = values.note || t('vouchers.transfer.defaultNote', { from: sourceName, to: destinationName });
     if (!(await saveEntry(values.date, (context) => toTransfer(context, { ...values, note })))) return;
-    markSaved();
+    allowLeaving();
     feedback.showToast(t('common.saved'));
     goBack();
   }
