@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, TONES, useTheme, type Tone } from '../theme';
+import { radius, sizes, spacing, TONES, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle',
@@ -33,8 +34,32 @@ export function Notice({ message, tone = 'primary', icon, trailing }: NoticeProp
   );
 }
 
+/** A notice that opens the screen where its cause is dealt with. `hint` names that screen for screen readers. */
+export function LinkNotice({
+  message,
+  tone,
+  hint,
+  onPress,
+}: {
+  message: string;
+  tone: Tone;
+  hint: string;
+  onPress: () => void;
+}) {
+  return (
+    <Touchable accessibilityHint={hint} onPress={() => onPress()}>
+      <Notice
+        tone={tone}
+        message={message}
+        trailing={<Icon name="chevron-forward" size={18} color={TONES[tone].foreground} />}
+      />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   notice: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -8,6 +8,8 @@ export const dashboard = {
   pending_other: '{{count}} changes to sync',
   notSynced_one: '{{count}} not synced',
   notSynced_other: '{{count}} not synced',
+  rejected_one: '{{count}} change is not in your books. Check it now.',
+  rejected_other: '{{count}} changes are not in your books. Check them now.',
   useDarkTheme: 'Use dark theme',
   useLightTheme: 'Use light theme',
   toCollect: 'To collect',
@@ -22,6 +24,7 @@ export const dashboard = {
   down: 'Down {{percent}}% on last week',
   level: 'Same as last week',
   noSalesYet: 'Charts appear here after the first bill.',
+  restoring: 'You can bill now. Charts appear when your books are restored.',
   firstSteps: 'First steps',
   steps: {
     item: {

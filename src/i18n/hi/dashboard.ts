@@ -10,6 +10,8 @@ export const dashboard: typeof english = {
   pending_other: '{{count}} बदलाव सिंक होने हैं',
   notSynced_one: '{{count}} सिंक नहीं हुआ',
   notSynced_other: '{{count}} सिंक नहीं हुए',
+  rejected_one: '{{count}} बदलाव आपके हिसाब में नहीं है। अभी देखें।',
+  rejected_other: '{{count}} बदलाव आपके हिसाब में नहीं हैं। अभी देखें।',
   useDarkTheme: 'डार्क थीम लगाएँ',
   useLightTheme: 'लाइट थीम लगाएँ',
   toCollect: 'लेना है',
@@ -24,6 +26,7 @@ export const dashboard: typeof english = {
   down: 'पिछले हफ़्ते से {{percent}}% कम',
   level: 'पिछले हफ़्ते जितनी',
   noSalesYet: 'पहले बिल के बाद यहाँ चार्ट दिखेंगे।',
+  restoring: 'आप अभी बिल बना सकते हैं। पूरा हिसाब आने पर यहाँ चार्ट दिखेंगे।',
   firstSteps: 'शुरुआत करें',
   steps: {
     item: {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Icon, Notice, Touchable } from '../../../components';
+import { LinkNotice } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { useHeldVouchers } from '../hooks/useHeldVouchers';
@@ -11,12 +11,11 @@ export function HeldVouchersNotice() {
   const { heldCount } = useHeldVouchers();
   if (heldCount === 0) return null;
   return (
-    <Touchable accessibilityHint={t('settings.held.review')} onPress={() => router.push(routes.heldVouchers)}>
-      <Notice
-        tone="warning"
-        message={t('settings.held.notice', { count: heldCount })}
-        trailing={<Icon name="chevron-forward" size={18} color="warning" />}
-      />
-    </Touchable>
+    <LinkNotice
+      tone="warning"
+      message={t('settings.held.notice', { count: heldCount })}
+      hint={t('settings.held.review')}
+      onPress={() => router.push(routes.heldVouchers)}
+    />
   );
 }

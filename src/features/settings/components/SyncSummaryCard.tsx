@@ -50,7 +50,7 @@ export function SyncSummaryCard() {
           </Text>
         </Column>
       </Row>
-      {historyProgress && (
+      {historyProgress && historyProgress.totalCount > 0 && (
         <ProgressBar doneCount={historyProgress.loadedCount} totalCount={historyProgress.totalCount} />
       )}
       <Divider />
