@@ -13,7 +13,6 @@ export const GST_YEAR_START_MONTH = 4;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const INDIA_UTC_OFFSET_MINUTES = 330;
-const MAX_DAYS_WITHOUT_YEAR = 180;
 
 // The locale is fixed because other moment locales format with non-ASCII digits.
 const parseDate = (date: CalendarDate) => moment.utc(date, DATE_FORMAT, 'en', true);
@@ -61,19 +60,7 @@ export function formatFinancialYear({ from, to }: DateRange): string {
   return to.startsWith(startYear) ? startYear : `${startYear}-${to.slice(2, 4)}`;
 }
 
-/** Formats `date` in English with a moment `pattern`. The default gives "10 Jan 2027". */
-export function formatDate(date: CalendarDate, pattern = 'D MMM YYYY'): string {
-  return parseDate(date).format(pattern);
-}
-
-/** "8 Jan", with the year when the date is not near `today`. */
-export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  return Math.abs(countDaysBetween(date, today)) <= MAX_DAYS_WITHOUT_YEAR
-    ? formatDate(date, 'D MMM')
-    : formatDate(date);
-}
-
-/** "6:45 PM", in India Standard Time. */
-export function formatTime(timestampMs: number): string {
-  return moment(timestampMs).locale('en').utcOffset(INDIA_UTC_OFFSET_MINUTES).format('h:mm A');
+/** "10 Jan 2027", in English, for tax documents. */
+export function formatDate(date: CalendarDate): string {
+  return parseDate(date).format('D MMM YYYY');
 }

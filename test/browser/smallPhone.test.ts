@@ -2,15 +2,19 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { getTopmost, VIEWPORTS } from '../../dev/browser/preview';
-import { waitForStablePage } from '../../dev/screenshots/waitForStablePage';
+import { waitUntil } from '../../dev/node/waitUntil';
 import { addItem, clickButton, fillField, findText, navigateToHome, openApp, setUpShop } from './steps';
+
+const MAX_TALL_SHEET_TITLE_TOP = 60;
 
 const findField = (page, label) => getTopmost(page.getByLabel(label, { exact: true }));
 
-async function getBounds(page, locator) {
-  await waitForStablePage(page);
-  const { y, height } = await locator.boundingBox();
-  return { top: y, bottom: y + height };
+/** Fails unless the layout settles with `upper` in the window and wholly above `lower`. */
+function expectAbove(upper, lower) {
+  return waitUntil(async () => {
+    const [upperBox, lowerBox] = await Promise.all([upper.boundingBox(), lower.boundingBox()]);
+    return upperBox.y >= 0 && upperBox.y + upperBox.height <= lowerBox.y;
+  });
 }
 
 /** Opens the sheet for a new customer, over an empty bill. */
@@ -23,15 +27,18 @@ async function openCustomerSheet(testContext) {
   await clickButton(page, 'Change customer');
   await clickButton(page, 'Add customer');
   await findText(page, 'More details').click();
+  // The details make the sheet as tall as the window.
+  await waitUntil(
+    async () => (await findText(page, 'New customer').boundingBox()).y <= MAX_TALL_SHEET_TITLE_TOP,
+  );
   return page;
 }
 
 test('a changed sheet that is swiped away returns with its text', async (testContext) => {
   const page = await openCustomerSheet(testContext);
   await fillField(page, 'Name', 'Station Hotel');
-  const title = await getBounds(page, findText(page, 'New customer'));
 
-  await page.mouse.move(200, title.top - 24);
+  await findText(page, 'New customer').hover();
   await page.mouse.down();
   await page.mouse.move(200, VIEWPORTS.phone.height - 10, { steps: 15 });
   await page.mouse.up();
@@ -47,12 +54,9 @@ test('a sheet that shrinks keeps the focused field above its button', async (tes
 
   await page.setViewportSize({ ...VIEWPORTS.phone, height: 500 });
 
-  const field = await getBounds(page, findField(page, 'E-mail'));
-  const button = await getBounds(page, findText(page, 'Save'));
-  assert.ok(
-    field.top > 0 && field.bottom < button.top && button.bottom < 500,
-    JSON.stringify({ field, button }),
-  );
+  const saveButton = getTopmost(page.getByRole('button', { name: 'Save', exact: true }));
+  await waitUntil(async () => (await saveButton.boundingBox()).y < 500);
+  await expectAbove(findField(page, 'E-mail'), saveButton);
 });
 
 test('the first line of a bill shows with a long customer name and two warnings at 320×640', async (testContext) => {
@@ -66,7 +70,8 @@ test('the first line of a bill shows with a long customer name and two warnings 
   await fillField(page, 'Name, SKU or barcode', '500*LED');
   await findField(page, 'Name, SKU or barcode').press('Enter');
 
-  const warnings = await getBounds(page, page.getByText(/needs an HSN[^]*e-way bill/));
-  const stepper = await getBounds(page, page.getByRole('button', { name: 'One more LED bulb' }));
-  assert.ok(stepper.bottom < warnings.top, JSON.stringify({ stepper, warnings }));
+  await expectAbove(
+    page.getByRole('button', { name: 'One more LED bulb' }),
+    page.getByText(/needs an HSN[^]*e-way bill/),
+  );
 });

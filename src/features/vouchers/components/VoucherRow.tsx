@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { AmountText, Badge, IconTile, ListRow, Row, Text } from '../../../components';
 import type { VoucherSummary } from '../../../database';
-import { formatDate, formatRupees, formatShortDate, isBill, joinDetails } from '../../../domain';
+import { formatRupees, isBill, joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
+import { formatLocalizedDate, formatShortDate } from '../../../i18n/formatting';
 import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
 import { useBooks } from '../../session';
@@ -44,7 +45,7 @@ export function VoucherListRow({ voucher, title, detail, trailing }: VoucherList
           </Row>
         )
       }
-      columns={isWide ? [formatDate(voucher.date), badge] : undefined}
+      columns={isWide ? [formatLocalizedDate(voucher.date), badge] : undefined}
       trailing={trailing}
       onPress={voucher.isRedacted ? undefined : () => router.push(routes.voucher(voucher.id))}
     />
