@@ -19,7 +19,7 @@ import {
   waitForBalance,
 } from '../support/books';
 import { saveParty, saveSale } from '../support/saving';
-import { chooseAction, startShopWithSale, TWO_UNIT_LINES } from '../support/vouchers';
+import { chooseAction, saveReceipt, startShopWithSale, TWO_UNIT_LINES } from '../support/vouchers';
 
 const NOT_ALLOWED_TEXT = 'Your role cannot open this page. Ask the owner if you need it.';
 
@@ -220,6 +220,17 @@ describe('roles and links', () => {
     expect(await screen.findByText('Debits and credits')).toBeOnTheScreen();
     expect(screen.queryByLabelText('More actions')).toBeNull();
     expect(screen.queryByLabelText('Record receipt')).toBeNull();
+  });
+
+  it('says of each posting whether it adds to or reduces its ledger', async () => {
+    const { shop, books, party } = await startShopWithSale();
+    const receipt = await saveReceipt(books, party, createPayment('cash', 40_000));
+    renderApp(shop, `/vouchers/${receipt.id}`);
+
+    expect(await screen.findByRole('button', { name: /Added \(Dr\)$/ })).toHaveTextContent(/^Cash/);
+    expect(screen.getByRole('button', { name: /Reduced \(Cr\)$/ })).toHaveTextContent(party.name, {
+      exact: false,
+    });
   });
 
   it('shows "Not found" for an unknown voucher', async () => {

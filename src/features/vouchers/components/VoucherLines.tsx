@@ -1,4 +1,6 @@
-import { AmountText, Card, DetailRow, Divider, ListRow, Section } from '../../../components';
+import compact from 'lodash/compact';
+
+import { AmountText, Card, DetailRow, Divider, ListRow, Section, Text } from '../../../components';
 import {
   formatPercent,
   formatRupees,
@@ -16,16 +18,23 @@ import { LineGroup } from './LineGroup';
 function LineRow({ line }: { line: VoucherLine }) {
   const { t } = useTranslation();
   const qty = formatItemQty(line, line.qtyMilli);
+  const hasRate = line.ratePaise > 0;
   const pricing = joinDetails(
-    line.ratePaise > 0 ? `${qty} × ${formatRupees(line.ratePaise)}` : qty,
+    hasRate && `${qty} × ${formatRupees(line.ratePaise)}`,
     line.discountBps > 0 && t('vouchers.detail.lineDiscount', { percent: formatPercent(line.discountBps) }),
     line.gstRateBps > 0 && t('vouchers.detail.lineGst', { percent: formatPercent(line.gstRateBps) }),
   );
   return (
     <ListRow
       title={line.description}
-      subtitle={line.note ? `${pricing}\n${line.note}` : pricing}
-      trailing={line.ratePaise > 0 && <AmountText format="rupeesWithPaise" paise={line.amountPaise} />}
+      subtitle={compact([pricing, line.note]).join('\n')}
+      trailing={
+        hasRate ? (
+          <AmountText format="rupeesWithPaise" paise={line.amountPaise} />
+        ) : (
+          <Text variant="bodyStrong">{qty}</Text>
+        )
+      }
     />
   );
 }

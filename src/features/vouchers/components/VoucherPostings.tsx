@@ -1,34 +1,46 @@
 import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 
-import { AmountText, ListRow, Row, Section, Text } from '../../../components';
-import { getRecord } from '../../../database';
+import { AmountText, ListRow, Section, Text } from '../../../components';
+import { getAccount, getRecord } from '../../../database';
 import type { Database } from '../../../database/types';
 import type { Posting } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { getAccountName } from '../../accounts/services/accountNames';
-import { getSideLabel } from '../../accounts/services/balances';
+import { getBalanceSide, getNormalSide, getSideLabel, type Side } from '../../accounts/services/balances';
 import { routes } from '../../routes';
 import { useQuery } from '../../session';
 import { LineGroup } from './LineGroup';
 
-function getStoredName(database: Database, { accountId, partyType }: Posting): string {
-  return getRecord(database, partyType ? 'parties' : 'accounts', accountId)?.name ?? '';
+/** The stored name of the posting's account or party, and the side on which its balance grows. */
+function getLedgerDetails(
+  database: Database,
+  { accountId, partyType }: Posting,
+): { name: string; normalSide: Side } {
+  if (partyType) {
+    const name = getRecord(database, 'parties', accountId)?.name ?? '';
+    return { name, normalSide: partyType === 'customer' ? 'debit' : 'credit' };
+  }
+  const account = getAccount(database, accountId)?.account;
+  return { name: account?.name ?? '', normalSide: getNormalSide(account?.group ?? 'asset') };
 }
 
 function PostingRow({ posting }: { posting: Posting }) {
+  const { t } = useTranslation();
   const { accountId, partyType, debitPaise, creditPaise } = posting;
-  const name = useQuery(getStoredName, posting);
+  const { name, normalSide } = useQuery(getLedgerDetails, posting);
+  const netPaise = debitPaise - creditPaise;
+  const change = getBalanceSide(netPaise) === normalSide ? 'added' : 'reduced';
   return (
     <ListRow
       title={getAccountName({ id: accountId, name })}
       trailing={
-        <Row align="baseline">
-          <AmountText variant="labelStrong" format="rupeesWithPaise" paise={debitPaise + creditPaise} />
-          <Text variant="captionStrong" color={debitPaise > 0 ? 'primaryText' : 'accent'}>
-            {getSideLabel(debitPaise - creditPaise)}
+        <>
+          <AmountText format="rupeesWithPaise" paise={debitPaise + creditPaise} />
+          <Text variant="caption" color="textSecondary">
+            {`${t(`vouchers.ledger.${change}`)} (${getSideLabel(netPaise)})`}
           </Text>
-        </Row>
+        </>
       }
       onPress={() => router.push(partyType ? routes.party(accountId) : routes.account(accountId))}
     />
