@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
   trailing: { alignItems: 'flex-end', maxWidth: '55%' },
   detail: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.lg },
   // The label wraps before the value does, but keeps room for a word.
-  detailLabel: { flexShrink: 100, minWidth: '30%' },
+  detailLabel: { flex: 1, minWidth: '30%' },
   shrinks: { flexShrink: 1 },
 });

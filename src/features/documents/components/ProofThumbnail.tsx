@@ -124,7 +124,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
-  thumbnail: { aspectRatio: 1 },
+  thumbnail: { aspectRatio: 1, borderWidth: 1, borderColor: colors.border },
   pendingMark: {
     position: 'absolute',
     right: spacing.xs,

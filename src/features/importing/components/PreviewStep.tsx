@@ -1,7 +1,19 @@
 import { useMemo, useState } from 'react';
 
-import { Button, Card, EmptyState, Header, Notice, PagedList, Screen, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Header,
+  Notice,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { useWindowClass } from '../../../theme';
 import { confirmDeviceDate, useBooks } from '../../session';
 import type { ImportDraft, ImportFlow } from '../services/importFlow';
 import { shortenText } from '../services/messages';
@@ -55,6 +67,8 @@ function PlanSummary({
 
 export function PreviewStep({ flow, draft, plan, errorMessage }: PreviewStepProps) {
   const { t } = useTranslation();
+  const { isWide } = useWindowClass();
+  const ButtonGroup = isWide ? Row : Column;
   const books = useBooks();
   const [status, setStatus] = useState(STATUSES_BY_PRIORITY.find((value) => plan.counts[value] > 0) ?? 'new');
   const rows = useMemo(() => plan.rows.filter((row) => row.status === status), [plan, status]);
@@ -77,21 +91,25 @@ export function PreviewStep({ flow, draft, plan, errorMessage }: PreviewStepProp
           {plan.isWaitingForHistory && (
             <Notice icon="time" message={t('importing.preview.waitingForHistory')} />
           )}
-          <Button
-            label={
-              count > 0
-                ? t(`importing.${plan.kind}.import`, { count })
-                : t('importing.preview.nothingToImport')
-            }
-            isDisabled={count === 0 || plan.isWaitingForHistory}
-            onPress={confirmImport}
-          />
-          <Button
-            label={t('importing.preview.changeColumns')}
-            variant="text"
-            isCompact
-            onPress={() => flow.showStep({ name: 'columns', draft })}
-          />
+          <ButtonGroup gap="sm">
+            <Button
+              fills={isWide}
+              label={
+                count > 0
+                  ? t(`importing.${plan.kind}.import`, { count })
+                  : t('importing.preview.nothingToImport')
+              }
+              isDisabled={count === 0 || plan.isWaitingForHistory}
+              onPress={confirmImport}
+            />
+            <Button
+              label={t('importing.preview.changeColumns')}
+              variant="text"
+              isCompact
+              fills={isWide}
+              onPress={() => flow.showStep({ name: 'columns', draft })}
+            />
+          </ButtonGroup>
         </>
       }
     >

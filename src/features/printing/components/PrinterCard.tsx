@@ -66,7 +66,7 @@ export function PrinterCard({
             </Text>
             {isDefault && <Badge label={t('printing.default')} tone="success" />}
           </Row>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary">
             {`${t(`printing.${printer.transport}.name`)} · ${printer.address}`}
           </Text>
         </Column>
