@@ -33,7 +33,7 @@ test('a staff device has true quantities and no costs, suppliers or cash posting
   expect(getAccountBalance(database, 'cash')).toBe(0);
 });
 
-test('a user who is invited while on Business Setup opens that business', async () => {
+test('a user who is invited while on Business Setup can open that business', async () => {
   const { owner, businessId } = await openShop();
   const user = await signInUser();
   const device = createDevice();
@@ -45,7 +45,9 @@ test('a user who is invited while on Business Setup opens that business', async 
     owner,
   );
 
-  await waitForState(device.session.store, ({ phase }) => phase === 'ready');
+  await waitForState(device.session.store, ({ memberships }) => memberships?.length === 1);
+  await device.session.switchBusiness(businessId);
+
   expect(device.books.store.getState().member).toMatchObject({ role: 'staff', displayName: 'Counter 1' });
 });
 
