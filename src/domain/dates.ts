@@ -8,7 +8,9 @@ export interface DateRange {
   to: CalendarDate;
 }
 
-export const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 export const GST_YEAR_START_MONTH = 4;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
@@ -18,7 +20,7 @@ const INDIA_UTC_OFFSET_MINUTES = 330;
 const parseDate = (date: CalendarDate) => moment.utc(date, DATE_FORMAT, 'en', true);
 
 export function getIndiaDate(timestampMs: number): CalendarDate {
-  return new Date(timestampMs + INDIA_UTC_OFFSET_MINUTES * 60_000).toISOString().slice(0, 10);
+  return new Date(timestampMs + INDIA_UTC_OFFSET_MINUTES * MINUTE_MS).toISOString().slice(0, 10);
 }
 
 export function getIndiaTime(timestampMs: number): { hour: number; minute: number } {

@@ -1,10 +1,9 @@
 import { createUniqueEmail, getMails, getSignInCode } from '../../dev/mail/inbox';
 import { getEmailId } from '../../functions/src/common/emailId';
+import { MINUTE_MS } from '../../src/domain';
 import { callAuth, callFunction, signInUser } from '../support/server';
 import { adminFirestore } from '../support/serverData';
 import { getOutcome, retryWhileUnavailable } from './shop';
-
-const MINUTE_MS = 60_000;
 
 const getCodeReference = (email) => adminFirestore.doc(`loginCodes/${getEmailId(email)}`);
 const verifyCode = (email, code) => callFunction('verifyCode', { email, code });

@@ -1,12 +1,10 @@
 import { doc, setDoc, Timestamp, writeBatch } from 'firebase/firestore';
 import omit from 'lodash/omit';
 
-import { GST_RATES_BPS, LIMITS, RESERVED_PREFIXES, SYSTEM_ACCOUNTS } from '../../src/domain';
+import { GST_RATES_BPS, LIMITS, MINUTE_MS, RESERVED_PREFIXES, SYSTEM_ACCOUNTS } from '../../src/domain';
 import { buildItem, buildParty } from '../support/builders';
 import { INVALID_PROFILE_FIELDS, INVALID_RECORD_FIELDS, RECORD_BUILDERS } from '../support/serverRecords';
 import { addTimestamp, createRulesEnvironment, isAllowed } from './environment';
-
-const MINUTE_MS = 60_000;
 
 let rules;
 

@@ -11,7 +11,7 @@ import {
   getVoucher,
   listVouchers,
 } from '../../src/database';
-import { createReversal, parseNumber } from '../../src/domain';
+import { createReversal, HOUR_MS, parseNumber } from '../../src/domain';
 import { DOCUMENTS_PER_PAGE } from '../../src/sync/pull/pullDocuments';
 import { buildItem, buildProfile } from '../support/builders';
 import { saveItem, saveParty, saveSale, saveStockedItem, sellItem } from '../support/saving';
@@ -19,7 +19,6 @@ import { signInUser } from '../support/server';
 import { adminFirestore, readCollection } from '../support/serverData';
 import { createDevice, disposeDevices, openShop, signInDevice, waitForState } from './devices';
 
-const HOUR_MS = 3_600_000;
 const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 

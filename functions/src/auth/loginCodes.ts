@@ -3,7 +3,7 @@ import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { defineSecret } from 'firebase-functions/params';
 
-import { DAY_MS, type Callables, type VerifyCodeResponse } from '../../../src/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Callables, type VerifyCodeResponse } from '../../../src/domain';
 import { getEmailId } from '../common/emailId';
 import { firestore, readData } from '../common/firestore';
 import { appendEvent, calculateWaitMs, type RateLimit } from '../common/rateLimit';
@@ -14,7 +14,7 @@ const MAX_ATTEMPTS = 5;
 // Each code allows MAX_ATTEMPTS guesses, so these limits also bound the guesses at an address.
 const SEND_LIMITS: RateLimit[] = [
   { maxCount: 1, windowMs: 30_000 },
-  { maxCount: 5, windowMs: 3_600_000 },
+  { maxCount: 5, windowMs: HOUR_MS },
   { maxCount: 10, windowMs: DAY_MS },
 ];
 
@@ -58,7 +58,7 @@ export function storeCode(email: string, code: string): Promise<Callables['reque
     const sendTimes = appendEvent(earlierSendTimes, now);
     transaction.set(reference, {
       codeHash: hashCode(email, code),
-      expiresAt: now + CODE_LIFETIME_MINUTES * 60_000,
+      expiresAt: now + CODE_LIFETIME_MINUTES * MINUTE_MS,
       attemptsLeft: MAX_ATTEMPTS,
       sendTimes,
       deleteAt: Timestamp.fromMillis(now + DAY_MS),

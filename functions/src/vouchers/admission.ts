@@ -2,6 +2,8 @@ import {
   canCreateVoucher,
   DAY_MS,
   getIndiaDate,
+  HOUR_MS,
+  MINUTE_MS,
   validateVoucher,
   type Member,
   type Role,
@@ -12,8 +14,8 @@ import { isPendingVoucher } from '../../../src/domain/voucher/schema';
 import type { Revocation } from './store';
 
 /** Covers a clock that was set for the wrong time zone: India is 5.5 hours ahead of UTC. */
-const CLOCK_TOLERANCE_MS = 6 * 3_600_000;
-const MIDNIGHT_TOLERANCE_MS = 10 * 60_000;
+const CLOCK_TOLERANCE_MS = 6 * HOUR_MS;
+const MIDNIGHT_TOLERANCE_MS = 10 * MINUTE_MS;
 const REVOCATION_GRACE_MS = 30 * DAY_MS;
 
 export interface Sender {

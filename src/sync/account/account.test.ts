@@ -3,9 +3,8 @@ import { openSimulatedShop } from '../../../test/simulation/shop';
 import { createWorld } from '../../../test/simulation/world';
 import { saveSale } from '../../../test/support/saving';
 import { getVoucher } from '../../database';
+import { MINUTE_MS } from '../../domain';
 import { writeBooksFile } from '../booksFiles';
-
-const MINUTE_MS = 60_000;
 
 async function openShopWithOfflineBill(role?) {
   const shop = await openSimulatedShop(role);

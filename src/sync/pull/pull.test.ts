@@ -5,9 +5,8 @@ import { openSimulatedShop } from '../../../test/simulation/shop';
 import { buildItem, buildPendingVoucher, buildSale } from '../../../test/support/builders';
 import { saveStockedItem, sellItem } from '../../../test/support/saving';
 import { getAccountBalance, getItem, getItemTotals } from '../../database';
+import { MINUTE_MS } from '../../domain';
 import { DOCUMENTS_PER_PAGE, OVERLAP_MS } from './pullDocuments';
-
-const MINUTE_MS = 60_000;
 
 function writeItems(server, count) {
   const items = times(count, () => buildItem());

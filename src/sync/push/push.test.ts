@@ -4,9 +4,8 @@ import { openSimulatedShop } from '../../../test/simulation/shop';
 import { buildParty, buildSale } from '../../../test/support/builders';
 import { saveParty, saveSale } from '../../../test/support/saving';
 import { getAccountBalance, getAttachment, getParty } from '../../database';
+import { MINUTE_MS } from '../../domain';
 import { TransportError } from '../transport';
-
-const MINUTE_MS = 60_000;
 
 async function queueSales({ books, network, waitFor }, count) {
   network.setConnected(false);

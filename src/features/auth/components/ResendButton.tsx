@@ -3,10 +3,9 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Text } from '../../../components';
+import { HOUR_MS } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
-
-const HOUR_MS = 3_600_000;
 
 /** Counts down to `canResendAt`, then offers a new code. */
 export function ResendButton({

@@ -1,9 +1,6 @@
-import { DAY_MS, getIndiaDate, type CalendarDate } from '../../../domain';
+import { DAY_MS, getIndiaDate, HOUR_MS, MINUTE_MS, type CalendarDate } from '../../../domain';
 import { i18n } from '../../../i18n';
 import { formatLocalizedDate, formatTime } from '../../../i18n/formatting';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** "Today, 6:45 PM" or "9 Jan 2027, 6:45 PM". */
 export function formatTimestamp(timestampMs: number, today: CalendarDate): string {

@@ -1,5 +1,7 @@
 import round from 'lodash/round';
 
+import { DAY_MS } from '../../../../domain';
+
 export type NumberFormatter = (value: number) => string;
 
 /** The built-in formats of ECMA-376, section 18.8.30, that change how a number is read. */
@@ -23,7 +25,6 @@ export const BUILT_IN_FORMAT_CODES: Record<string, string> = {
 const SIGNIFICANT_DIGITS = 15;
 const UNIX_EPOCH_SERIAL = 25_569;
 const LAST_DATE_SERIAL = 2_958_465;
-const MS_PER_DAY = 86_400_000;
 const LITERALS = /"[^"]*"|\[[^\]]*\]|[\\_*]./g;
 
 /** A number with more digits than Excel keeps has lost some, and is written with an exponent. */
@@ -34,7 +35,7 @@ export function formatGeneralNumber(value: number): string {
 
 function formatDateSerial(serial: number): string {
   if (!(serial >= 0 && serial <= LAST_DATE_SERIAL)) return formatGeneralNumber(serial);
-  return new Date((serial - UNIX_EPOCH_SERIAL) * MS_PER_DAY).toISOString().slice(0, 10);
+  return new Date((serial - UNIX_EPOCH_SERIAL) * DAY_MS).toISOString().slice(0, 10);
 }
 
 function createSectionFormatter(section: string): NumberFormatter {
