@@ -163,8 +163,9 @@ describe('for any history', () => {
       const bills = listActiveVouchers(history.vouchers).filter(
         (voucher) => isBill(voucher) && !voucher.payments.length,
       );
-      for (const detail of bills.map(({ id }) => getVoucherDetail(database, id))) {
-        if (detail.notes.length === 0) expect(sumAmounts(detail.settlements)).toBe(detail.paidPaise);
+      for (const { summary, notes, settlements } of bills.map(({ id }) => getVoucherDetail(database, id))) {
+        if (notes.length === 0)
+          expect(sumAmounts(settlements)).toBe(summary.totalPaise - summary.remainingPaise);
       }
     });
   });

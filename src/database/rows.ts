@@ -147,8 +147,7 @@ export interface Settlement {
 export interface VoucherDetail {
   voucher: Voucher;
   summary: VoucherSummary;
-  /** The settled part of the total. 0 for a cancelled voucher. */
-  paidPaise: number;
+
   original: VoucherSummary | null;
   reversal: Voucher | null;
   /** Excludes cancelled notes. */

@@ -140,9 +140,8 @@ export function createUser({ random }: World, device: Device, history: History) 
   const editProfile = (books: Books) => books.saveProfile({ terms: `Terms ${random.getInteger(1, 9999)}` });
 
   async function attachProof(books: Books) {
-    const sale = random.pickOptional(
-      listVouchers(books.database, { types: ['sale'], createdBy: device.userId, ...PAGE }),
-    );
+    const sales = listVouchers(books.database, { types: ['sale'], ...PAGE });
+    const sale = random.pickOptional(sales.filter(({ createdBy }) => createdBy === device.userId));
     if (!sale) return;
     const { id } = books.createRecordMetadata();
     await device.hardware.files.writeDocument(id, 'AA==');

@@ -79,6 +79,6 @@ export function getAccountTotals(database: Database, accountId: string, range: D
   );
 }
 
-export function getAccountBalance(database: Database, accountId: string, throughDate = ALL_DATES.to): number {
-  return getAccountTotals(database, accountId, { ...ALL_DATES, to: throughDate }).closingPaise;
+export function getAccountBalance(database: Database, accountId: string): number {
+  return getAccountTotals(database, accountId, ALL_DATES).closingPaise;
 }

@@ -11,8 +11,7 @@ import type { Database } from '../types';
 import { isBillItem, isUnsettled } from './dues';
 import { remainingAmount, selectVoucherSummaries, toVoucherSummary } from './voucherSummaries';
 
-/** 'due' is unpaid or partial. */
-export type VoucherStatusFilter = PayStatus | 'due' | 'cancelled';
+export type VoucherStatusFilter = PayStatus | 'cancelled';
 
 export interface VoucherQuery extends Page {
   /** Defaults to every type but 'reversal'. */
@@ -23,13 +22,12 @@ export interface VoucherQuery extends Page {
   overdueOn?: CalendarDate;
   search?: string;
   partyId?: string;
-  createdBy?: string;
 }
 
 export const isActiveBill = and(sql`${vouchers.type} in ('sale', 'purchase')`, isFalse(vouchers.isCancelled));
 
 /** Starts from the index of unsettled items, instead of visiting every voucher. */
-function matchUnsettledBills(database: Database, condition?: SQL): SQL {
+function matchUnsettledBills(database: Database, condition: SQL): SQL {
   const sortKeys = database
     .select({ sortKey: openItems.sortKey })
     .from(openItems)
@@ -44,8 +42,6 @@ function matchStatus(database: Database, status: VoucherStatusFilter): SQL | und
     .from(openItems)
     .where(and(eq(openItems.voucherId, vouchers.id), isUnsettled));
   switch (status) {
-    case 'due':
-      return matchUnsettledBills(database);
     case 'unpaid':
       return matchUnsettledBills(database, eq(remainingAmount, billTotal));
     case 'partial':
@@ -77,7 +73,7 @@ function matchSearch(database: Database, search: string): SQL | undefined {
 
 /** Lists vouchers, newest first, without the blank copies of a staff replica. */
 export function listVouchers(database: Database, query: VoucherQuery): VoucherSummary[] {
-  const { types, range, status, overdueOn, search = '', partyId, createdBy, limit, offset = 0 } = query;
+  const { types, range, status, overdueOn, search = '', partyId, limit, offset = 0 } = query;
   // Choosing the page before the joins lets SQLite stop at the limit.
   const pageKeys = database
     .select({ key: vouchers.key })
@@ -91,7 +87,6 @@ export function listVouchers(database: Database, query: VoucherQuery): VoucherSu
         overdueOn ? matchUnsettledBills(database, lt(openItems.dueDate, overdueOn)) : undefined,
         matchSearch(database, search),
         partyId ? eq(vouchers.partyId, partyId) : undefined,
-        createdBy ? eq(vouchers.createdBy, createdBy) : undefined,
       ),
     )
     .orderBy(desc(vouchers.sortKey))

@@ -76,7 +76,7 @@ export function getVoucherDetail(database: Database, id: string): VoucherDetail 
   return {
     voucher,
     summary,
-    paidPaise: summary.isCancelled ? 0 : summary.totalPaise - summary.remainingPaise,
+
     original:
       voucher.originalVoucherId === null ? null : getVoucherSummary(database, voucher.originalVoucherId),
     reversal: dependents.find(isReversal) ?? null,
