@@ -11,7 +11,7 @@ export interface BatchLimits {
 }
 
 /** Splits `values` in order, and reads them lazily. A value above `maxSize` is a batch of its own. */
-function* splitBySize<Value>(
+export function* splitBySize<Value>(
   values: Iterable<Value>,
   getSize: (value: Value) => number,
   maxSize: number,

@@ -99,17 +99,17 @@ export const importing = {
       new: 'No row is new.',
       updated: 'No row changes what you already have.',
       unchanged: 'No row is the same as what you already have.',
-      faulty: 'No row has a problem.',
+      invalid: 'No row has a problem.',
     },
-    faulty_one: '{{count}} row has a problem and is left out. Fix it in the file and import the file again.',
-    faulty_other:
+    invalid_one: '{{count}} row has a problem and is left out. Fix it in the file and import the file again.',
+    invalid_other:
       '{{count}} rows have problems and are left out. Fix them in the file and import the file again.',
   },
   statuses: {
     new: 'New',
     updated: 'Updated',
     unchanged: 'Same',
-    faulty: 'Problems',
+    invalid: 'Problems',
   },
   progress: {
     reading: 'Reading the file',

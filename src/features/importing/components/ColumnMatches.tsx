@@ -11,6 +11,7 @@ import {
   Section,
   Text,
 } from '../../../components';
+import { joinDetails } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { assignColumn } from '../services/columns';
 import { FIELDS, type ColumnMapping, type Field } from '../services/fields';
@@ -27,9 +28,7 @@ interface ColumnMatchesProps {
 
 /** "Column C, Price · 120" */
 function describeColumnWithSample(table: Table, columnIndex: number): string {
-  return [describeColumn(table, columnIndex), shortenText(findSampleText(table, columnIndex))]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(describeColumn(table, columnIndex), shortenText(findSampleText(table, columnIndex)));
 }
 
 export function ColumnMatches({ table, mapping, onChange }: ColumnMatchesProps) {

@@ -1,5 +1,5 @@
 import { Column, ListRow, Text } from '../../../components';
-import { formatPercent, formatRupees } from '../../../domain';
+import { formatPercent, formatRupees, joinDetails } from '../../../domain';
 import { i18n, useTranslation } from '../../../i18n';
 import { getBalanceSide } from '../../accounts/services/balances';
 import { formatItemQty, formatItemRate } from '../../items/services/itemText';
@@ -52,7 +52,7 @@ function ValidRow({ rowNumber, change }: { rowNumber: number; change: RowChange 
       subtitle={
         <>
           <Text variant="caption" color="textSecondary">
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(...details)}
           </Text>
           {changedLabels.length > 0 && (
             <Text variant="captionStrong" color="primaryText">
@@ -77,7 +77,7 @@ function ValidRow({ rowNumber, change }: { rowNumber: number; change: RowChange 
   );
 }
 
-function FaultyRow({ row: { rowNumber, name, problems }, draft }: { row: PlannedRow; draft: ImportDraft }) {
+function InvalidRow({ row: { rowNumber, name, problems }, draft }: { row: PlannedRow; draft: ImportDraft }) {
   const { t } = useTranslation();
   const descriptions = problems.map((problem) =>
     describeProblem(problem, draft.table, draft.settings.mapping),
@@ -113,6 +113,6 @@ export function PlannedRowView({ row, draft }: { row: PlannedRow; draft: ImportD
   return row.change ? (
     <ValidRow rowNumber={row.rowNumber} change={row.change} />
   ) : (
-    <FaultyRow row={row} draft={draft} />
+    <InvalidRow row={row} draft={draft} />
   );
 }

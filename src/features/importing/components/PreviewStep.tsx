@@ -23,7 +23,7 @@ import { OpeningTotals } from './OpeningTotals';
 import { PlannedRowView } from './PlannedRowView';
 import { StatusTabs } from './StatusTabs';
 
-const STATUSES_BY_PRIORITY: RowStatus[] = ['faulty', 'updated', 'new', 'unchanged'];
+const STATUSES_BY_PRIORITY: RowStatus[] = ['invalid', 'updated', 'new', 'unchanged'];
 
 interface PreviewStepProps {
   flow: ImportFlow;
@@ -39,10 +39,10 @@ function PlanSummary({
 }: Pick<PreviewStepProps, 'draft' | 'plan'> & { status: RowStatus }) {
   const { t } = useTranslation();
   const { skippedRowNumbers } = draft.table;
-  if (status === 'faulty') {
+  if (status === 'invalid') {
     return (
-      plan.counts.faulty > 0 && (
-        <Notice tone="warning" message={t('importing.preview.faulty', { count: plan.counts.faulty })} />
+      plan.counts.invalid > 0 && (
+        <Notice tone="warning" message={t('importing.preview.invalid', { count: plan.counts.invalid })} />
       )
     );
   }
@@ -121,8 +121,8 @@ export function PreviewStep({ flow, draft, plan, errorMessage }: PreviewStepProp
         header={<PlanSummary draft={draft} plan={plan} status={status} />}
         empty={
           <EmptyState
-            icon={status === 'faulty' ? 'checkmark-circle-outline' : 'list-outline'}
-            tone={status === 'faulty' ? 'success' : 'neutral'}
+            icon={status === 'invalid' ? 'checkmark-circle-outline' : 'list-outline'}
+            tone={status === 'invalid' ? 'success' : 'neutral'}
             message={t(`importing.preview.empty.${status}`)}
           />
         }

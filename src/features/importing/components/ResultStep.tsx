@@ -52,9 +52,9 @@ export function ResultStep({ flow, draft, plan }: ResultStepProps) {
           ))}
           <OpeningTotals totals={plan.openingTotals} />
         </Card>
-        {counts.faulty > 0 && (
+        {counts.invalid > 0 && (
           <>
-            <Notice tone="warning" message={t('importing.preview.faulty', { count: counts.faulty })} />
+            <Notice tone="warning" message={t('importing.preview.invalid', { count: counts.invalid })} />
             <Button
               label={t('importing.result.showProblems')}
               variant="secondary"

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { confirmAction } from '../../../components';
 import { i18n } from '../../../i18n';
 import { useServices } from '../../../services';
-import { useBooks, useBooksState } from '../../session';
+import { useBooks, useIsHistoryComplete } from '../../session';
 import { createImportFlow, type ImportFlow } from '../services/importFlow';
 
 /** Reading and checking stop at once. Saving asks first, because part of the file is already saved. */
@@ -27,14 +27,14 @@ export function useImportFlow(): ImportFlow {
   const flow = useMemo(() => createImportFlow(books, files), [books, files]);
   const step = useStore(flow.store, (state) => state.step);
   const isWorking = useStore(flow.store, (state) => state.work !== null);
-  const hasHistory = useBooksState((state) => state.status.historyProgress === null);
+  const isHistoryComplete = useIsHistoryComplete();
 
-  useEffect(() => flow.attach(), [flow]);
+  useEffect(() => flow.attachScreen(), [flow]);
 
   useEffect(() => {
-    if (hasHistory && step.name === 'preview' && step.plan.isWaitingForHistory)
+    if (isHistoryComplete && step.name === 'preview' && step.plan.isWaitingForHistory)
       void flow.checkRows(step.draft);
-  }, [flow, hasHistory, step]);
+  }, [flow, isHistoryComplete, step]);
 
   // Back goes to the previous step instead of leaving the screen.
   usePreventRemove(isWorking || step.name === 'columns' || step.name === 'preview', () => {

@@ -141,7 +141,7 @@ export function createImportFlow(books: Books, files: FileStore) {
     },
     stopWork: () => abortController.abort(),
     /** Returns the function that ends the flow's work when its screen closes. */
-    attach() {
+    attachScreen() {
       isDisposed = false;
       return () => {
         isDisposed = true;

@@ -162,7 +162,7 @@ describe('duplicates in one file', () => {
   test('keeps two items with one name and different codes apart', async () => {
     const lines = ['Name,SKU,Price,GST', 'Tea,A,1,5', 'Tea,B,2,5'];
     await shop.importLines(lines);
-    expect((await shop.planLines(lines)).counts).toEqual({ new: 0, updated: 0, unchanged: 2, faulty: 0 });
+    expect((await shop.planLines(lines)).counts).toEqual({ new: 0, updated: 0, unchanged: 2, invalid: 0 });
   });
 });
 

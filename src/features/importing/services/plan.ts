@@ -15,7 +15,7 @@ function getMaxCellCount({ sheets, headings, rows }: Table): number {
 }
 
 function getStatus(change: RowChange | null): RowStatus {
-  if (!change) return 'faulty';
+  if (!change) return 'invalid';
   if (!change.subject.previous) return 'new';
   return change.records.length > 0 || change.opening ? 'updated' : 'unchanged';
 }
@@ -58,7 +58,7 @@ function* planRows<Values, Stored>(
         messageKey: 'importing.problems.extraCells',
       });
     }
-    // A faulty row is matched too, so that no other row takes its record.
+    // An invalid row is matched too, so that no other row takes its record.
     const codeMatch = identity.name === '' ? { stored: null } : matcher.matchByCode(identity, row.rowNumber);
     parsedRows.push({ rowNumber: row.rowNumber, reader, values, identity, codeMatch });
     yield advanceProgress();
@@ -67,7 +67,7 @@ function* planRows<Values, Stored>(
   const plan: ImportPlan = {
     kind: table.kind,
     rows: [],
-    counts: { new: 0, updated: 0, unchanged: 0, faulty: 0 },
+    counts: { new: 0, updated: 0, unchanged: 0, invalid: 0 },
     openingTotals: { stockPaise: 0, debitPaise: 0, creditPaise: 0 },
     skippedOpeningCount: 0,
     isWaitingForHistory: false,
@@ -87,11 +87,11 @@ function* planRows<Values, Stored>(
 
 /** Determines what each row of `table` would do to the books. It writes nothing. */
 export function* planImport(books: PlanningBooks, table: Table, settings: ImportSettings): Task<ImportPlan> {
-  const hasHistory = books.store.getState().status.historyProgress === null;
+  const isHistoryComplete = books.store.getState().status.historyProgress === null;
   const plan = yield* table.kind === 'items'
     ? planRows(createItemPlanner(books, table, settings), table, settings)
     : planRows(createPartyPlanner(books, settings), table, settings);
-  return { ...plan, isWaitingForHistory: !hasHistory && hasOpenings(plan) };
+  return { ...plan, isWaitingForHistory: !isHistoryComplete && hasOpenings(plan) };
 }
 
 export function hasOpenings(plan: ImportPlan): boolean {

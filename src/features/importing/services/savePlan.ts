@@ -6,6 +6,7 @@ import {
   linkOpening,
   type VoucherDraft,
 } from '../../../domain';
+import { splitBySize } from '../../../sync/batches';
 import { systemScheduler, yieldToEventLoop } from '../../../sync/runtime/scheduler';
 import type { Books } from '../../../sync/types';
 import { assertNotCancelled, type TaskOptions } from '../../tasks/runTask';
@@ -13,26 +14,15 @@ import { countRowsToSave } from './plan';
 import { calculateOpeningValue } from './rows/itemPlanner';
 import type { ImportPlan, RowChange } from './types';
 
-/** Sized so that one save holds the thread for less than 50 ms. Each opening balance is a voucher. */
+/** Sized so that one save blocks the thread for less than 50 ms. Each opening balance is a voucher. */
 const BATCH_SIZES = { items: 25, parties: 8 };
 
 /** The opening stock of a batch is one voucher, so its value must stay within a voucher's limit. */
-function* createBatches({ kind, rows }: ImportPlan): Generator<RowChange[]> {
-  let batch: RowChange[] = [];
-  let batchPaise = 0;
-  for (const { status, change } of rows) {
-    if (!change || status === 'unchanged') continue;
-    const valuePaise =
-      change.opening && 'stock' in change.opening ? calculateOpeningValue(change.opening.stock) : 0;
-    if (batch.length === BATCH_SIZES[kind] || batchPaise + valuePaise > LIMITS.maxAmountPaise) {
-      yield batch;
-      batch = [];
-      batchPaise = 0;
-    }
-    batch.push(change);
-    batchPaise += valuePaise;
-  }
-  if (batch.length > 0) yield batch;
+function createBatches({ kind, rows }: ImportPlan): Iterable<RowChange[]> {
+  const changes = rows.flatMap(({ status, change }) => (change && status !== 'unchanged' ? change : []));
+  const getStockPaise = ({ opening }: RowChange) =>
+    opening && 'stock' in opening ? calculateOpeningValue(opening.stock) : 0;
+  return splitBySize(changes, getStockPaise, LIMITS.maxAmountPaise, BATCH_SIZES[kind]);
 }
 
 /** Checks the books again, because an earlier attempt or another device may have posted since the plan. */

@@ -9,7 +9,7 @@ export interface ImportSettings {
   isSaleTaxInclusive: boolean | null;
   /** The same for each purchase rate. */
   isPurchaseTaxInclusive: boolean | null;
-  /** For a new item whose row has no rate. Null makes such a row faulty. */
+  /** For a new item whose row has no rate. Null makes such a row invalid. */
   defaultGstRateBps: number | null;
   /** For a row that does not name its type. */
   defaultPartyType: PartyType;
@@ -26,7 +26,7 @@ export interface RowProblem {
   parameters?: Record<string, string | number>;
 }
 
-export const ROW_STATUSES = ['new', 'updated', 'unchanged', 'faulty'] as const;
+export const ROW_STATUSES = ['new', 'updated', 'unchanged', 'invalid'] as const;
 export type RowStatus = (typeof ROW_STATUSES)[number];
 
 export type Opening = { stock: StockEntry } | { party: Party; signedPaise: number };
@@ -48,7 +48,7 @@ export interface PlannedRow {
   name: string;
   status: RowStatus;
   problems: RowProblem[];
-  /** Null for a faulty row. */
+  /** Null for an invalid row. */
   change: RowChange | null;
 }
 

@@ -14,7 +14,7 @@ export interface RowReader {
   problems: RowProblem[];
   /** Returns '' for an empty cell, and for a field without a column. */
   getText(field: Field): string;
-  /** Returns undefined for an empty or faulty cell. `text` replaces the content of the cell. */
+  /** Returns undefined for an empty or invalid cell. `text` replaces the content of the cell. */
   readCell<Value>(field: Field, parseText: CellParser<Value>, text?: string): Value | undefined;
   addProblem(field: Field, messageKey: TranslationKey): void;
 }

@@ -87,7 +87,7 @@ function getUnitText(reader: RowReader): string {
   return reader.getText('unit') || (qtyUnit && findStandardUnit(qtyUnit) ? qtyUnit : '');
 }
 
-/** Returns the values that the row gives. An empty or faulty cell gives undefined. */
+/** Returns the values that the row gives. An empty or invalid cell gives undefined. */
 export function readItemCells(reader: RowReader): Partial<ItemValues> {
   const unitText = getUnitText(reader);
 

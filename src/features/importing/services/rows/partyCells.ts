@@ -98,7 +98,7 @@ const parseGstin: CellParser<string | undefined> = (text) =>
   /^(?:urp|urd|unregistered)$/i.test(text) ? { value: undefined } : parseGstinText(text);
 const parseCreditDays: CellParser<string> = (text) => parseDayCount(text.replace(/(?:days?|दिन)$/i, ''));
 
-/** Returns the values that the row gives. An empty or faulty cell gives undefined. */
+/** Returns the values that the row gives. An empty or invalid cell gives undefined. */
 export function readPartyCells(reader: RowReader): Partial<PartyValues> {
   return {
     name: readName(reader),
