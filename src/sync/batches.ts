@@ -37,15 +37,14 @@ export function splitIntoBatches<Value>(values: Iterable<Value>, limits: BatchLi
   return splitBySize(values, countJsonBytes, limits.maxBytes, limits.maxCount);
 }
 
-const MAX_ROWS_PER_TRANSACTION = 150;
-
 const countRows = ({ lines, stockMoves, postings }: Voucher) =>
   1 + lines.length + stockMoves.length + postings.length;
 
-/** Splits `values` into SQLite transactions that are short enough for the UI to run between them. */
+/** Splits `values` into SQLite transactions, between which the UI can run. A typical bill is 11 rows. */
 export function splitIntoTransactions<Value>(
   values: Iterable<Value>,
   getVoucher: (value: Value) => Voucher,
+  maxRowCount: number,
 ): Generator<Value[]> {
-  return splitBySize(values, (value) => countRows(getVoucher(value)), MAX_ROWS_PER_TRANSACTION);
+  return splitBySize(values, (value) => countRows(getVoucher(value)), maxRowCount);
 }

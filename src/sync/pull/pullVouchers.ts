@@ -8,6 +8,7 @@ import { removeSupersededRejections } from '../save/rejectedChanges';
 import { readProgress, writeProgress } from './progress';
 
 export const VOUCHERS_PER_PAGE = 100;
+const ROWS_PER_TRANSACTION = 150;
 const ITEMS_PER_TRANSACTION = 50;
 
 /** Returns the sequence through which the replica has every voucher. A push result never advances it. */
@@ -34,7 +35,8 @@ async function storeVouchers(context: BooksContext, vouchers: PostedVoucher[]) {
 export async function pullVoucherPage(context: BooksContext): Promise<number> {
   const { database, replica, transport, scheduler } = context;
   const page = await transport.getVouchers(getPulledSequence(database), VOUCHERS_PER_PAGE);
-  for (const [index, vouchers] of [...splitIntoTransactions(page, (voucher) => voucher)].entries()) {
+  const batches = [...splitIntoTransactions(page, (voucher) => voucher, ROWS_PER_TRANSACTION)];
+  for (const [index, vouchers] of batches.entries()) {
     if (index > 0) await yieldToEventLoop(scheduler);
     await replica.runExclusive(() => storeVouchers(context, vouchers));
   }

@@ -18,6 +18,8 @@ import { MAX_VOUCHER_BYTES_PER_CALL, sendVouchers, type VoucherResult } from './
 import { createEntryResult, settleEntries } from './settleEntries';
 
 const VOUCHER_BATCHES_PER_STEP = 10;
+/** Fewer than a pull stores, because each posted voucher also deletes the rows of its pending copy. */
+const ROWS_PER_TRANSACTION = 90;
 
 /** Attachments have their own queue, so that a slow upload never delays a bill. */
 function* iterateQueue(outbox: Outbox): Generator<PendingEntry> {
@@ -63,7 +65,8 @@ async function settleVouchers(
   voucherResults: VoucherResult[],
 ) {
   const unsettledEntries = [...entries];
-  for (const resultBatch of splitIntoTransactions(voucherResults, ({ voucher }) => voucher)) {
+  const resultBatches = splitIntoTransactions(voucherResults, ({ voucher }) => voucher, ROWS_PER_TRANSACTION);
+  for (const resultBatch of resultBatches) {
     const entryResults = unsettledEntries
       .splice(0, resultBatch.length)
       .map((entry, index) => createEntryResult(entry, resultBatch[index]?.refusal ?? null));
