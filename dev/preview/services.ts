@@ -23,6 +23,7 @@ export function createPreviewServices(): Services {
     ...documentServices,
     ...printingServices,
     appVersion: version,
+    privacyPolicyUrl: 'https://example.com/privacy',
     contacts: { pickContact: async () => ({ status: 'denied' }) },
     createId: randomUUID,
     databases,

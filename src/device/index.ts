@@ -23,6 +23,7 @@ export function createDeviceServices(): Services {
     ...documentServices,
     ...printingServices,
     appVersion: Constants.expoConfig?.version ?? '',
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || null,
     contacts,
     createId: randomUUID,
     databases,

@@ -17,6 +17,8 @@ import type { KeyValueStorage } from './storage';
 /** Everything that the app needs from its platform. The entry point passes it to `<App>`. */
 export interface Services extends DocumentServices, PrintingServices {
   appVersion: string;
+  /** Null when the build names no privacy policy. */
+  privacyPolicyUrl: string | null;
   contacts: Contacts;
   databases: DatabaseProvider;
   /** The system's date picker. It is open while mounted. */

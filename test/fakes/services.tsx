@@ -11,6 +11,7 @@ export function createTestServices() {
     ...createFakeDocumentServices(),
     ...createFakePrintingServices(),
     appVersion: '1.0.0',
+    privacyPolicyUrl: 'https://example.com/privacy',
     contacts: { pickContact: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     feedback: { showToast: jest.fn(), vibrate: jest.fn() },

@@ -116,6 +116,16 @@ it('leaves a business whose first sync cannot finish', async () => {
   expect(await screen.findByRole('heading', { name: 'Sample Stores' })).toBeOnTheScreen();
 });
 
+it('opens the privacy policy from About', async () => {
+  const shop = await startShop();
+  renderApp(shop, '/settings');
+
+  await pressButton('About Tarazu');
+  await pressButton('Privacy policy');
+
+  expect(shop.services.links.openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+});
+
 describe('signing out', () => {
   it('withdraws a question that was open', async () => {
     const shop = await startShop();

@@ -66,6 +66,7 @@ export const INVALID_RECORD_FIELDS = [
   ['estimates', 'kind', 'invoice'],
   ['estimates', 'validUntil', '2026-13-01'],
   ['estimates', 'lines', 'none'],
+  ['estimates', 'deliveryAddress', 'x'.repeat(501)],
   ['estimates', 'status', 'converted'],
 ];
 

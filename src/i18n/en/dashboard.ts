@@ -24,7 +24,7 @@ export const dashboard = {
   down: 'Down {{percent}}% on last week',
   level: 'Same as last week',
   noSalesYet: 'Charts appear here after the first bill.',
-  restoring: 'You can bill now. Charts appear when your books are restored.',
+  restoring: 'You can carry on. Charts appear when your books are restored.',
   firstSteps: 'First steps',
   steps: {
     item: {

@@ -33,6 +33,7 @@ export const settings = {
     description: 'Bills, stock and khata for your shop.',
     offlineTitle: 'Works without internet',
     offline: 'Everything is saved on this phone first, and backed up when you are online.',
+    privacyPolicy: 'Privacy policy',
     privacyTitle: 'Who sees your books',
     privacy:
       'Other users see them only if the owner invites them. They are encrypted on the way to the server and on it.',
@@ -180,7 +181,7 @@ export const settings = {
     hints: {
       synced: 'Your other phones and tablets see the same books.',
       syncing: 'You can keep working.',
-      restoring: 'You can bill now. Balances are complete when this ends.',
+      restoring: 'You can carry on. Balances are complete when this ends.',
       pending: 'Your changes are saved on this phone. Sending will be tried again shortly.',
       offline: 'Keep billing. Changes are sent when the internet is back.',
       refused: 'The changes below are not in your books.',

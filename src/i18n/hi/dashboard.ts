@@ -26,7 +26,7 @@ export const dashboard: typeof english = {
   down: 'पिछले हफ़्ते से {{percent}}% कम',
   level: 'पिछले हफ़्ते जितनी',
   noSalesYet: 'पहले बिल के बाद यहाँ चार्ट दिखेंगे।',
-  restoring: 'आप अभी बिल बना सकते हैं। पूरा हिसाब आने पर यहाँ चार्ट दिखेंगे।',
+  restoring: 'आप काम जारी रख सकते हैं। पूरा हिसाब आने पर यहाँ चार्ट दिखेंगे।',
   firstSteps: 'शुरुआत करें',
   steps: {
     item: {

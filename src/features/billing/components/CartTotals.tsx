@@ -31,7 +31,8 @@ export function CartTotals({ editor }: EditorProps) {
   const saveError = useStore(editor.viewStore, (state) => (state.sheet ? null : state.saveError));
   const repeatedBillWarning = useRepeatedBillWarning(cart.party?.id, cart.supplierBillNumber);
   const { totalPaise } = bill.totals;
-  const advancePaise = useAdvance(editor.kind, editor.kind === 'estimate' ? null : cart.party, totalPaise);
+  const canUseAdvance = editor.kind !== 'estimate' && !cart.source?.payments.length;
+  const advancePaise = useAdvance(editor.kind, canUseAdvance ? cart.party : null, totalPaise);
   const warnings = editor.kind === 'sale' ? listSaleWarnings(bill) : [];
   // An empty cart is an error only once the user tries to save it.
   const cartError = error && error !== 'noLines' ? t(`voucherErrors.${error}`) : undefined;

@@ -1,6 +1,6 @@
 import { getAccountBalance } from '../../../database';
 import type { Database } from '../../../database/types';
-import { useBooksState, useQuery } from '../../session';
+import { useIsHistoryComplete, useQuery } from '../../session';
 import type { CartKind, CartParty } from '../services/cart';
 
 function getPartyBalance(database: Database, partyId: string | null): number {
@@ -14,8 +14,7 @@ export function usePartyBalance(party: CartParty | null): number {
 /** Returns the part of a bill of `totalPaise` that the advance on the khata of `party` will settle. */
 export function useAdvance(kind: CartKind, party: CartParty | null, totalPaise: number): number {
   const balancePaise = usePartyBalance(party);
-  // A balance is incomplete until the device has every voucher.
-  const hasHistory = useBooksState((state) => state.status.historyProgress === null);
+  const isBalanceKnown = useIsHistoryComplete();
   const advancePaise = kind === 'purchase' ? balancePaise : -balancePaise;
-  return hasHistory && advancePaise > 0 ? Math.min(advancePaise, totalPaise) : 0;
+  return isBalanceKnown && advancePaise > 0 ? Math.min(advancePaise, totalPaise) : 0;
 }

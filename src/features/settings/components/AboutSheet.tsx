@@ -4,7 +4,7 @@ import { useServices } from '../../../services';
 
 export function AboutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { appVersion } = useServices();
+  const { appVersion, privacyPolicyUrl, links } = useServices();
   return (
     <Sheet title={t('settings.about.title')} onClose={onClose}>
       <Row gap="lg">
@@ -27,6 +27,13 @@ export function AboutSheet({ onClose }: { onClose: () => void }) {
           subtitle={t('settings.about.privacy')}
           leading={<IconTile name="lock-closed-outline" />}
         />
+        {privacyPolicyUrl && (
+          <ListRow
+            title={t('settings.about.privacyPolicy')}
+            leading={<IconTile name="document-text-outline" tone="neutral" />}
+            onPress={() => void links.openUrl(privacyPolicyUrl)}
+          />
+        )}
       </RowGroup>
     </Sheet>
   );
