@@ -2,6 +2,7 @@ import mapValues from 'lodash/mapValues';
 
 import { DAY_MS } from '../../src/domain';
 import { OVERLAP_MS } from '../../src/sync/pull/pullDocuments';
+import { TransportError } from '../../src/sync/transport';
 import { startDevice, type Device } from './device';
 import type { FaultKind } from './faults';
 import {
@@ -64,6 +65,11 @@ async function resolveHeldVoucher({ server, random }: World, history: History) {
   await server.resolveVoucher(voucherId, action);
 }
 
+/** The first opening of a business needs the server, and its screen reports the failure. */
+function ignoreTransportError(error: unknown): void {
+  if (!(error instanceof TransportError)) throw error;
+}
+
 async function runWorkload(world: World, devices: Device[], history: History) {
   const { random, timeline, server } = world;
   const users = devices.map((device) => ({ device, performAction: createUser(world, device, history) }));
@@ -79,7 +85,7 @@ async function runWorkload(world: World, devices: Device[], history: History) {
     if (processStatus.hasCrashed || phase === 'failed' || phase === 'signedOut') action = device.restart();
     else if (random.hasChance(0.01)) action = device.getSession().signOut();
     else if (books) action = performAction(books);
-    else action = device.openInvitedBusiness();
+    else action = device.openInvitedBusiness().catch(ignoreTransportError);
     // Actions are not awaited, so they overlap with each other and with syncing.
     action?.catch(
       (error) => processStatus.hasCrashed || isExpectedError(error) || world.unexpectedErrors.push(error),
