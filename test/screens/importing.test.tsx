@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listItems, listParties } from '../../src/database';
-import { pressButton, pressRadio, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
+import { pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
 import { expectServerToAcceptChanges } from '../support/books';
 import { createCsv } from '../support/importing';
 
@@ -22,13 +22,18 @@ function setHistoryProgress({ books }, historyProgress) {
 test('the owner imports the valid rows of a price list', async () => {
   const shop = await startShop();
   await openFile(shop, PRICE_LIST);
-  await pressRadio('Yes, like MRP');
+  const [saleRateChip] = await screen.findAllByRole('radio', { name: 'Yes' });
+  fireEvent.press(saleRateChip);
   await pressButton('Check the rows');
   await pressButton('Import 1 item');
 
   await screen.findByText('1 item imported');
   expect(listItemRows(shop)).toMatchObject([
-    { item: { name: 'Tea', isSaleTaxInclusive: true }, qtyMilli: 10_000 },
+    {
+      item: { name: 'Tea', isSaleTaxInclusive: true },
+      cost: { isPurchaseTaxInclusive: false },
+      qtyMilli: 10_000,
+    },
   ]);
   await expectServerToAcceptChanges(shop.books);
 });
