@@ -140,6 +140,7 @@ export function createBackend(
       writeProfile: (profile, updatedAt) => send(() => server.writeProfile(userId, profile, updatedAt)),
       uploadAttachment: ({ attachmentId, voucherId }) =>
         send(() => server.uploadAttachment(userId, attachmentId, voucherId)),
+      removeAttachment: (attachmentId) => send(() => server.removeAttachment(userId, attachmentId)),
       getBusiness: () => send(getBusiness),
       getMembers: () => send(getMembers),
       getRecord: (collection, id) => send(readAsMember(() => server.collections[collection].get(id) ?? null)),

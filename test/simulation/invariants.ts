@@ -12,10 +12,12 @@ import {
   getItem,
   getVoucher,
   getVoucherSummary,
+  isAttachmentRemoved,
   listAccountTotals,
   listOpenItems,
   listPendingAttachmentIds,
   listPendingRecordKeys,
+  listPendingRemovalIds,
   listPendingVoucherIds,
   listRecords,
 } from '../../src/database';
@@ -110,6 +112,7 @@ function assertNothingPending({ database, store }: Books) {
     ...listPendingVoucherIds(database),
     ...listPendingRecordKeys(database),
     ...listPendingAttachmentIds(database),
+    ...listPendingRemovalIds(database),
   ];
   assertSameValue(pendingRows, [], 'The database has pending rows that the outbox lacks');
 }
@@ -128,8 +131,13 @@ function assertSameDocuments(server: Server, { database, store }: Books, isStaff
       isStaff ? (server.documents.staffVouchers.get(id) ?? null) : voucher,
     );
   }
-  for (const id of server.collections.attachments.keys()) {
-    assert.ok(getAttachment(database, id), `Attachment ${id} was not pulled`);
+  for (const { id, removedAt } of server.collections.attachments.values()) {
+    assert.equal(
+      isAttachmentRemoved(database, id),
+      Boolean(removedAt),
+      `The removal of attachment ${id} differs`,
+    );
+    assert.ok(removedAt || getAttachment(database, id), `Attachment ${id} was not pulled`);
   }
 }
 

@@ -152,6 +152,9 @@ export function createServer(
       if (voucherId !== null && !documents.vouchers.has(voucherId)) {
         throw new TransportError('failed', `No voucher has voucherId "${voucherId}"`, 'voucherMissing');
       }
+      if (collections.attachments.get(id)?.removedAt) {
+        throw new TransportError('failed', `attachmentId "${id}" was removed`, 'attachmentRemoved');
+      }
       if (!collections.attachments.has(id)) {
         const createdAt = timeline.getTime();
         collections.attachments.set(id, {
@@ -165,6 +168,12 @@ export function createServer(
         commitWrite();
       }
       return collections.attachments.get(id);
+    },
+    removeAttachment(userId: string, id: string) {
+      assertRole(userId, ['owner', 'staff']);
+      if (collections.attachments.get(id)?.removedAt) return;
+      collections.attachments.set(id, { id, removedBy: userId, removedAt: timeline.getTime() });
+      commitWrite();
     },
     /** In (timestamp, id) order. */
     listDocuments(userId: string, queryRole: Role, collection: PulledCollection): PulledDocument[] {

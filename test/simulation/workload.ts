@@ -1,4 +1,4 @@
-import { listRecords, listVouchers } from '../../src/database';
+import { listAttachments, listRecords, listVouchers } from '../../src/database';
 import {
   createLine,
   createOpeningBalance,
@@ -154,6 +154,12 @@ export function createUser({ random }: World, device: Device, history: History) 
     });
   }
 
+  async function removeProof(books: Books) {
+    const sales = listVouchers(books.database, { types: ['sale'], ...PAGE });
+    const proof = random.pickOptional(sales.flatMap(({ id }) => listAttachments(books.database, id)));
+    if (proof) await books.removeAttachment(proof.id);
+  }
+
   async function resolveRejectedChange(books: Books) {
     const rejected = random.pickOptional(books.store.getState().rejectedChanges);
     if (!rejected) return;
@@ -171,6 +177,8 @@ export function createUser({ random }: World, device: Device, history: History) 
     addEstimate,
     editProfile,
     attachProof,
+    attachProof,
+    removeProof,
     resolveRejectedChange,
   ];
 
