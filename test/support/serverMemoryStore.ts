@@ -5,6 +5,7 @@ import type {
   VoucherStore,
 } from '../../functions/src/vouchers/store';
 import type { Business } from '../../src/domain';
+import { createMutex } from '../../src/sync/runtime/mutex';
 
 export type MemoryDocuments = {
   [Collection in BusinessCollection]: Map<string, BusinessDocuments[Collection]>;
@@ -46,18 +47,15 @@ export function createMemoryVoucherStore(business: Business) {
     };
   }
 
-  let lastTransaction: Promise<unknown> = Promise.resolve();
+  const mutex = createMutex();
   const store: VoucherStore = {
-    runTransaction(_businessId, operation) {
-      const transaction = lastTransaction.then(async () => {
+    runTransaction: (_businessId, operation) =>
+      mutex.runExclusive(async () => {
         const writes: (() => void)[] = [];
         const result = await operation(createTransaction(writes));
         for (const write of writes) write();
         return result;
-      });
-      lastTransaction = transaction.catch(() => undefined);
-      return transaction;
-    },
+      }),
   };
   return { store, documents, state };
 }
