@@ -4,6 +4,7 @@ import times from 'lodash/times';
 
 import { getAccountBalance } from '../../src/database';
 import { addDays } from '../../src/domain';
+import { createQrDrawing } from '../../src/features/documents/services/invoice/qrCode';
 import { fillField, pickDate, pressButton, pressText, renderApp, startShop } from '../support/app';
 import {
   BARCODE,
@@ -162,7 +163,7 @@ describe('payment', () => {
 
     await screen.findByText('Scan to pay ₹100');
     const link = 'upi://pay?pa=sample@bank&pn=Sample%20Stores&am=100.00&cu=INR';
-    expect(screen.UNSAFE_getByProps({ value: link })).toBeDefined();
+    expect(screen.UNSAFE_getByProps({ d: createQrDrawing(link).path })).toBeDefined();
   });
 
   it('leaves what a cheque does not cover unpaid, and not on UPI', async () => {
