@@ -1,4 +1,4 @@
-import { renderHook, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { waitForEmptyOutbox } from '../../dev/node/device';
 import { waitUntil } from '../../dev/node/waitUntil';
@@ -8,8 +8,7 @@ import {
   addAttachment,
   loadAttachmentFile,
 } from '../../src/features/documents/services/attachments/attachmentFiles';
-import { useSaveLogo } from '../../src/features/documents/services/attachments/logo';
-import { ServicesContext } from '../../src/services';
+import { saveLogo } from '../../src/features/documents/services/attachments/logo';
 import { getLastPdfHtml, setPickedImage } from '../fakes/documents';
 import { pressButton, pressText, renderApp, startMemberDevice, startShop } from '../support/app';
 import { saveBulbSale } from '../support/saving';
@@ -165,10 +164,9 @@ describe('removing a proof', () => {
 
 it('prints the owner’s logo on a PDF from a staff device', async () => {
   const shop = await startShop();
-  const wrapper = ({ children }) => <ServicesContext value={shop.services}>{children}</ServicesContext>;
-  const saveLogo = renderHook(useSaveLogo, { wrapper }).result.current;
+
   const dataUri = `data:image/jpeg;base64,${JPEG_IMAGE.base64}`;
-  await saveLogo(shop.books, { dataUri, image: JPEG_IMAGE });
+  await saveLogo(shop.services, shop.books, { dataUri, image: JPEG_IMAGE });
   await waitForEmptyOutbox(shop.books);
   const counter = await startMemberDevice(shop, 'staff');
   renderApp(counter, `/invoices/${(await saveBulbSale(counter)).id}`);
