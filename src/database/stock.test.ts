@@ -105,15 +105,15 @@ it('listItemStockLevels returns only the given items', () => {
 });
 
 describe('low stock', () => {
-  const sell = (qty) =>
+  const sellUnits = (qty) =>
     applyVouchers(database, [buildPendingVoucher(buildItemSale(item, qty))]).lowStockItemIds;
 
   beforeEach(() => postVouchers(database, buildOpeningStock(item, 6, 50)));
 
   it('is reported once for each crossing of the reorder level', () => {
-    expect([sell(1), sell(1)]).toEqual([[item.id], []]);
+    expect([sellUnits(1), sellUnits(1)]).toEqual([[item.id], []]);
     postVouchers(database, buildItemPurchase(item, 10, 50));
-    expect(sell(10)).toEqual([item.id]);
+    expect(sellUnits(10)).toEqual([item.id]);
   });
 
   it('is not reported again when the sale is posted', () => {
@@ -128,7 +128,7 @@ describe('low stock', () => {
     [{ tracksStock: false }, 0],
     [{ deleted: true }, 0],
   ])('after an edit of %j has a count of %i', (fields, expectedCount) => {
-    sell(1);
+    sellUnits(1);
     saveRecords(database, { items: [{ ...item, ...fields, updatedAt: 2 }] });
     expect(getItemTotals(database).lowStockCount).toBe(expectedCount);
   });

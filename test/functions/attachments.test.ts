@@ -22,7 +22,7 @@ beforeAll(async () => {
 });
 
 async function postSale(user = shop.owner) {
-  const [{ id }] = await shop.push([buildCurrentSale(user)], user);
+  const [{ id }] = await shop.pushVouchers([buildCurrentSale(user)], user);
   return id;
 }
 
@@ -123,7 +123,9 @@ describe('downloadAttachment', () => {
 
   it('refuses staff the proof of an expense', async () => {
     const input = { accountId: 'rent', payments: [createPayment('cash', 5000)] };
-    const [{ id }] = await shop.push([createMoneyVoucher(buildCurrentContext(shop.owner), 'payment', input)]);
+    const [{ id }] = await shop.pushVouchers([
+      createMoneyVoucher(buildCurrentContext(shop.owner), 'payment', input),
+    ]);
     const { attachment } = await uploadImage(id);
 
     expect(await getOutcome(downloadImage(attachment.id, staff))).toBe('permission-denied');

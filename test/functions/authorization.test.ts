@@ -65,7 +65,9 @@ describe('authorization', () => {
     ['removed', { status: 'awaitingOwner' }],
     ['otherOwner', { status: 'refused', code: 'notMember' }],
   ])('finalizeInvoiceNumber answers a sale by %s with %j', async (actor, expectedResult) => {
-    expect(await shop.push([buildCurrentSale(users[actor])], users[actor])).toMatchObject([expectedResult]);
+    expect(await shop.pushVouchers([buildCurrentSale(users[actor])], users[actor])).toMatchObject([
+      expectedResult,
+    ]);
   });
 
   it("createBusiness refuses the id of another user's business", async () => {

@@ -77,7 +77,7 @@ describe('deleteAccount', () => {
       shop = await createShop();
       staff = await shop.addMember('staff');
       await shop.call('inviteStaff', { email: createUniqueEmail(), displayName: 'Counter 2', role: 'staff' });
-      await shop.push([buildCurrentSale(shop.owner)]);
+      await shop.pushVouchers([buildCurrentSale(shop.owner)]);
       await shop.call('uploadAttachment', { attachmentId: 'logo', voucherId: null, base64: createJpeg() });
       await deleteAccount(shop.owner, ['Sample Stores']);
     });
@@ -122,7 +122,7 @@ describe('deleteAccount', () => {
   it('keeps the bills and the seller name of a staff member, and erases their address', async () => {
     const shop = await createShop();
     const staff = await shop.addMember('staff');
-    await shop.push([buildCurrentSale(staff)], staff);
+    await shop.pushVouchers([buildCurrentSale(staff)], staff);
 
     await deleteAccount(staff);
 

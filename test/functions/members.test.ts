@@ -224,7 +224,7 @@ describe('updateMember', () => {
     const accountant = await shop.addMember('accountant');
     await shop.call('updateMember', { action: 'remove', userId: accountant.userId });
 
-    expect(await shop.push([buildCurrentSale(accountant)], accountant)).toMatchObject([
+    expect(await shop.pushVouchers([buildCurrentSale(accountant)], accountant)).toMatchObject([
       { code: 'notMember' },
     ]);
   });
@@ -240,7 +240,7 @@ describe('resolveRejectedVoucher', () => {
     const staff = await shop.addMember('staff');
     const sale = buildCurrentSale(staff);
     await shop.call('updateMember', { action: 'changeRole', userId: staff.userId, role: 'accountant' });
-    expect(await shop.push([sale], staff)).toMatchObject([{ status: 'awaitingOwner' }]);
+    expect(await shop.pushVouchers([sale], staff)).toMatchObject([{ status: 'awaitingOwner' }]);
 
     const { result } = await shop.call('resolveRejectedVoucher', { voucherId: sale.id, action });
 

@@ -16,7 +16,7 @@ export async function createShop() {
     root: `businesses/${businessId}`,
     addMember: (role) => addTestMember(owner, businessId, role),
     call: (name, request = {}, user = owner) => callFunction(name, { businessId, ...request }, user),
-    async push(drafts, user = owner) {
+    async pushVouchers(drafts, user = owner) {
       const request = { businessId, vouchers: drafts.map(buildPendingVoucher) };
       return (await callFunction('finalizeInvoiceNumber', request, user)).results;
     },

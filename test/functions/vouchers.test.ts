@@ -24,7 +24,7 @@ describe('finalizeInvoiceNumber', () => {
   it('stores the voucher unchanged apart from its number, sequence and posting time', async () => {
     const sale = buildCurrentSale(shop.owner, { party: buildParty(), lines: [createItemLine(buildItem())] });
 
-    const [{ number, postedAt }] = await shop.push([sale]);
+    const [{ number, postedAt }] = await shop.pushVouchers([sale]);
 
     expect(fromFirestoreDocument(await readDocument(`${shop.root}/vouchers/${sale.id}`))).toEqual({
       ...buildPendingVoucher(sale),
@@ -37,7 +37,7 @@ describe('finalizeInvoiceNumber', () => {
   it('gives a party created from a snapshot the server timestamp that devices page by', async () => {
     const party = buildParty();
 
-    await shop.push([buildCurrentSale(shop.owner, { party })]);
+    await shop.pushVouchers([buildCurrentSale(shop.owner, { party })]);
 
     expect(
       (await readDocument(`${shop.root}/parties/${party.id}`)).serverUpdatedAt.toMillis(),
@@ -45,7 +45,7 @@ describe('finalizeInvoiceNumber', () => {
   });
 
   it('refuses a voucher whose id is a path, and posts the next', async () => {
-    const results = await shop.push([
+    const results = await shop.pushVouchers([
       { ...buildCurrentSale(shop.owner), id: 'a/b' },
       buildCurrentSale(shop.owner),
     ]);
@@ -59,7 +59,10 @@ describe('finalizeInvoiceNumber', () => {
       .doc(`${shop.root}/discardedVouchers/${sales[0].id}`)
       .set({ discardedAt: Date.now() });
 
-    expect(await shop.push(sales)).toMatchObject([{ code: 'discardedByOwner' }, { status: 'posted' }]);
+    expect(await shop.pushVouchers(sales)).toMatchObject([
+      { code: 'discardedByOwner' },
+      { status: 'posted' },
+    ]);
   });
 
   it('posts a bill of 500 lines', async () => {
@@ -67,7 +70,9 @@ describe('finalizeInvoiceNumber', () => {
       createItemLine(buildItem(), { note: 'x'.repeat(500) }),
     );
 
-    expect(await shop.push([buildCurrentSale(shop.owner, { lines })])).toMatchObject([{ status: 'posted' }]);
+    expect(await shop.pushVouchers([buildCurrentSale(shop.owner, { lines })])).toMatchObject([
+      { status: 'posted' },
+    ]);
   });
 
   it('refuses each of 35 second cancellations, more than one query can filter on', async () => {
@@ -79,9 +84,9 @@ describe('finalizeInvoiceNumber', () => {
           keepsPaymentsAsAdvance: false,
         }),
       );
-    await shop.push([...sales, ...buildReversals()]);
+    await shop.pushVouchers([...sales, ...buildReversals()]);
 
-    const results = await shop.push(buildReversals());
+    const results = await shop.pushVouchers(buildReversals());
 
     expect(results.map((result) => result.code)).toEqual(Array(35).fill('originalCancelled'));
   });
@@ -89,7 +94,9 @@ describe('finalizeInvoiceNumber', () => {
   it('posts a voucher once when it arrives in parallel calls', async () => {
     const sale = buildCurrentSale(shop.owner);
 
-    const responses = await Promise.all([1, 2, 3].map(() => retryWhileUnavailable(() => shop.push([sale]))));
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => retryWhileUnavailable(() => shop.pushVouchers([sale]))),
+    );
 
     expect(responses.map(([result]) => result.sequence)).toEqual([1, 1, 1]);
   });
@@ -100,7 +107,7 @@ describe('finalizeInvoiceNumber', () => {
     const responses = await Promise.all(
       users.map((user) =>
         retryWhileUnavailable(() =>
-          shop.push([buildCurrentSale(user, { convertedFromEstimateId: 'estimate' })], user),
+          shop.pushVouchers([buildCurrentSale(user, { convertedFromEstimateId: 'estimate' })], user),
         ),
       ),
     );
@@ -115,8 +122,8 @@ describe('finalizeInvoiceNumber', () => {
 
     await Promise.all(
       users.map(async (user, index) => {
-        await retryWhileUnavailable(() => shop.push(salesByUser[index].slice(0, 100), user));
-        await retryWhileUnavailable(() => shop.push(salesByUser[index].slice(100), user));
+        await retryWhileUnavailable(() => shop.pushVouchers(salesByUser[index].slice(0, 100), user));
+        await retryWhileUnavailable(() => shop.pushVouchers(salesByUser[index].slice(100), user));
       }),
     );
 

@@ -13,7 +13,7 @@ export function createLedger(businessFields = {}) {
   }
 
   /** Sends `drafts` in one call. Returns the number, refusal code or status of each. */
-  async function push(drafts, { userId = drafts[0].createdBy, now = NOW } = {}) {
+  async function pushVouchers(drafts, { userId = drafts[0].createdBy, now = NOW } = {}) {
     const vouchers = drafts.map(buildPendingVoucher);
     const results = await finalizeVouchers(memory.store, { businessId: 'business', userId, vouchers, now });
     return results.map((result) => {
@@ -28,5 +28,5 @@ export function createLedger(businessFields = {}) {
     memory.documents.revocations.set('staff', { revokedAt: NOW });
   }
 
-  return { ...memory, push, revokeStaff };
+  return { ...memory, pushVouchers, revokeStaff };
 }

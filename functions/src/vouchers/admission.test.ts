@@ -18,7 +18,7 @@ describe('roles', () => {
     ['accountant', 'roleNotAllowed'],
     ['stranger', 'notMember'],
   ])('answers a sale by %s with %s', async (createdBy, expectedOutcome) => {
-    expect(await createLedger().push([buildSale({}, buildContext({ createdBy }))])).toEqual([
+    expect(await createLedger().pushVouchers([buildSale({}, buildContext({ createdBy }))])).toEqual([
       expectedOutcome,
     ]);
   });
@@ -26,7 +26,7 @@ describe('roles', () => {
   it('posts a customer receipt by staff', async () => {
     const receipt = createMoneyVoucher(buildStaffContext(), 'receipt', { party: buildParty(), payments });
 
-    expect(await createLedger().push([receipt])).toEqual(['RCT/2627/0001']);
+    expect(await createLedger().pushVouchers([receipt])).toEqual(['RCT/2627/0001']);
   });
 
   it.each([
@@ -41,11 +41,11 @@ describe('roles', () => {
       createReversal(buildStaffContext(), buildSale(), { reason: '', keepsPaymentsAsAdvance: false }),
     ],
   ])('refuses %s by staff', async (_description, draft) => {
-    expect(await createLedger().push([draft])).toEqual(['roleNotAllowed']);
+    expect(await createLedger().pushVouchers([draft])).toEqual(['roleNotAllowed']);
   });
 
   it("refuses a voucher in another member's name", async () => {
-    expect(await createLedger().push([buildSale()], { userId: 'staff' })).toEqual(['malformed']);
+    expect(await createLedger().pushVouchers([buildSale()], { userId: 'staff' })).toEqual(['malformed']);
   });
 });
 
@@ -59,7 +59,7 @@ describe('content', () => {
     ledger.documents.parties.set('wholesaler', buildParty({ id: 'wholesaler', type: 'supplier' }));
     ledger.documents.accounts.set('loan', { id: 'loan' });
 
-    expect(await ledger.push([buildStaffSale({ party: buildParty({ id }) })])).toEqual(['malformed']);
+    expect(await ledger.pushVouchers([buildStaffSale({ party: buildParty({ id }) })])).toEqual(['malformed']);
   });
 
   it('refuses a customer presented as an account', async () => {
@@ -67,13 +67,13 @@ describe('content', () => {
     ledger.documents.parties.set('bakery', buildParty({ id: 'bakery' }));
     const receipt = createMoneyVoucher(buildContext(), 'receipt', { accountId: 'bakery', payments });
 
-    expect(await ledger.push([receipt])).toEqual(['malformed']);
+    expect(await ledger.pushVouchers([receipt])).toEqual(['malformed']);
   });
 
   it('refuses unbalanced postings', async () => {
     const sale = buildSale();
 
-    expect(await createLedger().push([{ ...sale, postings: sale.postings.slice(1) }])).toEqual([
+    expect(await createLedger().pushVouchers([{ ...sale, postings: sale.postings.slice(1) }])).toEqual([
       'unbalanced',
     ]);
   });
@@ -82,29 +82,31 @@ describe('content', () => {
     const sale = buildStaffSale();
     const postings = sale.postings.map((posting) => ({ ...posting, accountId: 'drawings' }));
 
-    expect(await createLedger().push([{ ...sale, postings }])).toEqual(['malformed']);
+    expect(await createLedger().pushVouchers([{ ...sale, postings }])).toEqual(['malformed']);
   });
 
   it('refuses a stock move that does not follow from the lines', async () => {
     const stockMoves = [{ itemId: 'bulb', qtyMilli: 1000, costMicro: 1 }];
 
-    expect(await createLedger().push([{ ...buildStaffSale(), stockMoves }])).toEqual(['malformed']);
+    expect(await createLedger().pushVouchers([{ ...buildStaffSale(), stockMoves }])).toEqual(['malformed']);
   });
 
   it('refuses a sale line that names an account', async () => {
     const lines = [createLine({ description: 'Goods', ratePaise: 100, accountId: 'rent' })];
 
-    expect(await createLedger().push([buildStaffSale({ lines })])).toEqual(['malformed']);
+    expect(await createLedger().pushVouchers([buildStaffSale({ lines })])).toEqual(['malformed']);
   });
 });
 
 describe('dates', () => {
   it('posts a staff bill that arrives 40 days late', async () => {
-    expect(await createLedger().push([buildStaffSale()], { now: NOW + 40 * DAY_MS })).toEqual([FIRST_NUMBER]);
+    expect(await createLedger().pushVouchers([buildStaffSale()], { now: NOW + 40 * DAY_MS })).toEqual([
+      FIRST_NUMBER,
+    ]);
   });
 
   it('refuses a staff bill dated the day before its creation', async () => {
-    expect(await createLedger().push([buildStaffSale({}, { date: '2026-06-14' })])).toEqual([
+    expect(await createLedger().pushVouchers([buildStaffSale({}, { date: '2026-06-14' })])).toEqual([
       'roleNotAllowed',
     ]);
   });
@@ -112,17 +114,19 @@ describe('dates', () => {
   it("posts a staff bill created just after midnight with the earlier day's date", async () => {
     const sale = buildStaffSale({}, { date: '2026-06-14', createdAt: parseIndiaTime('2026-06-15T00:02') });
 
-    expect(await createLedger().push([sale])).toEqual([FIRST_NUMBER]);
+    expect(await createLedger().pushVouchers([sale])).toEqual([FIRST_NUMBER]);
   });
 
   it("posts the owner's backdated bill in a locked period", async () => {
     const ledger = createLedger({ booksLockedThrough: '2026-05-31' });
 
-    expect(await ledger.push([buildSale({}, buildContext({ date: '2026-05-01' }))])).toEqual([FIRST_NUMBER]);
+    expect(await ledger.pushVouchers([buildSale({}, buildContext({ date: '2026-05-01' }))])).toEqual([
+      FIRST_NUMBER,
+    ]);
   });
 
   it("refuses tomorrow's date in the morning", async () => {
-    expect(await createLedger().push([buildSale({}, buildContext({ date: '2026-06-16' }))])).toEqual([
+    expect(await createLedger().pushVouchers([buildSale({}, buildContext({ date: '2026-06-16' }))])).toEqual([
       'futureDate',
     ]);
   });
@@ -130,7 +134,7 @@ describe('dates', () => {
   it("posts tomorrow's date from a clock that is one hour fast at 23:30", async () => {
     const sale = buildStaffSale({}, { date: '2026-06-16', createdAt: parseIndiaTime('2026-06-16T00:30') });
 
-    expect(await createLedger().push([sale], { now: parseIndiaTime('2026-06-15T23:30') })).toEqual([
+    expect(await createLedger().pushVouchers([sale], { now: parseIndiaTime('2026-06-15T23:30') })).toEqual([
       FIRST_NUMBER,
     ]);
   });
@@ -144,7 +148,9 @@ describe.each([
     const ledger = createLedger();
     ledger.revokeStaff(memberFields);
 
-    expect(await ledger.push([buildStaffSale()], { now: NOW + 30 * DAY_MS })).toEqual(['awaitingOwner']);
+    expect(await ledger.pushVouchers([buildStaffSale()], { now: NOW + 30 * DAY_MS })).toEqual([
+      'awaitingOwner',
+    ]);
     expect([ledger.documents.rejectedVouchers.size, ledger.documents.vouchers.size]).toEqual([1, 0]);
   });
 
@@ -152,7 +158,9 @@ describe.each([
     const ledger = createLedger();
     ledger.revokeStaff(memberFields);
 
-    expect(await ledger.push([buildStaffSale()], { now: NOW + 31 * DAY_MS })).toEqual([expectedRefusal]);
+    expect(await ledger.pushVouchers([buildStaffSale()], { now: NOW + 31 * DAY_MS })).toEqual([
+      expectedRefusal,
+    ]);
   });
 
   it('is refused a voucher that staff never could create', async () => {
@@ -160,16 +168,16 @@ describe.each([
     ledger.revokeStaff(memberFields);
     const payment = createMoneyVoucher(buildStaffContext(), 'payment', { accountId: 'rent', payments });
 
-    expect(await ledger.push([payment])).toEqual([expectedRefusal]);
+    expect(await ledger.pushVouchers([payment])).toEqual([expectedRefusal]);
   });
 
   it('gets the number of a sale that was posted earlier', async () => {
     const ledger = createLedger();
     const sale = buildStaffSale();
-    await ledger.push([sale]);
+    await ledger.pushVouchers([sale]);
     ledger.revokeStaff(memberFields);
 
-    expect(await ledger.push([sale])).toEqual([FIRST_NUMBER]);
+    expect(await ledger.pushVouchers([sale])).toEqual([FIRST_NUMBER]);
   });
 });
 
@@ -178,7 +186,7 @@ describe('a held voucher', () => {
     const ledger = createLedger();
     const sale = buildStaffSale(fields);
     ledger.revokeStaff({ removedAt: NOW });
-    await ledger.push([sale]);
+    await ledger.pushVouchers([sale]);
     const resolveHeldSale = (action) =>
       resolveVoucher(ledger.store, { businessId: 'business', voucherId: sale.id, action, now: NOW });
     return { ledger, sale, resolveHeldSale };
@@ -213,7 +221,7 @@ describe('a held voucher', () => {
     const { ledger, sale, resolveHeldSale } = await holdSale();
     await resolveHeldSale('discard');
 
-    expect(await ledger.push([sale])).toEqual(['discardedByOwner']);
+    expect(await ledger.pushVouchers([sale])).toEqual(['discardedByOwner']);
     expect(ledger.documents.rejectedVouchers.size).toBe(0);
   });
 
@@ -222,13 +230,13 @@ describe('a held voucher', () => {
     await resolveHeldSale('discard');
     ledger.documents.members.get('staff').removedAt = null;
 
-    expect(await ledger.push([sale])).toEqual(['discardedByOwner']);
+    expect(await ledger.pushVouchers([sale])).toEqual(['discardedByOwner']);
     expect(ledger.documents.vouchers.size).toBe(0);
   });
 
   it('stays held when its estimate has been converted since', async () => {
     const { ledger, resolveHeldSale } = await holdSale({ convertedFromEstimateId: 'estimate' });
-    await ledger.push([buildSale({ convertedFromEstimateId: 'estimate' })]);
+    await ledger.pushVouchers([buildSale({ convertedFromEstimateId: 'estimate' })]);
 
     expect(await resolveHeldSale('post')).toMatchObject({ status: 'refused', code: 'alreadyConverted' });
     expect(ledger.documents.rejectedVouchers.size).toBe(1);
@@ -238,7 +246,7 @@ describe('a held voucher', () => {
     const { ledger, sale } = await holdSale();
     ledger.documents.members.get('staff').removedAt = null;
 
-    expect(await ledger.push([sale])).toEqual([FIRST_NUMBER]);
+    expect(await ledger.pushVouchers([sale])).toEqual([FIRST_NUMBER]);
     expect(ledger.documents.rejectedVouchers.size).toBe(0);
   });
 });

@@ -12,22 +12,26 @@ const buildReversal = (original) =>
 
 it('refuses a second first opening balance of a party', async () => {
   const ledger = createLedger();
-  await ledger.push([buildOpening(50_000)]);
+  await ledger.pushVouchers([buildOpening(50_000)]);
 
-  expect(await ledger.push([buildOpening(50_000)])).toEqual(['openingChanged']);
+  expect(await ledger.pushVouchers([buildOpening(50_000)])).toEqual(['openingChanged']);
 });
 
 it('refuses a second opening stock of an item', async () => {
   const entries = [{ item: buildItem(), qtyMilli: 10_000, ratePaise: 5000 }];
   const buildStock = () => linkOpening(createOpeningStock(buildContext(), entries));
 
-  expect(await createLedger().push([buildStock(), buildStock()])).toEqual([POSTED, 'openingChanged']);
+  expect(await createLedger().pushVouchers([buildStock(), buildStock()])).toEqual([POSTED, 'openingChanged']);
 });
 
 it('posts only the first of two corrections of one opening balance', async () => {
   const first = buildOpening(50_000);
 
-  const outcomes = await createLedger().push([first, buildOpening(100, first), buildOpening(200, first)]);
+  const outcomes = await createLedger().pushVouchers([
+    first,
+    buildOpening(100, first),
+    buildOpening(200, first),
+  ]);
 
   expect(outcomes).toEqual([POSTED, POSTED, 'openingChanged']);
 });
@@ -35,7 +39,11 @@ it('posts only the first of two corrections of one opening balance', async () =>
 it('refuses a correction of a refused opening balance', async () => {
   const second = buildOpening(50_000);
 
-  const outcomes = await createLedger().push([buildOpening(70_000), second, buildOpening(100, second)]);
+  const outcomes = await createLedger().pushVouchers([
+    buildOpening(70_000),
+    second,
+    buildOpening(100, second),
+  ]);
 
   expect(outcomes).toEqual([POSTED, 'openingChanged', 'openingChanged']);
 });
@@ -43,7 +51,7 @@ it('refuses a correction of a refused opening balance', async () => {
 it('refuses a correction of a cancelled opening balance', async () => {
   const first = buildOpening(50_000);
 
-  const outcomes = await createLedger().push([first, buildReversal(first), buildOpening(100, first)]);
+  const outcomes = await createLedger().pushVouchers([first, buildReversal(first), buildOpening(100, first)]);
 
   expect(outcomes[2]).toBe('openingChanged');
 });
@@ -51,7 +59,7 @@ it('refuses a correction of a cancelled opening balance', async () => {
 it('posts a new opening balance after the first is cancelled', async () => {
   const first = buildOpening(50_000);
 
-  const outcomes = await createLedger().push([first, buildReversal(first), buildOpening(60_000)]);
+  const outcomes = await createLedger().pushVouchers([first, buildReversal(first), buildOpening(60_000)]);
 
   expect(outcomes[2]).toEqual(POSTED);
 });

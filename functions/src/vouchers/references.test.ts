@@ -4,13 +4,13 @@ import { buildReturn, buildReversal } from '../../../test/support/databaseDrafts
 import { createLedger } from '../../../test/support/serverLedger';
 
 describe.each([
-  ['one call', async (drafts) => (await createLedger().push(drafts)).at(-1)],
+  ['one call', async (drafts) => (await createLedger().pushVouchers(drafts)).at(-1)],
   [
     'separate calls',
     async (drafts) => {
       const ledger = createLedger();
-      for (const draft of drafts.slice(0, -1)) await ledger.push([draft]);
-      return (await ledger.push(drafts.slice(-1)))[0];
+      for (const draft of drafts.slice(0, -1)) await ledger.pushVouchers([draft]);
+      return (await ledger.pushVouchers(drafts.slice(-1)))[0];
     },
   ],
 ])('references across %s', (_description, getLastOutcome) => {
