@@ -1,9 +1,9 @@
 // Writes screenshots of every screen to screenshots/. Arguments select scenes by name prefix.
 import { availableParallelism } from 'node:os';
 
-import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
 import times from 'lodash/times';
 import type { Browser } from 'playwright-core';
 
@@ -14,7 +14,18 @@ import { SCENES } from './scenes';
 import { createShops, signInMutex, type Emails } from './shops';
 
 const WORKER_COUNT = clamp(availableParallelism() - 1, 1, 4);
-const MAX_SCENES_PER_PAGE = 8;
+const MAX_SCENES_PER_PAGE = 12;
+
+/** Splits each user's scenes round-robin, because neighbouring scenes take about as long as each other. */
+function createBatches(scenes: Scene[]): Scene[][] {
+  const batches = Object.values(groupBy(scenes, 'user')).flatMap((userScenes) => {
+    const batchCount = Math.ceil(userScenes.length / MAX_SCENES_PER_PAGE);
+    return times(batchCount, (batchIndex) =>
+      userScenes.filter((_scene, index) => index % batchCount === batchIndex),
+    );
+  });
+  return orderBy(batches, 'length', 'desc');
+}
 
 /** Runs `scenes`, which have the same user, on a new page. Returns the problems. */
 async function runBatch(browser: Browser, scenes: Scene[], emails: Emails): Promise<string[]> {
@@ -32,9 +43,7 @@ async function main(): Promise<void> {
     ({ name }) => prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix)),
   );
   if (scenes.length === 0) throw new Error(`No scene name starts with any of: ${prefixes.join(', ')}`);
-  const batchQueue = Object.values(groupBy(scenes, 'user'))
-    .flatMap((userScenes) => chunk(userScenes, MAX_SCENES_PER_PAGE))
-    .values();
+  const batchQueue = createBatches(scenes).values();
 
   const [emails] = await Promise.all([createShops(), waitForPreview()]);
   const browser = await launchBrowser();

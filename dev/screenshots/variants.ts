@@ -38,6 +38,8 @@ export async function applyVariant(page: Page, name: VariantName): Promise<void>
   const { viewport, colorScheme, ...settings } = { ...DEFAULT_VARIANT, ...VARIANTS[name] };
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  // A render before the next frame would read the media query, and Chromium would then send no event for it.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate(({ language, fontScale }) => {
     window.changeLanguage(language);
     window.setFontScale(fontScale);

@@ -6,8 +6,7 @@ const SEARCH_LABEL = 'Name, SKU or barcode';
 
 async function addSampleLines(app: Driver): Promise<void> {
   for (const name of ['Basmati rice', 'LED bulb 9 W', 'Detergent 1 kg']) {
-    await app.fillField(SEARCH_LABEL, name);
-    await app.pressText(name);
+    await app.submitField(SEARCH_LABEL, name);
   }
   await app.pressButton('One more LED bulb 9 W');
 }

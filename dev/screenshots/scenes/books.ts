@@ -22,7 +22,7 @@ export const BOOKS_SCENES: Scene[] = [
       await app.pressButton('Sort items');
       await app.captureState('sort');
       await app.closeSheet();
-      await app.fillField('Search items', 'Mango');
+      await app.fillField('Search items', 'Papaya');
       await app.captureState('no-results');
 
       await app.fillField('Search items', 'Basmati');

@@ -31,6 +31,8 @@ export const LARGE_VALUE_SCENES: Scene[] = [
       await app.captureState('trial-balance', PHONE_VARIANTS);
       await app.openPath('/reports/day-book');
       await app.captureState('day-book', PHONE_VARIANTS);
+      await app.openPath('/reports/gst-attention');
+      await app.captureState('gst-attention', PHONE_VARIANTS);
     },
   },
   {
