@@ -33,22 +33,6 @@ export function applyServerAttachments(database: Database, serverAttachments: re
   for (const attachment of serverAttachments) writeAttachment(database, { ...attachment, isPending: false });
 }
 
-export function removePendingAttachments(database: Database, ids: readonly string[]): void {
-  database
-    .delete(attachments)
-    .where(and(matchAny(attachments.id, ids), isTrue(attachments.isPending)))
-    .run();
-}
-
-export function listPendingAttachmentIds(database: Database): string[] {
-  return database
-    .select({ id: attachments.id })
-    .from(attachments)
-    .where(isTrue(attachments.isPending))
-    .all()
-    .map((row) => row.id);
-}
-
 export function isAttachmentRemoved(database: Database, id: string): boolean {
   return database.select().from(attachmentRemovals).where(eq(attachmentRemovals.id, id)).get() !== undefined;
 }
@@ -61,18 +45,27 @@ export function applyServerRemovals(database: Database, ids: readonly string[]):
   for (const id of ids) writeRemoval(database, { id, isPending: false });
 }
 
-export function discardPendingRemovals(database: Database, ids: readonly string[]): void {
+type PendingTable = typeof attachments | typeof attachmentRemovals;
+
+function deletePendingRows(database: Database, table: PendingTable, ids: readonly string[]): void {
   database
-    .delete(attachmentRemovals)
-    .where(and(matchAny(attachmentRemovals.id, ids), isTrue(attachmentRemovals.isPending)))
+    .delete(table)
+    .where(and(matchAny(table.id, ids), isTrue(table.isPending)))
     .run();
 }
 
-export function listPendingRemovalIds(database: Database): string[] {
+function listPendingIds(database: Database, table: PendingTable): string[] {
   return database
-    .select({ id: attachmentRemovals.id })
-    .from(attachmentRemovals)
-    .where(isTrue(attachmentRemovals.isPending))
+    .select({ id: table.id })
+    .from(table)
+    .where(isTrue(table.isPending))
     .all()
     .map((row) => row.id);
 }
+
+export const removePendingAttachments = (database: Database, ids: readonly string[]) =>
+  deletePendingRows(database, attachments, ids);
+export const discardPendingRemovals = (database: Database, ids: readonly string[]) =>
+  deletePendingRows(database, attachmentRemovals, ids);
+export const listPendingAttachmentIds = (database: Database) => listPendingIds(database, attachments);
+export const listPendingRemovalIds = (database: Database) => listPendingIds(database, attachmentRemovals);
