@@ -9,6 +9,13 @@ const UI_DIRECTORIES = ['./src/features', './src/components', './src/theme', './
 const WHOLE_LODASH = { name: 'lodash', message: 'Import lodash/<function>.' };
 const PLATFORM_PACKAGES = ['react*', 'expo*', 'firebase*', '@react*', '@expo*'];
 
+// Prettier turns a stray space into {' '}, which a phone cannot render outside Text. Jest does not notice it.
+const TEXT_OUTSIDE_TEXT = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+  message: 'Literal text, including a space, must be a child of Text.',
+};
+
 const importZones = [
   { target: SHIPPED_DIRECTORIES, from: ['./dev', './test', './bench'] },
   { target: ['./src/!(device)/**', './src/*.tsx', './app', './dev', './functions'], from: './src/device/**' },
@@ -50,6 +57,7 @@ module.exports = defineConfig([
     files: ['{app,src}/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-imports': ['error', { paths: [WHOLE_LODASH] }],
+      'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT],
     },
   },
   {

@@ -62,7 +62,7 @@ function ShareSheet({ recipient }: { recipient: Recipient }) {
           tone="neutral"
           onPress={() => answerDestinationRequest({ channel: 'other', address: '' })}
         />
-      </Grid>{' '}
+      </Grid>
     </FormSheet>
   );
 }

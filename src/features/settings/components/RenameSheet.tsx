@@ -36,7 +36,6 @@ export function RenameSheet({ member, onClose }: { member: Member; onClose: () =
       onClose={onClose}
       footer={
         <>
-          {' '}
           <ServerNotice errorMessage={errorMessage} />
           <Button
             label={t('common.save')}
