@@ -13,6 +13,8 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Aborting it closes the sheet, as a dismissal does. */
+  signal?: AbortSignal;
 }
 
 type ConfirmationRequest = Confirmation & { id: number; resolve: (isConfirmed: boolean) => void };
@@ -24,8 +26,12 @@ let lastRequestId = 0;
 /** Asks the user in a sheet. Resolves with false when they dismiss it. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   cancelRequest();
+  const id = ++lastRequestId;
+  confirmation.signal?.addEventListener('abort', () => {
+    if (useConfirmationStore.getState().request?.id === id) cancelRequest();
+  });
   return new Promise((resolve) => {
-    useConfirmationStore.setState({ request: { ...confirmation, id: ++lastRequestId, resolve } });
+    useConfirmationStore.setState({ request: { ...confirmation, id, resolve } });
   });
 }
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { pressAndroidBack } from '../../../test/support/backButton';
-import { ConfirmationHost } from '../confirmation';
+import { confirmAction, ConfirmationHost } from '../confirmation';
 import { FormSheet } from './FormSheet';
 import { TextInput } from './TextInput';
 
@@ -22,13 +22,15 @@ const CLOSING_ACTIONS = [
   ],
 ];
 
-function NoteSheet({ onClose }) {
+function NoteSheet({ isOpen = true, onClose }) {
   const [note, setNote] = useState('');
   return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <FormSheet title="New note" isDirty={note !== ''} onClose={onClose}>
-        <TextInput label="Note" value={note} onChangeText={setNote} />
-      </FormSheet>
+      {isOpen && (
+        <FormSheet title="New note" isDirty={note !== ''} onClose={onClose}>
+          <TextInput label="Note" value={note} onChangeText={setNote} />
+        </FormSheet>
+      )}
       <ConfirmationHost />
     </SafeAreaInsetsContext>
   );
@@ -67,6 +69,27 @@ it('closes when the user discards the changes', async () => {
   await pressButton('Discard changes');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('withdraws the confirmation when a finished save closes the sheet', async () => {
+  const onClose = renderSheet('Deliver at noon');
+  await pressButton('Close');
+
+  screen.rerender(<NoteSheet isOpen={false} onClose={onClose} />);
+
+  expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
+});
+
+it("keeps another action's confirmation when the sheet closes", async () => {
+  const onClose = renderSheet('Deliver at noon');
+  await pressButton('Close');
+  await act(
+    async () => void confirmAction({ title: 'Save on this date?', message: '', confirmLabel: 'Save' }),
+  );
+
+  screen.rerender(<NoteSheet isOpen={false} onClose={onClose} />);
+
+  expect(screen.getByText('Save on this date?')).toBeOnTheScreen();
 });
 
 it('closes an unchanged form without asking', async () => {

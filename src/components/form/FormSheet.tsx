@@ -1,9 +1,10 @@
 import { Sheet, type SheetProps } from '../Sheet';
 import type { SheetCloseProps } from '../SheetFrame';
-import { confirmDiscard } from './confirmDiscard';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 /** Returns the props that make a sheet ask before it closes while `isDirty` is true. */
-export function createCloseGuard(isDirty: boolean, onClose: () => void): SheetCloseProps {
+export function useCloseGuard(isDirty: boolean, onClose: () => void): SheetCloseProps {
+  const confirmDiscard = useConfirmDiscard();
   async function confirmClose() {
     if (await confirmDiscard()) onClose();
   }
@@ -16,5 +17,6 @@ export function FormSheet({
   onClose,
   ...props
 }: Omit<SheetProps, 'preventsDismissal'> & { isDirty: boolean }) {
-  return <Sheet {...props} {...createCloseGuard(isDirty, onClose)} />;
+  const closeGuard = useCloseGuard(isDirty, onClose);
+  return <Sheet {...props} {...closeGuard} />;
 }

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { confirmDiscard } from './confirmDiscard';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * Asks before the user leaves a form that has unsaved changes.
@@ -9,6 +9,7 @@ import { confirmDiscard } from './confirmDiscard';
  */
 export function useLeaveGuard(isDirty: boolean): () => void {
   const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {

@@ -4,7 +4,6 @@ import {
   AmountText,
   Button,
   Chip,
-  createCloseGuard,
   DateInput,
   DetailRow,
   FieldError,
@@ -13,6 +12,7 @@ import {
   SheetBody,
   SheetFrame,
   SwitchInput,
+  useCloseGuard,
 } from '../../../components';
 import { formatRupees, PAYMENT_METHODS, type CalendarDate, type PaymentMethod } from '../../../domain';
 import { useTranslation } from '../../../i18n';
@@ -189,7 +189,7 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
 /** The form's state lives inside the sheet's portal, so that Enter never saves an amount that is one keystroke old. */
 export function PaymentSheet(props: PaymentSheetProps) {
   const [isDirty, setIsDirty] = useState(false);
-  const closeGuard = createCloseGuard(isDirty, props.onClose);
+  const closeGuard = useCloseGuard(isDirty, props.onClose);
   return (
     <SheetFrame {...closeGuard}>
       <PaymentForm {...props} onEdit={() => setIsDirty(true)} onClose={closeGuard.onClose} />
