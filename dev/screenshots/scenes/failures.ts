@@ -91,6 +91,11 @@ export const FAILURE_SCENES: Scene[] = [
       const releaseVouchers = await reloadAndHoldPull(app.page, 'vouchers');
       await app.waitForText(/^Restoring your books/);
       await app.captureState('home', PHONE_VARIANTS);
+      await app.openPath('/items');
+      await app.captureState('items');
+      await app.pressText('Low stock');
+      await app.captureState('low-stock');
+      await app.pressText('All');
       await app.openPath('/settings/sync');
       await app.captureState('sync');
       releaseVouchers();

@@ -77,6 +77,7 @@ export const items = {
     readOnly: 'There are no items yet.',
     low: 'No item is at or below its reorder level.',
     outOfStock: 'Nothing is out of stock.',
+    restoring: 'Stock appears when your books are restored.',
     archived: 'No item is archived.',
     moves: 'Sales, purchases and adjustments of this item will show here.',
     untracked: 'Stock is not tracked for this item.',

@@ -5,7 +5,7 @@ import { openSimulatedShop } from '../../../test/simulation/shop';
 import { buildItem, buildPendingVoucher, buildSale } from '../../../test/support/builders';
 import { saveStockedItem, sellItem } from '../../../test/support/saving';
 import { getAccountBalance, getItem, getItemTotals } from '../../database';
-import { MINUTE_MS } from '../../domain';
+import { createAdjustment, MINUTE_MS } from '../../domain';
 import { DOCUMENTS_PER_PAGE, OVERLAP_MS } from './pullDocuments';
 
 function writeItems(server, count) {
@@ -162,6 +162,24 @@ describe('a sale that reaches the reorder level', () => {
 
     expect(listener).not.toHaveBeenCalled();
   });
+});
+
+test('a bill that is saved during a first sync raises no lowStock from incomplete stock', async () => {
+  const { world, books, waitFor, advanceTime } = await openSimulatedShop();
+  const item = await waitFor(saveStockedItem(books, { reorderLevelMilli: 2000 }, 100));
+  await advanceTime(MINUTE_MS);
+  const device = await openNewDevice(world);
+  const newBooks = device.getBooks();
+  await world.timeline.advanceUntil(() => newBooks.store.getState().status.hasRecords);
+  device.hardware.network.setConnected(false);
+  const listener = jest.fn();
+  newBooks.subscribe(listener);
+  const entry = { item, qtyMilli: 3000, ratePaise: 0 };
+  await waitFor(newBooks.saveVoucher(createAdjustment(newBooks.createVoucherContext(), [entry], 'Found')));
+
+  await waitFor(sellItem(newBooks, item, 2));
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('a bulk pull increases the revision less often than once a page', async () => {

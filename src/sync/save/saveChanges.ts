@@ -47,7 +47,9 @@ async function enqueueChange(context: BooksContext, change: Change): Promise<voi
   }
   publisher.publishPendingChanges();
   publisher.increaseRevision();
-  if (itemIds.length > 0) publisher.emitEvent({ type: 'lowStock', itemIds });
+  // During a first sync, an item's quantity lacks the pulled vouchers.
+  const isStockKnown = publisher.store.getState().status.historyProgress === null;
+  if (isStockKnown && itemIds.length > 0) publisher.emitEvent({ type: 'lowStock', itemIds });
 }
 
 export function findSavedVoucher({ database, outbox }: BooksContext, voucherId: string): Voucher | null {

@@ -5,7 +5,7 @@ import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { createStylesHook, spacing, useWindowClass, type ColorName } from '../../../theme';
 import { routes } from '../../routes';
-import { usePermission } from '../../session';
+import { useIsHistoryComplete, usePermission } from '../../session';
 import type { DashboardFigures } from '../services/dashboardFigures';
 import { SUMMARY_OVERLAP } from './DashboardHeader';
 
@@ -21,6 +21,7 @@ export function SummaryCard({ figures }: { figures: DashboardFigures }) {
   const styles = useStyles();
   const { isNarrow } = useWindowClass();
   const canViewBooks = usePermission('viewBooks');
+  const isStockKnown = useIsHistoryComplete();
 
   const toCollect: SummaryCell = {
     label: t('dashboard.toCollect'),
@@ -36,8 +37,8 @@ export function SummaryCard({ figures }: { figures: DashboardFigures }) {
   };
   const lowStock: SummaryCell = {
     label: t('items.lowStock'),
-    value: t('items.count', { count: figures.lowStockCount }),
-    color: figures.lowStockCount > 0 ? 'warning' : 'text',
+    value: isStockKnown ? t('items.count', { count: figures.lowStockCount }) : '—',
+    color: isStockKnown && figures.lowStockCount > 0 ? 'warning' : 'text',
     href: routes.items({ filter: 'low' }),
   };
 

@@ -2,7 +2,7 @@ import { Button, confirmAction, HeaderButton } from '../../../components';
 import type { ItemRow } from '../../../database';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
-import { getLatestRecord, getSaveErrorMessage, useBooks } from '../../session';
+import { getLatestRecord, getSaveErrorMessage, useBooks, useIsHistoryComplete } from '../../session';
 import { findCodeConflict } from '../services/itemForm';
 import { formatItemQty } from '../services/itemText';
 
@@ -18,11 +18,12 @@ function useSetArchived({ item }: ItemRow) {
 export function ArchiveItemButton({ row }: { row: ItemRow }) {
   const { t } = useTranslation();
   const setArchived = useSetArchived(row);
+  const hasKnownStock = useIsHistoryComplete() && row.qtyMilli !== 0;
 
   async function archiveItem() {
     const isConfirmed = await confirmAction({
       title: t('items.archive.title', { name: row.item.name }),
-      message: t(row.qtyMilli === 0 ? 'items.archive.message' : 'items.archive.messageWithStock', {
+      message: t(hasKnownStock ? 'items.archive.messageWithStock' : 'items.archive.message', {
         qty: formatItemQty(row.item, row.qtyMilli),
       }),
       confirmLabel: t('items.archive.confirm'),

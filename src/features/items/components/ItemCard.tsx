@@ -3,16 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, Figure, IconTile, Row, Text } from '../../../components';
 import type { ItemRow } from '../../../database';
-import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { spacing, TONES } from '../../../theme';
 import { routes } from '../../routes';
-import { describeItem, formatItemQty, formatItemRate, getStockAlert } from '../services/itemText';
+import { useStockText } from '../hooks/useStockText';
+import { describeItem, formatItemRate } from '../services/itemText';
 
 export function ItemCard({ row, showsValue }: { row: ItemRow; showsValue: boolean }) {
   const { t } = useTranslation();
+  const { formatStockQty, formatStockValue, getAlert } = useStockText();
   const { item } = row;
-  const alert = getStockAlert(row);
+  const alert = getAlert(row);
   return (
     <Card onPress={() => router.push(routes.item(item.id))} style={styles.card}>
       <Row gap="md">
@@ -31,17 +32,11 @@ export function ItemCard({ row, showsValue }: { row: ItemRow; showsValue: boolea
         <Figure label={t('items.fields.saleRate')} value={formatItemRate(item, item.saleRatePaise)} />
         <Figure
           label={t('items.inStock')}
-          value={item.tracksStock ? formatItemQty(item, row.qtyMilli) : t('items.notTracked')}
+          value={item.tracksStock ? formatStockQty(row) : t('items.notTracked')}
           color={alert ? TONES[alert.tone].foreground : 'text'}
           align={showsValue ? 'left' : 'right'}
         />
-        {showsValue && (
-          <Figure
-            label={t('items.stockValue')}
-            value={item.tracksStock ? formatRupees(row.valuePaise) : '—'}
-            align="right"
-          />
-        )}
+        {showsValue && <Figure label={t('items.stockValue')} value={formatStockValue(row)} align="right" />}
       </Row>
     </Card>
   );

@@ -3,12 +3,13 @@ import type { ItemRow } from '../../../database';
 import { formatPercent, roundMicroToPaise } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { useWindowClass } from '../../../theme';
-import { usePermission } from '../../session';
+import { useIsHistoryComplete, usePermission } from '../../session';
 import { formatItemQty, formatItemRate } from '../services/itemText';
 
 export function ItemFacts({ row }: { row: ItemRow }) {
   const { t } = useTranslation();
   const canViewCosts = usePermission('viewBooks');
+  const isStockKnown = useIsHistoryComplete();
   const { isWide } = useWindowClass();
   const { item, cost } = row;
 
@@ -28,7 +29,9 @@ export function ItemFacts({ row }: { row: ItemRow }) {
     {
       label: t('items.averageCost'),
       value:
-        canViewCosts && item.tracksStock ? formatItemRate(item, roundMicroToPaise(row.avgCostMicro)) : '',
+        canViewCosts && isStockKnown && item.tracksStock
+          ? formatItemRate(item, roundMicroToPaise(row.avgCostMicro))
+          : '',
     },
     { label: t('items.fields.gstRate'), value: formatPercent(item.gstRateBps) },
     {

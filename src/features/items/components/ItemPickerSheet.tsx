@@ -5,10 +5,12 @@ import { listItems } from '../../../database';
 import type { Item } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { usePagedQuery } from '../../session';
-import { describeItem, formatItemQty } from '../services/itemText';
+import { useStockText } from '../hooks/useStockText';
+import { describeItem } from '../services/itemText';
 
 export function ItemPickerSheet({ onPick, onClose }: { onPick: (item: Item) => void; onClose: () => void }) {
   const { t } = useTranslation();
+  const { formatStockQty } = useStockText();
   const [search, setSearch] = useState('');
   const { rows, loadMore } = usePagedQuery(listItems, { search });
   return (
@@ -19,13 +21,13 @@ export function ItemPickerSheet({ onPick, onClose }: { onPick: (item: Item) => v
       rows={rows}
       onEndReached={loadMore}
       getKey={(row) => row.item.id}
-      renderRow={({ item, qtyMilli }) => (
+      renderRow={(row) => (
         <ListRow
-          title={item.name}
-          subtitle={describeItem(item)}
+          title={row.item.name}
+          subtitle={describeItem(row.item)}
           trailing={
             <Text variant="labelStrong">
-              {item.tracksStock ? formatItemQty(item, qtyMilli) : t('items.notTracked')}
+              {row.item.tracksStock ? formatStockQty(row) : t('items.notTracked')}
             </Text>
           }
         />

@@ -13,21 +13,22 @@ import {
   Text,
 } from '../../../components';
 import { getItem, listItemMoves, type Database, type ItemRow, type Page } from '../../../database';
-import { formatRupees } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
 import { NotFoundScreen, usePagedQuery, usePermission, useQuery } from '../../session';
 import { ArchiveItemButton, RestoreItemButton } from '../components/ArchiveItemButton';
 import { ItemFacts } from '../components/ItemFacts';
 import { StockMoveRow } from '../components/StockMoveRow';
-import { describeItem, formatItemQty, getStockAlert } from '../services/itemText';
+import { useStockText } from '../hooks/useStockText';
+import { describeItem } from '../services/itemText';
 
 function ItemHeader({ row }: { row: ItemRow }) {
   const { t } = useTranslation();
   const canManage = usePermission('manage');
   const canViewCosts = usePermission('viewBooks');
+  const { formatStockQty, formatStockValue, getAlert } = useStockText();
   const { item } = row;
-  const alert = getStockAlert(row);
+  const alert = getAlert(row);
   return (
     <Header
       title={item.name}
@@ -47,19 +48,14 @@ function ItemHeader({ row }: { row: ItemRow }) {
     >
       {item.tracksStock && (
         <Row gap="lg" align="flex-end">
-          <Figure
-            color="onHeader"
-            variant="title"
-            label={t('items.inStock')}
-            value={formatItemQty(item, row.qtyMilli)}
-          />
+          <Figure color="onHeader" variant="title" label={t('items.inStock')} value={formatStockQty(row)} />
           {canViewCosts && (
             <Figure
               color="onHeader"
               variant="title"
               align="right"
               label={t('items.stockValue')}
-              value={formatRupees(row.valuePaise)}
+              value={formatStockValue(row)}
             />
           )}
         </Row>

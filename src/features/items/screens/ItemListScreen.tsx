@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import {
   ActionSheet,
+  EmptyState,
   FloatingButton,
   Header,
   HeaderButton,
@@ -16,7 +17,7 @@ import { getItemTotals, listItems, type ItemFilter, type ItemSort } from '../../
 import { formatRupees, joinDetails, roundToRupee } from '../../../domain';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
-import { usePagedQuery, usePermission, useQuery } from '../../session';
+import { useIsHistoryComplete, usePagedQuery, usePermission, useQuery } from '../../session';
 import { EmptyItemList } from '../components/EmptyItemList';
 import { ItemCard } from '../components/ItemCard';
 
@@ -32,6 +33,7 @@ export function ItemListScreen() {
   const { t } = useTranslation();
   const canManage = usePermission('manage');
   const canViewCosts = usePermission('viewBooks');
+  const isStockKnown = useIsHistoryComplete();
   // The filter is a route parameter, so that Home can open this tab on the low-stock items.
   const parameters = useLocalSearchParams<{ filter?: string }>();
   const filter = FILTERS.find((value) => value === parameters.filter) ?? 'all';
@@ -41,6 +43,7 @@ export function ItemListScreen() {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const totals = useQuery(getItemTotals);
   const { rows, loadMore } = usePagedQuery(listItems, { filter, sort, search });
+  const isWaitingForStock = !isStockKnown && (filter === 'low' || filter === 'outOfStock');
 
   const sorts: ItemSort[] = canViewCosts
     ? ['name', 'oftenSold', 'qty', 'value']
@@ -62,8 +65,13 @@ export function ItemListScreen() {
 
   const subtitle = joinDetails(
     t('items.count', { count: totals.itemCount }),
-    canViewCosts && t('items.stockWorth', { amount: formatRupees(roundToRupee(totals.stockValuePaise)) }),
+    canViewCosts &&
+      isStockKnown &&
+      t('items.stockWorth', { amount: formatRupees(roundToRupee(totals.stockValuePaise)) }),
   );
+  const lowStockLabel = isStockKnown
+    ? t('items.lowStockFilter', { lowCount: totals.lowStockCount })
+    : t('items.lowStock');
 
   return (
     <Screen
@@ -79,7 +87,7 @@ export function ItemListScreen() {
           <SegmentedControl<ItemFilter>
             options={[
               { value: 'all', label: t('common.all') },
-              { value: 'low', label: t('items.lowStockFilter', { lowCount: totals.lowStockCount }) },
+              { value: 'low', label: lowStockLabel },
               { value: 'outOfStock', label: t('items.outOfStock') },
             ]}
             value={filter}
@@ -97,11 +105,17 @@ export function ItemListScreen() {
     >
       <PagedList
         appearance="cards"
-        rows={rows}
+        rows={isWaitingForStock ? [] : rows}
         onEndReached={loadMore}
         getKey={(row) => row.item.id}
         renderRow={(row) => <ItemCard row={row} showsValue={canViewCosts} />}
-        empty={<EmptyItemList filter={filter} search={search.trim()} />}
+        empty={
+          isWaitingForStock ? (
+            <EmptyState icon="cloud-download-outline" message={t('items.empty.restoring')} />
+          ) : (
+            <EmptyItemList filter={filter} search={search.trim()} />
+          )
+        }
       />
       {isMenuOpen && (
         <ActionSheet title={t('items.sort')} actions={menuActions} onClose={() => setIsMenuOpen(false)} />

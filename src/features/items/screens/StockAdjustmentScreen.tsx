@@ -25,6 +25,7 @@ import { getUnitLabel } from '../../../i18n/formatting';
 import { useServices } from '../../../services';
 import { requirePermission, useBooks, useQuery, useSaveVoucher, useStableId } from '../../session';
 import { ItemPickerSheet } from '../components/ItemPickerSheet';
+import { useStockText } from '../hooks/useStockText';
 import {
   ADJUSTMENT_MODES,
   adjustmentSchema,
@@ -32,7 +33,6 @@ import {
   isQtyText,
   type AdjustmentValues,
 } from '../services/adjustmentForm';
-import { formatItemQty } from '../services/itemText';
 
 const SUGGESTED_REASONS = {
   in: ['found', 'made', 'free'],
@@ -44,6 +44,7 @@ function StockAdjustmentForm() {
   const { t } = useTranslation();
   const { feedback } = useServices();
   const books = useBooks();
+  const { formatStockQty } = useStockText();
   const parameters = useLocalSearchParams<{ itemId?: string; mode?: string }>();
   const isCount = parameters.mode === 'count';
   const voucherId = useStableId();
@@ -119,20 +120,14 @@ function StockAdjustmentForm() {
           />
           {row && (
             <Row>
-              <Figure
-                variant="heading"
-                label={t('items.adjustment.before')}
-                value={formatItemQty(row.item, row.qtyMilli)}
-              />
+              <Figure variant="heading" label={t('items.adjustment.before')} value={formatStockQty(row)} />
               <Figure
                 variant="heading"
                 color="primaryText"
                 align="right"
                 label={t('items.adjustment.after')}
                 value={
-                  isQtyText(qty)
-                    ? formatItemQty(row.item, row.qtyMilli + calculateQtyChange({ mode, qty }, row.qtyMilli))
-                    : '—'
+                  isQtyText(qty) ? formatStockQty(row, calculateQtyChange({ mode, qty }, row.qtyMilli)) : '—'
                 }
               />
             </Row>
