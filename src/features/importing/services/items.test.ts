@@ -1,7 +1,9 @@
 import times from 'lodash/times';
 
+import { startDevice } from '../../../../test/simulation/device';
 import { createCsv, listProblems, openImportShop } from '../../../../test/support/importing';
 import { getAccountBalance } from '../../../database';
+import { MINUTE_MS } from '../../../domain';
 import { runTask, TaskCancelledError } from '../../tasks/runTask';
 import { savePlan } from './savePlan';
 import { suggestSettings, updateSettings } from './settings';
@@ -211,6 +213,21 @@ describe('saving', () => {
 
   test('saving one plan twice posts its opening stock once', async () => {
     await savePlan(shop.books, await shop.importLines([HEADER, RICE]));
+    expect(shop.listItemRows()).toMatchObject([{ qtyMilli: 10_000 }]);
+  });
+
+  test('two offline devices that import one file post its opening stock once', async () => {
+    await shop.importLines(['Name,Sale rate,GST', 'Tea,10,5']);
+    await shop.advanceTime(MINUTE_MS);
+    const otherBooks = (await startDevice(shop.world, 'owner')).getBooks();
+    const saveRecords = (records, vouchers) => shop.waitFor(otherBooks.saveRecords(records, vouchers));
+    shop.network.setConnected(false);
+
+    const plan = await shop.importLines(['Name,Purchase rate,Opening stock', 'Tea,8,10']);
+    await savePlan({ ...otherBooks, saveRecords }, plan);
+    shop.network.setConnected(true);
+    await shop.advanceTime(MINUTE_MS);
+
     expect(shop.listItemRows()).toMatchObject([{ qtyMilli: 10_000 }]);
   });
 

@@ -41,7 +41,8 @@ function createOpeningVouchers(books: Books, batch: RowChange[]): VoucherDraft[]
       );
     }
   }
-  if (stockEntries.length > 0) vouchers.push(createOpeningStock(books.createVoucherContext(), stockEntries));
+  if (stockEntries.length > 0)
+    vouchers.push(linkOpening(createOpeningStock(books.createVoucherContext(), stockEntries)));
   return vouchers;
 }
 
