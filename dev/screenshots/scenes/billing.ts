@@ -90,6 +90,9 @@ export const BILLING_SCENES: Scene[] = [
       await app.chooseFile('Choose from gallery', { name: 'proof.png', mimeType: 'image/png', buffer });
       await app.pressButton('Proof photo 1');
       await app.captureState('proof');
+      await app.pressButton('Remove photo');
+      await app.captureState('proof-removal');
+      await app.pressButton('Cancel');
       await app.closeSheet();
       await app.captureState('invoice-with-proof');
     },
