@@ -1,5 +1,7 @@
 import {
+  disableNetwork,
   doc,
+  enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   serverTimestamp,
@@ -16,7 +18,7 @@ import type { Business, CallableName, Callables, Member, PostedVoucher, Role } f
 import { fromFirestoreDocument } from '../../domain/voucher/firestoreDocument';
 import type { FirebaseClient } from '../../services/firebase';
 import type { BooksId } from '../storage';
-import { TransportError, type Transport } from '../transport';
+import { isUnreachableError, TransportError, type Transport } from '../transport';
 import { callFunction } from './callFunction';
 import { toTransportError } from './errors';
 import { createBusinessQueries, stripServerFields, toPulledDocument } from './queries';
@@ -69,12 +71,25 @@ export function createFirebaseTransport(
     );
   }
 
-  async function readQuery(query: Query): Promise<QuerySnapshot> {
-    return assertFromServer(await runFirestoreRequest(() => getDocsFromServer(query)));
+  async function runRead<Snapshot extends { metadata: SnapshotMetadata }>(read: () => Promise<Snapshot>) {
+    try {
+      return assertFromServer(await runFirestoreRequest(read));
+    } catch (error) {
+      // The SDK cannot cancel a read, and a retry would join the stalled one. Going offline ends it.
+      if (isUnreachableError(error) && !closing.signal.aborted) {
+        await disableNetwork(firestore);
+        await enableNetwork(firestore);
+      }
+      throw error;
+    }
+  }
+
+  function readQuery(query: Query): Promise<QuerySnapshot> {
+    return runRead(() => getDocsFromServer(query));
   }
 
   async function readDocument(reference: DocumentReference): Promise<DocumentData | null> {
-    const data = assertFromServer(await runFirestoreRequest(() => getDocFromServer(reference))).data();
+    const data = (await runRead(() => getDocFromServer(reference))).data();
     return data ? stripServerFields(data) : null;
   }
 
