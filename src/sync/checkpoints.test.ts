@@ -30,10 +30,10 @@ it('runs the first checkpoint after any write', async () => {
 });
 
 it.each([
-  [1000, 1000, 1],
-  [-60_000, 1000, 1],
-  [999, 1000, 0],
-  [1000, 999, 0],
+  [1000, 5000, 1],
+  [-60_000, 5000, 1],
+  [999, 5000, 0],
+  [1000, 4999, 0],
 ])('after %i ms and %i more rows runs %i more checkpoints', async (delayMs, rowCount, expectedCount) => {
   await writeRowsAfter(1000, 1);
   checkpoint.mockClear();

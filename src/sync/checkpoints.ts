@@ -2,8 +2,8 @@ import { getChangeCount } from '../database';
 import type { DatabaseConnection } from '../services/databases';
 import type { Scheduler } from './runtime/scheduler';
 
-/** About 15 bills. The commit after a checkpoint waits for the disk, so not every bill should cause one. */
-const MIN_CHANGE_COUNT = 1000;
+/** About 75 bills. The commit after a checkpoint waits for the disk, so not every bill should cause one. */
+const MIN_CHANGE_COUNT = 5000;
 /** During a first sync, a page that changes many times within the interval is copied once. */
 const MIN_INTERVAL_MS = 1000;
 
