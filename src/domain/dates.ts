@@ -53,7 +53,8 @@ export function getFinancialYear(date: CalendarDate, startMonth: number): DateRa
   const year = Number(date.slice(0, 4));
   const startYear = Number(date.slice(5, 7)) >= startMonth ? year : year - 1;
   const from = `${startYear}-${String(startMonth).padStart(2, '0')}-01`;
-  return { from, to: parseDate(from).add(1, 'year').subtract(1, 'day').format(DATE_FORMAT) };
+  const nextYearStartMs = Date.UTC(startYear + 1, startMonth - 1, 1);
+  return { from, to: getIndiaDate(nextYearStartMs - DAY_MS) };
 }
 
 /** "2026-27", or "2027" for a year that starts in January. */

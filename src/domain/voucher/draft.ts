@@ -82,7 +82,11 @@ export function createItemLine(item: Item, fields: Partial<LineInput> = {}): Lin
 /** Returns a voucher of `type` with every optional field empty. */
 export function createEmptyDraft(context: VoucherContext, type: VoucherType): VoucherDraft {
   return {
-    ...pick(context, 'id', 'date', 'createdAt', 'createdBy', 'createdByName'),
+    id: context.id,
+    date: context.date,
+    createdAt: context.createdAt,
+    createdBy: context.createdBy,
+    createdByName: context.createdByName,
     schemaVersion: VOUCHER_SCHEMA_VERSION,
     type,
     business: createBusinessSnapshot(context.business),
