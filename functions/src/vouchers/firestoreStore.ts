@@ -1,9 +1,19 @@
-import type { DocumentReference, DocumentSnapshot, ReadOptions, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentReference,
+  DocumentSnapshot,
+  ReadOptions,
+  Transaction,
+} from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import uniq from 'lodash/uniq';
 
 import type { Business, Voucher } from '../../../src/domain';
-import { fromFirestoreDocument, toFirestoreDocument } from '../../../src/domain/voucher/firestoreDocument';
+import {
+  fromFirestoreDocument,
+  toFirestoreDocument,
+  toStaffDocument,
+} from '../../../src/domain/voucher/firestoreDocument';
 import { addServerTimestamp, firestore, getBusinessReference, readData } from '../common/firestore';
 import type { BusinessCollection, BusinessDocuments, BusinessTransaction, VoucherStore } from './store';
 
@@ -18,7 +28,8 @@ const SPARSE_COLLECTIONS: BusinessCollection[] = ['rejectedVouchers', 'discarded
 const VOUCHER_COLLECTIONS: BusinessCollection[] = ['vouchers', 'staffVouchers'];
 
 function encodeDocument(collection: BusinessCollection, document: object): object {
-  if (VOUCHER_COLLECTIONS.includes(collection)) return toFirestoreDocument(document as Voucher);
+  if (collection === 'vouchers') return toFirestoreDocument(document as Voucher);
+  if (collection === 'staffVouchers') return toStaffDocument(document as Voucher);
   return TIMESTAMPED_COLLECTIONS.includes(collection) ? addServerTimestamp(document) : document;
 }
 
@@ -27,7 +38,7 @@ function decodeDocument<Collection extends BusinessCollection>(
   collection: Collection,
   snapshot: DocumentSnapshot,
 ): BusinessDocuments[Collection] {
-  const data = readData<object>(snapshot) ?? {};
+  const data = readData<DocumentData>(snapshot) ?? {};
   const document = VOUCHER_COLLECTIONS.includes(collection) ? fromFirestoreDocument(data) : data;
   return document as BusinessDocuments[Collection];
 }

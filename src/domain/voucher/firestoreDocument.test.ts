@@ -1,6 +1,6 @@
 import { buildItem, buildParty, buildPendingVoucher, buildSale } from '../../../test/support/builders';
 import { createItemLine, createPayment } from './draft';
-import { fromFirestoreDocument, toFirestoreDocument } from './firestoreDocument';
+import { fromFirestoreDocument, toFirestoreDocument, toStaffDocument } from './firestoreDocument';
 
 const plainSale = buildPendingVoucher(buildSale());
 
@@ -27,4 +27,8 @@ it('keeps the fields that differ from their defaults', () => {
 
 it('reads a document that has every field', () => {
   expect(fromFirestoreDocument(plainSale)).toStrictEqual(plainSale);
+});
+
+it('restores a staff copy from its JSON field', () => {
+  expect(fromFirestoreDocument(toStaffDocument(plainSale))).toStrictEqual(plainSale);
 });

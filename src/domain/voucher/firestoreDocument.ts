@@ -57,9 +57,14 @@ export function toFirestoreDocument(voucher: Voucher): Fields {
   };
 }
 
+/** A staff copy is only ever pulled whole and by `sequence`, so the rest of it is one field. */
+export function toStaffDocument(staffCopy: Voucher): Fields {
+  return { sequence: staffCopy.sequence, json: JSON.stringify(toFirestoreDocument(staffCopy)) };
+}
+
 /** `document` is from `vouchers` or `staffVouchers`, with or without its default fields. */
-export function fromFirestoreDocument<Stored extends Voucher>(document: object): Stored {
-  const stored = document as Stored;
+export function fromFirestoreDocument<Stored extends Voucher>(document: Fields): Stored {
+  const stored: Stored = typeof document.json === 'string' ? JSON.parse(document.json) : document;
   return {
     ...VOUCHER_DEFAULTS,
     ...stored,
