@@ -76,6 +76,17 @@ export const FAILURE_SCENES: Scene[] = [
     },
   },
   {
+    name: 'startup-failure',
+    user: 'accountant',
+    expectedError: /wasm|ArrayBuffer instantiation/i,
+    async run(app) {
+      await app.page.route(/\.wasm/, (route) => route.abort());
+      await app.page.reload();
+      await app.waitForText(/^Your books could not be opened/);
+      await app.captureState('main', PHONE_VARIANTS);
+    },
+  },
+  {
     name: 'restoring',
     user: 'wholesaler',
     async run(app) {

@@ -10,7 +10,7 @@ const PRICE_LIST_ROWS = [
   'Jaggery,JAG-01,kg,sixty,48,0,10',
 ];
 
-function chooseCsvFile(app: Driver, rows: string[]): Promise<void> {
+export function chooseCsvFile(app: Driver, rows: string[]): Promise<void> {
   const buffer = Buffer.from(rows.join('\n'));
   return app.chooseFile('Choose a file', { name: 'prices.csv', mimeType: 'text/csv', buffer });
 }

@@ -7,6 +7,7 @@ import { LARGE_VALUE_SCENES } from './largeValues';
 import { REPORT_SCENES } from './reports';
 import { ROLE_SCENES } from './roles';
 import { SETTINGS_SCENES } from './settings';
+import { TIMING_SCENES } from './timing';
 
 export const SCENES = [
   ...FIRST_RUN_SCENES,
@@ -17,5 +18,6 @@ export const SCENES = [
   ...IMPORT_SCENES,
   ...ROLE_SCENES,
   ...LARGE_VALUE_SCENES,
+  ...TIMING_SCENES,
   ...FAILURE_SCENES,
 ];
