@@ -48,8 +48,10 @@ export const TIMING_SCENES: Scene[] = [
       await runWithSlowYields(app.page, async () => {
         await app.pressText('Export all data');
         await app.waitForText('Preparing the file');
+        // The sheet's layout also waits for such timers.
+        await app.page.waitForTimeout(2 * SLOW_YIELD_MS);
         await app.captureState('export');
-        await app.pressButton('Cancel');
+        await app.closeSheets();
       });
 
       await app.openPath('/import');
