@@ -6,7 +6,7 @@ import { Worker } from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 
-import { FILE_PRAGMAS, type DatabaseProvider } from '../../src/services/databases';
+import { CHECKPOINT_PRAGMAS, FILE_PRAGMAS, type DatabaseProvider } from '../../src/services/databases';
 
 /** Keeps each database in memory. Its content survives `close` and is there on the next `open`. */
 export function createMemoryDatabaseProvider(): DatabaseProvider {
@@ -24,7 +24,8 @@ export function createMemoryDatabaseProvider(): DatabaseProvider {
         }
         client.close();
       };
-      return { database: drizzle(client), close };
+      const database = drizzle(client);
+      return { database, writer: database, close };
     },
     async delete(name) {
       snapshots.delete(name);
@@ -38,7 +39,7 @@ const CHECKPOINT_WORKER_SOURCE = `
   const { parentPort } = require('node:worker_threads');
   const Sqlite = require('better-sqlite3');
   parentPort.on('message', (filePath) => {
-    new Sqlite(filePath).exec('PRAGMA wal_checkpoint').close();
+    new Sqlite(filePath).exec(${JSON.stringify(FILE_PRAGMAS + CHECKPOINT_PRAGMAS)}).close();
     parentPort.postMessage('done');
   });`;
 
@@ -48,10 +49,12 @@ export function createFileDatabaseProvider(directory: string): DatabaseProvider 
     async open(name) {
       await mkdir(directory, { recursive: true });
       const filePath = path.join(directory, name);
-      const client = new Sqlite(filePath).exec(FILE_PRAGMAS);
+      const writer = new Sqlite(filePath).exec(FILE_PRAGMAS);
+      const reader = new Sqlite(filePath).exec(FILE_PRAGMAS);
       let worker: Worker | undefined;
       return {
-        database: drizzle(client),
+        database: drizzle(reader),
+        writer: drizzle(writer),
         async checkpoint() {
           worker ??= new Worker(CHECKPOINT_WORKER_SOURCE, { eval: true });
           worker.postMessage(filePath);
@@ -59,7 +62,8 @@ export function createFileDatabaseProvider(directory: string): DatabaseProvider 
         },
         close() {
           void worker?.terminate();
-          client.close();
+          reader.close();
+          writer.close();
         },
       };
     },

@@ -4,11 +4,12 @@ import fc from 'fast-check';
 import initSqlJs from 'sql.js';
 
 import { createMemoryDatabaseProvider } from '../../dev/node/databases';
+import { applyServerRecords, applyVouchers } from '../../dev/node/writes';
 import { createTestDatabase } from '../../test/support/database';
 import { readFigures } from '../../test/support/databaseFigures';
 import { historyArbitrary } from '../../test/support/databaseHistory';
 import * as schema from './schema';
-import { applyServerRecords, applyVouchers, getCursor, migrateDatabase, setCursor } from '.';
+import { getCursor, migrateDatabase, setCursor } from '.';
 
 it('sql.js gives the same figures as better-sqlite3', async () => {
   const sqlJs = await initSqlJs();

@@ -3,6 +3,12 @@ import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
+import {
+  applyServerRecords,
+  applyVouchers,
+  recomputeItemFigures,
+  removePendingVouchers,
+} from '../../dev/node/writes';
 import { buildPendingVoucher } from '../../test/support/builders';
 import { createTestDatabase } from '../../test/support/database';
 import { readFigures } from '../../test/support/databaseFigures';
@@ -23,8 +29,6 @@ import {
   validateVoucher,
 } from '../domain';
 import {
-  applyServerRecords,
-  applyVouchers,
   getDueTotals,
   getItem,
   getItemTotals,
@@ -37,8 +41,6 @@ import {
   listMonthlyTrade,
   listOpenItems,
   listStockLevels,
-  recomputeItemFigures,
-  removePendingVouchers,
 } from '.';
 
 const PARAMETERS = { seed: 20_260_401, numRuns: 25 };

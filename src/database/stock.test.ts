@@ -1,3 +1,4 @@
+import { applyVouchers } from '../../dev/node/writes';
 import { buildItem, buildParty, buildPendingVoucher, buildPostedVoucher } from '../../test/support/builders';
 import { createTestDatabase, postVouchers, saveRecords } from '../../test/support/database';
 import {
@@ -7,14 +8,7 @@ import {
   buildReturn,
   buildReversal,
 } from '../../test/support/databaseDrafts';
-import {
-  applyVouchers,
-  getItem,
-  getItemTotals,
-  listItemMoves,
-  listItemStockLevels,
-  listStockLevels,
-} from '.';
+import { getItem, getItemTotals, listItemMoves, listItemStockLevels, listStockLevels } from '.';
 
 const item = buildItem({ reorderLevelMilli: 5000 });
 let database;

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { CHECKPOINT_PRAGMAS } from '../services/databases';
 import { databases } from './databases';
 
 const mockFileNames = new Set();
@@ -16,72 +17,85 @@ jest.mock('expo-file-system', () => ({
 }));
 
 /** Like SQLite, the connection refuses to close while it has a statement that is not finalized. */
-async function openFakeDatabase({ finalizeError } = {}) {
-  const statements = new Set();
+function createFakeConnection(finalizeError) {
   const connection = {
     isOpen: true,
-    execAsync: async () => {},
+    statements: new Set(),
+    execAsync: jest.fn(async () => {}),
     prepareSync() {
       const statement = {
         executeSync: () => ({}),
         finalizeSync() {
-          statements.delete(statement);
+          connection.statements.delete(statement);
           if (finalizeError) throw finalizeError;
         },
       };
-      statements.add(statement);
+      connection.statements.add(statement);
       return statement;
     },
     closeSync() {
-      if (statements.size > 0) throw new Error('unable to close due to unfinalized statements');
+      if (connection.statements.size > 0) throw new Error('unable to close due to unfinalized statements');
       connection.isOpen = false;
     },
   };
-  openDatabaseAsync.mockResolvedValue(connection);
-  return { connection, statements, ...(await databases.open('books.db')) };
+  return connection;
+}
+
+async function openFakeDatabase({ finalizeError } = {}) {
+  const writeConnection = createFakeConnection(finalizeError);
+  const readConnection = createFakeConnection(finalizeError);
+  openDatabaseAsync.mockResolvedValueOnce(writeConnection).mockResolvedValueOnce(readConnection);
+  return { writeConnection, readConnection, ...(await databases.open('books.db')) };
 }
 
 it('prepares a repeated query once', async () => {
-  const { database, statements } = await openFakeDatabase();
+  const { database, readConnection } = await openFakeDatabase();
 
   database.run(sql`select ${1}`);
   database.run(sql`select ${2}`);
 
-  expect(statements.size).toBe(1);
+  expect(readConnection.statements.size).toBe(1);
 });
 
 it('does not let expo-sqlite finalize the statements of FTS', async () => {
   await openFakeDatabase();
 
-  expect(openDatabaseAsync).toHaveBeenLastCalledWith('books.db', {
-    finalizeUnusedStatementsBeforeClosing: false,
-  });
+  expect(openDatabaseAsync.mock.lastCall[1].finalizeUnusedStatementsBeforeClosing).toBe(false);
 });
 
-it('closes after statements have failed', async () => {
-  const { connection, database, close } = await openFakeDatabase({
+it('does not let expo-sqlite return the writer as the reader', async () => {
+  await openFakeDatabase();
+
+  expect(openDatabaseAsync.mock.lastCall[1].useNewConnection).toBe(true);
+});
+
+it('closes both connections after statements have failed', async () => {
+  const { writeConnection, readConnection, database, writer, close } = await openFakeDatabase({
     finalizeError: new Error('disk is full'),
   });
   database.run(sql`select 1`);
-  database.run(sql`select 2`);
+  writer.run(sql`select 2`);
 
   close();
 
-  expect(connection.isOpen).toBe(false);
+  expect([writeConnection.isOpen, readConnection.isOpen]).toEqual([false, false]);
 });
 
-it('runs a checkpoint on a new connection, and closes it even after a failure', async () => {
-  const { checkpoint } = await openFakeDatabase();
-  const newConnection = {
-    execAsync: jest.fn().mockRejectedValue(new Error('disk is full')),
-    closeAsync: jest.fn(),
-  };
-  openDatabaseAsync.mockResolvedValue(newConnection);
+it('closes the writer when the reader cannot be opened', async () => {
+  const writeConnection = createFakeConnection();
+  openDatabaseAsync.mockResolvedValueOnce(writeConnection).mockRejectedValueOnce(new Error('disk is full'));
 
-  await expect(checkpoint()).rejects.toThrow('disk is full');
+  await expect(databases.open('books.db')).rejects.toThrow('disk is full');
 
-  expect(openDatabaseAsync.mock.lastCall).toMatchObject(['books.db', { useNewConnection: true }]);
-  expect(newConnection.closeAsync).toHaveBeenCalled();
+  expect(writeConnection.isOpen).toBe(false);
+});
+
+it('runs a checkpoint on the writer, so that screens can read meanwhile', async () => {
+  const { writeConnection, checkpoint } = await openFakeDatabase();
+
+  await checkpoint();
+
+  expect(writeConnection.execAsync).toHaveBeenLastCalledWith(CHECKPOINT_PRAGMAS);
 });
 
 it('deletes the write-ahead log with its database', async () => {

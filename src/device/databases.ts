@@ -9,11 +9,11 @@ import {
 } from 'expo-sqlite';
 import attempt from 'lodash/attempt';
 
-import { FILE_PRAGMAS, type DatabaseProvider } from '../services/databases';
+import { CHECKPOINT_PRAGMAS, FILE_PRAGMAS, type DatabaseProvider } from '../services/databases';
 
 // By default, closing also finalizes the statements that FTS owns. SQLite then frees them a second
 // time and the process crashes: https://github.com/expo/expo/issues/38168
-const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
+const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false, useNewConnection: true };
 
 const getDatabaseFile = (fileName: string) => new File(`file://${defaultDatabaseDirectory}`, fileName);
 
@@ -33,27 +33,33 @@ function cacheStatements(connection: SQLiteDatabase): () => void {
   return () => statements.forEach((statement) => attempt(() => statement.finalizeSync()));
 }
 
-/** Uses a connection of its own, because a busy connection blocks the synchronous queries of screens. */
-async function runCheckpoint(name: string): Promise<void> {
-  const connection = await openDatabaseAsync(name, { ...OPEN_OPTIONS, useNewConnection: true });
-  try {
-    await connection.execAsync('PRAGMA wal_checkpoint');
-  } finally {
-    await connection.closeAsync();
-  }
+async function openConnection(name: string) {
+  const connection = await openDatabaseAsync(name, OPEN_OPTIONS);
+  await connection.execAsync(FILE_PRAGMAS);
+  const finalizeStatements = cacheStatements(connection);
+  return {
+    connection,
+    close() {
+      finalizeStatements();
+      connection.closeSync();
+    },
+  };
 }
 
 export const databases: DatabaseProvider = {
   async open(name) {
-    const connection = await openDatabaseAsync(name, OPEN_OPTIONS);
-    await connection.execAsync(FILE_PRAGMAS);
-    const finalizeStatements = cacheStatements(connection);
+    const writer = await openConnection(name);
+    const reader = await openConnection(name).catch((error) => {
+      writer.close();
+      throw error;
+    });
     return {
-      database: drizzle(connection),
-      checkpoint: () => runCheckpoint(name),
+      database: drizzle(reader.connection),
+      writer: drizzle(writer.connection),
+      checkpoint: () => writer.connection.execAsync(CHECKPOINT_PRAGMAS),
       close() {
-        finalizeStatements();
-        connection.closeSync();
+        reader.close();
+        writer.close();
       },
     };
   },

@@ -13,11 +13,22 @@ export const FILE_PRAGMAS = `
   PRAGMA cache_size = -16000;
   PRAGMA journal_size_limit = 64000000;`;
 
+/**
+ * The first commit after a checkpoint restarts the write-ahead log, and waits for the disk to do so. The
+ * second pragma changes nothing, and is that commit.
+ */
+export const CHECKPOINT_PRAGMAS = `
+  PRAGMA wal_checkpoint;
+  PRAGMA application_id = 0;`;
+
 export interface DatabaseConnection {
+  /** The connection for reads, which sees only committed transactions. */
   database: Database;
+  /** The connection for writes. A database in memory has one connection, so there it is `database`. */
+  writer: Database;
   /**
-   * Copies the write-ahead log into the database file, on another thread. Reads can continue, and writes
-   * and `close` must wait for it. A database in memory has no such log.
+   * Runs `CHECKPOINT_PRAGMAS` on another thread. Reads can continue, and `writer` and `close` must wait
+   * for it. A database in memory has no such log.
    */
   checkpoint?(): Promise<void>;
   close(): void;

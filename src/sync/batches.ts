@@ -40,11 +40,13 @@ export function splitIntoBatches<Value>(values: Iterable<Value>, limits: BatchLi
 const countRows = ({ lines, stockMoves, postings }: Voucher) =>
   1 + lines.length + stockMoves.length + postings.length;
 
-/** Splits `values` into SQLite transactions, between which the UI can run. A typical bill is 11 rows. */
+/** A save waits for the transaction that is running, so this bounds its delay. A typical bill is 11 rows. */
+const ROWS_PER_TRANSACTION = 500;
+
+/** Splits `values` into SQLite transactions. */
 export function splitIntoTransactions<Value>(
   values: Iterable<Value>,
   getVoucher: (value: Value) => Voucher,
-  maxRowCount: number,
 ): Generator<Value[]> {
-  return splitBySize(values, (value) => countRows(getVoucher(value)), maxRowCount);
+  return splitBySize(values, (value) => countRows(getVoucher(value)), ROWS_PER_TRANSACTION);
 }

@@ -66,7 +66,7 @@ async function loadContext(
   { user, businessId, role, isNewBusiness }: BooksOptions,
   connection: DatabaseConnection,
 ): Promise<BooksContext> {
-  const { database } = connection;
+  const { database, writer } = connection;
   const { userId } = user;
   const booksStorage = getBooksStorage(storage, { userId, businessId });
   const deviceStorage = getDeviceStorage(storage);
@@ -74,8 +74,8 @@ async function loadContext(
   const profileCache = await loadProfileCache(booksStorage, transport);
   const outbox = await loadOutbox(booksStorage);
   if (isNewBusiness) {
-    writeProgress(database, 'hasRecords', true);
-    writeProgress(database, 'hasHistory', true);
+    writeProgress(writer, 'hasRecords', true);
+    writeProgress(writer, 'hasHistory', true);
   }
   const status = readInitialStatus(database);
   const publisher = createBooksPublisher({ user, role, outbox, profile: profileCache.getProfile(), status });

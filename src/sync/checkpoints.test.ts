@@ -14,7 +14,7 @@ beforeEach(() => {
   checkpoint = jest.fn(async () => {});
   logError = jest.fn();
   const scheduler = { getTime: () => clock.time };
-  replica = createReplica({ connection: { database, checkpoint }, scheduler, logError });
+  replica = createReplica({ connection: { database, writer: database, checkpoint }, scheduler, logError });
 });
 
 async function writeRowsAfter(delayMs, rowCount) {

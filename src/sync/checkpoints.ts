@@ -2,7 +2,7 @@ import { getChangeCount } from '../database';
 import type { DatabaseConnection } from '../services/databases';
 import type { Scheduler } from './runtime/scheduler';
 
-/** About 75 bills. The commit after a checkpoint waits for the disk, so not every bill should cause one. */
+/** About 75 bills. The next write waits for a checkpoint, so not every bill should cause one. */
 const MIN_CHANGE_COUNT = 5000;
 /** During a first sync, a page that changes many times within the interval is copied once. */
 const MIN_INTERVAL_MS = 1000;
@@ -19,7 +19,7 @@ export function createCheckpointer(
   return async function checkpointIfDue() {
     // The difference is negative after the device's clock was set back.
     if (!connection.checkpoint || Math.abs(scheduler.getTime() - lastTime) < MIN_INTERVAL_MS) return;
-    const changeCount = getChangeCount(connection.database);
+    const changeCount = getChangeCount(connection.writer);
     if (changeCount - lastChangeCount < MIN_CHANGE_COUNT) return;
     lastChangeCount = changeCount;
     await connection.checkpoint();

@@ -14,6 +14,7 @@ import type { Transport } from './transport';
 export interface BooksContext {
   userId: string;
   role: Role;
+  /** For reads. Writes go through `replica`. */
   database: Database;
   outbox: Outbox;
   replica: Replica;

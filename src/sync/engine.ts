@@ -25,7 +25,7 @@ export function startSyncEngine(
   network: NetworkMonitor,
   batchSize?: number,
 ): SyncEngine {
-  const { outbox, replica, publisher, transport, scheduler, clock, database } = context;
+  const { outbox, replica, publisher, transport, scheduler, clock } = context;
   const puller = createPuller(context);
   let isConnected = true;
   let needsPing = true;
@@ -85,7 +85,7 @@ export function startSyncEngine(
   async function recordSuccess() {
     hasSyncedSinceIdle = false;
     const lastSyncedAt = clock.getNow();
-    await replica.runExclusive(() => writeProgress(database, 'lastSyncedAt', lastSyncedAt));
+    await replica.runExclusive(() => writeProgress(replica.writer, 'lastSyncedAt', lastSyncedAt));
     publisher.publishStatus({ lastSyncedAt });
     if (cancelOverlapTimer || !puller.hasUnreadOverlap()) return;
     cancelOverlapTimer = scheduler.setTimer(() => {

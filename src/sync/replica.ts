@@ -16,6 +16,8 @@ import {
   listPendingVoucherIds,
   removePendingAttachments,
   removePendingVouchers,
+  type Database,
+  type WriteSteps,
 } from '../database';
 import { hasPermission, redactForStaff, type Role, type Voucher } from '../domain';
 import type { DatabaseConnection } from '../services/databases';
@@ -23,10 +25,10 @@ import { createCheckpointer } from './checkpoints';
 import { getRecords, getRemovalIds, getUploadIds, getVouchers } from './outbox/changes';
 import type { Outbox } from './outbox/outbox';
 import { createMutex } from './runtime/mutex';
-import { yieldToEventLoop, type Scheduler } from './runtime/scheduler';
+import type { Scheduler } from './runtime/scheduler';
+import { createSliceTimer } from './runtime/slices';
+import { runTransaction } from './transactions';
 import type { Change } from './types';
-
-const MAX_SLICE_MS = 15;
 
 /** Returns the copies of `vouchers` that a device of `role` stores. */
 export function redactForRole(role: Role, vouchers: Voucher[]): Voucher[] {
@@ -38,8 +40,12 @@ export function redactForRole(role: Role, vouchers: Voucher[]): Voucher[] {
 export interface Replica {
   /** Every write to the outbox or the database runs here. Rejects once the replica is closed. */
   runExclusive<Result>(task: () => Result | Promise<Result>): Promise<Result>;
+  /** The connection for a write of a few rows. */
+  readonly writer: Database;
+  /** Runs a write of any length in one transaction, without blocking the UI. */
+  runTransaction<Result>(write: (writer: Database) => WriteSteps<Result>): Promise<Result>;
   /** Applies a pending change in one transaction. Returns the ids of the items that became low. */
-  applyChange(change: Change, savedAt: number): string[];
+  applyChange(change: Change, savedAt: number): Promise<string[]>;
   /** True from a failed write until a repair succeeds. */
   needsRepair(): boolean;
   markForRepair(): void;
@@ -70,25 +76,26 @@ export function createReplica(options: ReplicaOptions): Replica {
   let isClosed = false;
   let needsRepair = true;
 
-  function applyChange(change: Change, savedAt: number): string[] {
+  async function applyChange(change: Change, savedAt: number): Promise<string[]> {
     if (change.kind === 'profile') return [];
-    return database.transaction(() => {
+    return runTransaction(connection, scheduler, function* (writer) {
       if (change.kind === 'attachment') {
         const { attachmentId: id, voucherId, mimeType, sizeBytes } = change.upload;
         const attachment = { id, voucherId, mimeType, sizeBytes, createdBy: userId, createdAt: savedAt };
-        applyPendingAttachment(database, attachment);
+        applyPendingAttachment(writer, attachment);
         return [];
       }
       if (change.kind === 'attachmentRemoval') {
-        applyPendingRemoval(database, change.attachmentId);
+        applyPendingRemoval(writer, change.attachmentId);
         return [];
       }
-      applyPendingRecords(database, getRecords(change));
-      return applyVouchers(database, redactForRole(role, getVouchers(change))).lowStockItemIds;
+      yield* applyPendingRecords(writer, getRecords(change));
+      const { lowStockItemIds } = yield* applyVouchers(writer, redactForRole(role, getVouchers(change)));
+      return lowStockItemIds;
     });
   }
 
-  function removeOrphanedRows(pendingVoucherIds: string[]) {
+  function removeOrphanedRows(pendingVoucherIds: string[]): Promise<void> {
     const attachmentChanges = [...outbox.pendingAttachments.values()].map((entry) => entry.change);
     const voucherIds = pendingVoucherIds.filter((id) => !outbox.findPendingVoucher(id));
     const recordKeys = listPendingRecordKeys(database).filter((key) => outbox.countPendingEdits(key) === 0);
@@ -97,11 +104,11 @@ export function createReplica(options: ReplicaOptions): Replica {
       attachmentChanges.flatMap(getUploadIds),
     );
     const removalIds = difference(listPendingRemovalIds(database), attachmentChanges.flatMap(getRemovalIds));
-    database.transaction(() => {
-      removePendingVouchers(database, voucherIds);
-      discardPendingRecords(database, recordKeys);
-      removePendingAttachments(database, attachmentIds);
-      discardPendingRemovals(database, removalIds);
+    return runTransaction(connection, scheduler, function* (writer) {
+      yield* removePendingVouchers(writer, voucherIds);
+      yield* discardPendingRecords(writer, recordKeys);
+      removePendingAttachments(writer, attachmentIds);
+      discardPendingRemovals(writer, removalIds);
     });
   }
 
@@ -120,17 +127,14 @@ export function createReplica(options: ReplicaOptions): Replica {
   }
 
   async function repair() {
-    let sliceStart = scheduler.getTime();
+    const timer = createSliceTimer(scheduler);
     const pendingVoucherIds = listPendingVoucherIds(database);
-    removeOrphanedRows(pendingVoucherIds);
+    await removeOrphanedRows(pendingVoucherIds);
     const appliedVoucherIds = new Set(pendingVoucherIds);
     for (const { change, savedAt } of outbox.pending.values()) {
       const unappliedPart = findUnappliedPart(change, appliedVoucherIds);
-      if (unappliedPart) applyChange(unappliedPart, savedAt);
-      if (scheduler.getTime() - sliceStart > MAX_SLICE_MS) {
-        await yieldToEventLoop(scheduler);
-        sliceStart = scheduler.getTime();
-      }
+      if (unappliedPart) await applyChange(unappliedPart, savedAt);
+      if (timer.isSliceUsed()) await timer.endSlice();
     }
     needsRepair = false;
   }
@@ -143,6 +147,8 @@ export function createReplica(options: ReplicaOptions): Replica {
       mutex.runExclusive(checkpointIfDue).catch(logError);
       return result;
     },
+    writer: connection.writer,
+    runTransaction: (write) => runTransaction(connection, scheduler, write),
     applyChange,
     needsRepair: () => needsRepair,
     markForRepair() {

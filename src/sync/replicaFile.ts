@@ -30,7 +30,7 @@ export async function openReplicaFile(
   }
   const connection = await databases.open(getDatabaseName(booksId));
   try {
-    migrateDatabase(connection.database);
+    migrateDatabase(connection.writer);
     return connection;
   } catch (error) {
     connection.close();

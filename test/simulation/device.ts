@@ -52,6 +52,11 @@ function launchProcess(world: World, hardware: Hardware) {
       throw new InjectedError(`The disk of ${store} is full`);
   }
 
+  function injectCommitFault() {
+    if (checkCrash('crashBeforeWrite')) throw new InjectedError('The process crashed before the commit');
+    assertDiskSpace('database');
+  }
+
   async function runWrite(write: () => Promise<void>) {
     await timeline.sleep(random.getInteger(0, 20));
     if (checkCrash('crashBeforeWrite')) return neverSettle();
@@ -78,18 +83,25 @@ function launchProcess(world: World, hardware: Hardware) {
       if (status.hasCrashed) return neverSettle();
       const connection = await hardware.databases.open(name);
       const { database } = connection;
+      const runStatement = database.run.bind(database);
+      database.run = (query) => {
+        if (query === 'commit') injectCommitFault();
+        return runStatement(query);
+      };
       const runTransaction = database.transaction.bind(database);
       database.transaction = (operation) =>
         runTransaction((transaction) => {
           const result = operation(transaction);
-          if (checkCrash('crashBeforeWrite'))
-            throw new InjectedError('The process crashed before the commit');
-          assertDiskSpace('database');
+          injectCommitFault();
           return result;
         });
       hardware.databaseNames.add(name);
       connections.add(connection);
-      return { database, close: () => connections.delete(connection) && connection.close() };
+      return {
+        database,
+        writer: database,
+        close: () => connections.delete(connection) && connection.close(),
+      };
     },
     delete: (name) =>
       runWrite(() => {

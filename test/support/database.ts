@@ -2,13 +2,8 @@ import Sqlite from 'better-sqlite3';
 import { lte, max } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 
-import {
-  applyServerRecords,
-  applyVouchers,
-  getHighestCounters,
-  migrateDatabase,
-  type Database,
-} from '../../src/database';
+import { applyServerRecords, applyVouchers } from '../../dev/node/writes';
+import { getHighestCounters, migrateDatabase, type Database } from '../../src/database';
 import { vouchers } from '../../src/database/schema';
 import { MAX_POSTED_POSITION } from '../../src/database/sortKeys';
 import {

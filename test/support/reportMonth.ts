@@ -1,3 +1,4 @@
+import { applyVouchers } from '../../dev/node/writes';
 import {
   createAdjustment,
   createItemLine,
@@ -11,7 +12,6 @@ import {
   createTransfer,
   redactForStaff,
 } from '../../src/domain';
-import { applyVouchers } from '../../src/database';
 import { buildContext, buildItem, buildParty, buildSale } from './builders';
 import { createTestDatabase, postVouchers, saveRecords } from './database';
 

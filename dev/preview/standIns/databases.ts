@@ -21,7 +21,8 @@ export const databases: DatabaseProvider = {
   async open() {
     const connection = new (await loadSqlJs()).Database();
     latestConnection = connection;
-    return { database: drizzle(connection), close: () => connection.close() };
+    const database = drizzle(connection);
+    return { database, writer: database, close: () => connection.close() };
   },
   async delete() {},
 };

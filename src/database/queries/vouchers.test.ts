@@ -1,3 +1,4 @@
+import { applyVouchers } from '../../../dev/node/writes';
 import { buildContext, buildItem, buildParty, buildSale } from '../../../test/support/builders';
 import { createTestDatabase, postVouchers, saveRecords } from '../../../test/support/database';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../../../test/support/databaseDrafts';
 import { createItemLine, createLine, createPayment, priceSale, redactForStaff } from '../../domain';
 import {
-  applyVouchers,
   findPurchaseBySupplierBill,
   getDaySales,
   getEstimate,

@@ -1,3 +1,4 @@
+import type { WriteSteps } from '../types';
 import type { Batch } from './batch';
 import { flushItems } from './items';
 import { flushItemTerms } from './itemSearch';
@@ -10,10 +11,10 @@ export interface WriteResult {
 }
 
 /** Writes the deltas of `batch`. Items and parties come first, because they add to the other deltas. */
-export function flushBatch(batch: Batch): WriteResult {
-  const lowStockItemIds = flushItems(batch);
-  flushParties(batch);
-  flushItemTerms(batch);
-  flushTotals(batch);
+export function* flushBatch(batch: Batch): WriteSteps<WriteResult> {
+  const lowStockItemIds = yield* flushItems(batch);
+  yield* flushParties(batch);
+  yield* flushItemTerms(batch);
+  yield* flushTotals(batch);
   return { lowStockItemIds };
 }

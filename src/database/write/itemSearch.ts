@@ -1,18 +1,18 @@
-import { sql } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 
 import type { items } from '../schema';
 import { itemSearch } from '../schema/search';
 import { createSearchTerms, getItemDocid } from '../searchTerms';
 import { defineDelete, defineInsert } from '../statements';
+import type { WriteSteps } from '../types';
 import { getOrInsert, type Batch, type Direction } from './batch';
+import { MERGE_PAGE_COUNT, mergeSegments } from './searchSegments';
 
 type IndexedItem = Pick<typeof items.$inferSelect, 'key' | 'record' | 'saleCount' | 'isArchived'>;
 
 const insertSearchRow = defineInsert(itemSearch);
 const deleteSearchRow = defineDelete(itemSearch, itemSearch.docid);
 
-const BASE_MERGE_PAGE_COUNT = 32;
 const MIN_MERGE_SEGMENT_COUNT = 2;
 
 /** Adds the item to the search index or removes it. `flushItemTerms` must follow. */
@@ -25,16 +25,17 @@ export function writeItemTerms(batch: Batch, row: IndexedItem, direction: Direct
 
 /**
  * A search reads every segment of the index, so this keeps them few: it writes in docid order, because
- * FTS4 starts a new segment whenever the docid decreases, and then does a bounded amount of merging.
+ * FTS4 starts a new segment whenever the docid decreases, and then merges about a page for each change.
  */
-export function flushItemTerms({ database, itemTerms }: Batch): void {
+export function* flushItemTerms({ database, itemTerms }: Batch): WriteSteps {
   const changes = [...itemTerms].filter(([, { before, after }]) => before !== after);
-  if (changes.length === 0) return;
-
   for (const [docid, { before, after }] of sortBy(changes, ([docid]) => docid)) {
     if (before !== null) deleteSearchRow(database, { docid });
     if (after !== null) insertSearchRow(database, { docid, terms: after });
+    yield;
   }
-  const command = `merge=${BASE_MERGE_PAGE_COUNT + changes.length},${MIN_MERGE_SEGMENT_COUNT}`;
-  database.run(sql`insert into ${itemSearch} (${itemSearch}) values (${command})`);
+  for (let pageCount = 0; pageCount < changes.length; pageCount += MERGE_PAGE_COUNT) {
+    mergeSegments(database, itemSearch, MIN_MERGE_SEGMENT_COUNT);
+    yield;
+  }
 }

@@ -14,7 +14,7 @@ import {
   matchColumns,
 } from '../statements';
 import { getStockLevel } from '../stockLevels';
-import type { Database } from '../types';
+import type { Database, WriteSteps } from '../types';
 import type { Batch, Direction } from './batch';
 import { writeItemTerms } from './itemSearch';
 import { updateCostedMoves } from './stockMoves';
@@ -152,28 +152,30 @@ function updateItem(batch: Batch, previousRow: StoredItem, level: StockLevel, sa
 }
 
 /** Updates the items whose moves or sales changed. Returns the ids of those that became low on stock. */
-export function flushItems(batch: Batch): string[] {
+export function* flushItems(batch: Batch): WriteSteps<string[]> {
   const { database } = batch;
   const lowStockItemIds: string[] = [];
-  batch.items.forEach((change, id) => {
-    const avgCostMicro = updateCostedMoves(database, id, change);
+  for (const [id, change] of batch.items) {
+    yield;
+    const avgCostMicro = yield* updateCostedMoves(database, id, change);
     const previousRow = batch.defersItemFigures ? undefined : selectItem(database).get({ id });
-    if (!previousRow) return;
+    if (!previousRow) continue;
 
     const level = { qtyMilli: previousRow.qtyMilli + change.qtyMilli, avgCostMicro };
     const row = updateItem(batch, previousRow, level, previousRow.saleCount + change.saleCount);
     if (row.isLowStock && !previousRow.isLowStock) lowStockItemIds.push(id);
-  });
+  }
   return lowStockItemIds;
 }
 
 /** Computes the figures of `limit` items from their vouchers. Returns the last key, or null at the end. */
-export function recomputeItemPage(batch: Batch, afterKey: number, limit: number): number | null {
+export function* recomputeItemPage(batch: Batch, afterKey: number, limit: number): WriteSteps<number | null> {
   const { database } = batch;
   const rows = selectItemPage(database).all({ afterKey, limit });
   for (const row of rows) {
     const { id } = row.record;
     updateItem(batch, row, getStockLevel(database, id), countSales(database, id));
+    yield;
   }
   return rows[limit - 1]?.key ?? null;
 }

@@ -2,7 +2,7 @@ import { and, desc, ne, sql } from 'drizzle-orm';
 
 import { openItems, partyBalances } from '../schema';
 import { bindParameter, defineStatement, defineUpsert, matchColumns, ONE_ROW } from '../statements';
-import type { Database } from '../types';
+import type { Database, WriteSteps } from '../types';
 import { getPartyChange, type Batch } from './batch';
 import { addBusinessTotal } from './totals';
 
@@ -67,12 +67,12 @@ export function setUnallocatedAmount(batch: Batch, item: OpenItem, unallocatedPa
 }
 
 /** Settles or reopens items until their remainders, which sum to `remainingPaise`, sum to `balancePaise`. */
-function moveBoundary(
+function* moveBoundary(
   database: Database,
   partyId: string,
   remainingPaise: number,
   balancePaise: number,
-): void {
+): WriteSteps {
   let differencePaise = balancePaise - remainingPaise;
   while (differencePaise !== 0) {
     const side = Math.sign(differencePaise);
@@ -84,15 +84,16 @@ function moveBoundary(
     const stepPaise = side * Math.min(capacityPaise, Math.abs(differencePaise));
     updateRemainders(database).run({ ...item, remainingPaise: item.remainingPaise + stepPaise });
     differencePaise -= stepPaise;
+    yield;
   }
 }
 
-export function flushParties(batch: Batch): void {
+export function* flushParties(batch: Batch): WriteSteps {
   const { database } = batch;
   for (const [partyId, change] of batch.parties) {
     const previousPaise = selectBalance(database).get({ partyId })?.balancePaise ?? 0;
     const balancePaise = previousPaise + change.balancePaise;
-    moveBoundary(database, partyId, previousPaise + change.remainingPaise, balancePaise);
+    yield* moveBoundary(database, partyId, previousPaise + change.remainingPaise, balancePaise);
     writeBalance(database, { partyId, balancePaise });
     addBusinessTotal(batch, 'receivablePaise', Math.max(balancePaise, 0) - Math.max(previousPaise, 0));
     addBusinessTotal(batch, 'payablePaise', Math.max(-balancePaise, 0) - Math.max(-previousPaise, 0));

@@ -1,4 +1,11 @@
 import {
+  applyPendingRecords,
+  applyServerRecords,
+  applyVouchers,
+  discardPendingRecords,
+  removePendingVouchers,
+} from '../../../dev/node/writes';
+import {
   buildItem,
   buildPendingVoucher,
   buildPostedVoucher,
@@ -7,11 +14,7 @@ import {
 import { createTestDatabase } from '../../../test/support/database';
 import {
   applyPendingAttachment,
-  applyPendingRecords,
   applyServerAttachments,
-  applyServerRecords,
-  applyVouchers,
-  discardPendingRecords,
   getCursor,
   getHighestCounters,
   getItemTotals,
@@ -22,7 +25,6 @@ import {
   listPendingRecordKeys,
   listPendingVoucherIds,
   removePendingAttachments,
-  removePendingVouchers,
   setCursor,
 } from '..';
 

@@ -6,7 +6,7 @@ import type { RecordKey } from '../rows';
 import { accounts, estimates, itemCosts, parties, pendingRecords } from '../schema';
 import { createSearchTerms, normalizePhone, normalizeText } from '../searchTerms';
 import { defineDelete, defineInsert, defineStatement, defineUpsert, matchColumns } from '../statements';
-import type { Database } from '../types';
+import type { Database, WriteSteps } from '../types';
 import { createBatch, type Batch } from './batch';
 import { flushBatch } from './flush';
 import { deleteItem, writeItem } from './items';
@@ -78,22 +78,24 @@ function isOlder(version: CollectionRecord, otherVersion: CollectionRecord | nul
 }
 
 /** Stores local edits, and remembers the server's version of each. Call it inside a transaction. */
-export function applyPendingRecords(database: Database, records: readonly CollectionRecord[]): void {
+export function* applyPendingRecords(database: Database, records: readonly CollectionRecord[]): WriteSteps {
   const batch = createBatch(database);
   for (const version of records) {
+    yield;
     const key = { collection: version.collection, id: version.record.id };
     if (!selectMarker(database).get(key)) {
       insertMarker(database, { ...key, serverVersion: getStoredVersion(database, key) });
     }
     writeRecord(batch, version);
   }
-  flushBatch(batch);
+  yield* flushBatch(batch);
 }
 
 /** Stores the server's versions. A later local edit stays in place. Call it inside a transaction. */
-export function applyServerRecords(database: Database, records: readonly CollectionRecord[]): void {
+export function* applyServerRecords(database: Database, records: readonly CollectionRecord[]): WriteSteps {
   const batch = createBatch(database);
   for (const version of records) {
+    yield;
     const key = { collection: version.collection, id: version.record.id };
     const marker = selectMarker(database).get(key);
     if (marker && isOlder(version, marker.serverVersion)) continue;
@@ -105,20 +107,21 @@ export function applyServerRecords(database: Database, records: readonly Collect
       writeMarker(database, { ...key, serverVersion: version });
     }
   }
-  flushBatch(batch);
+  yield* flushBatch(batch);
 }
 
 /** Replaces local edits with the server's versions, or with nothing. Call it inside a transaction. */
-export function discardPendingRecords(database: Database, keys: readonly RecordKey[]): void {
+export function* discardPendingRecords(database: Database, keys: readonly RecordKey[]): WriteSteps {
   const batch = createBatch(database);
   for (const key of keys) {
+    yield;
     const marker = selectMarker(database).get({ ...key });
     if (!marker) continue;
     if (marker.serverVersion) writeRecord(batch, marker.serverVersion);
     else deleteRecord(batch, key);
     deleteMarker(database, marker);
   }
-  flushBatch(batch);
+  yield* flushBatch(batch);
 }
 
 export function listPendingRecordKeys(database: Database): RecordKey[] {

@@ -13,7 +13,7 @@ import {
   ONE_ROW,
 } from '../statements';
 import { getStockLevel } from '../stockLevels';
-import type { Database } from '../types';
+import type { Database, WriteSteps } from '../types';
 import { getItemChange, type Batch, type Direction, type ItemChange, type StoredVoucher } from './batch';
 
 const insertMove = defineInsert(stockMoves);
@@ -22,11 +22,11 @@ const insertCostedMove = defineInsert(costedMoves);
 const deleteCostedMove = defineDelete(costedMoves, costedMoves.itemId, costedMoves.sortKey);
 
 /** Adds or removes a voucher's moves. `updateCostedMoves` must follow for each of its items. */
-export function writeStockMoves(batch: Batch, stored: StoredVoucher, direction: Direction): void {
+export function* writeStockMoves(batch: Batch, stored: StoredVoucher, direction: Direction): WriteSteps {
   const { id: voucherId, type, date } = stored.voucher;
   const writeMove = direction === 1 ? insertMove : deleteMove;
   const writeCostedMove = direction === 1 ? insertCostedMove : deleteCostedMove;
-  stored.voucher.stockMoves.forEach(({ itemId, qtyMilli, costMicro }, moveIndex) => {
+  for (const [moveIndex, { itemId, qtyMilli, costMicro }] of stored.voucher.stockMoves.entries()) {
     const sortKey = createMoveKey(stored.sortKey, moveIndex, type === 'opening');
     writeMove(batch.database, { itemId, sortKey, voucherId, date, qtyMilli, costMicro });
     if (costMicro !== null) {
@@ -39,7 +39,8 @@ export function writeStockMoves(batch: Batch, stored: StoredVoucher, direction: 
     change.moveKeys ??= { first: sortKey, last: sortKey };
     if (sortKey < change.moveKeys.first) change.moveKeys.first = sortKey;
     if (sortKey > change.moveKeys.last) change.moveKeys.last = sortKey;
-  });
+    yield;
+  }
 }
 
 const selectLastCostedMove = defineStatement((database) =>
@@ -69,7 +70,11 @@ const updateLevel = defineStatement((database) =>
 );
 
 /** Corrects the levels of the costed moves from the first changed move onwards. Returns the last average. */
-export function updateCostedMoves(database: Database, itemId: string, change: ItemChange): number {
+export function* updateCostedMoves(
+  database: Database,
+  itemId: string,
+  change: ItemChange,
+): WriteSteps<number> {
   const { moveKeys } = change;
   const lastMove = selectLastCostedMove(database).get({ itemId });
   if (!lastMove || !moveKeys || lastMove.sortKey < moveKeys.first) return lastMove?.avgCostMicro ?? 0;
@@ -77,7 +82,7 @@ export function updateCostedMoves(database: Database, itemId: string, change: It
   // A back-dated voucher can read thousands of rows, and mapping them to objects would double its time.
   const moves = selectLaterCostedMoves(database).values({ itemId, first: moveKeys.first }) as ReplayedMove[];
   let avgCostMicro = 0;
-  moves.forEach(([sortKey, qtyMilli, costMicro, runningQtyMilli], index) => {
+  for (const [index, [sortKey, qtyMilli, costMicro, runningQtyMilli]] of moves.entries()) {
     // After the last changed move, every stored quantity is out by the same amount.
     const previousLevel: StockLevel =
       index > 0 && sortKey > moveKeys.last
@@ -86,6 +91,7 @@ export function updateCostedMoves(database: Database, itemId: string, change: It
     const level = applyStockChange(previousLevel, { qtyMilli, costMicro });
     avgCostMicro = level.avgCostMicro;
     updateLevel(database).run({ itemId, sortKey, qtyMilli: level.qtyMilli, avgCostMicro });
-  });
+    yield;
+  }
   return avgCostMicro;
 }

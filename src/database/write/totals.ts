@@ -10,7 +10,7 @@ import {
   type BusinessTotalName,
 } from '../schema';
 import { addValues, defineUpsert } from '../statements';
-import type { Database } from '../types';
+import type { Database, WriteSteps } from '../types';
 import { getOrInsert, type Batch, type Direction } from './batch';
 
 const addAccountTotalsRow = defineUpsert(
@@ -67,10 +67,11 @@ export function addBusinessTotal(batch: Batch, name: BusinessTotalName, delta: n
   batch.businessTotals.set(name, (batch.businessTotals.get(name) ?? 0) + delta);
 }
 
-export function flushTotals(batch: Batch): void {
+export function* flushTotals(batch: Batch): WriteSteps {
   const { database } = batch;
   for (const row of batch.accountTotals.values()) {
     if (row.debitPaise || row.creditPaise) addAccountTotalsRow(database, row);
+    yield;
   }
   for (const row of batch.voucherTotals.values()) {
     if (row.voucherCount || row.taxablePaise || row.totalPaise) addVoucherTotalsRow(database, row);

@@ -5,7 +5,7 @@ import { postings, voucherDocuments, voucherLines, voucherPayments, vouchers } f
 import { voucherSearch } from '../schema/search';
 import { createSearchTerms, listSuffixTerms } from '../searchTerms';
 import { defineDelete, defineInsert } from '../statements';
-import type { Database } from '../types';
+import type { Database, WriteSteps } from '../types';
 import { getOrInsert, type StoredVoucher } from './batch';
 
 export interface VoucherRow extends StoredVoucher {
@@ -81,12 +81,15 @@ function createVoucherTerms(voucher: Voucher): string {
 }
 
 /** Inserts the rows that copy the voucher's own content. */
-export function insertVoucherRows(database: Database, row: VoucherRow): void {
+export function* insertVoucherRows(database: Database, row: VoucherRow): WriteSteps {
   const { voucher, key, sortKey } = row;
   insertHeader(database, createHeader(row));
   insertDocument(database, { key, voucher });
   insertSearchRow(database, { docid: key, terms: createVoucherTerms(voucher) });
-  voucher.lines.forEach((line, lineIndex) => insertLine(database, { voucherKey: key, lineIndex, ...line }));
+  for (const [lineIndex, line] of voucher.lines.entries()) {
+    insertLine(database, { voucherKey: key, lineIndex, ...line });
+    yield;
+  }
   voucher.payments.forEach((payment, paymentIndex) =>
     insertPayment(database, { voucherKey: key, paymentIndex, ...payment }),
   );

@@ -2,13 +2,15 @@ import { eq, gt, max } from 'drizzle-orm';
 
 import { getDisplayNumber, isPosted, type Voucher } from '../../domain';
 import { voucherDocuments, vouchers } from '../schema';
+import { voucherSearch } from '../schema/search';
 import { createVoucherKey, MAX_POSTED_POSITION } from '../sortKeys';
 import { bindParameter, defineStatement, matchColumns } from '../statements';
-import type { Database } from '../types';
+import type { Database, WriteSteps } from '../types';
 import { createBatch, getItemChange, type Batch, type Direction } from './batch';
 import { flushBatch, type WriteResult } from './flush';
 import { recomputeItemPage } from './items';
 import { deleteOpenItems, insertOpenItems } from './openItems';
+import { mergeSegments } from './searchSegments';
 import { writeStockMoves } from './stockMoves';
 import { addAccountTotals, addVoucherTotals, raiseSeriesCounter } from './totals';
 import {
@@ -18,6 +20,9 @@ import {
   sumPostingsByAccount,
   type VoucherRow,
 } from './voucherRows';
+
+/** Voucher search is not on the path of a bill, so its index merges less often than that of items. */
+const MIN_MERGE_SEGMENT_COUNT = 8;
 
 const selectVoucherRow = defineStatement((database) =>
   database
@@ -60,10 +65,10 @@ function getNextPendingPosition(database: Database): number {
 }
 
 /** Adds or removes the effects that leave out both a cancelled voucher and its reversal. */
-function writeTradeEffects(batch: Batch, row: VoucherRow, direction: Direction): void {
+function* writeTradeEffects(batch: Batch, row: VoucherRow, direction: Direction): WriteSteps {
   const { voucher } = row;
   if (voucher.type === 'reversal') return;
-  writeStockMoves(batch, row, direction);
+  yield* writeStockMoves(batch, row, direction);
   if (!isRedacted(voucher)) addVoucherTotals(batch, voucher, direction);
   if (voucher.type !== 'sale') return;
   for (const { itemId } of voucher.lines) {
@@ -71,37 +76,37 @@ function writeTradeEffects(batch: Batch, row: VoucherRow, direction: Direction):
   }
 }
 
-function updateCancellation(batch: Batch, id: string): void {
+function* updateCancellation(batch: Batch, id: string): WriteSteps {
   const row = selectVoucherRow(batch.database).get({ id });
   const isCancelled = hasReversal(batch.database, id);
   if (!row || row.isCancelled === isCancelled) return;
   updateCancelled(batch.database).run({ key: row.key, isCancelled: Number(isCancelled) });
-  writeTradeEffects(batch, row, isCancelled ? -1 : 1);
+  yield* writeTradeEffects(batch, row, isCancelled ? -1 : 1);
 }
 
-function writeVoucher(batch: Batch, row: VoucherRow, direction: Direction): void {
+function* writeVoucher(batch: Batch, row: VoucherRow, direction: Direction): WriteSteps {
   const { voucher } = row;
   const partyPostings = sumPostingsByAccount(voucher).filter((posting) => posting.partyType !== null);
   if (direction === 1) {
-    insertVoucherRows(batch.database, row);
+    yield* insertVoucherRows(batch.database, row);
     insertOpenItems(batch, row, partyPostings);
   } else {
     deleteVoucherRows(batch.database, row);
     deleteOpenItems(batch, row, partyPostings);
   }
   addAccountTotals(batch, voucher, direction);
-  if (!row.isCancelled) writeTradeEffects(batch, row, direction);
+  if (!row.isCancelled) yield* writeTradeEffects(batch, row, direction);
   if (voucher.type === 'reversal' && voucher.originalVoucherId !== null) {
-    updateCancellation(batch, voucher.originalVoucherId);
+    yield* updateCancellation(batch, voucher.originalVoucherId);
   }
 }
 
-function applyVoucher(batch: Batch, voucher: Voucher): void {
+function* applyVoucher(batch: Batch, voucher: Voucher): WriteSteps {
   const { database } = batch;
   const storedRow = selectVoucherRow(database).get({ id: voucher.id });
   if (storedRow) {
     if (isPosted(storedRow.voucher) || !isPosted(voucher)) return;
-    writeVoucher(batch, storedRow, -1);
+    yield* writeVoucher(batch, storedRow, -1);
   }
 
   const position = voucher.sequence ?? getNextPendingPosition(database);
@@ -112,8 +117,9 @@ function applyVoucher(batch: Batch, voucher: Voucher): void {
     sortKey: createVoucherKey(voucher.date, position),
     isCancelled: hasReversal(database, voucher.id),
   };
-  writeVoucher(batch, row, 1);
+  yield* writeVoucher(batch, row, 1);
   raiseSeriesCounter(database, getDisplayNumber(voucher), isPosted(voucher));
+  yield;
 }
 
 /**
@@ -122,35 +128,40 @@ function applyVoucher(batch: Batch, voucher: Voucher): void {
  * id is ignored. With `defersItemFigures`, the stock and sale counts of items are out of date until
  * `recomputeItemFigures` has covered every item. Call it inside a transaction.
  */
-export function applyVouchers(
+export function* applyVouchers(
   database: Database,
   incomingVouchers: readonly Voucher[],
   options?: { defersItemFigures: boolean },
-): WriteResult {
+): WriteSteps<WriteResult> {
   const batch = createBatch(database, options);
-  for (const voucher of incomingVouchers) applyVoucher(batch, voucher);
-  return flushBatch(batch);
+  for (const voucher of incomingVouchers) yield* applyVoucher(batch, voucher);
+  if (incomingVouchers.length > 0) mergeSegments(database, voucherSearch, MIN_MERGE_SEGMENT_COUNT);
+  return yield* flushBatch(batch);
 }
 
 /**
  * Computes the figures of the `limit` items that follow `afterKey`, which starts at 0. Returns the next
  * `afterKey`, or null after the last item. Call it inside a transaction.
  */
-export function recomputeItemFigures(database: Database, afterKey: number, limit: number): number | null {
+export function* recomputeItemFigures(
+  database: Database,
+  afterKey: number,
+  limit: number,
+): WriteSteps<number | null> {
   const batch = createBatch(database);
-  const lastKey = recomputeItemPage(batch, afterKey, limit);
-  flushBatch(batch);
+  const lastKey = yield* recomputeItemPage(batch, afterKey, limit);
+  yield* flushBatch(batch);
   return lastKey;
 }
 
 /** Undoes the pending vouchers among `ids`. Call it inside a transaction. */
-export function removePendingVouchers(database: Database, ids: readonly string[]): WriteResult {
+export function* removePendingVouchers(database: Database, ids: readonly string[]): WriteSteps<WriteResult> {
   const batch = createBatch(database);
   for (const id of ids) {
     const row = selectVoucherRow(database).get({ id });
-    if (row && !isPosted(row.voucher)) writeVoucher(batch, row, -1);
+    if (row && !isPosted(row.voucher)) yield* writeVoucher(batch, row, -1);
   }
-  return flushBatch(batch);
+  return yield* flushBatch(batch);
 }
 
 export function listPendingVoucherIds(database: Database): string[] {

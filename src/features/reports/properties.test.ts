@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
+import { applyServerRecords, applyVouchers } from '../../../dev/node/writes';
 import { buildBusiness } from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/database';
 import { HISTORY_RANGE, historyArbitrary } from '../../../test/support/databaseHistory';
 import { buildTestReport, getFigures, getTotal, readTableRows, STAFF } from '../../../test/support/reports';
-import { applyServerRecords, applyVouchers, getAccountTotals, getItem, getItemTotals } from '../../database';
+import { getAccountTotals, getItem, getItemTotals } from '../../database';
 import { addDays, redactForStaff, sumTaxAmounts } from '../../domain';
 import { runTask } from '../tasks/runTask';
 import { calculateGstr1 } from './gst/gstr1';

@@ -3,14 +3,14 @@ import { runTask, streamChunks, TaskCancelledError } from './runTask';
 /** Each step takes 10 ms of the mocked clock. */
 function* runSteps(totalCount, onStep = () => {}) {
   for (let doneCount = 1; doneCount <= totalCount; doneCount++) {
-    jest.spyOn(performance, 'now').mockReturnValue(doneCount * 10);
+    jest.spyOn(Date, 'now').mockReturnValue(doneCount * 10);
     onStep(doneCount);
     yield { doneCount, totalCount, text: String(doneCount) };
   }
   return 'finished';
 }
 
-beforeEach(() => jest.spyOn(performance, 'now').mockReturnValue(0));
+beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(0));
 afterEach(() => jest.restoreAllMocks());
 
 it('reports progress after each time slice', async () => {

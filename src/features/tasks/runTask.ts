@@ -1,5 +1,5 @@
 import type { Progress, Task } from '../../database/reports';
-import { systemScheduler, yieldToEventLoop } from '../../sync/runtime/scheduler';
+import { createSliceTimer } from '../../sync/runtime/slices';
 
 export interface TaskOptions {
   signal?: AbortSignal;
@@ -15,22 +15,6 @@ export class TaskCancelledError extends Error {
   constructor() {
     super('signal was aborted before the task finished');
   }
-}
-
-/** Well under the 50 ms that the UI may wait, because the last step of a slice overruns it. */
-const SLICE_MS = 15;
-
-/** Times the slices of long work. Between steps, `await` its `endSlice` if `isSliceUsed`. */
-export function createSliceTimer() {
-  let sliceStartMs = performance.now();
-  return {
-    isSliceUsed: () => performance.now() - sliceStartMs >= SLICE_MS,
-    /** Lets the UI run, and then starts the next slice. */
-    async endSlice(): Promise<void> {
-      await yieldToEventLoop(systemScheduler);
-      sliceStartMs = performance.now();
-    },
-  };
 }
 
 export function assertNotCancelled(signal: AbortSignal | undefined): void {

@@ -1,19 +1,15 @@
-import chunk from 'lodash/chunk';
-
 import { applyServerAttachments, applyServerRecords, applyServerRemovals } from '../../database';
-import type { Database } from '../../database/types';
+import type { Database, WriteSteps } from '../../database/types';
 import { isAttachment, isAttachmentTombstone } from '../../domain/recordSchemas';
 import { deleteAttachmentFiles } from '../booksFiles';
 import type { BooksContext } from '../context';
 import { parseRecord } from '../parseRecord';
-import { yieldToEventLoop } from '../runtime/scheduler';
 import type { PullCursor, PulledCollection, PulledDocument } from '../transport';
 import { readProgress, writeProgress, type CollectionProgress } from './progress';
 
 /** A write commits within this time of its server timestamp. */
 export const OVERLAP_MS = 10 * 60_000;
 export const DOCUMENTS_PER_PAGE = 200;
-const DOCUMENTS_PER_TRANSACTION = 50;
 
 function readCollectionProgress(database: Database, collection: PulledCollection): CollectionProgress {
   return readProgress(database, collection) ?? { cursor: null, overlapStartMicros: null };
@@ -56,12 +52,16 @@ function listRemovedIds(collection: PulledCollection, documents: PulledDocument[
 }
 
 /** Skips malformed documents, which must not block the ones after them. */
-function applyDocuments(database: Database, collection: PulledCollection, documents: PulledDocument[]) {
+function* applyDocuments(
+  database: Database,
+  collection: PulledCollection,
+  documents: PulledDocument[],
+): WriteSteps {
   if (collection === 'attachments') {
     applyServerAttachments(database, documents.map(({ data }) => data).filter(isAttachment));
     applyServerRemovals(database, listRemovedIds(collection, documents));
   } else {
-    applyServerRecords(
+    yield* applyServerRecords(
       database,
       documents.flatMap(({ data }) => parseRecord(collection, data) ?? []),
     );
@@ -79,8 +79,8 @@ export function storeLiveDocuments(
   collection: PulledCollection,
   documents: PulledDocument[],
 ): Promise<boolean> {
-  return replica.runExclusive(() => {
-    database.transaction(() => applyDocuments(database, collection, documents));
+  return replica.runExclusive(async () => {
+    await replica.runTransaction((writer) => applyDocuments(writer, collection, documents));
     const { cursor } = readCollectionProgress(database, collection);
     return documents.some((document) => isAfterCursor(document, cursor));
   });
@@ -88,24 +88,22 @@ export function storeLiveDocuments(
 
 /** Pulls and stores the next page of `collection`. Returns its document count. */
 export async function pullDocumentPage(context: BooksContext, collection: PulledCollection): Promise<number> {
-  const { database, replica, transport, scheduler } = context;
+  const { database, replica, transport } = context;
   const committedMicros = getCommittedTimeMicros(context);
-  let progress = rewindIfOverlapIsDue(readCollectionProgress(database, collection), committedMicros);
+  const progress = rewindIfOverlapIsDue(readCollectionProgress(database, collection), committedMicros);
   const page = await transport.getDocuments(collection, progress.cursor, DOCUMENTS_PER_PAGE);
   await deleteAttachmentFiles(context, listRemovedIds(collection, page));
+  if (page.length === 0) return 0;
 
-  for (const [index, documents] of chunk(page, DOCUMENTS_PER_TRANSACTION).entries()) {
-    if (index > 0) await yieldToEventLoop(scheduler);
-    progress = documents.reduce(
-      (last, document) => advanceProgress(last, document, committedMicros),
-      progress,
-    );
-    await replica.runExclusive(() =>
-      database.transaction(() => {
-        applyDocuments(database, collection, documents);
-        writeProgress(database, collection, progress);
-      }),
-    );
-  }
+  const nextProgress = page.reduce(
+    (last, document) => advanceProgress(last, document, committedMicros),
+    progress,
+  );
+  await replica.runExclusive(() =>
+    replica.runTransaction((writer) => {
+      writeProgress(writer, collection, nextProgress);
+      return applyDocuments(writer, collection, page);
+    }),
+  );
   return page.length;
 }

@@ -59,7 +59,7 @@ export function createPuller(context: BooksContext): Puller {
   }
 
   async function completeFirstSyncStage(stage: 'hasRecords' | 'hasHistory') {
-    await replica.runExclusive(() => writeProgress(database, stage, true));
+    await replica.runExclusive(() => writeProgress(replica.writer, stage, true));
     flushRevision();
     publisher.publishStatus(stage === 'hasRecords' ? { hasRecords: true } : { historyProgress: null });
   }

@@ -41,20 +41,22 @@ async function sendUpload(context: BooksContext, upload: AttachmentUpload): Prom
 }
 
 async function pushUpload(context: BooksContext, entry: PendingEntry, upload: AttachmentUpload) {
-  const { database, files } = context;
+  const { files } = context;
+  const { writer } = context.replica;
   const result = await sendUpload(context, upload);
   if (result === null) await files.deleteDocument(upload.fileName);
   const isRefused = typeof result === 'string';
   await settleEntries(context, [createEntryResult(entry, isRefused ? result : null)], () =>
-    database.transaction(() => {
-      if (result === null || isRefused) removePendingAttachments(database, [upload.attachmentId]);
-      else applyServerAttachments(database, [result]);
+    writer.transaction(() => {
+      if (result === null || isRefused) removePendingAttachments(writer, [upload.attachmentId]);
+      else applyServerAttachments(writer, [result]);
     }),
   );
 }
 
 async function pushRemoval(context: BooksContext, entry: PendingEntry, attachmentId: string) {
-  const { database, transport } = context;
+  const { transport } = context;
+  const { writer } = context.replica;
   const [refusal = null] = await sendIsolatingFailures<string, RefusalReason | null>(
     context,
     [attachmentId],
@@ -63,9 +65,9 @@ async function pushRemoval(context: BooksContext, entry: PendingEntry, attachmen
   );
   if (!refusal) await deleteAttachmentFiles(context, [attachmentId]);
   await settleEntries(context, [createEntryResult(entry, refusal)], () =>
-    database.transaction(() => {
-      if (refusal) discardPendingRemovals(database, [attachmentId]);
-      else applyServerRemovals(database, [attachmentId]);
+    writer.transaction(() => {
+      if (refusal) discardPendingRemovals(writer, [attachmentId]);
+      else applyServerRemovals(writer, [attachmentId]);
     }),
   );
 }

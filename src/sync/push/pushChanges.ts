@@ -18,8 +18,6 @@ import { MAX_VOUCHER_BYTES_PER_CALL, sendVouchers, type VoucherResult } from './
 import { createEntryResult, settleEntries } from './settleEntries';
 
 const VOUCHER_BATCHES_PER_STEP = 10;
-/** Fewer than a pull stores, because each posted voucher also deletes the rows of its pending copy. */
-const ROWS_PER_TRANSACTION = 90;
 
 /** Attachments have their own queue, so that a slow upload never delays a bill. */
 function* iterateQueue(outbox: Outbox): Generator<PendingEntry> {
@@ -41,7 +39,7 @@ const selectRefused = (results: VoucherResult[]): Voucher[] =>
   results.filter(({ refusal }) => refusal).map(({ voucher }) => voucher);
 
 function storeResults(context: BooksContext, recordResults: RecordResult[], voucherResults: VoucherResult[]) {
-  const { database, outbox, role } = context;
+  const { replica, outbox, role } = context;
   const serverRecords = recordResults.flatMap(({ serverVersion }) => serverVersion ?? []);
   // A record keeps its pending version while a later edit of it is queued.
   const settledKeys = recordResults
@@ -50,11 +48,11 @@ function storeResults(context: BooksContext, recordResults: RecordResult[], vouc
   const postedVouchers = voucherResults.filter(({ refusal }) => !refusal).map(({ voucher }) => voucher);
   const refusedIds = selectRefused(voucherResults).map((voucher) => voucher.id);
 
-  database.transaction(() => {
-    applyServerRecords(database, serverRecords);
-    discardPendingRecords(database, settledKeys);
-    removePendingVouchers(database, refusedIds);
-    applyVouchers(database, redactForRole(role, postedVouchers));
+  return replica.runTransaction(function* (writer) {
+    yield* applyServerRecords(writer, serverRecords);
+    yield* discardPendingRecords(writer, settledKeys);
+    yield* removePendingVouchers(writer, refusedIds);
+    yield* applyVouchers(writer, redactForRole(role, postedVouchers));
   });
 }
 
@@ -65,7 +63,7 @@ async function settleVouchers(
   voucherResults: VoucherResult[],
 ) {
   const unsettledEntries = [...entries];
-  const resultBatches = splitIntoTransactions(voucherResults, ({ voucher }) => voucher, ROWS_PER_TRANSACTION);
+  const resultBatches = splitIntoTransactions(voucherResults, ({ voucher }) => voucher);
   for (const resultBatch of resultBatches) {
     const entryResults = unsettledEntries
       .splice(0, resultBatch.length)

@@ -39,7 +39,7 @@ async function enqueueChange(context: BooksContext, change: Change): Promise<voi
 
   let itemIds: string[] = [];
   try {
-    itemIds = replica.applyChange(change, savedAt);
+    itemIds = await replica.applyChange(change, savedAt);
   } catch (error) {
     // Reporting a failure here would make the user bill again. The repair applies the change later.
     replica.markForRepair();

@@ -14,8 +14,8 @@ import { countRowsToSave } from './plan';
 import { calculateOpeningValue } from './rows/itemPlanner';
 import type { ImportPlan, RowChange } from './types';
 
-/** Sized so that one save blocks the thread for less than 50 ms. Each opening balance is a voucher. */
-const BATCH_SIZES = { items: 25, parties: 8 };
+/** Sized so that validating one save blocks the thread for about 20 ms. Each opening balance is a voucher. */
+const BATCH_SIZES = { items: 100, parties: 20 };
 
 /** The opening stock of a batch is one voucher, so its value must stay within a voucher's limit. */
 function createBatches({ kind, rows }: ImportPlan): Iterable<RowChange[]> {

@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 
+import { applyVouchers } from '../../../../dev/node/writes';
 import {
   buildBusiness,
   buildContext,
@@ -10,7 +11,6 @@ import {
 import { createTestDatabase, postVouchers, saveRecords } from '../../../../test/support/database';
 import { JUNE } from '../../../../test/support/reportMonth';
 import { buildTestReport, formatTable, readTableRows } from '../../../../test/support/reports';
-import { applyVouchers } from '../../../database';
 import { createItemLine } from '../../../domain';
 
 let database;

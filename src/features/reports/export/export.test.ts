@@ -1,11 +1,11 @@
 import times from 'lodash/times';
 import { parse } from 'papaparse';
 
+import { applyVouchers } from '../../../../dev/node/writes';
 import { buildBusiness, buildPendingVoucher, buildSale } from '../../../../test/support/builders';
 import { createTestDatabase, postVouchers } from '../../../../test/support/database';
 import { createJuneShop, JUNE } from '../../../../test/support/reportMonth';
 import { buildTestReport, OWNER } from '../../../../test/support/reports';
-import { applyVouchers } from '../../../database';
 import { runTask } from '../../tasks/runTask';
 import { createAmountTable } from '../builders/tables';
 import { REPORT_NAMES } from '../model';

@@ -2,7 +2,7 @@ import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
 import chunk from 'lodash/chunk';
 
 import type { Bitmap, Rasterizer } from '../../../../services/printing';
-import { createSliceTimer } from '../../../tasks/runTask';
+import { createSliceTimer } from '../../../../sync/runtime/slices';
 import type { PaperWidthMm } from '../settings';
 import { isPrintableAscii, sanitizeText } from './printerText';
 import { createQrBitmap } from './qrBitmap';
