@@ -17,7 +17,7 @@ export function createMemoryDatabaseProvider(): DatabaseProvider {
       // A database that was never closed, as after a simulated crash, keeps its committed content too.
       const client = new Sqlite(clients.get(name)?.serialize() ?? snapshots.get(name) ?? ':memory:');
       clients.set(name, client);
-      const close = () => {
+      const close = async () => {
         if (clients.get(name) === client) {
           snapshots.set(name, client.serialize());
           clients.delete(name);
@@ -36,10 +36,11 @@ export function createMemoryDatabaseProvider(): DatabaseProvider {
 
 /** Stands in for the native thread of expo-sqlite. It is text, so that a bundle needs no second file. */
 const CHECKPOINT_WORKER_SOURCE = `
-  const { parentPort } = require('node:worker_threads');
+  const { parentPort, workerData } = require('node:worker_threads');
   const Sqlite = require('better-sqlite3');
-  parentPort.on('message', (filePath) => {
-    new Sqlite(filePath).exec(${JSON.stringify(FILE_PRAGMAS + CHECKPOINT_PRAGMAS)}).close();
+  const client = new Sqlite(workerData.filePath).exec(workerData.pragmas);
+  parentPort.on('message', (source) => {
+    client.exec(source);
     parentPort.postMessage('done');
   });`;
 
@@ -51,21 +52,24 @@ export function createFileDatabaseProvider(directory: string): DatabaseProvider 
       const filePath = path.join(directory, name);
       const writer = new Sqlite(filePath).exec(FILE_PRAGMAS);
       const reader = new Sqlite(filePath).exec(FILE_PRAGMAS);
+      const workerData = { filePath, pragmas: FILE_PRAGMAS };
       let worker: Worker | undefined;
-      return {
-        database: drizzle(reader),
-        writer: drizzle(writer),
-        async checkpoint() {
-          worker ??= new Worker(CHECKPOINT_WORKER_SOURCE, { eval: true });
-          worker.postMessage(filePath);
-          await once(worker, 'message');
-        },
-        close() {
-          void worker?.terminate();
-          reader.close();
-          writer.close();
-        },
-      };
+
+      async function checkpoint() {
+        worker ??= new Worker(CHECKPOINT_WORKER_SOURCE, { eval: true, workerData });
+        worker.postMessage(CHECKPOINT_PRAGMAS);
+        await once(worker, 'message');
+      }
+
+      async function close() {
+        // The last connection to close deletes the log, so that must be the worker's.
+        await checkpoint();
+        reader.close();
+        writer.close();
+        await worker?.terminate();
+      }
+
+      return { database: drizzle(reader), writer: drizzle(writer), checkpoint, close };
     },
     async delete(name) {
       for (const suffix of ['', '-wal', '-shm'])

@@ -32,7 +32,7 @@ it('a reopened database keeps its content through migrateDatabase', async () => 
   const firstConnection = await provider.open('books');
   migrateDatabase(firstConnection.database);
   setCursor(firstConnection.database, 'vouchers', '12');
-  firstConnection.close();
+  await firstConnection.close();
 
   const { database } = await provider.open('books');
   migrateDatabase(database);

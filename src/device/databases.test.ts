@@ -33,6 +33,7 @@ function createFakeConnection(finalizeError) {
       connection.statements.add(statement);
       return statement;
     },
+    closeAsync: async () => connection.closeSync(),
     closeSync() {
       if (connection.statements.size > 0) throw new Error('unable to close due to unfinalized statements');
       connection.isOpen = false;
@@ -76,7 +77,7 @@ it('closes both connections after statements have failed', async () => {
   database.run(sql`select 1`);
   writer.run(sql`select 2`);
 
-  close();
+  await close();
 
   expect([writeConnection.isOpen, readConnection.isOpen]).toEqual([false, false]);
 });

@@ -36,30 +36,26 @@ function cacheStatements(connection: SQLiteDatabase): () => void {
 async function openConnection(name: string) {
   const connection = await openDatabaseAsync(name, OPEN_OPTIONS);
   await connection.execAsync(FILE_PRAGMAS);
-  const finalizeStatements = cacheStatements(connection);
-  return {
-    connection,
-    close() {
-      finalizeStatements();
-      connection.closeSync();
-    },
-  };
+  return { connection, finalizeStatements: cacheStatements(connection) };
 }
 
 export const databases: DatabaseProvider = {
   async open(name) {
     const writer = await openConnection(name);
-    const reader = await openConnection(name).catch((error) => {
-      writer.close();
+    const reader = await openConnection(name).catch(async (error) => {
+      await writer.connection.closeAsync();
       throw error;
     });
     return {
       database: drizzle(reader.connection),
       writer: drizzle(writer.connection),
       checkpoint: () => writer.connection.execAsync(CHECKPOINT_PRAGMAS),
-      close() {
-        reader.close();
-        writer.close();
+      async close() {
+        // The reader closes on this thread, so that no query can overlap it. Only the last close is slow.
+        reader.finalizeStatements();
+        reader.connection.closeSync();
+        writer.finalizeStatements();
+        await writer.connection.closeAsync();
       },
     };
   },

@@ -31,7 +31,8 @@ export interface DatabaseConnection {
    * for it. A database in memory has no such log.
    */
   checkpoint?(): Promise<void>;
-  close(): void;
+  /** Copies and deletes the write-ahead log, on another thread. */
+  close(): Promise<void>;
 }
 
 /** Opens and deletes SQLite files by name. */

@@ -109,8 +109,8 @@ export async function openBooks(dependencies: SyncDependencies, options: BooksOp
   const { storage, network, createId, pushBatchSize } = dependencies;
   const booksId = { userId: options.user.userId, businessId: options.businessId };
   const connection = await openReplicaFile(dependencies, booksId, options.role);
-  const context = await loadContext(dependencies, options, connection).catch((error) => {
-    connection.close();
+  const context = await loadContext(dependencies, options, connection).catch(async (error) => {
+    await connection.close();
     throw error;
   });
   const { userId, replica, publisher, clock } = context;
@@ -176,7 +176,7 @@ export async function openBooks(dependencies: SyncDependencies, options: BooksOp
       engine.stop();
       context.transport.close();
       await replica.close();
-      connection.close();
+      await connection.close();
     }),
   };
 }

@@ -33,7 +33,7 @@ export async function openReplicaFile(
     migrateDatabase(connection.writer);
     return connection;
   } catch (error) {
-    connection.close();
+    await connection.close();
     throw error;
   }
 }

@@ -26,8 +26,8 @@ beforeEach(async () => {
   onYield = jest.fn();
 });
 
-afterEach(() => {
-  connection.close();
+afterEach(async () => {
+  await connection.close();
   rmSync(directory, { recursive: true });
 });
 

@@ -36,7 +36,7 @@ async function openEarlierDevice() {
   for (const statement of migrations.slice(0, migrationCount).flat()) client.exec(statement);
   client.pragma(`user_version = ${migrationCount}`);
   for (const [tableName, rows] of Object.entries(tables)) insertRows(client, tableName, rows);
-  connection.close();
+  await connection.close();
 
   await world.timeline.waitFor(device.restart());
   return { world, ...world.timeline, network: hardware.network, books: device.getBooks() };

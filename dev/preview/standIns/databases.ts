@@ -22,7 +22,7 @@ export const databases: DatabaseProvider = {
     const connection = new (await loadSqlJs()).Database();
     latestConnection = connection;
     const database = drizzle(connection);
-    return { database, writer: database, close: () => connection.close() };
+    return { database, writer: database, close: async () => connection.close() };
   },
   async delete() {},
 };

@@ -1,22 +1,22 @@
-import { and, count, eq, getTableColumns, gt, max, sql } from 'drizzle-orm';
+import { getTableColumns, gt, max, sql } from 'drizzle-orm';
 import omit from 'lodash/omit';
 
 import { calculateStockValue, type Item, type StockLevel } from '../../domain';
-import { items, voucherLines, vouchers } from '../schema';
+import { items } from '../schema';
 import { getItemDocid, normalizeBarcode, normalizeText } from '../searchTerms';
 import {
   bindParameter,
   defineDelete,
   defineInsert,
   defineStatement,
-  isFalse,
   LIMIT_PARAMETER,
   matchColumns,
 } from '../statements';
 import { getStockLevel } from '../stockLevels';
-import type { Database, WriteSteps } from '../types';
+import type { WriteSteps } from '../types';
 import type { Batch, Direction } from './batch';
 import { writeItemTerms } from './itemSearch';
+import { countSales } from './saleCounts';
 import { updateCostedMoves } from './stockMoves';
 import { addBusinessTotal } from './totals';
 
@@ -42,21 +42,6 @@ const selectItemPage = defineStatement((database) =>
     .limit(LIMIT_PARAMETER),
 );
 
-const selectSaleCount = defineStatement((database) =>
-  database
-    .select({ saleCount: count() })
-    .from(voucherLines)
-    .crossJoin(vouchers)
-    .where(
-      and(
-        matchColumns(voucherLines.itemId),
-        eq(vouchers.key, voucherLines.voucherKey),
-        eq(vouchers.type, 'sale'),
-        isFalse(vouchers.isCancelled),
-      ),
-    ),
-);
-
 const selectLastKey = defineStatement((database) => database.select({ key: max(items.key) }).from(items));
 
 const updateFigures = defineStatement((database) =>
@@ -72,10 +57,6 @@ const updateFigures = defineStatement((database) =>
     })
     .where(matchColumns(items.key)),
 );
-
-function countSales(database: Database, itemId: string): number {
-  return selectSaleCount(database).get({ itemId })?.saleCount ?? 0;
-}
 
 function createStoredItem(key: number, item: Item, level: StockLevel, saleCount: number): StoredItem {
   const { qtyMilli, avgCostMicro } = level;
@@ -111,11 +92,11 @@ export function deleteItem(batch: Batch, id: string): StoredItem | undefined {
 }
 
 /** An item's vouchers can arrive before its record, so a new row takes its figures from them. */
-export function writeItem(batch: Batch, item: Item): void {
+export function* writeItem(batch: Batch, item: Item): WriteSteps {
   const { database } = batch;
   const previousRow = deleteItem(batch, item.id);
   const key = previousRow?.key ?? (selectLastKey(database).get()?.key ?? 0) + 1;
-  const saleCount = previousRow?.saleCount ?? countSales(database, item.id);
+  const saleCount = previousRow?.saleCount ?? (yield* countSales(database, item.id));
   const row = createStoredItem(key, item, previousRow ?? getStockLevel(database, item.id), saleCount);
   insertItemRow(database, {
     id: item.id,
@@ -174,8 +155,8 @@ export function* recomputeItemPage(batch: Batch, afterKey: number, limit: number
   const rows = selectItemPage(database).all({ afterKey, limit });
   for (const row of rows) {
     const { id } = row.record;
-    updateItem(batch, row, getStockLevel(database, id), countSales(database, id));
-    yield;
+    const saleCount = yield* countSales(database, id);
+    updateItem(batch, row, getStockLevel(database, id), saleCount);
   }
   return rows[limit - 1]?.key ?? null;
 }

@@ -46,11 +46,11 @@ function createEstimateRow(estimate: Estimate): typeof estimates.$inferSelect {
   };
 }
 
-function writeRecord(batch: Batch, { collection, record }: CollectionRecord): void {
+function* writeRecord(batch: Batch, { collection, record }: CollectionRecord): WriteSteps {
   const { database } = batch;
   switch (collection) {
     case 'items':
-      return writeItem(batch, record);
+      return yield* writeItem(batch, record);
     case 'itemCosts':
       return writeItemCost(database, { id: record.id, record });
     case 'accounts':
@@ -86,7 +86,7 @@ export function* applyPendingRecords(database: Database, records: readonly Colle
     if (!selectMarker(database).get(key)) {
       insertMarker(database, { ...key, serverVersion: getStoredVersion(database, key) });
     }
-    writeRecord(batch, version);
+    yield* writeRecord(batch, version);
   }
   yield* flushBatch(batch);
 }
@@ -101,7 +101,7 @@ export function* applyServerRecords(database: Database, records: readonly Collec
     if (marker && isOlder(version, marker.serverVersion)) continue;
 
     if (!isOlder(version, getStoredVersion(database, key))) {
-      writeRecord(batch, version);
+      yield* writeRecord(batch, version);
       if (marker) deleteMarker(database, key);
     } else if (marker) {
       writeMarker(database, { ...key, serverVersion: version });
@@ -117,7 +117,7 @@ export function* discardPendingRecords(database: Database, keys: readonly Record
     yield;
     const marker = selectMarker(database).get({ ...key });
     if (!marker) continue;
-    if (marker.serverVersion) writeRecord(batch, marker.serverVersion);
+    if (marker.serverVersion) yield* writeRecord(batch, marker.serverVersion);
     else deleteRecord(batch, key);
     deleteMarker(database, marker);
   }
