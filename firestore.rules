@@ -1,7 +1,8 @@
 rules_version = '2';
 
 // Whatever no rule allows is denied: loginCodes, invites, invitationLimits, counters, revocations,
-// discardedVouchers, attachment chunks, every delete, and every client write to vouchers, members and users.
+// discardedVouchers, openingStocks, upgrades, attachment chunks, every delete, and every client write to
+// vouchers, members and users.
 // The shapes repeat src/domain/recordSchemas.ts, and the numbers repeat src/domain/limits.ts.
 service cloud.firestore {
   match /databases/{database}/documents {

@@ -30,6 +30,8 @@ const BUSINESS_READS = [
   ['counters/vouchers', [], []],
   ['revocations/removed', [], []],
   ['discardedVouchers/sale', [], []],
+  ['openingStocks/opening', [], []],
+  ['upgrades/openingStocks', [], []],
   ['unknown/document', [], []],
 ];
 

@@ -118,6 +118,8 @@ describe.each([
   '{business}/staffVouchers',
   '{business}/rejectedVouchers',
   '{business}/discardedVouchers',
+  '{business}/openingStocks',
+  '{business}/upgrades',
   '{business}/attachments',
   '{business}/attachments/proof/chunks',
 ])('server-written collection %s', (template) => {

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import type {
   BusinessCollection,
   BusinessDocuments,
@@ -22,6 +24,8 @@ export function createMemoryVoucherStore(business: Business) {
     staffVouchers: new Map(),
     rejectedVouchers: new Map(),
     discardedVouchers: new Map(),
+    openingStocks: new Map(),
+    upgrades: new Map(),
     parties: new Map(),
     items: new Map(),
     accounts: new Map(),
@@ -41,6 +45,18 @@ export function createMemoryVoucherStore(business: Business) {
       findVouchers: (field, ids) =>
         runRead(() =>
           [...documents.vouchers.values()].filter((voucher) => ids.some((id) => id === voucher[field])),
+        ),
+      findOpeningStocks: (itemIds) =>
+        runRead(() =>
+          [...documents.openingStocks.values()].filter((stock) =>
+            stock.itemIds.some((id) => itemIds.includes(id)),
+          ),
+        ),
+      listOpeningVouchers: (afterId, limit) =>
+        runRead(() =>
+          sortBy([...documents.vouchers.values()], 'id')
+            .filter(({ id, type }) => type === 'opening' && (afterId === null || id > afterId))
+            .slice(0, limit),
         ),
       set: (collection, id, document) => writes.push(() => documents[collection].set(id, document)),
       delete: (collection, id) => writes.push(() => documents[collection].delete(id)),

@@ -1,5 +1,6 @@
 import { isSystemAccountId, type Party, type Voucher } from '../../../src/domain';
-import type { BusinessTransaction, Counters } from './store';
+import { toOpeningStock } from './openingStocks';
+import type { BusinessTransaction, Counters, OpeningStock } from './store';
 
 /** One document holds every counter, so all the postings of a business are serialized on it. */
 export const COUNTERS_ID = 'vouchers';
@@ -9,6 +10,8 @@ export interface BatchContext {
   counters: Counters;
   /** Posted vouchers that the batch names, or that name the same originals or estimates, by id. */
   linkedVouchers: Map<string, Voucher>;
+  /** Opening stocks that share an item with one of the batch and are not cancelled, by voucher id. */
+  openingStocks: Map<string, OpeningStock>;
   parties: Map<string, Party>;
   accountIds: Set<string>;
   itemIds: Set<string>;
@@ -32,6 +35,20 @@ async function loadLinkedVouchers(
   return new Map(linkedVouchers.map((voucher) => [voucher.id, voucher]));
 }
 
+async function loadOpeningStocks(
+  transaction: BusinessTransaction,
+  vouchers: readonly Voucher[],
+): Promise<Map<string, OpeningStock>> {
+  const itemIds = vouchers.flatMap((voucher) => toOpeningStock(voucher)?.itemIds ?? []);
+  const matches = await transaction.findOpeningStocks(itemIds);
+  const openingStocks = new Map(matches.map((openingStock) => [openingStock.voucherId, openingStock]));
+  const dependents = await transaction.findVouchers('originalVoucherId', [...openingStocks.keys()]);
+  for (const { type, originalVoucherId } of dependents) {
+    if (type === 'reversal' && originalVoucherId !== null) openingStocks.delete(originalVoucherId);
+  }
+  return openingStocks;
+}
+
 export async function loadBatchContext(
   transaction: BusinessTransaction,
   vouchers: readonly Voucher[],
@@ -41,8 +58,9 @@ export async function loadBatchContext(
     .filter((id) => !isSystemAccountId(id));
   const itemIds = vouchers.flatMap((voucher) => voucher.lines.flatMap((line) => line.itemId ?? []));
 
-  const [linkedVouchers, parties, accountIds, existingItemIds] = await Promise.all([
+  const [linkedVouchers, openingStocks, parties, accountIds, existingItemIds] = await Promise.all([
     loadLinkedVouchers(transaction, vouchers),
+    loadOpeningStocks(transaction, vouchers),
     transaction.getAll('parties', targetIds),
     transaction.findExistingIds('accounts', targetIds),
     transaction.findExistingIds('items', itemIds),
@@ -52,6 +70,7 @@ export async function loadBatchContext(
   return {
     counters: counters.get(COUNTERS_ID) ?? { lastSequence: 0, lastCounterBySeries: {} },
     linkedVouchers,
+    openingStocks,
     parties,
     accountIds,
     itemIds: existingItemIds,

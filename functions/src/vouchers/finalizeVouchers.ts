@@ -1,6 +1,7 @@
 import { isPosted, type FinalizeResult } from '../../../src/domain';
 import { isId } from '../../../src/domain/shape';
 import { admitVoucher, type Admission } from './admission';
+import { areOpeningStocksIndexed, indexOpeningStocks, toOpeningStock } from './openingStocks';
 import type { BusinessTransaction, VoucherStore } from './store';
 import { createPostedResult, createRefusal, VoucherBatch } from './voucherBatch';
 
@@ -12,10 +13,11 @@ export interface FinalizeRequest {
   now: number;
 }
 
+/** Returns null, and writes nothing, when the vouchers cannot be checked before `indexOpeningStocks` has run. */
 async function finalizeInTransaction(
   transaction: BusinessTransaction,
   { userId, vouchers, now }: FinalizeRequest,
-): Promise<FinalizeResult[]> {
+): Promise<FinalizeResult[] | null> {
   const members = await transaction.getAll('members', [userId]);
   const member = members.get(userId);
   const business = member && (await transaction.getBusiness());
@@ -33,6 +35,8 @@ async function finalizeInTransaction(
   const newVouchers = admissions.flatMap((admission) =>
     admission.action === 'post' && !postedVouchers.has(admission.id) ? admission.voucher : [],
   );
+  const hasOpeningStock = newVouchers.some((voucher) => toOpeningStock(voucher) !== null);
+  if (hasOpeningStock && !(await areOpeningStocksIndexed(transaction))) return null;
   const batch = await VoucherBatch.load(transaction, business, newVouchers);
 
   function finalizeVoucher(id: string, admission: Admission): FinalizeResult {
@@ -68,7 +72,10 @@ export async function finalizeVouchers(
   request: FinalizeRequest,
 ): Promise<FinalizeResult[]> {
   if (request.vouchers.length === 0) return [];
-  return store.runTransaction(request.businessId, (transaction) =>
+  const results = await store.runTransaction(request.businessId, (transaction) =>
     finalizeInTransaction(transaction, request),
   );
+  if (results) return results;
+  await indexOpeningStocks(store, request.businessId);
+  return finalizeVouchers(store, request);
 }

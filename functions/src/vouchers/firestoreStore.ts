@@ -1,9 +1,10 @@
-import type {
-  DocumentData,
-  DocumentReference,
-  DocumentSnapshot,
-  ReadOptions,
-  Transaction,
+import {
+  FieldPath,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type ReadOptions,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import uniq from 'lodash/uniq';
@@ -17,7 +18,7 @@ import {
 import { addServerTimestamp, firestore, getBusinessReference, readData } from '../common/firestore';
 import type { BusinessCollection, BusinessDocuments, BusinessTransaction, VoucherStore } from './store';
 
-const MAX_IN_FILTER_VALUES = 30;
+const MAX_FILTER_VALUES = 30;
 
 /** Devices page through these collections by `serverUpdatedAt`. */
 const TIMESTAMPED_COLLECTIONS: BusinessCollection[] = ['parties', 'items', 'accounts'];
@@ -58,6 +59,20 @@ function wrapTransaction(transaction: Transaction, business: DocumentReference):
     return snapshots.filter((snapshot) => snapshot.exists);
   }
 
+  async function findDocuments<Collection extends BusinessCollection>(
+    collection: Collection,
+    field: string,
+    operator: 'in' | 'array-contains-any',
+    ids: readonly string[],
+  ): Promise<BusinessDocuments[Collection][]> {
+    const results = await Promise.all(
+      chunk(uniq(ids), MAX_FILTER_VALUES).map((values) =>
+        transaction.get(business.collection(collection).where(field, operator, values)),
+      ),
+    );
+    return results.flatMap((result) => result.docs.map((snapshot) => decodeDocument(collection, snapshot)));
+  }
+
   return {
     getBusiness: async () => readData<Business>(await transaction.get(business)),
 
@@ -74,13 +89,18 @@ function wrapTransaction(transaction: Transaction, business: DocumentReference):
       return new Set(snapshots.map((snapshot) => snapshot.id));
     },
 
-    async findVouchers(field, ids) {
-      const results = await Promise.all(
-        chunk(uniq(ids), MAX_IN_FILTER_VALUES).map((values) =>
-          transaction.get(business.collection('vouchers').where(field, 'in', values)),
-        ),
-      );
-      return results.flatMap((result) => result.docs.map((snapshot) => decodeDocument('vouchers', snapshot)));
+    findVouchers: (field, ids) => findDocuments('vouchers', field, 'in', ids),
+
+    findOpeningStocks: (itemIds) => findDocuments('openingStocks', 'itemIds', 'array-contains-any', itemIds),
+
+    async listOpeningVouchers(afterId, limit) {
+      const firstPage = business
+        .collection('vouchers')
+        .where('type', '==', 'opening')
+        .orderBy(FieldPath.documentId())
+        .limit(limit);
+      const result = await transaction.get(afterId === null ? firstPage : firstPage.startAfter(afterId));
+      return result.docs.map((snapshot) => decodeDocument('vouchers', snapshot));
     },
 
     set(collection, id, document) {

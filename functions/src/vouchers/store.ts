@@ -15,6 +15,18 @@ export interface DiscardedVoucher {
   discardedAt: number;
 }
 
+/** The items of a posted opening voucher, cancelled or not. Its id is the voucher's. */
+export interface OpeningStock {
+  voucherId: string;
+  itemIds: string[];
+}
+
+/** The progress of a one-time pass over stored vouchers, in id order. */
+export interface Upgrade {
+  lastVoucherId: string | null;
+  isComplete: boolean;
+}
+
 /** Document types by the name of their collection under a business. */
 export interface BusinessDocuments {
   members: Member;
@@ -24,6 +36,8 @@ export interface BusinessDocuments {
   staffVouchers: Voucher;
   rejectedVouchers: RejectedVoucher;
   discardedVouchers: DiscardedVoucher;
+  openingStocks: OpeningStock;
+  upgrades: Upgrade;
   parties: Party;
   items: Item;
   accounts: Account;
@@ -45,6 +59,10 @@ export interface BusinessTransaction {
   findExistingIds(collection: BusinessCollection, ids: readonly string[]): Promise<Set<string>>;
   /** Returns the posted vouchers whose `field` is one of `ids`. */
   findVouchers(field: VoucherLinkField, ids: readonly string[]): Promise<Voucher[]>;
+  /** Returns the opening stocks that list any of `itemIds`. The result may hold duplicates. */
+  findOpeningStocks(itemIds: readonly string[]): Promise<OpeningStock[]>;
+  /** Returns a page of the posted opening vouchers, in id order. A null `afterId` selects the first page. */
+  listOpeningVouchers(afterId: string | null, limit: number): Promise<Voucher[]>;
   set<Collection extends BusinessCollection>(
     collection: Collection,
     id: string,

@@ -17,6 +17,7 @@ import {
 } from '../../../src/domain';
 import { COUNTERS_ID, loadBatchContext, type BatchContext } from './batchContext';
 import { createItemFromLine, createPartyFromSnapshot } from './missingRecords';
+import { toOpeningStock } from './openingStocks';
 import type { BusinessTransaction } from './store';
 
 export function createPostedResult({ id, number, sequence, postedAt }: PostedVoucher): FinalizeResult {
@@ -50,6 +51,7 @@ export class VoucherBatch {
       (voucher.party === null || this.isValidTarget(voucher.party.id, voucher.party.type)) &&
       voucher.postings.every((posting) => this.isValidTarget(posting.accountId, posting.partyType));
     if (!hasValidTargets) return 'malformed';
+    if (this.repeatsOpeningStock(voucher)) return 'openingChanged';
     return validateReferences(voucher, this.getReferences(voucher))[0] ?? null;
   }
 
@@ -70,6 +72,7 @@ export class VoucherBatch {
     this.transaction.set('vouchers', voucher.id, postedVoucher);
     const staffCopy = redactForStaff(postedVoucher);
     if (staffCopy) this.transaction.set('staffVouchers', voucher.id, staffCopy);
+    this.updateOpeningStocks(voucher);
     this.createMissingRecords(voucher);
     return postedVoucher;
   }
@@ -84,6 +87,26 @@ export class VoucherBatch {
     if (isSystemAccountId(id) || accountIds.has(id)) return partyType === null;
     const party = parties.get(id);
     return party === undefined || party.type === partyType;
+  }
+
+  private repeatsOpeningStock(voucher: Voucher): boolean {
+    const openingStock = toOpeningStock(voucher);
+    if (!openingStock) return false;
+    const itemIds = new Set(openingStock.itemIds);
+    return [...this.context.openingStocks.values()].some((other) =>
+      other.itemIds.some((id) => itemIds.has(id)),
+    );
+  }
+
+  private updateOpeningStocks(voucher: Voucher): void {
+    const { openingStocks } = this.context;
+    const openingStock = toOpeningStock(voucher);
+    if (openingStock) {
+      openingStocks.set(voucher.id, openingStock);
+      this.transaction.set('openingStocks', voucher.id, openingStock);
+    } else if (voucher.type === 'reversal' && voucher.originalVoucherId !== null) {
+      openingStocks.delete(voucher.originalVoucherId);
+    }
   }
 
   private getReferences({ originalVoucherId, convertedFromEstimateId }: Voucher): VoucherReferences {

@@ -1,7 +1,8 @@
 import type { VoucherDraft } from './types';
 
 // The opening vouchers of a party, account or item form a chain, and each link takes one successor.
-// Two devices that are offline therefore cannot both add the same opening figure.
+// Two devices that are offline therefore cannot both add the same opening figure. The server also checks
+// the other items of an opening stock, which its link does not name.
 
 /** Returns the id of the party, account or first item whose opening figure `opening` sets. */
 export function getOpeningTargetId({ party, accountId, lines }: VoucherDraft): string | null {
