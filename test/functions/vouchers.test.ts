@@ -1,7 +1,16 @@
 import range from 'lodash/range';
 
-import { createItemLine, createLine, createReversal, LIMITS, parseNumber } from '../../src/domain';
-import { fromFirestoreDocument } from '../../src/domain/voucher/firestoreDocument';
+import { VOUCHERS_PER_UPGRADE_PAGE } from '../../functions/src/vouchers/openingStocks';
+import {
+  createItemLine,
+  createLine,
+  createOpeningStock,
+  createReversal,
+  LIMITS,
+  linkOpening,
+  parseNumber,
+} from '../../src/domain';
+import { fromFirestoreDocument, toFirestoreDocument } from '../../src/domain/voucher/firestoreDocument';
 import { buildItem, buildParty, buildPendingVoucher } from '../support/builders';
 import { adminFirestore, readCollection, readDocument } from '../support/serverData';
 import { buildCurrentContext, buildCurrentSale, createShop, retryWhileUnavailable } from './shop';
@@ -130,5 +139,49 @@ describe('finalizeInvoiceNumber', () => {
     const vouchers = await readCollection(`${shop.root}/vouchers`);
     const counters = vouchers.map((voucher) => parseNumber(voucher.number).counter);
     expect(counters.sort((a, b) => a - b)).toEqual(range(1, 601));
+  });
+});
+
+describe('opening stock', () => {
+  function buildStock(items) {
+    const entries = items.map((item) => ({ item, qtyMilli: 1000, ratePaise: 5000 }));
+    return linkOpening(createOpeningStock(buildCurrentContext(shop.owner), entries));
+  }
+
+  const buildItems = (itemCount) => range(itemCount).map(() => buildItem());
+
+  it('is refused for the last of 100 items, more than one query can filter on', async () => {
+    const item = buildItem();
+    await shop.pushVouchers([buildStock([buildItem(), item])]);
+
+    const results = await shop.pushVouchers([buildStock([...buildItems(99), item])]);
+
+    expect(results).toMatchObject([{ code: 'openingChanged' }]);
+  });
+
+  it('is posted once when two vouchers with a common item arrive in parallel', async () => {
+    const item = buildItem();
+    const stocks = [buildStock([buildItem(), item]), buildStock([buildItem(), item])];
+
+    const responses = await Promise.all(
+      stocks.map((stock) => retryWhileUnavailable(() => shop.pushVouchers([stock]))),
+    );
+
+    expect(responses.map(([result]) => result.status).sort()).toEqual(['posted', 'refused']);
+  });
+
+  it('is refused for an item on the second page of vouchers that are not indexed', async () => {
+    const items = buildItems(VOUCHERS_PER_UPGRADE_PAGE + 1);
+    const batch = adminFirestore.batch();
+    items.forEach((item, index) => {
+      const id = `opening${String(index).padStart(4, '0')}`;
+      const voucher = buildPendingVoucher({ ...buildStock([buildItem(), item]), id });
+      batch.set(adminFirestore.doc(`${shop.root}/vouchers/${id}`), toFirestoreDocument(voucher));
+    });
+    await batch.commit();
+
+    const results = await shop.pushVouchers([buildStock([items.at(-1)])]);
+
+    expect(results).toMatchObject([{ code: 'openingChanged' }]);
   });
 });

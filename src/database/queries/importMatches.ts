@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Party, PartyType } from '../../domain';
@@ -53,6 +53,21 @@ const selectStockMove = defineStatement((database) =>
     .limit(ONE_ROW),
 );
 
+const selectOpeningOrAdjustment = defineStatement((database) =>
+  database
+    .select({ itemId: stockMoves.itemId })
+    .from(stockMoves)
+    .crossJoin(vouchers)
+    .where(
+      and(
+        matchColumns(stockMoves.itemId),
+        eq(vouchers.id, stockMoves.voucherId),
+        inArray(vouchers.type, ['opening', 'adjustment']),
+      ),
+    )
+    .limit(ONE_ROW),
+);
+
 const selectOpeningPosting = defineStatement((database) =>
   database
     .select({ voucherId: postings.voucherId })
@@ -93,6 +108,11 @@ export function listPartiesByKey(
 /** Cancelled vouchers do not count. */
 export function hasStockMoves(database: Database, itemId: string): boolean {
   return selectStockMove(database).get({ itemId }) !== undefined;
+}
+
+/** Cancelled vouchers do not count. */
+export function hasOpeningOrAdjustment(database: Database, itemId: string): boolean {
+  return selectOpeningOrAdjustment(database).get({ itemId }) !== undefined;
 }
 
 /** Cancelled vouchers do not count. */

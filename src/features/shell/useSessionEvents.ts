@@ -4,13 +4,14 @@ import { i18n } from '../../i18n';
 import { useServices } from '../../services';
 import type { SessionEvent } from '../../sync/types';
 import { useSession } from '../session';
+import { describeRefusal } from '../settings/services/changeDescriptions';
 import { describeJoining } from '../settings/services/membershipText';
 
 function describeEvent(event: SessionEvent): string {
   if (event.type === 'joinedBusiness') {
     return `${describeJoining(event.membership)} ${i18n.t('settings.switching.joinedHint')}`;
   }
-  const reason = i18n.t(`voucherErrors.${event.rejected.reason}`);
+  const reason = describeRefusal(event.rejected);
   return i18n.t('settings.switching.refused', { name: event.membership.businessName, reason });
 }
 

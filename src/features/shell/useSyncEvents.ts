@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { i18n } from '../../i18n';
 import { useServices } from '../../services';
 import { useBooks } from '../session';
+import { describeRefusal } from '../settings/services/changeDescriptions';
 
 /** Shows a toast for each refused change, and syncs when the app returns to the foreground. */
 export function useSyncEvents(): void {
@@ -14,9 +15,7 @@ export function useSyncEvents(): void {
     () =>
       books.subscribe((event) => {
         if (event.type !== 'changeRefused') return;
-        feedback.showToast(
-          i18n.t('common.sync.refused', { reason: i18n.t(`voucherErrors.${event.rejected.reason}`) }),
-        );
+        feedback.showToast(i18n.t('common.sync.refused', { reason: describeRefusal(event.rejected) }));
       }),
     [books, feedback],
   );

@@ -222,6 +222,9 @@ export const settings = {
     correctBill: 'Correct bill',
     saveAsNew: 'Save as new bill',
     enterAgain: 'Enter again',
+    importAgain: 'Import again',
+    stockImportRefused:
+      'Import the file again to finish its opening stock. Another phone had already set it for some items, so it was not added for others. Nothing is counted twice.',
     enteredTitle: 'Did you save it again?',
     enteredMessage: 'If you did, discard the refused copy so that it cannot be counted twice.',
     enteredConfirm: 'Yes, discard the copy',

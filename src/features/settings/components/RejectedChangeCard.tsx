@@ -6,7 +6,7 @@ import { useTranslation } from '../../../i18n';
 import type { RejectedChange } from '../../../sync/types';
 import { spacing } from '../../../theme';
 import { useBooks, useMember } from '../../session';
-import { describeChange } from '../services/changeDescriptions';
+import { describeChange, describeRefusal } from '../services/changeDescriptions';
 import { canRetry, getCorrection } from '../services/corrections';
 import { formatTimestamp } from '../services/timeText';
 import type { RejectedChangeActions } from '../hooks/useRejectedChangeActions';
@@ -38,7 +38,7 @@ export function RejectedChangeCard({ rejected, actions, onOpenVoucher }: Rejecte
       <Column gap="sm" style={styles.body}>
         <Notice
           tone={reason === 'awaitingOwner' ? 'warning' : 'danger'}
-          message={t(`voucherErrors.${reason}`)}
+          message={describeRefusal(rejected)}
         />
         {correction && (
           <Button

@@ -38,7 +38,7 @@ export function useRejectedChangeActions() {
   );
 
   function correctChange({ key }: RejectedChange, { kind, href }: Correction): void {
-    if (kind === 'enterAgain') reenteredKeyRef.current = key;
+    if (kind === 'enterAgain' || kind === 'importAgain') reenteredKeyRef.current = key;
     router.push(href);
   }
 

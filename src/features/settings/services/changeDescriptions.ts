@@ -7,8 +7,9 @@ import {
   type Voucher,
 } from '../../../domain';
 import { i18n } from '../../../i18n';
-import type { Change } from '../../../sync/types';
+import type { Change, RejectedChange } from '../../../sync/types';
 import type { Tone } from '../../../theme';
+import { describeStockEntry } from '../../vouchers/services/stockEntryText';
 import { getTypeLabel, VOUCHER_APPEARANCES } from '../../vouchers/services/voucherAppearance';
 
 export interface ChangeDescription {
@@ -45,12 +46,18 @@ export function describeVoucher(voucher: Voucher): ChangeDescription {
   };
 }
 
+function getOpeningSubject({ party, lines, note }: Voucher): string {
+  const stockItems = { stockItemName: lines[0]?.description ?? '', stockItemCount: lines.length };
+  return party?.name ?? describeStockEntry(i18n.t, { ...stockItems, note });
+}
+
 function describeRecords({ records, vouchers }: Extract<Change, { kind: 'records' }>): ChangeDescription {
   const [first, ...others] = getMainRecords(records);
   // The server accepted the records, and refused only their opening vouchers.
   if (!first) {
-    const names = vouchers.map(({ party, lines }) => party?.name ?? lines[0]?.description);
-    const title = i18n.t('common.voucherTypes.opening');
+    const names = vouchers.map(getOpeningSubject);
+    const isStock = vouchers.some(({ lines }) => lines.length > 0);
+    const title = i18n.t(isStock ? 'items.openingStock' : 'common.voucherTypes.opening');
     return { title, detail: joinDetails(...names), icon: VOUCHER_APPEARANCES.opening };
   }
 
@@ -82,4 +89,21 @@ export function describeChange(change: Change): ChangeDescription {
         icon: { name: 'trash-outline' },
       };
   }
+}
+
+type Refusal = Pick<RejectedChange, 'change' | 'reason'>;
+
+/** True when an import's opening stock was refused whole, though only some of its items may conflict. */
+export function isRefusedStockImport({ change, reason }: Refusal): boolean {
+  return (
+    reason === 'openingChanged' &&
+    change.kind === 'records' &&
+    change.vouchers.some((voucher) => voucher.lines.length > 1)
+  );
+}
+
+export function describeRefusal(refusal: Refusal): string {
+  return isRefusedStockImport(refusal)
+    ? i18n.t('settings.changes.stockImportRefused')
+    : i18n.t(`voucherErrors.${refusal.reason}`);
 }

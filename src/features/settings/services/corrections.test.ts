@@ -1,5 +1,12 @@
-import { buildItem, buildParty, buildPendingVoucher, buildSale } from '../../../../test/support/builders';
+import {
+  buildContext,
+  buildItem,
+  buildParty,
+  buildPendingVoucher,
+  buildSale,
+} from '../../../../test/support/builders';
 import { createTestDatabase } from '../../../../test/support/database';
+import { createOpeningStock } from '../../../domain';
 import { routes } from '../../routes';
 import { describeChange } from './changeDescriptions';
 import { getCorrection } from './corrections';
@@ -34,6 +41,16 @@ describe('getCorrection', () => {
     const change = { kind: 'voucher', voucher: { ...sale, type: 'creditNote', originalVoucherId: 'bill' } };
 
     expect(findCorrection('owner', change, 'returnExceedsOriginal').href).toBe(routes.voucher('bill'));
+  });
+
+  it('opens the import for a refused opening stock of several items', () => {
+    const entries = [buildItem(), buildItem()].map((item) => ({ item, qtyMilli: 1000, ratePaise: 5000 }));
+    const vouchers = [buildPendingVoucher(createOpeningStock(buildContext(), entries))];
+
+    expect(findCorrection('owner', { kind: 'records', records: [], vouchers }, 'openingChanged')).toEqual({
+      kind: 'importAgain',
+      href: routes.importFile({ kind: 'items' }),
+    });
   });
 
   it('opens the party editor with the name of a refused new customer', () => {

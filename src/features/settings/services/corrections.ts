@@ -13,11 +13,11 @@ import {
 import type { Change, RefusalReason, RejectedChange } from '../../../sync/types';
 import { routes } from '../../routes';
 import { getCopyRoute } from '../../vouchers/services/voucherLinks';
-import { getMainRecords } from './changeDescriptions';
+import { getMainRecords, isRefusedStockImport } from './changeDescriptions';
 
 export interface Correction {
-  /** 'enterAgain' saves a separate change and leaves the refused one. The other kinds replace it. */
-  kind: 'correctBill' | 'saveAsNew' | 'enterAgain';
+  /** 'enterAgain' and 'importAgain' save a separate change and leave the refused one. The other kinds replace it. */
+  kind: 'correctBill' | 'saveAsNew' | 'enterAgain' | 'importAgain';
   href: Href;
 }
 
@@ -113,6 +113,9 @@ export function getCorrection(
       kind: reason === 'alreadyConverted' ? 'saveAsNew' : 'correctBill',
       href: getCopyRoute(change.voucher),
     };
+  }
+  if (isRefusedStockImport({ change, reason }) && hasPermission(role, 'manage')) {
+    return { kind: 'importAgain', href: routes.importFile({ kind: 'items' }) };
   }
   const isSettled = reason === 'originalCancelled' || reason === 'alreadyBounced';
   const href = isSettled ? null : getEditor(database, role, change);

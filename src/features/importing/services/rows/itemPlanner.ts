@@ -1,4 +1,4 @@
-import { hasStockMoves, listItemsByKey, type StoredItem } from '../../../../database/queries/importMatches';
+import { listItemsByKey, type StoredItem } from '../../../../database/queries/importMatches';
 import { normalizeBarcode, normalizeText } from '../../../../database/searchTerms';
 import {
   multiplyByRatio,
@@ -15,6 +15,7 @@ import {
   toItemValues,
   type ItemValues,
 } from '../../../items/services/itemForm';
+import { createOpeningStockFilter } from '../openingStock';
 import type { Table } from '../table/readTable';
 import type { ImportSettings } from '../types';
 import { createBarcodeRestorer } from './barcodes';
@@ -95,6 +96,7 @@ export function createItemPlanner(
   const blankValues = createBlankItemValues(business);
   blankValues.gstRateBps ??= settings.defaultGstRateBps;
   const restoreBarcode = createBarcodeRestorer(table.rows, settings.mapping.barcode);
+  const acceptsOpeningStock = createOpeningStockFilter(books);
 
   return {
     codeFields: ['barcode', 'sku'],
@@ -131,7 +133,7 @@ export function createItemPlanner(
         stored?.item ?? books.createRecordMetadata(),
         business,
       );
-      const stock = openingStock && !(stored && hasStockMoves(database, item.id)) ? openingStock : null;
+      const stock = openingStock && (!stored || acceptsOpeningStock(item.id)) ? openingStock : null;
       if (stock && !values.openingCost && !values.purchaseRate) {
         reader.addProblem('openingQty', 'importing.problems.missingCost');
       }
