@@ -141,6 +141,20 @@ describe('an estimate', () => {
     expect(getRow().status).toBe('converted');
   });
 
+  it('is converted without a stock warning during a first sync', async () => {
+    const { shop, estimateId, getRow } = await startShopWithEstimate(12_000);
+    await shop.books.syncNow();
+    const historyProgress = { loadedCount: 100, totalCount: 250 };
+    shop.books.store.setState(({ status }) => ({ status: { ...status, historyProgress } }));
+    renderApp(shop, `/estimates/${estimateId}`);
+
+    await pressButton('Convert to invoice');
+    await pressButton('Save bill');
+
+    await waitForInvoice();
+    expect(getRow().status).toBe('converted');
+  });
+
   it('can be saved as a new bill after the server refuses a second conversion', async () => {
     const { shop, estimateId } = await startShopWithEstimate();
     const staff = await startMemberDevice(shop, 'staff');

@@ -1,11 +1,13 @@
 import type { Page } from 'playwright-core';
 
-import { listEstimates } from '../../../src/database';
-import { createSale } from '../../../src/domain';
+import { listEstimates, listItems } from '../../../src/database';
+import { createOpeningStock, createSale } from '../../../src/domain';
 import { waitForBooks, waitForEmptyOutbox, type Device } from '../../node/device';
+import type { Driver } from '../driver';
 import type { Scene } from '../scene';
 import { runAsUser } from '../shops';
 import { PHONE_VARIANTS } from '../variants';
+import { chooseCsvFile } from './importing';
 
 /** The customer of the sample shop's expired estimate. */
 const ESTIMATE_CUSTOMER = 'Corner Bakery';
@@ -34,6 +36,24 @@ async function convertEstimate(device: Device): Promise<void> {
   await waitForEmptyOutbox(books);
 }
 
+async function importItems(app: Driver, rows: string[]): Promise<void> {
+  await app.openPath('/import');
+  await chooseCsvFile(app, rows);
+  await app.pressButton('Check the rows');
+  await app.pressButton(/^Import \d/);
+  await app.waitForText('See your items');
+  await app.returnToHome();
+}
+
+async function saveOpeningStock(device: Device, itemName: string): Promise<void> {
+  const books = await waitForBooks(device);
+  const [row] = listItems(books.database, { search: itemName, limit: 1 });
+  if (!row) throw new Error(`The sample shop has no item with itemName "${itemName}"`);
+  const entries = [{ item: row.item, qtyMilli: 5000, ratePaise: 4000 }];
+  await books.saveRecords([], [createOpeningStock(books.createVoucherContext(), entries)]);
+  await waitForEmptyOutbox(books);
+}
+
 export const FAILURE_SCENES: Scene[] = [
   {
     name: 'refused',
@@ -59,6 +79,30 @@ export const FAILURE_SCENES: Scene[] = [
       await app.closeSheet();
       await app.pressButton('Discard');
       await app.captureState('discard');
+      await app.pressButton('Discard for good');
+    },
+  },
+  {
+    name: 'stock-conflict',
+    user: 'owner',
+    async run(app, emails) {
+      await importItems(app, ['Name,Sale rate,GST', 'Fennel,60,5', 'Saffron,300,5', 'Tamarind,90,5']);
+      await app.waitForText('All changes saved');
+      await app.page.context().setOffline(true);
+      await importItems(app, [
+        'Name,Purchase rate,Opening stock',
+        'Fennel,40,8',
+        'Saffron,240,3',
+        'Tamarind,70,9',
+      ]);
+
+      await runAsUser(emails.owner, (device) => saveOpeningStock(device, 'Saffron'));
+      await app.page.context().setOffline(false);
+      await app.waitForText('1 not synced');
+      await app.captureState('home');
+      await app.openPath('/settings/sync');
+      await app.captureState('sync', PHONE_VARIANTS);
+      await app.pressButton('Discard');
       await app.pressButton('Discard for good');
     },
   },
@@ -107,6 +151,8 @@ export const FAILURE_SCENES: Scene[] = [
       await app.pressText('Low stock');
       await app.captureState('low-stock');
       await app.pressText('All');
+      await app.openPath('/reports/balance-sheet');
+      await app.captureState('report', PHONE_VARIANTS);
       await app.openPath('/settings/sync');
       await app.captureState('sync');
       releaseVouchers();

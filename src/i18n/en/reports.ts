@@ -8,6 +8,10 @@ export const reports = {
   yes: 'Yes',
   no: 'No',
   loadFailed: 'This report could not be prepared. Your saved bills are safe.',
+  restoring: {
+    title: 'Waiting for your books',
+    message: 'This report appears by itself when your books are restored to this phone. You can carry on.',
+  },
   addGstin: 'Add GSTIN',
   notFiled: {
     composition:

@@ -10,7 +10,7 @@ import { confirmCashReceipt } from '../../billing/services/confirmCashReceipt';
 import { getDefaultDueDate } from '../../billing/services/payments';
 import { createCartVoucher, priceCart, type Settlement } from '../../billing/services/pricing';
 import { routes } from '../../routes';
-import { useBooks, useBusiness, useSaveVoucher } from '../../session';
+import { useBooks, useBusiness, useIsHistoryComplete, useSaveVoucher } from '../../session';
 import { createConversionCart, listConversionWarnings } from '../services/conversion';
 import { isEstimateActive } from '../services/estimates';
 
@@ -19,6 +19,7 @@ export function ConvertButton({ row }: { row: EstimateRow }) {
   const { t } = useTranslation();
   const books = useBooks();
   const business = useBusiness();
+  const isStockKnown = useIsHistoryComplete();
   const [walkInCart, setWalkInCart] = useState<Cart | null>(null);
   const [error, setError] = useState<string | null>(null);
   const saveVoucher = useSaveVoucher(setError);
@@ -41,7 +42,7 @@ export function ConvertButton({ row }: { row: EstimateRow }) {
       row.estimate,
       books.createVoucherContext().id,
     );
-    const warnings = listConversionWarnings(books.database, row, cart, business);
+    const warnings = listConversionWarnings(books.database, row, cart, business, { isStockKnown });
     const confirmation = {
       title: t('estimates.convert.checkTitle'),
       message: warnings.join('\n\n'),

@@ -45,10 +45,11 @@ export function listConversionWarnings(
   row: EstimateRow,
   cart: Cart,
   business: Business,
+  { isStockKnown }: { isStockKnown: boolean },
 ): string[] {
   const { bill } = priceCart(cart, business);
   const { totalPaise } = bill.totals;
-  const warnings = listShortageMessages(database, bill);
+  const warnings = isStockKnown ? listShortageMessages(database, bill) : [];
   if (row.status === 'expired') warnings.push(i18n.t('estimates.convert.expired'));
   if (totalPaise !== row.estimate.totals.totalPaise) {
     warnings.push(i18n.t('estimates.convert.totalChanged', { amount: formatRupees(totalPaise) }));

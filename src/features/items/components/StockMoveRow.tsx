@@ -7,11 +7,13 @@ import { useTranslation } from '../../../i18n';
 import { formatLocalizedDate } from '../../../i18n/formatting';
 import { useWindowClass } from '../../../theme';
 import { routes } from '../../routes';
+import { useIsHistoryComplete } from '../../session';
 import { formatItemQty } from '../services/itemText';
 
 export function StockMoveRow({ item, move }: { item: Item; move: ReturnType<typeof listItemMoves>[number] }) {
   const { t } = useTranslation();
   const { isNarrow, isWide } = useWindowClass();
+  const isStockKnown = useIsHistoryComplete();
   const { voucher, qtyMilli, runningQtyMilli } = move;
   const isIncoming = qtyMilli > 0;
   const detail = voucher.type === 'adjustment' ? voucher.note : voucher.partyName || voucher.number;
@@ -31,9 +33,11 @@ export function StockMoveRow({ item, move }: { item: Item; move: ReturnType<type
           <Text variant="bodyStrong" color={isIncoming ? 'success' : 'text'}>
             {`${isIncoming ? '+' : ''}${formatItemQty(item, qtyMilli)}`}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('items.qtyLeft', { qty: formatItemQty(item, runningQtyMilli) })}
-          </Text>
+          {isStockKnown && (
+            <Text variant="caption" color="textSecondary">
+              {t('items.qtyLeft', { qty: formatItemQty(item, runningQtyMilli) })}
+            </Text>
+          )}
         </>
       }
       onPress={voucher.isRedacted ? undefined : () => router.push(routes.voucher(voucher.id))}

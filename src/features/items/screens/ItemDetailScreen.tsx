@@ -15,7 +15,7 @@ import {
 import { getItem, listItemMoves, type Database, type ItemRow, type Page } from '../../../database';
 import { useTranslation } from '../../../i18n';
 import { routes } from '../../routes';
-import { NotFoundScreen, usePagedQuery, usePermission, useQuery } from '../../session';
+import { NotFoundScreen, useIsHistoryComplete, usePagedQuery, usePermission, useQuery } from '../../session';
 import { ArchiveItemButton, RestoreItemButton } from '../components/ArchiveItemButton';
 import { ItemFacts } from '../components/ItemFacts';
 import { StockMoveRow } from '../components/StockMoveRow';
@@ -92,6 +92,21 @@ function ItemFooter({ row }: { row: ItemRow }) {
   );
 }
 
+function EmptyMoveList({ row }: { row: ItemRow }) {
+  const { t } = useTranslation();
+  const isHistoryComplete = useIsHistoryComplete();
+  const { tracksStock } = row.item;
+  if (tracksStock && !isHistoryComplete)
+    return <EmptyState icon="cloud-download-outline" message={t('items.empty.restoring')} />;
+  return (
+    <EmptyState
+      icon="swap-vertical"
+      tone="neutral"
+      message={t(tracksStock ? 'items.empty.moves' : 'items.empty.untracked')}
+    />
+  );
+}
+
 function listMoves(database: Database, query: Page & { itemId: string }) {
   return listItemMoves(database, query.itemId, query);
 }
@@ -123,13 +138,7 @@ export function ItemDetailScreen() {
         onEndReached={loadMore}
         getKey={(move) => move.id}
         renderRow={(move) => <StockMoveRow item={item} move={move} />}
-        empty={
-          <EmptyState
-            icon="swap-vertical"
-            tone="neutral"
-            message={t(item.tracksStock ? 'items.empty.moves' : 'items.empty.untracked')}
-          />
-        }
+        empty={<EmptyMoveList row={row} />}
       />
     </Screen>
   );

@@ -68,12 +68,12 @@ function StockAdjustmentForm() {
   const saveAdjustment = handleSubmit(async (values) => {
     if (!row) return setError('itemId', { message: t('items.errors.item') });
     if (!row.item.tracksStock) return setError('itemId', { message: t('items.errors.notTracked') });
-    const qtyMilli = calculateQtyChange(values, row.qtyMilli);
-    if (qtyMilli === 0) return setError('qty', { message: t('items.errors.countUnchanged') });
     // A count is a difference from the books, which are incomplete during a first sync.
     if (values.mode === 'count' && books.store.getState().status.historyProgress) {
       return setError('qty', { message: t('items.errors.historyIncomplete') });
     }
+    const qtyMilli = calculateQtyChange(values, row.qtyMilli);
+    if (qtyMilli === 0) return setError('qty', { message: t('items.errors.countUnchanged') });
 
     const entry = { item: row.item, qtyMilli, ratePaise: values.mode === 'in' ? parsePaise(values.rate) : 0 };
     const createDraft = () =>

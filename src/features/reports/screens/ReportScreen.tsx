@@ -5,11 +5,19 @@ import { EmptyState, Header, Screen } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { parseRange, useDateRange } from '../../dateRange';
 import { routes } from '../../routes';
-import { NotAllowedScreen, NotFoundScreen, useBusiness, useMember, usePermission } from '../../session';
+import {
+  NotAllowedScreen,
+  NotFoundScreen,
+  useBusiness,
+  useIsHistoryComplete,
+  useMember,
+  usePermission,
+} from '../../session';
 import { canOpenReport, isReportApplicable } from '../access';
 import { REPORT_OPTIONS } from '../catalog';
 import { PartyStatementView } from '../components/PartyStatementView';
 import { ReportView } from '../components/ReportView';
+import { RestoringReport } from '../components/RestoringReport';
 import { REPORT_NAMES, type ReportName } from '../model';
 
 type RouteParameters = Partial<Record<'name' | 'from' | 'to' | 'partyId' | 'sellerId', string>>;
@@ -40,6 +48,8 @@ function NotApplicableScreen({ name }: { name: ReportName }) {
 
 function PermittedReport({ name, parameters }: { name: ReportName; parameters: RouteParameters }) {
   const dateRange = useDateRange(parseRange(parameters) ?? REPORT_OPTIONS[name].initial);
+  const isHistoryComplete = useIsHistoryComplete();
+  if (!isHistoryComplete) return <RestoringReport name={name} />;
   if (name === 'party-statement')
     return <PartyStatementView dateRange={dateRange} initialPartyId={parameters.partyId} />;
   return <ReportView name={name} dateRange={dateRange} sellerId={parameters.sellerId} />;
