@@ -1,6 +1,7 @@
 import times from 'lodash/times';
 import { View } from 'react-native';
 
+import { formatCount } from '../domain';
 import { useTranslation } from '../i18n';
 import { createStylesHook, radius, spacing, type Tone } from '../theme';
 import { Button } from './Button';
@@ -81,7 +82,7 @@ export function ProgressBar({ doneCount, totalCount }: { doneCount: number; tota
         <View style={[styles.progressFill, { width: `${percent}%` }]} />
       </View>
       <Text variant="label" color="textSecondary" align="center">
-        {t('common.progress', { done: doneCount, total: totalCount })}
+        {t('common.progress', { done: formatCount(doneCount), total: formatCount(totalCount) })}
       </Text>
     </Column>
   );

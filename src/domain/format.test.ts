@@ -1,4 +1,4 @@
-import { formatAmount, formatQty, formatRupees } from '.';
+import { formatAmount, formatCount, formatQty, formatRupees } from '.';
 
 it('groups digits in lakhs and crores', () => {
   expect(formatAmount(11_230_000_005)).toBe('11,23,00,000.05');
@@ -14,4 +14,12 @@ it('puts the minus sign before the rupee sign', () => {
 
 it('groups only the whole part of a quantity', () => {
   expect(formatQty(1_200_125)).toBe('1,200.125');
+});
+
+it.each([
+  [116, '116'],
+  [10_000, '10,000'],
+  [100_000, '1,00,000'],
+])('groups the count %d as %s', (count, expected) => {
+  expect(formatCount(count)).toBe(expected);
 });

@@ -28,6 +28,11 @@ export function formatRupees(paise: number): string {
   return formatRupeesWithPaise(paise).replace(/\.00$/, '');
 }
 
+/** "1,00,000" */
+export function formatCount(count: number): string {
+  return getSign(count) + groupDigits(String(Math.abs(count)));
+}
+
 /** "1,200.5" */
 export function formatQty(qtyMilli: number): string {
   return getSign(qtyMilli) + formatDecimal(Math.abs(qtyMilli), SCALE.milli).replace(/^\d+/, groupDigits);

@@ -1,13 +1,8 @@
-import { formatAmount, formatPercent, formatQty, ONE_UNIT_MILLI } from '../../domain';
+import { formatAmount, formatCount, formatPercent, formatQty } from '../../domain';
 import { formatLocalizedDate } from '../../i18n/formatting';
 import type { CellValue, ReportColumn, ValueKind } from './model';
 
 export const BLANK_CELL = '—';
-
-/** "1,00,000" */
-export function formatCount(count: number): string {
-  return formatQty(count * ONE_UNIT_MILLI);
-}
 
 export function isNumeric({ kind }: ReportColumn): boolean {
   return kind !== 'text' && kind !== 'date';

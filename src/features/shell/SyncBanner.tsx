@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Icon, Row, Text, type IconName } from '../../components';
-import { DAY_MS } from '../../domain';
+import { DAY_MS, formatCount } from '../../domain';
 import { useTranslation } from '../../i18n';
 import { spacing, TONES, useTheme, type Tone } from '../../theme';
 import { useBooks, useBooksState } from '../session';
@@ -32,9 +32,10 @@ function useBannerLines(): BannerLine[] {
     lines.push({ message: t('common.sync.stale'), icon: 'warning-outline', tone: 'danger' });
   }
   if (historyProgress) {
-    const counts = { done: historyProgress.loadedCount, total: historyProgress.totalCount };
+    const { loadedCount, totalCount } = historyProgress;
+    const counts = { done: formatCount(loadedCount), total: formatCount(totalCount) };
     lines.push({
-      message: counts.total > 0 ? t('common.sync.history', counts) : t('common.sync.historyStarting'),
+      message: totalCount > 0 ? t('common.sync.history', counts) : t('common.sync.historyStarting'),
       icon: 'cloud-download-outline',
       tone: 'primary',
     });

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Progress } from '../../../database/reports';
+import { formatCount } from '../../../domain';
 import { i18n } from '../../../i18n';
 import type { FileStore } from '../../../services/files';
 import type { Books } from '../../../sync/types';
@@ -118,9 +119,10 @@ export function createImportFlow(books: Books, files: FileStore) {
     } catch (error) {
       if (isDisposed) return;
       const doneCount = store.getState().work?.progress.doneCount ?? 0;
+      const counts = { done: formatCount(doneCount), total: formatCount(total) };
       const messages = [
         error instanceof TaskCancelledError ? '' : getSaveErrorMessage(error),
-        doneCount > 0 ? i18n.t('importing.progress.stopped', { done: doneCount, total }) : '',
+        doneCount > 0 ? i18n.t('importing.progress.stopped', counts) : '',
       ];
       await checkRows(draft, messages.join(' ').trim() || null);
     }

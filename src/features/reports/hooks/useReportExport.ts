@@ -1,6 +1,6 @@
 import { confirmAction } from '../../../components';
 import { listPendingBills } from '../../../database/reports';
-import type { DateRange } from '../../../domain';
+import { formatCount, type DateRange } from '../../../domain';
 import { i18n } from '../../../i18n';
 import { useServices } from '../../../services';
 import type { Books } from '../../../sync/types';
@@ -11,7 +11,6 @@ import { buildReport, type ReportParameters } from '../builders';
 import { TAX_REPORTS } from '../catalog';
 import { createCsvChunks } from '../export/csv';
 import { exceedsPdfLimit, MAX_PDF_ROW_COUNT, renderReportHtml } from '../export/pdf';
-import { formatCount } from '../formatting';
 import { calculateGstr1 } from '../gst/gstr1';
 import { createGstr1Json } from '../gst/gstr1Json';
 import { countRows, type Report, type ReportName } from '../model';
