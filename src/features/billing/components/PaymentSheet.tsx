@@ -60,6 +60,10 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
       : (copied?.payments.map(convertPaymentToEntry) ?? []),
   );
   const [entries, setEntries] = useState(initialEntries);
+  // Selecting a method again restores what was typed for it.
+  const [deselectedEntries, setDeselectedEntries] = useState<Partial<Record<PaymentMethod, PaymentEntry>>>(
+    {},
+  );
   const [pickedDueDate, setPickedDueDate] = useState(copied?.dueDate ?? null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isPickingParty, setIsPickingParty] = useState(false);
@@ -81,14 +85,19 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
   const upiPaise = getMethodPaise(split, 'upi');
   const isCashOnly = type === 'sale' && payments.length === 1 && getMethodPaise(split, 'cash') === duePaise;
 
-  const hasMethod = (method: PaymentMethod) => entries.some((entry) => entry.method === method);
+  const findEntry = (method: PaymentMethod) => entries.find((entry) => entry.method === method);
 
   function toggleMethod(method: PaymentMethod) {
+    const selectedEntry = findEntry(method);
+    if (selectedEntry) {
+      setDeselectedEntries({ ...deselectedEntries, [method]: selectedEntry });
+      setEntries(entries.filter((entry) => entry !== selectedEntry));
+      return;
+    }
     // An untouched UPI entry would take whatever a card or cheque leaves. Only cash is often split with it.
     const replacesDefault = initial === 'upi' && entries === initialEntries && method !== 'cash';
-    if (hasMethod(method)) setEntries(entries.filter((entry) => entry.method !== method));
-    else if (replacesDefault) setEntries([createPaymentEntry(method, today)]);
-    else setEntries([...entries, createPaymentEntry(method, today)]);
+    const entry = deselectedEntries[method] ?? createPaymentEntry(method, today);
+    setEntries(replacesDefault ? [entry] : [...entries, entry]);
   }
 
   function updateEntry(method: PaymentMethod, fields: Partial<PaymentEntry>) {
@@ -96,6 +105,11 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
     setEntries((current) =>
       current.map((entry) => (entry.method === method ? { ...entry, ...fields } : entry)),
     );
+  }
+
+  function pickDueDate(date: CalendarDate) {
+    props.onEdit();
+    setPickedDueDate(date);
   }
 
   async function savePayment() {
@@ -140,7 +154,7 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
             role="checkbox"
             isCompact
             label={t(`common.methods.${method}`)}
-            isSelected={hasMethod(method)}
+            isSelected={findEntry(method) !== undefined}
             onPress={() => toggleMethod(method)}
           />
         ))}
@@ -178,7 +192,7 @@ function PaymentForm(props: PaymentSheetProps & { onEdit: () => void }) {
           hint={t('billing.payment.dueHint', { name: party.name })}
           value={dueDate}
           minimum={billDate}
-          onChange={setPickedDueDate}
+          onChange={pickDueDate}
         />
       )}
       {isPickingParty && renderPartyPicker?.(() => setIsPickingParty(false))}
