@@ -1,4 +1,4 @@
-import { hasOpeningBalance, hasStockMoves } from '../../../database/queries/importMatches';
+import { hasOpeningBalance } from '../../../database/queries/importMatches';
 import {
   createOpeningBalance,
   createOpeningStock,
@@ -10,29 +10,39 @@ import { splitBySize } from '../../../sync/batches';
 import { systemScheduler, yieldToEventLoop } from '../../../sync/runtime/scheduler';
 import type { Books } from '../../../sync/types';
 import { assertNotCancelled, type TaskOptions } from '../../tasks/runTask';
+import { createOpeningStockFilter } from './openingStock';
 import { countRowsToSave } from './plan';
 import { calculateOpeningValue } from './rows/itemPlanner';
-import type { ImportPlan, RowChange } from './types';
+import type { ImportPlan, PlannedRow, RowChange } from './types';
 
 /** Sized so that validating one save blocks the thread for about 20 ms. Each opening balance is a voucher. */
 const BATCH_SIZES = { items: 100, parties: 20 };
 
+function* iterateChanges(rows: PlannedRow[]): Generator<RowChange> {
+  for (const { status, change } of rows) {
+    if (change && status !== 'unchanged') yield change;
+  }
+}
+
 /** The opening stock of a batch is one voucher, so its value must stay within a voucher's limit. */
 function createBatches({ kind, rows }: ImportPlan): Iterable<RowChange[]> {
-  const changes = rows.flatMap(({ status, change }) => (change && status !== 'unchanged' ? change : []));
   const getStockPaise = ({ opening }: RowChange) =>
     opening && 'stock' in opening ? calculateOpeningValue(opening.stock) : 0;
-  return splitBySize(changes, getStockPaise, LIMITS.maxAmountPaise, BATCH_SIZES[kind]);
+  return splitBySize(iterateChanges(rows), getStockPaise, LIMITS.maxAmountPaise, BATCH_SIZES[kind]);
 }
 
 /** Checks the books again, because an earlier attempt or another device may have posted since the plan. */
-function createOpeningVouchers(books: Books, batch: RowChange[]): VoucherDraft[] {
+function createOpeningVouchers(
+  books: Books,
+  batch: RowChange[],
+  acceptsOpeningStock: (itemId: string) => boolean,
+): VoucherDraft[] {
   const vouchers: VoucherDraft[] = [];
   const stockEntries = [];
   for (const { opening } of batch) {
     if (!opening) continue;
     if ('stock' in opening) {
-      if (!hasStockMoves(books.database, opening.stock.item.id)) stockEntries.push(opening.stock);
+      if (acceptsOpeningStock(opening.stock.item.id)) stockEntries.push(opening.stock);
     } else if (!hasOpeningBalance(books.database, opening.party.id)) {
       vouchers.push(
         linkOpening(
@@ -59,12 +69,13 @@ export async function savePlan(
     throw new Error('plan.isWaitingForHistory is true: plan again once status.historyProgress is null');
   }
   const totalCount = countRowsToSave(plan);
+  const acceptsOpeningStock = createOpeningStockFilter(books);
   let doneCount = 0;
   for (const batch of createBatches(plan)) {
     assertNotCancelled(signal);
     await books.saveRecords(
       batch.flatMap((change) => change.records),
-      createOpeningVouchers(books, batch),
+      createOpeningVouchers(books, batch, acceptsOpeningStock),
     );
     doneCount += batch.length;
     onProgress?.({ doneCount, totalCount });
