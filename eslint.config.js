@@ -16,6 +16,12 @@ const TEXT_OUTSIDE_TEXT = {
   message: 'Literal text, including a space, must be a child of Text.',
 };
 
+// expo-sqlite leaves this statement open, and its connection then sees no later write. Node does not.
+const RAW_GET = {
+  selector: "CallExpression[callee.object.name=/^(database|writer)$/][callee.property.name='get']",
+  message: 'Use the query builder, or database.values, which read to the end of the result.',
+};
+
 const importZones = [
   { target: SHIPPED_DIRECTORIES, from: ['./dev', './test', './bench'] },
   { target: ['./src/!(device)/**', './src/*.tsx', './app', './dev', './functions'], from: './src/device/**' },
@@ -57,7 +63,7 @@ module.exports = defineConfig([
     files: ['{app,src}/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-imports': ['error', { paths: [WHOLE_LODASH] }],
-      'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT],
+      'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT, RAW_GET],
     },
   },
   {
