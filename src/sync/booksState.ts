@@ -54,12 +54,7 @@ export function createBooksPublisher({ user, role, outbox, ...initial }: Publish
   });
 
   const deriveRejectedChanges = () =>
-    Array.from(outbox.rejected.values(), ({ key, change, reason, savedAt }) => ({
-      key,
-      change,
-      reason,
-      savedAt,
-    }));
+    Array.from(outbox.rejected.values(), ({ status: _status, ...rejectedChange }) => rejectedChange);
 
   const store = createStore<BooksState>(() => ({
     ...deriveProfileState(initial.profile),

@@ -50,6 +50,8 @@ export interface RejectedChange {
   change: Change;
   reason: RefusalReason;
   savedAt: number;
+  /** For 'openingChanged': the adjustments that this device made while it still showed the refused opening. */
+  laterAdjustmentIds?: string[];
 }
 
 export interface SyncStatus {

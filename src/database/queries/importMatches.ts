@@ -1,10 +1,10 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Party, PartyType } from '../../domain';
 import type { ItemRow } from '../rows';
 import { itemCosts, items, parties, postings, stockMoves, vouchers } from '../schema';
-import { defineStatement, isFalse, LIMIT_PARAMETER, matchColumns, ONE_ROW } from '../statements';
+import { defineStatement, isFalse, LIMIT_PARAMETER, matchAny, matchColumns, ONE_ROW } from '../statements';
 import type { Database } from '../types';
 
 // An import runs these queries for each of its rows, so all of them are prepared.
@@ -63,6 +63,7 @@ const selectOpeningOrAdjustment = defineStatement((database) =>
         matchColumns(stockMoves.itemId),
         eq(vouchers.id, stockMoves.voucherId),
         inArray(vouchers.type, ['opening', 'adjustment']),
+        not(matchAny(vouchers.id, sql.placeholder('ignoredIdsJson'))),
       ),
     )
     .limit(ONE_ROW),
@@ -110,9 +111,12 @@ export function hasStockMoves(database: Database, itemId: string): boolean {
   return selectStockMove(database).get({ itemId }) !== undefined;
 }
 
-/** Cancelled vouchers do not count. */
-export function hasOpeningOrAdjustment(database: Database, itemId: string): boolean {
-  return selectOpeningOrAdjustment(database).get({ itemId }) !== undefined;
+/** Cancelled vouchers and those of `ignoredIds` do not count. */
+export function hasOpeningOrAdjustment(database: Database, itemId: string, ignoredIds: string[]): boolean {
+  return (
+    selectOpeningOrAdjustment(database).get({ itemId, ignoredIdsJson: JSON.stringify(ignoredIds) }) !==
+    undefined
+  );
 }
 
 /** Cancelled vouchers do not count. */

@@ -5,7 +5,7 @@ import type { CollectionRecord, Voucher } from '../../domain';
 import type { KeyValueStorage } from '../../services/storage';
 import { countJsonBytes, splitIntoBatches } from '../batches';
 import { removeKeys, writeJson } from '../storage';
-import type { Change, RefusalReason } from '../types';
+import type { Change, RejectedChange } from '../types';
 
 // AsyncStorage on Android cannot read a row above about 2 MB.
 const MAX_VALUE_BYTES = 800_000;
@@ -20,7 +20,7 @@ interface EntryFields {
 }
 
 export type PendingEntry = EntryFields & { status: 'pending' };
-export type RejectedEntry = EntryFields & { status: 'rejected'; reason: RefusalReason };
+export type RejectedEntry = RejectedChange & { status: 'rejected' };
 export type OutboxEntry = PendingEntry | RejectedEntry;
 
 /** A large change keeps its records and vouchers in parts, which its entry names. */

@@ -70,6 +70,10 @@ export async function loadOutbox(booksStorage: KeyValueStorage): Promise<Outbox>
     addToEditCounts(entry.change, -1);
   }
 
+  function listPendingAdjustmentIds(): string[] {
+    return [...vouchersById.values()].filter(({ type }) => type === 'adjustment').map(({ id }) => id);
+  }
+
   async function writeEntry(entry: OutboxEntry) {
     await store.writeEntry(entry);
     removeFromIndexes(entry.key);
@@ -87,6 +91,7 @@ export async function loadOutbox(booksStorage: KeyValueStorage): Promise<Outbox>
       writeEntry({ key: store.createKey(), status: 'pending', change, savedAt }),
     async rejectEntry({ key, savedAt }, refusedChange, reason) {
       const entry: RejectedEntry = { key, status: 'rejected', change: refusedChange, savedAt, reason };
+      if (reason === 'openingChanged') entry.laterAdjustmentIds = listPendingAdjustmentIds();
       await writeEntry(entry);
       return entry;
     },

@@ -77,6 +77,18 @@ test('posts the refused opening stock of an item that was sold in the meantime',
   expect(getQtysByName().Rice).toBe(18_000);
 });
 
+test('posts the refused opening stock of an item that was counted before the refusal', async () => {
+  const entries = [{ item: getItem('Rice'), qtyMilli: -2000, ratePaise: 0 }];
+  await shop.waitFor(
+    shop.books.saveVoucher(createAdjustment(shop.books.createVoucherContext(), entries, 'Counted')),
+  );
+  await reconnect();
+
+  await shop.importLines(OWN_FILE);
+
+  expect(getQtysByName().Rice).toBe(18_000);
+});
+
 test('plans no opening stock for an item that was counted after the refusal', async () => {
   await reconnect();
   const entries = [{ item: getItem('Rice'), qtyMilli: 20_000, ratePaise: 0 }];

@@ -4,18 +4,23 @@ import type { Books } from '../../../sync/types';
 
 /**
  * Returns a predicate that is true for an item whose opening stock an import may post. An item whose
- * opening stock the server refused still qualifies after it was sold or bought, but not after an
- * adjustment, because a counted quantity already includes the opening stock.
+ * opening stock the server refused still qualifies after it was sold or bought, and after an adjustment
+ * that assumed that opening stock. Any other adjustment can be a count, which already includes it.
  */
 export function createOpeningStockFilter({
   database,
   store,
 }: Pick<Books, 'database' | 'store'>): (itemId: string) => boolean {
-  const refusedOpenings = store
-    .getState()
-    .rejectedChanges.filter(({ reason }) => reason === 'openingChanged')
-    .flatMap(({ change }) => getVouchers(change));
-  const refusedItemIds = new Set(refusedOpenings.flatMap(({ lines }) => lines.map((line) => line.itemId)));
-  return (itemId) =>
-    refusedItemIds.has(itemId) ? !hasOpeningOrAdjustment(database, itemId) : !hasStockMoves(database, itemId);
+  const ignoredIdsByItemId = new Map<string | null, string[]>();
+  for (const { reason, change, laterAdjustmentIds = [] } of store.getState().rejectedChanges) {
+    if (reason !== 'openingChanged') continue;
+    const lines = getVouchers(change).flatMap((voucher) => voucher.lines);
+    for (const { itemId } of lines) ignoredIdsByItemId.set(itemId, laterAdjustmentIds);
+  }
+  return (itemId) => {
+    const ignoredIds = ignoredIdsByItemId.get(itemId);
+    return ignoredIds
+      ? !hasOpeningOrAdjustment(database, itemId, ignoredIds)
+      : !hasStockMoves(database, itemId);
+  };
 }
