@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createDefaultProfile, type BusinessProfile, type InvitedRole } from '../../src/domain';
+import { systemScheduler } from '../../src/services/scheduler';
 import { callFunction } from '../../src/sync/firebase/callFunction';
 import { createSession } from '../../src/sync/session';
 import type { Books, Session } from '../../src/sync/types';
@@ -19,6 +20,7 @@ export function createDeviceDependencies() {
     files: createMemoryFileStore(),
     firebase: createEmulatorClient(),
     network: createSwitchableNetwork(),
+    scheduler: systemScheduler,
     storage: createMemoryStorage(),
   };
 }

@@ -5,6 +5,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { version } from '../../package.json';
 import type { Services } from '../../src/services';
 import { connectToEmulators, createFirebaseClient } from '../../src/services/firebase';
+import { systemScheduler } from '../../src/services/scheduler';
 import { DEMO_FIREBASE_OPTIONS } from '../ports';
 import { databases } from './standIns/databases';
 import { DatePicker } from './standIns/DatePicker';
@@ -45,6 +46,7 @@ export function createPreviewServices(): Services {
       subscribeToTaps: () => () => {},
     },
     scanner,
+    scheduler: systemScheduler,
     setNativeTheme: () => {},
     storage: AsyncStorage,
     systemLanguage: navigator.language.slice(0, 2),

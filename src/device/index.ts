@@ -17,6 +17,7 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { printingServices } from './printing';
 import { scanner } from './scanner';
+import { scheduler } from './scheduler';
 
 export function createDeviceServices(): Services {
   return {
@@ -35,6 +36,7 @@ export function createDeviceServices(): Services {
     network,
     notifications,
     scanner,
+    scheduler,
     setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     storage: AsyncStorage,
     systemLanguage: getLocales()[0]?.languageCode ?? 'en',

@@ -12,6 +12,7 @@ import type { NetworkMonitor } from './network';
 import type { Notifications } from './notifications';
 import type { PrintingServices } from './printing';
 import type { Scanner } from './scanner';
+import type { Scheduler } from './scheduler';
 import type { KeyValueStorage } from './storage';
 
 /** Everything that the app needs from its platform. The entry point passes it to `<App>`. */
@@ -30,6 +31,7 @@ export interface Services extends DocumentServices, PrintingServices {
   network: NetworkMonitor;
   notifications: Notifications;
   scanner: Scanner;
+  scheduler: Scheduler;
   storage: KeyValueStorage;
   /** The device's language, such as "en" or "hi". */
   systemLanguage: string;

@@ -17,7 +17,7 @@ import { loadProvisionalNumbers } from './provisionalNumbers';
 import { readProgress, writeProgress } from './pull/progress';
 import { createReplica } from './replica';
 import { openReplicaFile } from './replicaFile';
-import type { Scheduler } from './runtime/scheduler';
+import type { Scheduler } from '../services/scheduler';
 import { discardRejectedChange, retryRejectedChange } from './save/rejectedChanges';
 import {
   removeAttachment,

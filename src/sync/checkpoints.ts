@@ -1,6 +1,6 @@
 import { getChangeCount } from '../database';
 import type { DatabaseConnection } from '../services/databases';
-import type { Scheduler } from './runtime/scheduler';
+import type { Scheduler } from '../services/scheduler';
 
 /** About 75 bills. The next write waits for a checkpoint, so not every bill should cause one. */
 const MIN_CHANGE_COUNT = 5000;

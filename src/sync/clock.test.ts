@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../dev/node/storage';
 import { DAY_MS } from '../domain';
 import { loadClock } from './clock';
-import { systemScheduler } from './runtime/scheduler';
+import { systemScheduler } from '../services/scheduler';
 
 const SERVER_TIME = Date.UTC(2027, 2, 31, 19);
 

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 
 import { countDaysBetween, getIndiaDate, type CalendarDate } from '../domain';
 import type { KeyValueStorage } from '../services/storage';
-import type { Scheduler } from './runtime/scheduler';
+import type { Scheduler } from '../services/scheduler';
 import { readJson, writeJson } from './storage';
 
 const STORAGE_KEY = 'clock';

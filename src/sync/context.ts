@@ -7,7 +7,7 @@ import type { Outbox } from './outbox/outbox';
 import type { ProfileCache } from './profileCache';
 import type { ProvisionalNumbers } from './provisionalNumbers';
 import type { Replica } from './replica';
-import type { Scheduler } from './runtime/scheduler';
+import type { Scheduler } from '../services/scheduler';
 import type { Transport } from './transport';
 
 /** The parts of one open set of books that saving, pushing and pulling share. */

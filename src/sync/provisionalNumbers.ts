@@ -2,7 +2,7 @@ import times from 'lodash/times';
 
 import { formatProvisionalNumber } from '../domain';
 import type { KeyValueStorage } from '../services/storage';
-import type { Scheduler } from './runtime/scheduler';
+import type { Scheduler } from '../services/scheduler';
 import { readJson, writeJson } from './storage';
 
 const SUFFIX_KEY = 'suffix';

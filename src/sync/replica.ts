@@ -25,7 +25,7 @@ import { createCheckpointer } from './checkpoints';
 import { getRecords, getRemovalIds, getUploadIds, getVouchers } from './outbox/changes';
 import type { Outbox } from './outbox/outbox';
 import { createMutex } from './runtime/mutex';
-import type { Scheduler } from './runtime/scheduler';
+import type { Scheduler } from '../services/scheduler';
 import { createSliceTimer } from './runtime/slices';
 import { runTransaction } from './transactions';
 import type { Change } from './types';

@@ -2,7 +2,7 @@ import attempt from 'lodash/attempt';
 
 import type { Database, WriteSteps } from '../database';
 import type { DatabaseConnection } from '../services/databases';
-import type { Scheduler } from './runtime/scheduler';
+import type { Scheduler } from '../services/scheduler';
 import { createSliceTimer } from './runtime/slices';
 
 /**

@@ -5,7 +5,7 @@ import { createBusiness, inviteMember, signIn, waitForEmptyOutbox } from '../../
 import { waitUntil } from '../../dev/node/waitUntil';
 import { getParty, getVoucher } from '../../src/database';
 import { createMoneyVoucher, createPayment, DAY_MS } from '../../src/domain';
-import { systemScheduler } from '../../src/sync/runtime/scheduler';
+import { systemScheduler } from '../../src/services/scheduler';
 import { createTestServices } from '../fakes/services';
 import {
   expectToast,

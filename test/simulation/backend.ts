@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import type { Scheduler } from '../../src/sync/runtime/scheduler';
+import type { Scheduler } from '../../src/services/scheduler';
 import {
   TransportError,
   type Backend,

@@ -5,7 +5,7 @@ import { createMemoryStorage } from '../../dev/node/storage';
 import type { DatabaseConnection, DatabaseProvider } from '../../src/services/databases';
 import type { KeyValueStorage } from '../../src/services/storage';
 import { createSessionController } from '../../src/sync/account/controller';
-import type { Scheduler } from '../../src/sync/runtime/scheduler';
+import type { Scheduler } from '../../src/services/scheduler';
 import type { Books, Session } from '../../src/sync/types';
 import { createBackend, type Link } from './backend';
 import type { World } from './world';

@@ -4,7 +4,7 @@ import { createDeviceDependencies } from '../../dev/node/device';
 import { closeEmulatorClient } from '../../dev/node/firebase';
 import { waitUntil } from '../../dev/node/waitUntil';
 import type { InvitedRole } from '../../src/domain';
-import { systemScheduler } from '../../src/sync/runtime/scheduler';
+import { systemScheduler } from '../../src/services/scheduler';
 import { createSession } from '../../src/sync/session';
 import type { Books } from '../../src/sync/types';
 import { addTestMember, createTestBusiness, signInUser, type TestUser } from '../support/server';

@@ -1,7 +1,7 @@
 import type { Voucher } from '../../../src/domain';
 import type { BusinessTransaction, OpeningStock, VoucherStore } from './store';
 
-// A query cannot look into a voucher's lines, so `openingStocks` lists the items of each opening voucher.
+// A query cannot filter by a field of a voucher's lines, so `openingStocks` lists the items of each opening voucher.
 
 const UPGRADE_ID = 'openingStocks';
 export const VOUCHERS_PER_UPGRADE_PAGE = 200;

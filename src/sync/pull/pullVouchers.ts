@@ -3,7 +3,7 @@ import type { Database } from '../../database/types';
 import type { PostedVoucher } from '../../domain';
 import { splitIntoTransactions } from '../batches';
 import type { BooksContext } from '../context';
-import { yieldToEventLoop } from '../runtime/scheduler';
+import { yieldToEventLoop } from '../../services/scheduler';
 import { removeSupersededRejections } from '../save/rejectedChanges';
 import { readProgress, writeProgress } from './progress';
 

@@ -11,7 +11,7 @@ import { getRecordKey, getRecords, getVouchers } from '../outbox/changes';
 import type { PendingEntry } from '../outbox/entryStore';
 import type { Outbox } from '../outbox/outbox';
 import { redactForRole } from '../replica';
-import { yieldToEventLoop } from '../runtime/scheduler';
+import { yieldToEventLoop } from '../../services/scheduler';
 import type { Change } from '../types';
 import { sendProfile, sendRecords, type RecordResult } from './sendEdits';
 import { MAX_VOUCHER_BYTES_PER_CALL, sendVouchers, type VoucherResult } from './sendVouchers';

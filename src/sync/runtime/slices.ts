@@ -1,4 +1,4 @@
-import { systemScheduler, yieldToEventLoop, type Scheduler } from './scheduler';
+import { systemScheduler, yieldToEventLoop, type Scheduler } from '../../services/scheduler';
 
 /** Well under the 50 ms that the UI may wait, because the last step of a slice overruns it. */
 const SLICE_MS = 15;

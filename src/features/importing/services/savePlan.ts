@@ -7,7 +7,7 @@ import {
   type VoucherDraft,
 } from '../../../domain';
 import { splitBySize } from '../../../sync/batches';
-import { systemScheduler, yieldToEventLoop } from '../../../sync/runtime/scheduler';
+import { systemScheduler, yieldToEventLoop } from '../../../services/scheduler';
 import type { Books } from '../../../sync/types';
 import { assertNotCancelled, type TaskOptions } from '../../tasks/runTask';
 import { createOpeningStockFilter } from './openingStock';
