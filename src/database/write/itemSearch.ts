@@ -6,14 +6,14 @@ import { createSearchTerms, getItemDocid } from '../searchTerms';
 import { defineDelete, defineInsert } from '../statements';
 import type { WriteSteps } from '../types';
 import { getOrInsert, type Batch, type Direction } from './batch';
-import { MERGE_PAGE_COUNT, mergeSegments } from './searchSegments';
+import { mergeSegments } from './searchSegments';
 
 type IndexedItem = Pick<typeof items.$inferSelect, 'key' | 'record' | 'saleCount' | 'isArchived'>;
 
 const insertSearchRow = defineInsert(itemSearch);
 const deleteSearchRow = defineDelete(itemSearch, itemSearch.docid);
 
-const MIN_MERGE_SEGMENT_COUNT = 2;
+const MERGE_STEP = { pageCount: 32, minSegmentCount: 2 };
 
 /** Adds the item to the search index or removes it. `flushItemTerms` must follow. */
 export function writeItemTerms(batch: Batch, row: IndexedItem, direction: Direction): void {
@@ -34,8 +34,8 @@ export function* flushItemTerms({ database, itemTerms }: Batch): WriteSteps {
     if (after !== null) insertSearchRow(database, { docid, terms: after });
     yield;
   }
-  for (let pageCount = 0; pageCount < changes.length; pageCount += MERGE_PAGE_COUNT) {
-    mergeSegments(database, itemSearch, MIN_MERGE_SEGMENT_COUNT);
+  for (let pageCount = 0; pageCount < changes.length; pageCount += MERGE_STEP.pageCount) {
+    mergeSegments(database, itemSearch, MERGE_STEP);
     yield;
   }
 }

@@ -23,6 +23,7 @@ import {
 
 /** Voucher search is not on the path of a bill, so its index merges less often than that of items. */
 const MIN_MERGE_SEGMENT_COUNT = 8;
+const BASE_MERGE_PAGE_COUNT = 4;
 
 const selectVoucherRow = defineStatement((database) =>
   database
@@ -135,7 +136,10 @@ export function* applyVouchers(
 ): WriteSteps<WriteResult> {
   const batch = createBatch(database, options);
   for (const voucher of incomingVouchers) yield* applyVoucher(batch, voucher);
-  if (incomingVouchers.length > 0) mergeSegments(database, voucherSearch, MIN_MERGE_SEGMENT_COUNT);
+  if (incomingVouchers.length > 0) {
+    const pageCount = BASE_MERGE_PAGE_COUNT + incomingVouchers.length;
+    mergeSegments(database, voucherSearch, { pageCount, minSegmentCount: MIN_MERGE_SEGMENT_COUNT });
+  }
   return yield* flushBatch(batch);
 }
 
