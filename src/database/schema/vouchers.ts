@@ -57,8 +57,9 @@ export const vouchers = sqliteTable(
     index('vouchersByPosition').on(table.position),
     index('vouchersByDate').on(table.sortKey),
     index('vouchersByType').on(table.type, table.sortKey),
+    // The last three columns let a sort by last bill skip the table.
     index('vouchersByParty')
-      .on(table.partyId, table.sortKey)
+      .on(table.partyId, table.sortKey, table.type, table.isCancelled, table.date)
       .where(sql`${table.partyId} is not null`),
     index('vouchersByOriginal')
       .on(table.originalVoucherId)
