@@ -10,13 +10,14 @@ import {
   getAttachment,
   getRecord,
   isAttachmentRemoved,
+  iteratePendingRecordKeys,
   listPendingAttachmentIds,
-  listPendingRecordKeys,
   listPendingRemovalIds,
   listPendingVoucherIds,
   removePendingAttachments,
   removePendingVouchers,
   type Database,
+  type RecordKey,
   type WriteSteps,
 } from '../database';
 import { hasPermission, redactForStaff, type Role, type Voucher } from '../domain';
@@ -95,10 +96,18 @@ export function createReplica(options: ReplicaOptions): Replica {
     });
   }
 
+  function* findOrphanedRecordKeys(writer: Database): WriteSteps<RecordKey[]> {
+    const keys = [];
+    for (const key of iteratePendingRecordKeys(writer)) {
+      if (outbox.countPendingEdits(key) === 0) keys.push(key);
+      yield;
+    }
+    return keys;
+  }
+
   function removeOrphanedRows(pendingVoucherIds: string[]): Promise<void> {
     const attachmentChanges = [...outbox.pendingAttachments.values()].map((entry) => entry.change);
     const voucherIds = pendingVoucherIds.filter((id) => !outbox.findPendingVoucher(id));
-    const recordKeys = listPendingRecordKeys(database).filter((key) => outbox.countPendingEdits(key) === 0);
     const attachmentIds = difference(
       listPendingAttachmentIds(database),
       attachmentChanges.flatMap(getUploadIds),
@@ -106,7 +115,7 @@ export function createReplica(options: ReplicaOptions): Replica {
     const removalIds = difference(listPendingRemovalIds(database), attachmentChanges.flatMap(getRemovalIds));
     return runTransaction(connection, scheduler, function* (writer) {
       yield* removePendingVouchers(writer, voucherIds);
-      yield* discardPendingRecords(writer, recordKeys);
+      yield* discardPendingRecords(writer, yield* findOrphanedRecordKeys(writer));
       removePendingAttachments(writer, attachmentIds);
       discardPendingRemovals(writer, removalIds);
     });

@@ -16,7 +16,7 @@ import {
   listAccountTotals,
   listOpenItems,
   listPendingAttachmentIds,
-  listPendingRecordKeys,
+  iteratePendingRecordKeys,
   listPendingRemovalIds,
   listPendingVoucherIds,
   listRecords,
@@ -110,7 +110,7 @@ function assertNothingPending({ database, store }: Books) {
   );
   const pendingRows = [
     ...listPendingVoucherIds(database),
-    ...listPendingRecordKeys(database),
+    ...iteratePendingRecordKeys(database),
     ...listPendingAttachmentIds(database),
     ...listPendingRemovalIds(database),
   ];

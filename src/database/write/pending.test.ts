@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 import {
   applyPendingRecords,
   applyServerRecords,
@@ -22,7 +24,7 @@ import {
   getVoucher,
   listAttachments,
   listPendingAttachmentIds,
-  listPendingRecordKeys,
+  iteratePendingRecordKeys,
   listPendingVoucherIds,
   removePendingAttachments,
   setCursor,
@@ -77,13 +79,13 @@ describe('a record', () => {
   it('keeps a local edit that is later than the server version', () => {
     applyPendingRecords(database, buildVersion(3));
     applyServerRecords(database, buildVersion(2));
-    expect([getStoredVersion(), listPendingRecordKeys(database)]).toEqual([3, [key]]);
+    expect([getStoredVersion(), [...iteratePendingRecordKeys(database)]]).toEqual([3, [key]]);
   });
 
   it('loses a local edit to a later server version', () => {
     applyPendingRecords(database, buildVersion(3));
     applyServerRecords(database, buildVersion(4));
-    expect([getStoredVersion(), listPendingRecordKeys(database)]).toEqual([4, []]);
+    expect([getStoredVersion(), [...iteratePendingRecordKeys(database)]]).toEqual([4, []]);
   });
 
   it('returns to the latest server version when its edits are discarded', () => {
@@ -137,4 +139,16 @@ it('a failed transaction keeps neither its page nor its cursor', () => {
   };
   expect(() => database.transaction(writePage)).toThrow('simulated failure');
   expect([getVoucher(database, voucher.id), getCursor(database, 'vouchers')]).toEqual([null, '0']);
+});
+
+it('lists each pending record once when they fill several pages', () => {
+  const items = times(1001, () => buildItem());
+  applyPendingRecords(
+    database,
+    items.map((record) => ({ collection: 'items', record })),
+  );
+
+  const ids = [...iteratePendingRecordKeys(database)].map((key) => key.id);
+
+  expect(ids.sort()).toEqual(items.map((item) => item.id).sort());
 });

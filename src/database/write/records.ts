@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import mapValues from 'lodash/mapValues';
 
 import type { CollectionRecord, Estimate, Party } from '../../domain';
@@ -5,7 +6,14 @@ import { getRecord, RECORD_TABLES } from '../queries/records';
 import type { RecordKey } from '../rows';
 import { accounts, estimates, itemCosts, parties, pendingRecords } from '../schema';
 import { createSearchTerms, normalizePhone, normalizeText } from '../searchTerms';
-import { defineDelete, defineInsert, defineStatement, defineUpsert, matchColumns } from '../statements';
+import {
+  defineDelete,
+  defineInsert,
+  defineStatement,
+  defineUpsert,
+  LIMIT_PARAMETER,
+  matchColumns,
+} from '../statements';
 import type { Database, WriteSteps } from '../types';
 import { createBatch, type Batch } from './batch';
 import { flushBatch } from './flush';
@@ -124,9 +132,24 @@ export function* discardPendingRecords(database: Database, keys: readonly Record
   yield* flushBatch(batch);
 }
 
-export function listPendingRecordKeys(database: Database): RecordKey[] {
+const MARKERS_PER_PAGE = 500;
+
+const selectMarkerPage = defineStatement((database) => {
+  const { collection, id } = pendingRecords;
   return database
-    .select({ collection: pendingRecords.collection, id: pendingRecords.id })
+    .select({ collection, id })
     .from(pendingRecords)
-    .all();
+    .where(sql`(${collection}, ${id}) > (${sql.placeholder('collection')}, ${sql.placeholder('id')})`)
+    .orderBy(collection, id)
+    .limit(LIMIT_PARAMETER);
+});
+
+/** Reads in pages, because an import can leave 100,000 records pending. No statement stays open. */
+export function* iteratePendingRecordKeys(database: Database): Generator<RecordKey> {
+  let cursor: { collection: string; id: string } | undefined = { collection: '', id: '' };
+  while (cursor) {
+    const keys: RecordKey[] = selectMarkerPage(database).all({ ...cursor, limit: MARKERS_PER_PAGE });
+    yield* keys;
+    cursor = keys[MARKERS_PER_PAGE - 1];
+  }
 }

@@ -10,7 +10,8 @@ import type { Change, RejectedChange } from '../types';
 // AsyncStorage on Android cannot read a row above about 2 MB.
 const MAX_VALUE_BYTES = 800_000;
 const KEY_DIGIT_COUNT = 12;
-const KEYS_PER_READ = 100;
+/** A page is parsed without yielding, and an entry of an import is about 100 kB. */
+const KEYS_PER_READ = 10;
 const PART_PREFIX = 'parts/';
 
 interface EntryFields {

@@ -23,6 +23,7 @@ import {
 import { isBusinessProfile, PROFILE_FIELDS } from '../../domain/recordSchemas';
 import type { BooksContext } from '../context';
 import { formatRecordKey, getRecordKey, setMetadata } from '../outbox/changes';
+import { createSliceTimer } from '../runtime/slices';
 import type { AttachmentUpload, Change } from '../types';
 import { assertPermission, assertValidRecord, assertValidVoucher } from './checks';
 import { removeSupersededRejections } from './rejectedChanges';
@@ -105,13 +106,17 @@ export async function saveRecords(
   const lastEntries = uniqBy([...entries].reverse(), (entry) =>
     formatRecordKey(getRecordKey(entry)),
   ).reverse();
-  const records = lastEntries.map((entry) => {
+  const timer = createSliceTimer(context.scheduler);
+  const records: CollectionRecord[] = [];
+  for (const entry of lastEntries) {
     const previous = getRecord(context.database, entry.collection, entry.record.id);
     const createdBy = previous?.createdBy ?? context.userId;
     const updatedAt = Math.max(now, (previous?.updatedAt ?? 0) + 1);
-    return setMetadata(entry, { createdBy, updatedAt });
-  });
-  records.forEach((record) => assertValidRecord(context, record));
+    const record = setMetadata(entry, { createdBy, updatedAt });
+    assertValidRecord(context, record);
+    records.push(record);
+    if (timer.isSliceUsed()) await timer.endSlice();
+  }
 
   const newDrafts = openingDrafts.filter((draft) => !findSavedVoucher(context, draft.id));
   const vouchers = await createPendingVouchers(context, newDrafts);
