@@ -68,10 +68,25 @@ export const openItems = sqliteTable(
       .where(sql`${table.remainingPaise} <> 0 and ${table.dueDate} is not null`),
     // These two hold every column that their queries read, because those visit thousands of entries.
     index('unsettledOpenItemsByDate')
-      .on(table.sortKey, table.type, table.side, table.dueDate, table.debitPaise, table.creditPaise, table.remainingPaise)
+      .on(
+        table.sortKey,
+        table.type,
+        table.side,
+        table.dueDate,
+        table.debitPaise,
+        table.creditPaise,
+        table.remainingPaise,
+      )
       .where(sql`${table.remainingPaise} <> 0`),
     index('autoMatchedOpenItems')
-      .on(table.partyId, table.side, table.sortKey, table.remainingPaise, table.unallocatedPaise, table.voucherId)
+      .on(
+        table.partyId,
+        table.side,
+        table.sortKey,
+        table.remainingPaise,
+        table.unallocatedPaise,
+        table.voucherId,
+      )
       .where(sql`${table.remainingPaise} <> ${table.unallocatedPaise}`),
   ],
 );
