@@ -151,6 +151,8 @@ export const FAILURE_SCENES: Scene[] = [
       await app.pressText('Low stock');
       await app.captureState('low-stock');
       await app.pressText('All');
+      await app.pressFirstRow(/₹/);
+      await app.captureState('item', PHONE_VARIANTS);
       await app.openPath('/reports/balance-sheet');
       await app.captureState('report', PHONE_VARIANTS);
       await app.openPath('/settings/sync');
