@@ -50,10 +50,14 @@ function* writeAndFail(writer) {
 
 const readCursor = () => getCursor(connection.database, 'test');
 
-it('commits the write and returns its result', async () => {
-  const result = await runTransaction(connection, scheduler, createWrite(20));
+it('commits the write', async () => {
+  await runTransaction(connection, scheduler, createWrite(20));
 
-  expect([result, readCursor()]).toEqual(['written', '3']);
+  expect(readCursor()).toBe('3');
+});
+
+it('returns the result of the write', async () => {
+  await expect(runTransaction(connection, scheduler, createWrite(20))).resolves.toBe('written');
 });
 
 it('does not yield during a write that is shorter than a time slice', async () => {

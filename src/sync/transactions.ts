@@ -16,18 +16,18 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const isIsolated = writer !== database;
   const timer = createSliceTimer(scheduler);
-  let isLong = false;
+  let hasYielded = false;
   try {
     writer.run('begin');
     const steps = write(writer);
     let step = steps.next();
     for (; !step.done; step = steps.next()) {
       if (!isIsolated || !timer.isSliceUsed()) continue;
-      isLong = true;
+      hasYielded = true;
       await timer.endSlice();
     }
     // The commit of a long write is long too, so it gets a slice of its own.
-    if (isLong) await timer.endSlice();
+    if (hasYielded) await timer.endSlice();
     writer.run('commit');
     return step.value;
   } catch (error) {

@@ -4,8 +4,8 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../types';
 
 /**
- * Merges the levels of `searchTable` that have `minSegmentCount` segments, until it has written `pageCount` pages.
- * Each commit adds a segment, and at 16 on a level FTS4 merges them all inside that commit, however large.
+ * Writes about `pageCount` pages of merges, for the levels that have `minSegmentCount` segments. Each commit
+ * adds a segment, and at 16 on a level FTS4 merges them all inside that commit, however large they are.
  */
 export function mergeSegments(
   database: Database,

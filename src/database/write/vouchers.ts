@@ -21,7 +21,7 @@ import {
   type VoucherRow,
 } from './voucherRows';
 
-/** Voucher search is not on the path of a bill, so its index merges less often than that of items. */
+/** Billing does not search vouchers, so its index merges less often than that of items. */
 const MIN_MERGE_SEGMENT_COUNT = 8;
 const BASE_MERGE_PAGE_COUNT = 4;
 
